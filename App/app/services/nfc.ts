@@ -1,0 +1,76 @@
+import type { NdefRecord, Tag, TagMessage } from '@tapeko/data/tags/tag';
+
+import type { Subscribe } from './subscription';
+
+export type NfcAvailability = 'on' | 'off' | 'absent';
+
+export type NfcFailure =
+  | 'cancelled'
+  | 'timeout'
+  | 'off'
+  | 'absent'
+  /** The reader was busy, or contact was lost before the tag was read. */
+  | 'readFailed'
+  | 'writeFailed'
+  | 'readOnly'
+  | 'tooSmall'
+  /** The outcome is unknown until the tag is read again. */
+  | 'lockFailed'
+  /** This kind of tag cannot be locked. */
+  | 'notLockable';
+
+/** Carries no library text, which can hold tag identifiers. */
+export class NfcError extends Error {
+  readonly failure: NfcFailure;
+
+  constructor(failure: NfcFailure) {
+    super(failure);
+    this.name = 'NfcError';
+    this.failure = failure;
+  }
+}
+
+/** A tag while the user holds it. Its methods reject with `NfcError`. */
+export type HeldTag = {
+  tag: Tag;
+  /**
+   * Writes, then resolves what the tag reads back. Resolves null after
+   * formatting a tag, which can only be read on another touch.
+   */
+  write(message: TagMessage): Promise<NdefRecord[] | null>;
+  lock(): Promise<void>;
+};
+
+/** Translated lines for the system's scan sheet. */
+export type SheetTexts = {
+  prompt: string;
+  describeError(error: unknown): string;
+};
+
+export type NfcService = {
+  /**
+   * `always` (Android): the open app hears every tag and draws its own sheet.
+   * `systemSheet` (iPhone): tags are read only under the system's sheet.
+   */
+  readonly reading: 'always' | 'systemSheet';
+  getAvailability(): Promise<NfcAvailability>;
+  onAvailabilityChange: Subscribe<NfcAvailability>;
+  openSettings(): Promise<void>;
+  /** Starts the reader. Call it each time the app mounts. Never rejects. */
+  start(): Promise<void>;
+  /** The tag that launched the app, once. Call it before any `withTag`. */
+  takeLaunchTag(): Promise<Tag | null>;
+  /** Every tag touched outside `withTag`, repeats and bank cards included. */
+  onTag: Subscribe<Tag>;
+  /**
+   * Waits up to a minute for a tag, runs `work` while it is held, and settles
+   * once the session has closed and sound can be heard. A new call cancels one
+   * that is still waiting. Rejects with `NfcError` or with what `work` threw.
+   */
+  withTag<Result>(
+    texts: SheetTexts,
+    work: (held: HeldTag) => Promise<Result>,
+  ): Promise<Result>;
+  /** Rejects a waiting `withTag` as `cancelled`. Work on a held tag goes on. */
+  cancel(): void;
+};

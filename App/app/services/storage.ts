@@ -1,0 +1,15 @@
+export type StorageService = {
+  get(key: string): Promise<string | null>;
+  /** Takes any number of keys. A missing key gives null. */
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  keys(): Promise<string[]>;
+  /** Stores all entries or none. Writes land in the order they were made. */
+  set(entries: Record<string, string>): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+};
+
+/** The keychain or keystore. */
+export type SecretsService = {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+};

@@ -1,0 +1,6 @@
+import MockNativeMethods from '@react-native/jest-preset/jest/MockNativeMethods';
+
+// Without sizes FlashList mounts every row. Rows are the views with an index.
+MockNativeMethods.measureLayout.mockImplementation(function (_parent, report) {
+  report(0, 0, 390, this.props.index === undefined ? 844 : 72);
+});

@@ -1,0 +1,46 @@
+const PUBLISHED_AS_ES_MODULES = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+  '@reduxjs',
+  'react-redux',
+  'immer',
+  'uuid',
+];
+
+const transformIgnorePatterns = [
+  `node_modules/(?!(${PUBLISHED_AS_ES_MODULES.join('|')}))`,
+];
+
+function appAs(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    roots: ['<rootDir>/App'],
+    haste: {
+      defaultPlatform: platform,
+      platforms: ['android', 'ios', 'native'],
+    },
+    moduleNameMapper: {
+      '^@app/(.*)$': '<rootDir>/App/app/$1',
+      '^@dev/(.*)$': '<rootDir>/App/dev/$1',
+    },
+    transform: {
+      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+    transformIgnorePatterns,
+    setupFilesAfterEnv: ['<rootDir>/App/dev/testing/setup.js'],
+  };
+}
+
+module.exports = {
+  // A suite's first test also compiles the app.
+  testTimeout: 120_000,
+  projects: [
+    { displayName: 'data', roots: ['<rootDir>/Data'], transformIgnorePatterns },
+    appAs('ios'),
+    appAs('android'),
+  ],
+};

@@ -1,0 +1,48 @@
+import type { HttpRequest, HttpResponse } from '@app/services/network';
+
+/**
+ * Android's HTTP cache obeys the first header. On iOS, React Native skips the
+ * cache only for a conditional request, so the second names a tag nobody has.
+ */
+const SKIP_CACHE = {
+  'Cache-Control': 'no-cache, no-store',
+  'If-None-Match': '"never"',
+};
+
+export default function sendRequest({
+  method,
+  url,
+  headers,
+  body,
+  timeoutMs,
+  onUploadProgress,
+}: HttpRequest): Promise<HttpResponse> {
+  return new Promise((resolve, reject) => {
+    const request = new XMLHttpRequest();
+    request.open(method, url);
+    const allHeaders =
+      method === 'GET' ? { ...SKIP_CACHE, ...headers } : headers;
+    for (const [name, value] of Object.entries(allHeaders)) {
+      request.setRequestHeader(name, value);
+    }
+
+    // Both are needed: iOS restarts the native timeout whenever a byte arrives,
+    // and Android halts JavaScript timers in the background.
+    request.timeout = timeoutMs;
+    const deadline = setTimeout(() => request.abort(), timeoutMs);
+    request.onloadend = () => clearTimeout(deadline);
+
+    const timeOut = (): void => reject(new Error('The request timed out'));
+    request.ontimeout = timeOut;
+    request.onabort = timeOut;
+    request.onerror = () => reject(new Error('The request failed'));
+    request.onload = () =>
+      resolve({ status: request.status, body: request.responseText });
+    if (onUploadProgress) {
+      request.upload.onprogress = ({ loaded, total }) => {
+        if (total > 0) onUploadProgress(loaded / total);
+      };
+    }
+    request.send(body);
+  });
+}

@@ -1,0 +1,38 @@
+import { z } from 'zod';
+
+import { problemSchema } from '../problem';
+import { languageSchema, venueNameSchema } from './places';
+
+/** Strict, so that a misspelt `dryRun` cannot import for real. */
+export const importQuerySchema = z.strictObject({
+  venueName: venueNameSchema.optional(),
+  defaultLang: languageSchema.optional(),
+  dryRun: z.stringbool().default(false),
+});
+export type ImportQuery = z.infer<typeof importQuerySchema>;
+
+/** The answer to `POST /admin/venues/{venueId}/import`. */
+export const importReportSchema = z.object({
+  dryRun: z.boolean(),
+  created: z.int(),
+  updated: z.int(),
+  languages: z.array(z.string()),
+  ignoredColumns: z.array(z.string()),
+  missingTranslations: z.array(
+    z.object({ row: z.int(), id: z.string(), columns: z.array(z.string()) }),
+  ),
+  items: z.array(z.object({ id: z.string(), url: z.string() })),
+});
+export type ImportReport = z.infer<typeof importReportSchema>;
+
+/** Rows are numbered as a spreadsheet program shows them. */
+const faultSchema = z.object({
+  row: z.int(),
+  column: z.string(),
+  message: z.string(),
+});
+export type Fault = z.infer<typeof faultSchema>;
+
+export const importProblemSchema = problemSchema.extend({
+  faults: z.array(faultSchema).optional(),
+});

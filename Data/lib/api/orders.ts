@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { planSchema } from '../entitlement';
+
+export const priceSchema = z.object({
+  plan: planSchema,
+  /** In whole units, such as 19.99. */
+  amount: z.number(),
+  /** An ISO 4217 code, such as `EUR`. */
+  currency: z.string(),
+});
+export type Price = z.infer<typeof priceSchema>;
+
+/** `GET /plans`. Empty when the operator sells nothing. */
+export const pricesSchema = z.array(priceSchema);
+
+/** The phone makes the key. Whoever holds it can read the order. */
+export const orderKeySchema = z.uuid();
+
+/** `POST /orders`. The same key again gives the same order. */
+export const newOrderSchema = z.object({
+  key: orderKeySchema,
+  plan: planSchema,
+});
+export type NewOrder = z.infer<typeof newOrderSchema>;
+
+export const orderStateSchema = z.enum(['pending', 'paid', 'refunded']);
+export type OrderState = z.infer<typeof orderStateSchema>;
+
+/** The answer to `POST /orders` and `GET /orders/{key}`. */
+export const orderSchema = z.object({
+  plan: planSchema,
+  /** What the buyer quotes when paying. */
+  reference: z.string(),
+  state: orderStateSchema,
+  /** A year after payment for a paid yearly plan, otherwise null. */
+  expiresAt: z.iso.datetime().nullable(),
+  /** The order's page. */
+  url: z.string(),
+});
+export type Order = z.infer<typeof orderSchema>;

@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+/** The body of every error, sent as `application/problem+json` (RFC 9457). */
+export const problemSchema = z.object({
+  status: z.int(),
+  title: z.string(),
+  /** The cause, in English, for a developer or operator. */
+  detail: z.string(),
+});
+export type Problem = z.infer<typeof problemSchema>;

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { MAX_TITLE_LENGTH } from '../limits';
+import { idSchema, textSchema } from './fields';
+
+export const SHARE_KEY_HEADER = 'Share-Key';
+
+/**
+ * The phone makes the key before its first upload. Uploading with it again
+ * updates the same share, and once it is revoked every upload with it gets 410.
+ */
+export const shareKeySchema = z.uuid();
+
+/** The `title` part beside `audio` in an upload. It may be empty. */
+export const shareTitleSchema = textSchema.max(MAX_TITLE_LENGTH);
+
+/** The answer to `POST /shares` and `PUT /shares/{shareId}`. */
+export const shareLinkSchema = z.object({ shareId: idSchema, url: z.string() });
+export type ShareLink = z.infer<typeof shareLinkSchema>;
+
+/** `GET /s/{shareId}`. The title may be empty. */
+export const sharedMemoSchema = z.object({
+  title: z.string(),
+  mediaUrl: z.string(),
+});
+export type SharedMemo = z.infer<typeof sharedMemoSchema>;

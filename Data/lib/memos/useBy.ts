@@ -1,0 +1,20 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+
+export const NEAR_DAYS = 7;
+
+export type UseByWarning =
+  { kind: 'passed' } | { kind: 'today' } | { kind: 'near'; days: number };
+
+/** A use-by date is a day in the phone's own calendar, not an instant. */
+export function warningFor(
+  useBy: string | null,
+  now: Date,
+): UseByWarning | null {
+  if (useBy === null) return null;
+
+  const days = differenceInCalendarDays(parseISO(useBy), now);
+  if (days < 0) return { kind: 'passed' };
+  if (days === 0) return { kind: 'today' };
+  return days <= NEAR_DAYS ? { kind: 'near', days } : null;
+}

@@ -1,0 +1,153 @@
+import { strFromU8 } from 'fflate';
+
+import type { HttpRequest, HttpResponse } from '@app/services/network';
+
+import { createDisk, type DiskEntry } from './disk';
+import { createFakeEntitlements } from './entitlements';
+import type { Server } from './network';
+import { createSilentPlayer, type Playback, type Sound } from './player';
+import { createScriptedUser, type UserControls } from './scriptedUser';
+import { createSimulatedPhone, type SimulatedPhone } from './simulatedPhone';
+import { createSpokenWords, USUAL_DURATION_MS } from './spokenWords';
+import {
+  createSwitchboard,
+  DEFAULT_SWITCHES,
+  type PhoneSwitches,
+} from './switches';
+import { createSystem, type SystemControls } from './system';
+import { createMemoryTable } from './table';
+
+export const TEST_ORIGIN = 'https://tapeko.test';
+
+export type TestPhoneOptions = Partial<PhoneSwitches> & { server?: Server };
+
+type Controls = {
+  /** `Played: …`, `Spoke [de]: …`, `Announced: …`, `Opened: …` and the like. */
+  output: string[];
+  /** The requests that left the phone. */
+  requests: HttpRequest[];
+  set(switches: Partial<PhoneSwitches>): void;
+  /** The words become the recording, and `Played: <words>` when it plays. */
+  speakIntoMicrophone(words: string, ms?: number): void;
+  isRecording(): boolean;
+  playback(): Playback | null;
+  playFor(ms: number): void;
+  /** A recording plays, and a voice speaks, until the test finishes it. */
+  finishPlaying(): void;
+  finishSpeaking(): void;
+  isSpeaking(): boolean;
+};
+
+export type TestPhone = SimulatedPhone &
+  UserControls &
+  SystemControls &
+  Controls;
+
+async function noServer(): Promise<HttpResponse> {
+  throw new Error('The server cannot be reached');
+}
+
+function askInTime(
+  server: Server,
+  request: HttpRequest,
+): Promise<HttpResponse> {
+  let timer: ReturnType<typeof setTimeout>;
+  const answer = server(request);
+  const deadline = new Promise<never>((_resolve, reject) => {
+    timer = setTimeout(() => reject(new Error('Timed out')), request.timeoutMs);
+  });
+  return Promise.race([answer, deadline]).finally(() => clearTimeout(timer));
+}
+
+/** A whole phone in memory. It needs neither a DOM nor a test runner. */
+export function createTestPhone({
+  server = noServer,
+  reading = DEFAULT_SWITCHES.reading,
+  ...others
+}: TestPhoneOptions = {}): TestPhone {
+  const output: string[] = [];
+  const requests: HttpRequest[] = [];
+  const print = (line: string): void => void output.push(line);
+  const switches = createSwitchboard({
+    ...DEFAULT_SWITCHES,
+    ...others,
+    reading,
+  });
+  const tables = {
+    storage: createMemoryTable<string>(),
+    cache: createMemoryTable<string>(),
+    secrets: createMemoryTable<string>(),
+    disk: createMemoryTable<DiskEntry>(),
+  };
+  const disk = createDisk(tables.disk, switches);
+  const spokenWords = createSpokenWords();
+  const player = createSilentPlayer(loadSound, print);
+  const system = createSystem(print);
+  const user = createScriptedUser();
+  let endSpeech: (() => void) | null = null;
+
+  /** A stream is known by its address, a file by its words. */
+  async function loadSound(source: string): Promise<Sound> {
+    if (source.startsWith('http')) {
+      if (switches.get().offline) throw new Error('The phone is offline');
+      return { words: source, durationMs: USUAL_DURATION_MS };
+    }
+    const bytes = await disk.read(source);
+    const durationMs = await spokenWords.measure(bytes);
+    return { words: strFromU8(bytes), durationMs };
+  }
+
+  const phone = createSimulatedPhone({
+    ...system.services,
+    switches,
+    print,
+    tables,
+    build: {
+      linkOrigin: TEST_ORIGIN,
+      serverUrl: TEST_ORIGIN,
+      version: '1.0.0',
+    },
+    alerts: user.alerts,
+    dialogUser: user.dialogUser,
+    entitlements: createFakeEntitlements(switches, print),
+    player: player.service,
+    soundInput: spokenWords,
+    server(request) {
+      requests.push(request);
+      return askInTime(server, request);
+    },
+    synthesizer: {
+      say(_text, _voice, onEnd) {
+        endSpeech = onEnd;
+      },
+      stop() {
+        endSpeech = null;
+      },
+    },
+    systemSheet: {
+      show: prompt => print(`Scan sheet: ${prompt}`),
+      hide(error) {
+        if (error) print(`Scan sheet: ${error}`);
+      },
+    },
+  });
+
+  const controls: Controls = {
+    output,
+    requests,
+    set: switches.set,
+    speakIntoMicrophone: spokenWords.speak,
+    isRecording: spokenWords.isOpen,
+    playback: player.playback,
+    playFor: player.playFor,
+    finishPlaying: () => player.playFor(Infinity),
+    finishSpeaking() {
+      endSpeech?.();
+      endSpeech = null;
+    },
+    isSpeaking: () => endSpeech !== null,
+  };
+
+  // Spreading `phone` would freeze its `services`.
+  return Object.assign(phone, user.controls, system.controls, controls);
+}

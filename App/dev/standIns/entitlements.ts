@@ -1,0 +1,74 @@
+import { type Entitlement, TRIAL_DAYS } from '@tapeko/data/entitlement';
+
+import type { EntitlementService, Offer } from '@app/services/entitlements';
+
+import type { Print } from './output';
+import {
+  createSwitchboard,
+  DEFAULT_SWITCHES,
+  type PhoneSwitches,
+  type Switchboard,
+  watchSwitch,
+} from './switches';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const DAYS_LEFT = {
+  none: null,
+  trial: TRIAL_DAYS,
+  yearly: 365,
+  lifetime: null,
+  expired: -1,
+};
+
+const OFFER: Offer = {
+  prices: [
+    { plan: 'yearly', amount: 19.99, currency: 'EUR' },
+    { plan: 'lifetime', amount: 59.99, currency: 'EUR' },
+  ],
+  pendingOrder: null,
+};
+
+export type FakeEntitlements = EntitlementService & {
+  setState(state: Entitlement['state']): void;
+  setNextPurchase(outcome: PhoneSwitches['nextPurchase']): void;
+};
+
+/** Starts on the first day of the trial, unless the switches say otherwise. */
+export function createFakeEntitlements(
+  switches: Switchboard = createSwitchboard(DEFAULT_SWITCHES),
+  print: Print = console.log,
+): FakeEntitlements {
+  const firstStart = Date.now();
+  const onStateChange = watchSwitch(switches, 'entitlement');
+
+  function current(): Entitlement {
+    const state = switches.get().entitlement;
+    const days = DAYS_LEFT[state];
+    if (days === null) return { state, expiresAt: null };
+    const expiry = new Date(firstStart + days * DAY_MS);
+    return { state, expiresAt: expiry.toISOString() };
+  }
+
+  return {
+    getEntitlement: async () => current(),
+    getOffer: async () => OFFER,
+    async purchase(plan) {
+      const { nextPurchase } = switches.get();
+      switches.set({ nextPurchase: 'succeeds' });
+      if (nextPurchase === 'fails') throw new Error('The purchase failed');
+      if (nextPurchase === 'cancelled') return 'cancelled';
+      switches.set({ entitlement: plan, ownedPlan: plan });
+      return 'purchased';
+    },
+    async restore() {
+      const { ownedPlan } = switches.get();
+      if (ownedPlan !== 'none') switches.set({ entitlement: ownedPlan });
+      return current();
+    },
+    onChange: listener => onStateChange(() => listener(current())),
+    openManagement: async () => print('Opened: subscription management'),
+    setState: entitlement => switches.set({ entitlement }),
+    setNextPurchase: nextPurchase => switches.set({ nextPurchase }),
+  };
+}

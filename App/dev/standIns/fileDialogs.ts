@@ -1,0 +1,55 @@
+import type { Services } from '@app/services';
+
+import { type Bytes, CACHE_FOLDER, type Disk, nameOf } from './disk';
+import type { Print } from './output';
+
+/** A file outside the app's folders, so it outlives a reinstall. */
+export type OutsideFile = { name: string; mimeType: string; bytes: Bytes };
+
+/** What the user does in the system's dialogs. Null or false means Cancel. */
+export type DialogUser = {
+  pick(): Promise<OutsideFile | null>;
+  save(file: OutsideFile): Promise<boolean>;
+  sendFile(file: OutsideFile): Promise<boolean>;
+  sendLink(url: string): Promise<boolean>;
+};
+
+export function createFileDialogs(
+  disk: Disk,
+  user: DialogUser,
+  print: Print,
+): Pick<Services, 'documents' | 'shareSheet'> {
+  async function copyOut(path: string, mimeType: string): Promise<OutsideFile> {
+    return { name: nameOf(path), mimeType, bytes: await disk.read(path) };
+  }
+
+  return {
+    documents: {
+      async pickZip(to) {
+        const file = await user.pick();
+        if (file) await disk.write(to, file.bytes);
+        return file !== null;
+      },
+      async saveZip(path) {
+        const saved = await user.save(await copyOut(path, 'application/zip'));
+        if (saved) print(`Saved: ${nameOf(path)}`);
+        return saved;
+      },
+    },
+    shareSheet: {
+      async sendFile(path, mimeType) {
+        if (!path.startsWith(`${CACHE_FOLDER}/`)) {
+          throw new Error('Other apps can read only the cache folder');
+        }
+        const sent = await user.sendFile(await copyOut(path, mimeType));
+        if (sent) print(`Sent: ${nameOf(path)}`);
+        return sent;
+      },
+      async sendLink(url) {
+        const sent = await user.sendLink(url);
+        if (sent) print(`Sent: ${url}`);
+        return sent;
+      },
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { type HeldTag, NfcError } from '@app/services/nfc';
+
+import type { PhoneSwitches, Switchboard } from './switches';
+import { encodeMessage, readTag, type SimulatedTag } from './tags';
+
+export function createHeldTag(
+  tag: SimulatedTag,
+  switches: Switchboard,
+): HeldTag {
+  const found = readTag(tag, switches.get().reading === 'always');
+
+  function takeSlip(): PhoneSwitches['slip'] {
+    const { slip } = switches.get();
+    switches.set({ slip: 'none' });
+    return slip;
+  }
+
+  return {
+    tag: found,
+
+    async write(message) {
+      if (found.access === 'unsupported') throw new NfcError('writeFailed');
+      if (tag.locked) throw new NfcError('readOnly');
+      // The capacity is unknown while formatting, so the title is left out.
+      const formats = found.access === 'unformatted';
+      const bytes = encodeMessage(formats ? { url: message.url } : message);
+      if (bytes.length > tag.capacity) throw new NfcError('tooSmall');
+
+      const slip = takeSlip();
+      if (slip !== 'unchanged') {
+        tag.format = 'ndef';
+        tag.bytes = slip === 'erased' ? [] : bytes;
+      }
+      if (slip !== 'none') throw new NfcError('writeFailed');
+      return formats ? null : readTag(tag).records;
+    },
+
+    async lock() {
+      if (tag.locked) return;
+      if (found.access !== 'writable' || !tag.lockable) {
+        throw new NfcError('notLockable');
+      }
+      const slip = takeSlip();
+      tag.locked = slip === 'none' || slip === 'written';
+      if (slip !== 'none') throw new NfcError('lockFailed');
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { MicrophoneService } from '@app/services/audio';
+
+import type { Print } from './output';
+import type { Switchboard } from './switches';
+
+export function createMicrophone(
+  switches: Switchboard,
+  print: Print,
+): MicrophoneService {
+  return {
+    isAllowed: async () => !switches.get().microphoneDenied,
+    request: async () => !switches.get().microphoneDenied,
+    openSettings: async () => print('Opened: microphone settings'),
+  };
+}

@@ -1,0 +1,33 @@
+import type { SecretsService, StorageService } from '@app/services/storage';
+
+import { requireSpace } from './disk';
+import type { Switchboard } from './switches';
+import type { Table } from './table';
+
+export function createStorage(
+  table: Table<string>,
+  switches: Switchboard,
+): StorageService {
+  return {
+    get: async key => (await table.get(key)) ?? null,
+    async getMany(keys) {
+      const values = await table.getMany(keys);
+      return Object.fromEntries(
+        keys.map((key, index) => [key, values[index] ?? null]),
+      );
+    },
+    keys: table.keys,
+    async set(entries) {
+      requireSpace(switches);
+      await table.setMany(Object.entries(entries));
+    },
+    remove: table.removeMany,
+  };
+}
+
+export function createSecrets(table: Table<string>): SecretsService {
+  return {
+    get: async key => (await table.get(key)) ?? null,
+    set: (key, value) => table.setMany([[key, value]]),
+  };
+}

@@ -1,0 +1,77 @@
+import type { Entitlement, Plan } from '@tapeko/data/entitlement';
+
+import type { NfcAvailability, NfcService } from '@app/services/nfc';
+import { createEmitter, type Subscribe } from '@app/services/subscription';
+
+/** What becomes of a tag that slips away. Each kind is reported as a failure. */
+export type Slip = 'unchanged' | 'erased' | 'written';
+
+/** The conditions that a test or the dev panel can put a phone in. */
+export type PhoneSwitches = {
+  /** Takes effect at the next launch. */
+  reading: NfcService['reading'];
+  nfc: NfcAvailability;
+  /** Spoils the next write or lock, then resets. */
+  slip: Slip | 'none';
+  /** No language has a voice, so the phone's default one speaks. */
+  noVoice: boolean;
+  speechFails: boolean;
+  offline: boolean;
+  microphoneDenied: boolean;
+  diskFull: boolean;
+  entitlement: Entitlement['state'];
+  /** Resets after one purchase. */
+  nextPurchase: 'succeeds' | 'fails' | 'cancelled';
+  /** What "Restore purchases" finds. A purchase sets it. */
+  ownedPlan: Plan | 'none';
+};
+
+export const DEFAULT_SWITCHES: PhoneSwitches = {
+  reading: 'always',
+  nfc: 'on',
+  slip: 'none',
+  noVoice: false,
+  speechFails: false,
+  offline: false,
+  microphoneDenied: false,
+  diskFull: false,
+  entitlement: 'trial',
+  nextPurchase: 'succeeds',
+  ownedPlan: 'none',
+};
+
+export type Switchboard<Switches = PhoneSwitches> = {
+  get(): Switches;
+  set(changes: Partial<Switches>): void;
+  subscribe: Subscribe;
+};
+
+export function createSwitchboard<Switches>(
+  initial: Switches,
+): Switchboard<Switches> {
+  const changed = createEmitter();
+  let current = initial;
+  return {
+    get: () => current,
+    set(changes) {
+      current = { ...current, ...changes };
+      changed.emit();
+    },
+    subscribe: changed.subscribe,
+  };
+}
+
+/** Reports each new position of one switch. */
+export function watchSwitch<Switches, Name extends keyof Switches>(
+  switches: Switchboard<Switches>,
+  name: Name,
+): Subscribe<Switches[Name]> {
+  return listener => {
+    let known = switches.get()[name];
+    return switches.subscribe(() => {
+      if (switches.get()[name] === known) return;
+      known = switches.get()[name];
+      listener(known);
+    });
+  };
+}

@@ -1,0 +1,80 @@
+import type { HostInstance } from 'react-native';
+
+import type { Services } from '@app/services';
+import type { Cue } from '@app/services/audio';
+import { createEmitter } from '@app/services/subscription';
+import type { AppPresence } from '@app/services/system';
+
+import type { Print } from './output';
+
+type SystemServices = Pick<
+  Services,
+  | 'crashReports'
+  | 'cueSounds'
+  | 'haptics'
+  | 'keepAwake'
+  | 'lifecycle'
+  | 'locale'
+  | 'screenReader'
+>;
+
+export type SystemControls = {
+  cues: Cue[];
+  vibrations: Cue[];
+  /** The views that were given the screen reader's focus. */
+  focused: HostInstance[];
+  /** The errors that were reported while reporting was on. */
+  crashes: unknown[];
+  isKeptAwake(): boolean;
+  setPresence(presence: AppPresence): void;
+  setLanguages(languages: string[]): void;
+};
+
+/** The services that do little but note what the app asked of them. */
+export function createSystem(print: Print): {
+  services: SystemServices;
+  controls: SystemControls;
+} {
+  const presenceChanged = createEmitter<AppPresence>();
+  let preferredLanguages = ['en-US'];
+  let keptAwake = false;
+  let reportsCrashes = false;
+
+  const controls: SystemControls = {
+    cues: [],
+    vibrations: [],
+    focused: [],
+    crashes: [],
+    isKeptAwake: () => keptAwake,
+    setPresence: presenceChanged.emit,
+    setLanguages(languages) {
+      preferredLanguages = languages;
+    },
+  };
+
+  const services: SystemServices = {
+    crashReports: {
+      setEnabled(enabled) {
+        reportsCrashes = enabled;
+      },
+      report(error) {
+        if (reportsCrashes) controls.crashes.push(error);
+      },
+    },
+    cueSounds: { play: async cue => void controls.cues.push(cue) },
+    haptics: { trigger: cue => void controls.vibrations.push(cue) },
+    keepAwake: {
+      set(awake) {
+        keptAwake = awake;
+      },
+    },
+    lifecycle: { onChange: presenceChanged.subscribe },
+    locale: { preferredLanguages: () => preferredLanguages },
+    screenReader: {
+      announce: async message => print(`Announced: ${message}`),
+      focus: view => void controls.focused.push(view),
+    },
+  };
+
+  return { services, controls };
+}

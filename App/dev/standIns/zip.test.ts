@@ -1,0 +1,36 @@
+import { createTestPhone } from './createTestPhone';
+
+const ignoreProgress = () => {};
+
+async function phoneWithZip() {
+  const phone = createTestPhone();
+  const { files, zip } = phone.services;
+  await files.makeFolder('/cache/stage/audio');
+  await files.writeText('/cache/stage/audio/soup.m4a', 'Lentil soup');
+  await files.writeText('/cache/stage/memos.json', '[]');
+  await zip.pack('/cache/stage', '/cache/backup.zip', ignoreProgress);
+  return phone;
+}
+
+test("a zip lists the folder's files from its root, with their sizes", async () => {
+  const { zip } = (await phoneWithZip()).services;
+
+  expect(await zip.list('/cache/backup.zip')).toEqual([
+    { path: 'audio/soup.m4a', size: 11, isFolder: false },
+    { path: 'memos.json', size: 2, isFolder: false },
+  ]);
+});
+
+test('only the named entries are unpacked', async () => {
+  const { files, zip } = (await phoneWithZip()).services;
+
+  await zip.unpack(
+    '/cache/backup.zip',
+    '/cache/out',
+    ['audio/soup.m4a'],
+    ignoreProgress,
+  );
+
+  expect(await files.readText('/cache/out/audio/soup.m4a')).toBe('Lentil soup');
+  expect(await files.exists('/cache/out/memos.json')).toBe(false);
+});

@@ -1,0 +1,54 @@
+import { unzipSync, type Zippable, zipSync } from 'fflate';
+
+import type { ZipEntry, ZipService } from '@app/services/files';
+
+import { type Disk, parentOf } from './disk';
+
+export function createZip(disk: Disk): ZipService {
+  return {
+    async pack(folder, zipPath, onProgress) {
+      if (!(await disk.isFolder(folder))) {
+        throw new Error(`ENOENT: No such folder: ${folder}`);
+      }
+      const paths = await disk.pathsIn(folder);
+      const contents: Zippable = {};
+      for (const [index, path] of paths.entries()) {
+        onProgress(index / paths.length);
+        if (await disk.isFolder(`${folder}/${path}`)) continue;
+        contents[path] = await disk.read(`${folder}/${path}`);
+      }
+      await disk.write(zipPath, zipSync(contents));
+      onProgress(1);
+    },
+
+    async list(zipPath) {
+      const entries: ZipEntry[] = [];
+      // The library lists an archive by offering each entry to a filter.
+      unzipSync(await disk.read(zipPath), {
+        filter({ name: path, originalSize: size }) {
+          entries.push({ path, size, isFolder: path.endsWith('/') });
+          return false;
+        },
+      });
+      return entries;
+    },
+
+    async unpack(zipPath, folder, entries, onProgress) {
+      const wanted = new Set(entries);
+      const files = Object.entries(
+        unzipSync(await disk.read(zipPath), {
+          filter: ({ name }) => wanted.has(name) && !name.endsWith('/'),
+        }),
+      );
+      for (const [index, [path, bytes]] of files.entries()) {
+        onProgress(index / files.length);
+        if (path.split('/').includes('..')) {
+          throw new Error(`${path} lies outside the folder`);
+        }
+        await disk.makeFolder(parentOf(`${folder}/${path}`));
+        await disk.write(`${folder}/${path}`, bytes);
+      }
+      onProgress(1);
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import { Platform } from 'react-native';
+
+import type { BuildSettings, Services } from '@app/services';
+
+import createCueSounds from './audio/createCueSounds';
+import createPlayer from './audio/createPlayer';
+import createRecorder from './audio/createRecorder';
+import microphone from './audio/microphone';
+import createNetwork from './createNetwork';
+import documents from './files/documents';
+import files from './files/files';
+import shareSheet from './files/shareSheet';
+import zip from './files/zip';
+import createNfc from './nfc/createNfc';
+import createSpeech from './speech/createSpeech';
+import createStorage from './storage/createStorage';
+import secrets from './storage/secrets';
+import withFileMirror from './storage/withFileMirror';
+import alerts from './system/alerts';
+import createCrashReports from './system/createCrashReports';
+import createLinks from './system/createLinks';
+import createScreenReader from './system/createScreenReader';
+import haptics from './system/haptics';
+import keepAwake from './system/keepAwake';
+import lifecycle from './system/lifecycle';
+import locale from './system/locale';
+
+/** An empty `sentryDsn` turns crash reports off. */
+type PhoneSettings = BuildSettings & { sentryDsn: string };
+
+export default function createPhoneServices({
+  sentryDsn,
+  ...build
+}: PhoneSettings): Omit<Services, 'entitlements'> {
+  const { isRecording, ...recorder } = createRecorder();
+  // The names are those of database files on users' phones.
+  const database = createStorage('storage');
+  const cache = createStorage('cache');
+
+  return {
+    build,
+    alerts,
+    cache,
+    crashReports: createCrashReports(sentryDsn, build.version),
+    cueSounds: createCueSounds(isRecording),
+    documents,
+    files,
+    haptics,
+    keepAwake,
+    lifecycle,
+    links: createLinks(),
+    locale,
+    microphone,
+    network: createNetwork(),
+    nfc: createNfc(),
+    player: createPlayer(),
+    recorder,
+    screenReader: createScreenReader(),
+    secrets,
+    shareSheet,
+    speech: createSpeech(locale, isRecording),
+    storage: Platform.OS === 'ios' ? withFileMirror(database, files) : database,
+    zip,
+  };
+}

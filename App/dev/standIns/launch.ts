@@ -1,4 +1,6 @@
 import type { Services } from '@app/services';
+import { createEmitter, type Emitter } from '@app/services/subscription';
+import type { AppPresence } from '@app/services/system';
 
 import { type AppProcess, createAppProcess } from './appProcess';
 import { createDisk, type DiskEntry } from './disk';
@@ -40,7 +42,6 @@ export type Hardware = {
   | 'entitlements'
   | 'haptics'
   | 'keepAwake'
-  | 'lifecycle'
   | 'locale'
   | 'player'
   | 'screenReader'
@@ -52,6 +53,7 @@ export type Launch = {
   reader: NfcReader;
   links: Links;
   recorder: Recorder;
+  presence: Emitter<AppPresence>;
   kill(): void;
 };
 
@@ -61,10 +63,23 @@ export function prepareLaunch(hardware: Hardware): Launch {
   const appProcess = createAppProcess();
   const { own } = appProcess;
 
+  const presence = createEmitter<AppPresence>();
+  // An iPhone's app is inactive under the system's scan sheet.
+  const sheet: SystemSheet = {
+    show(prompt) {
+      hardware.systemSheet.show(prompt);
+      presence.emit('inactive');
+    },
+    hide(error) {
+      hardware.systemSheet.hide(error);
+      presence.emit('active');
+    },
+  };
+
   // Owning the table stops a file operation halfway when the app is killed.
   const disk = createDisk(own(tables.disk), switches);
   const dialogs = createFileDialogs(disk, hardware.dialogUser, print);
-  const reader = createNfcReader(switches, hardware.systemSheet, print);
+  const reader = createNfcReader(switches, sheet, print);
   const links = createLinks(reader.isStarted, print);
   const recorder = createRecorder(hardware.soundInput, disk, switches);
   const speech = createSpeech(hardware.synthesizer, switches, print);
@@ -80,7 +95,7 @@ export function prepareLaunch(hardware: Hardware): Launch {
     files: own(createFiles(disk, switches)),
     haptics: own(hardware.haptics),
     keepAwake: own(hardware.keepAwake),
-    lifecycle: own(hardware.lifecycle),
+    lifecycle: own({ onChange: presence.subscribe }),
     links: own(links.service),
     locale: hardware.locale,
     microphone: own(createMicrophone(switches, print)),
@@ -106,5 +121,5 @@ export function prepareLaunch(hardware: Hardware): Launch {
     hardware.crashReports.setEnabled(false);
   }
 
-  return { services, appProcess, reader, links, recorder, kill };
+  return { services, appProcess, reader, links, recorder, presence, kill };
 }

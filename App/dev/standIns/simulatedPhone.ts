@@ -2,6 +2,7 @@ import { readContent } from '@tapeko/data/tags/content';
 
 import type { Services } from '@app/services';
 import type { NfcFailure } from '@app/services/nfc';
+import type { AppPresence } from '@app/services/system';
 
 import { createHeldTag } from './heldTag';
 import { type Hardware, prepareLaunch } from './launch';
@@ -20,6 +21,7 @@ export type SimulatedPhone = {
   /** Ends the wait for a tag, as lost contact or the iPhone's Cancel does. */
   failScan(failure: NfcFailure): void;
   interruptRecording(): void;
+  setPresence(presence: AppPresence): void;
   /** Kills the app. Its storage and files stay. */
   close(): void;
   /** Kills the app and erases all that it stored. */
@@ -69,6 +71,7 @@ export function createSimulatedPhone(hardware: Hardware): SimulatedPhone {
     isWaitingForTag: () => launch.reader.isWaiting(),
     failScan: failure => launch.reader.fail(failure),
     interruptRecording: () => launch.recorder.interrupt(),
+    setPresence: presence => launch.presence.emit(presence),
     close,
     async reinstall() {
       close();

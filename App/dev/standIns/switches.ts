@@ -8,7 +8,7 @@ export type Slip = 'unchanged' | 'erased' | 'written';
 
 /** The conditions that a test or the dev panel can put a phone in. */
 export type PhoneSwitches = {
-  /** Takes effect at the next launch. */
+  /** Change it only while the app is closed. */
   reading: NfcService['reading'];
   nfc: NfcAvailability;
   /** Spoils the next write or lock, then resets. */

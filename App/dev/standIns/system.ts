@@ -2,8 +2,6 @@ import type { HostInstance } from 'react-native';
 
 import type { Services } from '@app/services';
 import type { Cue } from '@app/services/audio';
-import { createEmitter } from '@app/services/subscription';
-import type { AppPresence } from '@app/services/system';
 
 import type { Print } from './output';
 
@@ -13,7 +11,6 @@ type SystemServices = Pick<
   | 'cueSounds'
   | 'haptics'
   | 'keepAwake'
-  | 'lifecycle'
   | 'locale'
   | 'screenReader'
 >;
@@ -26,7 +23,6 @@ export type SystemControls = {
   /** The errors that were reported while reporting was on. */
   crashes: unknown[];
   isKeptAwake(): boolean;
-  setPresence(presence: AppPresence): void;
   setLanguages(languages: string[]): void;
 };
 
@@ -35,7 +31,6 @@ export function createSystem(print: Print): {
   services: SystemServices;
   controls: SystemControls;
 } {
-  const presenceChanged = createEmitter<AppPresence>();
   let preferredLanguages = ['en-US'];
   let keptAwake = false;
   let reportsCrashes = false;
@@ -46,7 +41,6 @@ export function createSystem(print: Print): {
     focused: [],
     crashes: [],
     isKeptAwake: () => keptAwake,
-    setPresence: presenceChanged.emit,
     setLanguages(languages) {
       preferredLanguages = languages;
     },
@@ -68,7 +62,6 @@ export function createSystem(print: Print): {
         keptAwake = awake;
       },
     },
-    lifecycle: { onChange: presenceChanged.subscribe },
     locale: { preferredLanguages: () => preferredLanguages },
     screenReader: {
       announce: async message => print(`Announced: ${message}`),

@@ -1,0 +1,31 @@
+import type { Synthesizer } from '@dev/standIns/speech';
+
+const MS_PER_CHARACTER = 65;
+
+let silentReading: ReturnType<typeof setTimeout> | undefined;
+
+// Asking once makes the browser load its voices before they are needed.
+speechSynthesis.getVoices();
+
+/** A browser without voices stays silent for as long as reading would take. */
+export const synthesizer: Synthesizer = {
+  say(text, { lang, rate }, onEnd) {
+    if (speechSynthesis.getVoices().length === 0) {
+      silentReading = setTimeout(
+        onEnd,
+        (text.length * MS_PER_CHARACTER) / rate,
+      );
+      return;
+    }
+    const utterance = new SpeechSynthesisUtterance(text);
+    utterance.lang = lang;
+    utterance.rate = rate;
+    utterance.addEventListener('end', () => onEnd());
+    utterance.addEventListener('error', () => onEnd());
+    speechSynthesis.speak(utterance);
+  },
+  stop() {
+    clearTimeout(silentReading);
+    speechSynthesis.cancel();
+  },
+};

@@ -1,0 +1,49 @@
+import './frame.css';
+
+import type { ReactElement } from 'react';
+
+import App from '@app/App';
+
+import icon from '../../../assets/icon.svg';
+import { openApp, phone } from '../phone';
+import { display, PHONE_ID, previewSwitches, switches } from '../state';
+import useSwitchboard from '../useSwitchboard';
+import AlertDialog from './AlertDialog';
+import enlargeText from './enlargeText';
+import SystemScanSheet from './SystemScanSheet';
+
+export default function PhoneFrame(): ReactElement {
+  const { isAppOpen, launchCount, alerts, scanPrompt } =
+    useSwitchboard(display);
+  const { screenSize, textSize } = useSwitchboard(previewSwitches);
+  const { offline } = useSwitchboard(switches);
+  const [alert] = alerts;
+
+  return (
+    <main aria-label="Phone" className={`phone ${screenSize}`}>
+      <div className="status-bar" aria-hidden>
+        <span>Phone {PHONE_ID}</span>
+        <span>{offline ? 'Flight mode' : 'Wi-Fi'}</span>
+      </div>
+      {isAppOpen ? (
+        <div
+          className="app"
+          ref={textSize === 'double' ? enlargeText : undefined}
+          inert={alert !== undefined || scanPrompt !== null}
+        >
+          <App key={launchCount} services={phone.services} />
+        </div>
+      ) : (
+        <div className="home-screen">
+          <button onClick={openApp}>
+            <img src={icon} alt="" />
+            Open Tapeko
+          </button>
+          <p>The app is closed. A held tag can launch it.</p>
+        </div>
+      )}
+      {scanPrompt !== null && <SystemScanSheet prompt={scanPrompt} />}
+      {alert && <AlertDialog alert={alert} />}
+    </main>
+  );
+}

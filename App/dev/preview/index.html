@@ -1,0 +1,12 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Tapeko preview</title>
+  </head>
+  <body>
+    <div id="preview"></div>
+    <script type="module" src="./main.tsx"></script>
+  </body>
+</html>

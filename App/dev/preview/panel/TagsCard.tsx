@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+
+import { blankTag } from '@dev/standIns/tags';
+
+import { holdTag } from '../phone';
+import { addTag, selfSaving, tagShelf } from '../tagShelf';
+import useSwitchboard from '../useSwitchboard';
+import Card from './Card';
+import describeTag from './describeTag';
+import TagFromBytesForm from './TagFromBytesForm';
+import useScrollToEnd from './useScrollToEnd';
+
+export default function TagsCard(): ReactElement {
+  const { tags } = useSwitchboard(tagShelf);
+  const list = useScrollToEnd<HTMLOListElement>(tags.length);
+
+  return (
+    <Card title="Tags">
+      <ol ref={list} className="tags">
+        {tags.map((tag, index) => {
+          const { kind, content } = describeTag(tag);
+          return (
+            <li
+              key={tag.uid}
+              className="row"
+              title={`UID ${tag.uid}, ${tag.bytes.length} of ${tag.capacity} bytes`}
+            >
+              <div>
+                <strong>
+                  {kind}
+                  {tag.locked && ', locked'}
+                </strong>
+                <small>{content}</small>
+              </div>
+              <button onClick={() => holdTag(selfSaving(tag, index))}>
+                Hold tag {index + 1}
+              </button>
+            </li>
+          );
+        })}
+      </ol>
+      <button className="primary" onClick={() => addTag(blankTag())}>
+        New blank tag
+      </button>
+      <TagFromBytesForm />
+    </Card>
+  );
+}

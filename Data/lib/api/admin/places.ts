@@ -13,9 +13,14 @@ export const languageSchema = z
   .refine(code => normalizeLanguage(code) !== null, NO_LANGUAGE)
   .overwrite(code => normalizeLanguage(code) ?? code);
 
-export const venueNameSchema = textSchema.trim().min(1).max(200);
-export const placeTitleSchema = textSchema.trim().min(1).max(300);
-export const placeTextSchema = textSchema.trim().min(1).max(20_000);
+const proseSchema = textSchema
+  .overwrite(text => text.replace(/\r\n?/g, '\n'))
+  .trim()
+  .min(1);
+
+export const venueNameSchema = proseSchema.max(200);
+export const placeTitleSchema = proseSchema.max(300);
+export const placeTextSchema = proseSchema.max(20_000);
 
 /** An item in all its languages. */
 export const placeItemSchema = z.object({

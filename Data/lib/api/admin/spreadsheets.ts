@@ -17,11 +17,15 @@ export const importReportSchema = z.object({
   created: z.int(),
   updated: z.int(),
   languages: z.array(z.string()),
+  /** Languages that the items have and the file lacks. They stay as they were. */
+  keptLanguages: z.array(z.string()),
   ignoredColumns: z.array(z.string()),
   missingTranslations: z.array(
     z.object({ row: z.int(), id: z.string(), columns: z.array(z.string()) }),
   ),
-  items: z.array(z.object({ id: z.string(), url: z.string() })),
+  items: z.array(
+    z.object({ id: z.string(), active: z.boolean(), url: z.string() }),
+  ),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;
 

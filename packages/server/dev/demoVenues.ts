@@ -1,0 +1,22 @@
+import { readFile } from 'node:fs/promises';
+
+import { openDatabase } from '../lib/database/connection';
+import { migrateDatabase } from '../lib/database/migrate';
+import { importSheet } from '../lib/spreadsheets/import';
+import { readSheet } from '../lib/spreadsheets/sheet';
+
+const VENUES = [
+  { venueId: 'harbour-museum', venueName: 'Harbour Museum' },
+  { venueId: 'quay-kitchen', venueName: 'Quay Kitchen' },
+];
+
+export async function seedDemoVenues(databaseUrl: string): Promise<void> {
+  await migrateDatabase(databaseUrl);
+  const database = openDatabase(databaseUrl, 1);
+  for (const venue of VENUES) {
+    const path = new URL(`venues/${venue.venueId}.csv`, import.meta.url);
+    const sheet = await readSheet(await readFile(path));
+    await importSheet(database, sheet, { ...venue, dryRun: false });
+  }
+  await database.$client.end();
+}

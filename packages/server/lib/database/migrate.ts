@@ -1,0 +1,27 @@
+import { fileURLToPath } from 'node:url';
+
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+const migrationsFolder = fileURLToPath(
+  new URL('../../migrations', import.meta.url),
+);
+
+/** Instances that start together take turns. The lock ends with the session. */
+export async function migrateDatabase(url: string): Promise<void> {
+  const client = new pg.Client({
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+  });
+  await client.connect().catch(error => {
+    const cause = error.message || error.code;
+    throw new Error(`DATABASE_URL: Cannot connect to PostgreSQL (${cause})`);
+  });
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle(client), { migrationsFolder });
+  } finally {
+    await client.end();
+  }
+}

@@ -1,0 +1,54 @@
+import { Router } from 'express';
+
+import { linkPath } from '@tapeko/data/links';
+
+import type { Context } from '../context';
+import { createPageSender, pageHeaders } from '../pages/send';
+import type { Settings } from '../settings';
+
+function appleAssociation({ APPLE_TEAM_ID, APP_IDS }: Settings): object {
+  const appIDs = APP_IDS.map(id => `${APPLE_TEAM_ID}.${id}`);
+  const components = (['memo', 'share', 'place'] as const).map(kind => ({
+    '/': `/${linkPath({ kind, id: '*' })}`,
+  }));
+  const details = APPLE_TEAM_ID ? [{ appIDs, components }] : [];
+  return { applinks: { details } };
+}
+
+function androidAssociation({
+  ANDROID_CERT_SHA256,
+  APP_IDS,
+}: Settings): object {
+  if (!ANDROID_CERT_SHA256) return [];
+  return APP_IDS.map(id => ({
+    relation: ['delegate_permission/common.handle_all_urls'],
+    target: {
+      namespace: 'android_app',
+      package_name: id,
+      sha256_cert_fingerprints: ANDROID_CERT_SHA256,
+    },
+  }));
+}
+
+/** What makes a tag open the app, and what a personal tag shows without it. */
+export function linkRoutes({ settings }: Context): Router {
+  const router = Router();
+  const sendPage = createPageSender(settings);
+
+  router.get(
+    '/.well-known/apple-app-site-association',
+    (_request, response) => {
+      response.json(appleAssociation(settings));
+    },
+  );
+
+  router.get('/.well-known/assetlinks.json', (_request, response) => {
+    response.json(androidAssociation(settings));
+  });
+
+  router.get('/m/:token', pageHeaders, (_request, response) => {
+    sendPage(response, { template: 'notice', notice: 'memoTag' });
+  });
+
+  return router;
+}

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+
+import {
+  orderRecordSchema,
+  orderRecordsQuerySchema,
+  orderRecordsSchema,
+} from '@tapeko/data/api/admin/orders';
+import {
+  placeItemInputSchema,
+  placeItemsQuerySchema,
+  placeItemsSchema,
+  taggedPlaceItemSchema,
+} from '@tapeko/data/api/admin/places';
+import {
+  importQuerySchema,
+  importReportSchema,
+} from '@tapeko/data/api/admin/spreadsheets';
+import {
+  usageCountsSchema,
+  usageQuerySchema,
+} from '@tapeko/data/api/admin/usage';
+
+import { json, type Operation } from './operation';
+
+const XLSX =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+const operations: Operation[] = [
+  {
+    method: 'get',
+    path: '/admin/places',
+    summary: 'List items, inactive ones too',
+    query: placeItemsQuerySchema,
+    answer: json(placeItemsSchema),
+  },
+  {
+    method: 'get',
+    path: '/admin/places/{id}',
+    summary: 'Read an item in all its languages',
+    answer: json(taggedPlaceItemSchema),
+    refusals: [404],
+  },
+  {
+    method: 'put',
+    path: '/admin/places/{id}',
+    summary: 'Create or replace an item',
+    body: json(placeItemInputSchema),
+    answer: json(taggedPlaceItemSchema),
+  },
+  {
+    method: 'delete',
+    path: '/admin/places/{id}',
+    summary: 'Deactivate an item',
+    status: 204,
+    refusals: [404],
+  },
+  {
+    method: 'post',
+    path: '/admin/venues/{venueId}/import',
+    summary: 'Import a spreadsheet, all of it or nothing',
+    query: importQuerySchema,
+    body: { 'text/csv': z.file(), [XLSX]: z.file() },
+    answer: json(importReportSchema),
+    refusals: [409, 413, 422],
+  },
+  {
+    method: 'get',
+    path: '/admin/venues/{venueId}/export',
+    summary: 'Export a venue with the address for each tag',
+    answer: { 'text/csv': z.string() },
+    refusals: [404],
+  },
+  {
+    method: 'delete',
+    path: '/admin/shares/{shareId}',
+    summary: 'Take a share down',
+    status: 204,
+    refusals: [404],
+  },
+  {
+    method: 'get',
+    path: '/admin/orders',
+    summary: 'List orders',
+    query: orderRecordsQuerySchema,
+    answer: json(orderRecordsSchema),
+  },
+  {
+    method: 'post',
+    path: '/admin/orders/{reference}/paid',
+    summary: 'Mark an order paid',
+    answer: json(orderRecordSchema),
+    refusals: [404],
+  },
+  {
+    method: 'post',
+    path: '/admin/orders/{reference}/refunded',
+    summary: 'Mark an order refunded',
+    answer: json(orderRecordSchema),
+    refusals: [404],
+  },
+  {
+    method: 'get',
+    path: '/admin/usage',
+    summary: 'Read the daily usage counts',
+    query: usageQuerySchema,
+    answer: json(usageCountsSchema),
+  },
+];
+
+export const ADMIN_OPERATIONS = operations.map((operation): Operation => ({
+  ...operation,
+  token: 'admin',
+}));

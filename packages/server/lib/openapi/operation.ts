@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+/** A body's schema for each content type. */
+export type Content = Record<string, z.ZodType>;
+
+export type Operation = {
+  method: 'get' | 'post' | 'put' | 'delete';
+  path: string;
+  summary: string;
+  token?: 'device' | 'admin';
+  query?: z.ZodObject;
+  headers?: z.ZodObject;
+  body?: Content;
+  /** 200 unless given. */
+  status?: number;
+  answer?: Content;
+  /** The refusals that are particular to this operation. */
+  refusals?: number[];
+};
+
+export const PAGE: Content = { 'text/html': z.string() };
+
+export function json(schema: z.ZodType): Content {
+  return { 'application/json': schema };
+}

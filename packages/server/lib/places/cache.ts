@@ -1,0 +1,43 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+
+import type { PlaceItem } from '@tapeko/data/api/admin/places';
+
+import type { Queries } from '../database/connection';
+import { places } from '../database/schema';
+
+/** How long an edit made on another instance can stay unseen here. */
+const FRESH_MS = 1500;
+const MAX_ITEMS = 2000;
+
+export type PlaceCache = {
+  findActive: (id: string) => Promise<PlaceItem | undefined>;
+  /** Call it after an edit, which then shows at once on this instance. */
+  clear: () => void;
+};
+
+export function createPlaceCache(database: Queries): PlaceCache {
+  const query = database
+    .select()
+    .from(places)
+    .where(and(eq(places.id, sql.placeholder('id')), eq(places.active, true)))
+    .prepare('active_place');
+
+  // It holds promises, so visitors share a query under way, and a query that
+  // began before an edit cannot put the old text back after it.
+  const lookups = new LRUCache<string, Promise<PlaceItem | undefined>>({
+    max: MAX_ITEMS,
+    ttl: FRESH_MS,
+    memoMethod: async id => {
+      try {
+        const [item] = await query.execute({ id });
+        return item;
+      } catch (error) {
+        lookups.delete(id);
+        throw error;
+      }
+    },
+  });
+
+  return { findActive: id => lookups.memo(id), clear: () => lookups.clear() };
+}

@@ -1,0 +1,73 @@
+import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+
+import type { PlaceItem } from '@tapeko/data/api/admin/places';
+import type { Page, PageQuery } from '@tapeko/data/api/paging';
+
+import type { Queries } from '../database/connection';
+import { toPage } from '../database/paging';
+import { places } from '../database/schema';
+
+type ItemFilter = PageQuery & { venueId?: string; onlyActive?: boolean };
+
+export async function findItem(
+  database: Queries,
+  id: string,
+): Promise<PlaceItem | undefined> {
+  const [item] = await database.select().from(places).where(eq(places.id, id));
+  return item;
+}
+
+export async function listItems(
+  database: Queries,
+  { venueId, onlyActive, after, limit }: ItemFilter,
+): Promise<Page<PlaceItem>> {
+  const rows = await database
+    .select()
+    .from(places)
+    .where(
+      and(
+        venueId ? eq(places.venueId, venueId) : undefined,
+        onlyActive ? eq(places.active, true) : undefined,
+        after ? gt(places.id, after) : undefined,
+      ),
+    )
+    .orderBy(places.id)
+    .limit(limit + 1);
+  return toPage(rows, limit, item => item.id);
+}
+
+/** Returns how many were saved. A stored item that fails `replaceIf` stays. */
+export async function saveItems(
+  database: Queries,
+  items: PlaceItem[],
+  replaceIf?: SQL,
+): Promise<number> {
+  const { rowCount } = await database
+    .insert(places)
+    .values(items)
+    .onConflictDoUpdate({
+      target: places.id,
+      setWhere: replaceIf,
+      set: {
+        venueId: sql`excluded.venue_id`,
+        venueName: sql`excluded.venue_name`,
+        title: sql`excluded.title`,
+        text: sql`excluded.text`,
+        defaultLang: sql`excluded.default_lang`,
+        active: sql`excluded.active`,
+      },
+    });
+  return rowCount ?? 0;
+}
+
+/** Returns whether the item exists. */
+export async function deactivateItem(
+  database: Queries,
+  id: string,
+): Promise<boolean> {
+  const { rowCount } = await database
+    .update(places)
+    .set({ active: false })
+    .where(eq(places.id, id));
+  return rowCount === 1;
+}

@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { createServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import type { RequestHandler } from 'express';
+import type { Logger } from 'pino';
+
+import { createApp } from './app';
+import { openDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import { createPlaceCache } from './places/cache';
+import type { Settings } from './settings';
+
+const SHUTDOWN_GRACE_MS = 10_000;
+const SILENT_CLIENT_MS = 120_000;
+/** Longer than a load balancer's usual minute, so that it hangs up first. */
+const KEEP_ALIVE_MS = 65_000;
+
+export type RunningServer = { port: number; stop: () => Promise<void> };
+
+/** Lets requests under way finish, and closes each connection once it idles. */
+async function closeGracefully(server: Server): Promise<void> {
+  const sweep = setInterval(() => server.closeIdleConnections(), 50);
+  const deadline = setTimeout(
+    () => server.closeAllConnections(),
+    SHUTDOWN_GRACE_MS,
+  );
+  await once(server.close(), 'close');
+  clearInterval(sweep);
+  clearTimeout(deadline);
+}
+
+/** Migrates, then listens. `middleware` runs before every route. */
+export async function startServer(
+  settings: Settings,
+  log: Logger,
+  middleware: RequestHandler[] = [],
+): Promise<RunningServer> {
+  await migrateDatabase(settings.DATABASE_URL);
+  const database = openDatabase(settings.DATABASE_URL, 10);
+  const audioDatabase = openDatabase(settings.DATABASE_URL, 5);
+  const placeCache = createPlaceCache(database);
+  const context = { settings, database, audioDatabase, placeCache };
+
+  const server = createServer(createApp(context, log, middleware));
+  server.timeout = SILENT_CLIENT_MS;
+  server.keepAliveTimeout = KEEP_ALIVE_MS;
+  await once(server.listen(settings.PORT, settings.HOST), 'listening');
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    async stop() {
+      await closeGracefully(server);
+      await Promise.all([database.$client.end(), audioDatabase.$client.end()]);
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import { MAX_PLACE_LANGUAGES } from '@tapeko/data/api/admin/places';
+import type { Fault } from '@tapeko/data/api/admin/spreadsheets';
+import { normalizeLanguage } from '@tapeko/data/languages';
+
+import { MAX_COLUMNS, MAX_HEADER_ROW } from './limits';
+import { refuseFaults, type Row, unreadable } from './table';
+
+export const NO_HEADER = `No header in the first ${MAX_HEADER_ROW} rows. It needs the columns id, title_<lang> and text_<lang>, such as title_en.`;
+
+const TRANSLATION = /^(title|text)(?:[\s_.:([-]+(.*?)[)\]]?)?$/;
+const MAX_NAME_LENGTH = 100;
+
+const languageNames = new Intl.DisplayNames('en', {
+  type: 'language',
+  fallback: 'none',
+});
+
+export type Column = { name: string } & (
+  | { field: 'id' | 'active' | 'url' | 'unnamed' | 'other' | 'badLanguage' }
+  | { field: 'title' | 'text'; lang: string }
+);
+
+export type Header = { columns: Column[]; languages: string[] };
+
+function toColumn(cell: Row['cells'][number]): Column {
+  const written = String(cell).trim().slice(0, MAX_NAME_LENGTH);
+  const name = written.toLowerCase();
+  if (name === '') return { name, field: 'unnamed' };
+  if (name === 'id' || name === 'active' || name === 'url') {
+    return { name, field: name };
+  }
+
+  const [, field, code = ''] = TRANSLATION.exec(name) ?? [];
+  if (field !== 'title' && field !== 'text') {
+    return { name: written, field: 'other' };
+  }
+  // A country's code, such as `jp` or `gr`, would never match a visitor.
+  const lang = normalizeLanguage(code.replace(/\s+/g, '-'));
+  return lang && languageNames.of(lang)
+    ? { name: `${field}_${lang}`, field, lang }
+    : { name: written, field: 'badLanguage' };
+}
+
+export function isHeader(cells: Row['cells']): boolean {
+  const fields = cells.slice(0, MAX_COLUMNS).map(cell => toColumn(cell).field);
+  return (
+    fields.includes('id') &&
+    (fields.includes('title') || fields.includes('text'))
+  );
+}
+
+export function findHeader(rows: Row[]): Row | undefined {
+  return rows.find(row => row.number <= MAX_HEADER_ROW && isHeader(row.cells));
+}
+
+function findFault(column: Column, columns: Column[]): string | undefined {
+  if (column.field === 'other' || column.field === 'unnamed') return undefined;
+  if (column.field === 'badLanguage') {
+    return 'End the name with a language tag, as in text_ja or text_pt-BR';
+  }
+  if (columns.find(({ name }) => name === column.name) !== column) {
+    return 'This column is there twice';
+  }
+  if (!('lang' in column)) return undefined;
+
+  const partner = `${column.field === 'text' ? 'title' : 'text'}_${column.lang}`;
+  const hasPartner = columns.some(({ name }) => name === partner);
+  return hasPartner ? undefined : `The column ${partner} is missing`;
+}
+
+export function readHeader(row: Row): Header {
+  const columns = row.cells.slice(0, MAX_COLUMNS).map(toColumn);
+  refuseFaults(
+    columns.flatMap((column): Fault[] => {
+      const message = findFault(column, columns);
+      return message ? [{ row: row.number, column: column.name, message }] : [];
+    }),
+  );
+
+  const languages = columns.flatMap(column =>
+    column.field === 'text' ? [column.lang] : [],
+  );
+  if (languages.length > MAX_PLACE_LANGUAGES) {
+    throw unreadable(`There are more than ${MAX_PLACE_LANGUAGES} languages.`);
+  }
+  return { columns, languages };
+}

@@ -1,0 +1,42 @@
+import type { ImportReport } from '@tapeko/data/api/admin/spreadsheets';
+import { linkUrl } from '@tapeko/data/links';
+
+import type { Column } from './header';
+import type { ImportedItem } from './import';
+import type { Entry, Sheet } from './sheet';
+
+function emptyColumns(entry: Entry, columns: Column[]): string[] {
+  return columns
+    .filter(column => 'lang' in column && !entry[column.field][column.lang])
+    .map(column => column.name);
+}
+
+export function reportImport(
+  { columns, languages, entries }: Sheet,
+  items: ImportedItem[],
+  origin: string,
+): Omit<ImportReport, 'dryRun'> {
+  const created = items.filter(item => item.isNew).length;
+  const allLanguages = new Set(items.flatMap(item => item.languages));
+  return {
+    created,
+    updated: items.length - created,
+    languages,
+    keptLanguages: [...allLanguages].filter(lang => !languages.includes(lang)),
+    ignoredColumns: columns
+      .filter(column => column.field === 'other')
+      .map(column => column.name),
+    missingTranslations: entries
+      .map(entry => ({
+        row: entry.row,
+        id: entry.id,
+        columns: emptyColumns(entry, columns),
+      }))
+      .filter(missing => missing.columns.length > 0),
+    items: items.map(({ id, active }) => ({
+      id,
+      active,
+      url: linkUrl({ kind: 'place', id }, origin),
+    })),
+  };
+}

@@ -1,3 +1,5 @@
+import { strToU8, zipSync } from 'fflate';
+
 import { createTestPhone } from './createTestPhone';
 
 const ignoreProgress = () => {};
@@ -33,4 +35,21 @@ test('only the named entries are unpacked', async () => {
 
   expect(await files.readText('/cache/out/audio/soup.m4a')).toBe('Lentil soup');
   expect(await files.exists('/cache/out/memos.json')).toBe(false);
+});
+
+test('a zip with one changed byte is refused', async () => {
+  const phone = createTestPhone();
+  const bytes = zipSync({ 'dose.m4a': strToU8('Take 1') }, { level: 0 });
+  bytes[Buffer.from(bytes).indexOf('Take 1') + 5] += 1;
+  phone.pickNext({ name: 'backup.zip', mimeType: 'application/zip', bytes });
+  await phone.services.documents.pickZip('/cache/backup.zip');
+
+  const unpacking = phone.services.zip.unpack(
+    '/cache/backup.zip',
+    '/cache/out',
+    ['dose.m4a'],
+    ignoreProgress,
+  );
+
+  await expect(unpacking).rejects.toThrow('damaged');
 });

@@ -3,6 +3,7 @@ import { unzipSync, type Zippable, zipSync } from 'fflate';
 import type { ZipEntry, ZipService } from '@app/services/files';
 
 import { type Disk, parentOf } from './disk';
+import { checksumOf, listedChecksums } from './zipChecksums';
 
 export function createZip(disk: Disk): ZipService {
   return {
@@ -35,15 +36,20 @@ export function createZip(disk: Disk): ZipService {
 
     async unpack(zipPath, folder, entries, onProgress) {
       const wanted = new Set(entries);
+      const zip = await disk.read(zipPath);
       const files = Object.entries(
-        unzipSync(await disk.read(zipPath), {
+        unzipSync(zip, {
           filter: ({ name }) => wanted.has(name) && !name.endsWith('/'),
         }),
       );
+      const checksums = listedChecksums(zip);
       for (const [index, [path, bytes]] of files.entries()) {
         onProgress(index / files.length);
         if (path.split('/').includes('..')) {
           throw new Error(`${path} lies outside the folder`);
+        }
+        if (!checksums.has(checksumOf(bytes))) {
+          throw new Error(`${path} is damaged`);
         }
         await disk.makeFolder(parentOf(`${folder}/${path}`));
         await disk.write(`${folder}/${path}`, bytes);

@@ -74,6 +74,7 @@ export class DevPanel {
   }
 
   async press(name: string) {
+    await this.region.page().bringToFront();
     await this.region.getByRole('button', { name, exact: true }).click();
   }
 

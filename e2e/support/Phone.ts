@@ -35,6 +35,8 @@ export class Phone {
   }
 
   async press(name: string | RegExp) {
+    // Chromium slows down a tab that lies behind the other phone's.
+    await this.page.bringToFront();
     await this.button(name).click();
   }
 

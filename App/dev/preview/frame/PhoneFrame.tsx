@@ -10,6 +10,7 @@ import { display, PHONE_ID, previewSwitches, switches } from '../state';
 import useSwitchboard from '../useSwitchboard';
 import AlertDialog from './AlertDialog';
 import enlargeText from './enlargeText';
+import { SCREEN_SIZES } from './screen';
 import SystemScanSheet from './SystemScanSheet';
 
 export default function PhoneFrame(): ReactElement {
@@ -20,7 +21,11 @@ export default function PhoneFrame(): ReactElement {
   const [alert] = alerts;
 
   return (
-    <main aria-label="Phone" className={`phone ${screenSize}`}>
+    <main
+      aria-label="Phone"
+      className={`phone ${screenSize}`}
+      style={SCREEN_SIZES[screenSize]}
+    >
       <div className="status-bar" aria-hidden>
         <span>Phone {PHONE_ID}</span>
         <span>{offline ? 'Flight mode' : 'Wi-Fi'}</span>

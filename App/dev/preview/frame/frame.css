@@ -3,17 +3,10 @@
   display: flex;
   flex: none;
   flex-direction: column;
-  width: 390px;
-  height: 844px;
   overflow: clip;
   border-radius: 24px;
   background: light-dark(#f2f2f6, #000000);
   box-shadow: 0 0 0 6px light-dark(#1c1c1e, #55555a);
-
-  &.small {
-    width: 320px;
-    height: 568px;
-  }
 }
 
 .status-bar {

@@ -79,3 +79,17 @@ export async function createScratchDatabase(): Promise<ScratchDatabase> {
     },
   };
 }
+
+/** Drops the database afterwards, even if a failure left a server using it. */
+export async function withScratchDatabase(
+  work: (database: ScratchDatabase) => Promise<void>,
+): Promise<void> {
+  const database = await createScratchDatabase();
+  try {
+    await work(database);
+  } finally {
+    await database.allowConnections(false);
+    await database.cutConnections();
+    await database.drop();
+  }
+}

@@ -24,7 +24,12 @@ export const importReportSchema = z.object({
     z.object({ row: z.int(), id: z.string(), columns: z.array(z.string()) }),
   ),
   items: z.array(
-    z.object({ id: z.string(), active: z.boolean(), url: z.string() }),
+    z.object({
+      id: z.string(),
+      defaultLang: z.string(),
+      active: z.boolean(),
+      url: z.string(),
+    }),
   ),
 });
 export type ImportReport = z.infer<typeof importReportSchema>;

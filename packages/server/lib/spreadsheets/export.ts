@@ -16,7 +16,7 @@ function toCsv(rows: string[][]): string {
   return `${Papa.unparse(rows, options)}\r\n`;
 }
 
-/** Default languages come first: a new venue takes its own from there. */
+/** Default languages first, then the others by their tags. */
 export async function venueLanguages(
   database: Queries,
   venueId: string,

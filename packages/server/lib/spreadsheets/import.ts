@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
+import { closestLanguage } from '@tapeko/data/languages';
 
 import {
   type Database,
@@ -18,10 +19,20 @@ const BATCH_SIZE = 500;
 
 export type ImportedItem = {
   id: string;
+  defaultLang: string;
   active: boolean;
   isNew: boolean;
   languages: string[];
 };
+
+/** One that every row has. English helps the most visitors from abroad. */
+function chooseDefaultLanguage({ languages, entries }: Sheet): string {
+  const complete = languages.filter(lang =>
+    entries.every(({ title, text }) => title[lang] && text[lang]),
+  );
+  const candidates = complete.length > 0 ? complete : languages;
+  return closestLanguage('en', candidates) ?? candidates[0] ?? 'en';
+}
 
 /** What a new item starts from: the name and language of the venue's others. */
 async function blankItem(
@@ -31,8 +42,8 @@ async function blankItem(
 ): Promise<PlaceItem> {
   const { items } = await listItems(transaction, { venueId, limit: 1 });
   const name = venueName ?? items[0]?.venueName;
-  const defaultLang = items[0]?.defaultLang ?? sheet.languages[0];
-  if (!name || !defaultLang) {
+  const defaultLang = items[0]?.defaultLang ?? chooseDefaultLanguage(sheet);
+  if (!name) {
     throw new HttpError(400, 'query.venueName: A new venue needs a name.');
   }
   const content = { title: {}, text: {}, active: true };
@@ -99,6 +110,7 @@ export function importSheet(
         faults.push(...checkItem(item, entry.row, options.venueId));
         imported.push({
           id: item.id,
+          defaultLang: item.defaultLang,
           active: item.active,
           isNew: before === blank,
           languages: Object.keys(item.text),

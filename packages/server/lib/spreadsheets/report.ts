@@ -33,8 +33,9 @@ export function reportImport(
         columns: emptyColumns(entry, columns),
       }))
       .filter(missing => missing.columns.length > 0),
-    items: items.map(({ id, active }) => ({
+    items: items.map(({ id, defaultLang, active }) => ({
       id,
+      defaultLang,
       active,
       url: linkUrl({ kind: 'place', id }, origin),
     })),

@@ -1,0 +1,112 @@
+import assert from 'node:assert/strict';
+import { randomBytes, randomInt } from 'node:crypto';
+
+import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
+
+import { MB } from '../../lib/http/body';
+import { MAX_CELLS, MAX_FILE_BYTES } from '../../lib/spreadsheets/limits';
+import type { ScratchDatabase } from '../postgres';
+import type { Client } from '../testing/client';
+import { placeItem, SOUP } from '../testing/samples';
+import { spawnServer } from '../testing/serverProcess';
+import { sendEndlessly } from '../testing/slowRequests';
+import { rowXml, workbook } from '../testing/workbook';
+
+const MEMORY_CAP_MB = 512;
+const DAMAGED_RECORDINGS = 1000;
+const HEADER = 'id,title_en,text_en\n';
+
+type Attempt = () => Promise<Response | number>;
+
+function fullCsv(filler: string): Buffer {
+  const file = Buffer.alloc(MAX_FILE_BYTES, filler);
+  file.write(HEADER);
+  return file;
+}
+
+/** Sets the last file's unpacked size in the zip's directory to 100 bytes. */
+function understateSize(zip: Buffer): Buffer {
+  const copy = Buffer.from(zip);
+  copy.writeUInt32LE(100, copy.lastIndexOf('PK\x01\x02') + 24);
+  return copy;
+}
+
+/** Makes a table in the recording claim two billion entries. */
+function overstateCount(table: string, countOffset: number): Buffer {
+  const copy = Buffer.from(SOUP);
+  copy.writeUInt32BE(0x7fffffff, copy.indexOf(table) + countOffset);
+  return copy;
+}
+
+function attempts(device: Client): Record<string, Attempt> {
+  const admin = device.asAdmin();
+  const put = (body: string): Promise<Response> =>
+    admin.send('PUT', '/admin/places/a', body);
+  const load = (file: string | Buffer): Promise<Response> =>
+    admin.importVenue('museum', file);
+  const packed = workbook(' '.repeat(400 * MB));
+  const manyKeys = Array.from({ length: 60_000 }, (_, key) => [key, 'x']);
+
+  return {
+    'endless JSON': () => sendEndlessly(device, 'POST', '/events'),
+    'endless upload': () => sendEndlessly(device, 'POST', '/shares'),
+    'endless import': () =>
+      sendEndlessly(admin, 'POST', '/admin/venues/a/import'),
+    'JSON nested 500,000 deep': () =>
+      put('['.repeat(500_000) + ']'.repeat(500_000)),
+    'item with 60,000 languages': () =>
+      put(JSON.stringify(placeItem({ text: Object.fromEntries(manyKeys) }))),
+    'upload of 50 MB': () => device.upload({ audio: Buffer.alloc(50 * MB) }),
+    'upload of noise': () =>
+      device.upload({ audio: randomBytes(MAX_UPLOAD_BYTES) }),
+    'm4a with endless formats': () =>
+      device.upload({ audio: overstateCount('stsd', 8) }),
+    'CSV of noise': () => load(randomBytes(MAX_FILE_BYTES)),
+    'CSV of commas': () => load(fullCsv(',')),
+    'CSV of quotation marks': () => load(fullCsv('"')),
+    'CSV of stray quotation marks': () => load(fullCsv('"a')),
+    'CSV of one cell': () => load(fullCsv('a')),
+    'CSV of empty rows': () => load(HEADER + '\n'.repeat(MAX_CELLS - 10)),
+    'CSV of one wide row': () => load(HEADER + '"a",'.repeat(MAX_CELLS - 10)),
+    'xlsx that unpacks to 400 MB': () => load(packed),
+    'the same, claiming 100 bytes': () => load(understateSize(packed)),
+    'xlsx with a far corner cell': () =>
+      load(workbook(rowXml([...Array(16_000).fill(''), 'x'], 1_000_000))),
+  };
+}
+
+/** Damage that spares the structure passes, but none may break the server. */
+async function uploadDamagedRecordings(device: Client): Promise<void> {
+  const metadata = SOUP.indexOf('moov');
+  for (let count = 0; count < DAMAGED_RECORDINGS; count += 1) {
+    const audio = Buffer.from(SOUP);
+    const at = metadata + randomInt(SOUP.readUInt32BE(metadata - 4) - 8);
+    audio.fill(count % 2 ? randomBytes(4) : 0, at, at + 4);
+    const response = await device.upload({ audio });
+    assert.ok([201, 415].includes(response.status), await response.text());
+  }
+}
+
+export async function drillBadBodies(database: ScratchDatabase): Promise<void> {
+  const server = await spawnServer(database.url);
+  const device = await server.api.asNewDevice();
+
+  for (const [name, attempt] of Object.entries(attempts(device))) {
+    const start = performance.now();
+    const answer = await attempt();
+    const status = typeof answer === 'number' ? answer : answer.status;
+    const ms = Math.round(performance.now() - start);
+    console.log(
+      `${name.padEnd(30)} ${status} in ${ms} ms, peak so far ${server.peakMemoryMb()} MB`,
+    );
+    assert.ok(status >= 400 && status < 500);
+  }
+  await uploadDamagedRecordings(device);
+  console.log(
+    `${DAMAGED_RECORDINGS} damaged recordings, peak ${server.peakMemoryMb()} MB`,
+  );
+
+  assert.equal(await server.api.status('/healthz'), 200);
+  assert.ok(!(server.peakMemoryMb() > MEMORY_CAP_MB), 'Too much memory');
+  await server.stop();
+}

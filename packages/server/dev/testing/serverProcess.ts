@@ -1,0 +1,60 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import { TEST_SETTINGS } from '../settings';
+import { Client } from './client';
+
+const PRODUCTION_ENTRY = new URL('../../lib/main.ts', import.meta.url);
+
+export type ServerProcess = {
+  api: Client;
+  /** The most memory it has held so far. Only Linux tells; elsewhere NaN. */
+  peakMemoryMb: () => number;
+  /** Gives the exit code. */
+  stop: (signal?: NodeJS.Signals) => Promise<number | null>;
+};
+
+function peakMemoryMb(pid?: number): number {
+  if (process.platform !== 'linux') return NaN;
+  const status = readFileSync(`/proc/${pid}/status`, 'utf8');
+  return Math.round(Number(/VmHWM:\s*(\d+)/.exec(status)?.[1]) / 1024);
+}
+
+/** Runs an entry point as `npm start` does. Its first log line has the port. */
+export async function spawnServer(
+  databaseUrl: string,
+  entry: URL = PRODUCTION_ENTRY,
+): Promise<ServerProcess> {
+  const child = spawn(
+    process.execPath,
+    ['--import', 'tsx', fileURLToPath(entry)],
+    {
+      env: {
+        ...TEST_SETTINGS,
+        DATABASE_URL: databaseUrl,
+        PATH: process.env.PATH,
+      },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
+  );
+  const exit = once(child, 'exit');
+  const kill = (): boolean => child.kill('SIGKILL');
+  process.once('exit', kill);
+  child.once('exit', () => process.off('exit', kill));
+
+  const [firstLine] = await Promise.race([once(child.stdout, 'data'), exit]);
+  if (!Buffer.isBuffer(firstLine)) throw new Error('The server did not start');
+  const { port } = JSON.parse(firstLine.toString());
+
+  return {
+    api: new Client(`http://127.0.0.1:${port}`),
+    peakMemoryMb: () => peakMemoryMb(child.pid),
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      const [code] = await exit;
+      return code;
+    },
+  };
+}

@@ -1,0 +1,118 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { UI_LANGUAGES } from '@tapeko/data/languages';
+
+import { startInstance } from '../../dev/testing/testServer';
+import { STRINGS } from './strings';
+
+const { api } = await startInstance({
+  PLAY_STORE_URL: 'https://store.example/tapeko',
+});
+const admin = api.asAdmin();
+const browser = api.asBrowser();
+const owner = await api.asNewDevice();
+
+const MARKUP = '"><b>bold</b>';
+
+test("a place is shown in the first of the browser's languages that it has", async () => {
+  const { id } = await admin.putPlace();
+
+  const page = await api.asBrowser('ja,de;q=0.8,en;q=0.5').text(`/p/${id}`);
+
+  assert.match(page, /<article lang="de">.*Sie läutete\./s);
+});
+
+test("a language link outranks the browser's language", async () => {
+  const { id } = await admin.putPlace();
+
+  assert.match(
+    await api.asBrowser('de').text(`/p/${id}?lang=pt-BR`),
+    /Ele tocava\./,
+  );
+});
+
+test("each of a place's lines is a paragraph", async () => {
+  const { id } = await admin.putPlace({ text: { en: 'Soup.\r\n\r\nCake.' } });
+
+  assert.match(
+    await browser.text(`/p/${id}`),
+    /<p>Soup\.<\/p>\s*<p>Cake\.<\/p>/,
+  );
+});
+
+test("markup in a place's texts stays text", async () => {
+  const { id } = await admin.putPlace({
+    venueName: MARKUP,
+    title: { en: MARKUP },
+    text: { en: MARKUP },
+  });
+
+  const page = await browser.text(`/p/${id}`);
+
+  assert.match(page, /&lt;b&gt;bold/);
+  assert.doesNotMatch(page, /<b>/);
+});
+
+test("markup in a share's title stays text", async () => {
+  const { url } = await owner.share({ title: MARKUP });
+
+  const page = await browser.text(url);
+
+  assert.match(page, /&lt;b&gt;bold/);
+  assert.doesNotMatch(page, /<b>/);
+});
+
+test('the page of a long text in eleven languages is under 15 KB', async () => {
+  const text = Object.fromEntries(
+    UI_LANGUAGES.map(lang => [lang, 'Λέξη '.repeat(500)]),
+  );
+  const { id } = await admin.putPlace({ text });
+
+  const page = await browser.text(`/p/${id}?lang=el`);
+
+  assert.ok(Buffer.byteLength(page) < 15_000);
+});
+
+test("an unknown place's page says that it is gone", async () => {
+  const response = await browser.get('/p/unknown');
+
+  assert.equal(response.status, 404);
+  assert.match(await response.text(), /This place is no longer available/);
+});
+
+test("a revoked share's page says that it is gone", async () => {
+  const link = await owner.share();
+  await owner.revoke(link);
+
+  const response = await browser.get(link.url);
+
+  assert.equal(response.status, 410);
+  assert.match(await response.text(), /This memo is no longer shared/);
+});
+
+test('a page links to the stores that the operator named', async () => {
+  assert.match(
+    await browser.text('/m/token'),
+    /href="https:\/\/store\.example\/tapeko"/,
+  );
+});
+
+test("a page's address is not passed on to the sites it links to", async () => {
+  const { headers } = await browser.get('/m/token');
+
+  assert.equal(headers.get('Referrer-Policy'), 'no-referrer');
+});
+
+test('the font comes from this server', async () => {
+  assert.equal(await api.status('/fonts/latin-400.woff2'), 200);
+});
+
+for (const lang of UI_LANGUAGES) {
+  test(`a personal tag is explained in ${lang}`, async () => {
+    const page = await api.asBrowser(lang).text('/m/token');
+
+    assert.ok(page.includes(`<html lang="${lang}">`));
+    assert.ok(page.includes(STRINGS[lang].notices.memoTag.heading));
+  });
+}

@@ -1,0 +1,43 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createScratchDatabase } from '../dev/postgres';
+import { shareForm } from '../dev/testing/client';
+import { PILLS } from '../dev/testing/samples';
+import { spawnServer } from '../dev/testing/serverProcess';
+import { stallUpload } from '../dev/testing/slowRequests';
+import { eventually, testDatabase } from '../dev/testing/testServer';
+import { migrateDatabase } from './database/migrate';
+
+test('instances that start together on an empty database all migrate', async t => {
+  const { url, drop } = await createScratchDatabase();
+  t.after(drop);
+
+  const migrations = Promise.all([url, url, url].map(migrateDatabase));
+
+  await assert.doesNotReject(migrations);
+});
+
+test('SIGTERM ends the server with exit code 0', async () => {
+  const server = await spawnServer(testDatabase.url);
+  await server.api.status('/healthz');
+
+  assert.equal(await server.stop('SIGTERM'), 0);
+});
+
+test('an upload under way finishes during shutdown', async () => {
+  const server = await spawnServer(testDatabase.url);
+  const owner = await server.api.asNewDevice();
+  const upload = await stallUpload(
+    owner,
+    'POST',
+    '/shares',
+    shareForm({ audio: PILLS }),
+  );
+
+  const stopped = server.stop('SIGTERM');
+  await eventually(() => assert.rejects(server.api.status('/healthz')));
+
+  assert.equal(await upload.finish(), 201);
+  await stopped;
+});

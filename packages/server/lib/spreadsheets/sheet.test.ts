@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+
+import { runSql } from '../../dev/postgres';
+import { problemOf } from '../../dev/testing/client';
+import { startInstance, testDatabase } from '../../dev/testing/testServer';
+import { rowXml, sheetXml, workbook } from '../../dev/testing/workbook';
+import { MAX_CELLS, MAX_ITEMS, MAX_UNPACKED_BYTES } from './limits';
+
+const { api } = await startInstance();
+const admin = api.asAdmin();
+
+beforeEach(() => runSql('delete from places', testDatabase.url));
+
+const NAMES = ['id', 'title_en', 'text_en'];
+const CELLS = ['cafe', 'Café', 'Soup, 7; cake, 4.\nTea.'];
+const HEADER = 'id,title_en,text_en\n';
+const ROW = 'cafe,Café,"Soup, 7; cake, 4.\nTea."\n';
+
+const SAME_AS_CLEAN = {
+  commas: HEADER + ROW,
+  semicolons: `id;title_en;text_en\ncafe;Café;"${CELLS[2]}"`,
+  tabs: `id\ttitle_en\ttext_en\ncafe\tCafé\t"${CELLS[2]}"`,
+  'a byte-order mark': `\ufeff${HEADER}${ROW}`,
+  'marked UTF-16': Buffer.from(`\ufeff${HEADER}${ROW}`, 'utf16le'),
+  'Windows line ends': (HEADER + ROW).replaceAll('\n', '\r\n'),
+  'capitals and spaces in the header': ` ID ,Title EN, TEXT_En \n${ROW}`,
+  'empty rows': `\n${HEADER},,\n\n${ROW},,\n`,
+  'a title row': `Our café; menu, 2027\n\n${HEADER}${ROW}`,
+  'empty columns': `,id,title_en,text_en,\n,${ROW}`,
+  'the xlsx format': workbook(sheetXml([NAMES, CELLS])),
+  'a cover sheet': workbook(sheetXml([['Notes']]), sheetXml([NAMES, CELLS])),
+};
+
+for (const [kind, file] of Object.entries(SAME_AS_CLEAN)) {
+  test(`a file with ${kind} is read as written`, async () => {
+    await admin.importVenue('museum', file);
+
+    const { id, title, text } = await api.json('/places/cafe');
+
+    assert.deepEqual([id, title, text], CELLS);
+  });
+}
+
+const FAR_CORNER = [...Array(16_000).fill(''), 'x'];
+
+const REFUSED = [
+  ['nothing in it', '', /No header/],
+  ['only a header', HEADER, /No rows/],
+  [
+    'an unknown encoding',
+    Buffer.from(HEADER + ROW, 'latin1'),
+    /encoding is unknown/,
+  ],
+  [
+    'a character lost earlier',
+    `${HEADER}cafe,Caf\ufffd,Soup`,
+    /Row 2, column title_en: A wrong encoding/,
+  ],
+  [
+    'an open quotation mark',
+    `${HEADER}cafe,Café,"Soup`,
+    /Row 2 has a quotation mark/,
+  ],
+  [
+    'an unquoted separator',
+    `${HEADER}cafe,Café,Soup, nuts`,
+    /Row 2, column D: /,
+  ],
+  [
+    'a column twice',
+    `id,title_en,text_en,Text EN\n${ROW}`,
+    /text_en: .* twice/,
+  ],
+  [
+    'a title column alone',
+    `id,title_en,text_en,title_de\n${ROW}`,
+    /text_de is missing/,
+  ],
+  [
+    'a country for a language',
+    `id,title_en,text_en,text_jp\n${ROW}`,
+    /text_jp: /,
+  ],
+  [
+    'an id twice',
+    `${HEADER}${ROW}\n${ROW}`,
+    /Row 4, column id: Row 2 has the same id/,
+  ],
+  ['a space in an id', `${HEADER}our cafe,Café,Soup`, /Row 2, column id: /],
+  ['a second header', HEADER + ROW + HEADER, /Row 3, .*second header/],
+  ['an unclear active cell', `active,${HEADER}maybe,${ROW}`, /column active: /],
+  [
+    'too many items',
+    HEADER + 'a,b,c\n'.repeat(MAX_ITEMS + 1),
+    /at most \d+ items/,
+  ],
+  ['millions of empty cells', HEADER + ','.repeat(MAX_CELLS), /separators/],
+  ['a damaged zip', workbook(sheetXml([NAMES])).subarray(0, 200), /damaged/],
+  [
+    'two sheets of items',
+    workbook(sheetXml([NAMES, CELLS]), sheetXml([NAMES, CELLS])),
+    /"Sheet1" and "Sheet2"/,
+  ],
+  [
+    'a title turned into a date',
+    workbook(sheetXml([NAMES, ['a', { xml: 's="1"><v>46000</v>' }, 'c']])),
+    /Row 2, column title_en: .*date/,
+  ],
+  [
+    'highly compressed sheets',
+    workbook(' '.repeat(MAX_UNPACKED_BYTES)),
+    /too large/,
+  ],
+  [
+    'a cell in the far corner',
+    workbook(rowXml(FAR_CORNER, 1_000_000)),
+    /too large/,
+  ],
+];
+
+for (const [kind, file, cause] of REFUSED) {
+  test(`a file with ${kind} is refused with its cause`, async () => {
+    const response = await admin.importVenue('museum', file);
+
+    assert.match((await problemOf(response)).detail, cause);
+  });
+}
+
+test('a number in a workbook loses its binary rounding', async () => {
+  const title = { xml: '><v>7.0999999999999996</v>' };
+
+  await admin.importVenue(
+    'museum',
+    workbook(sheetXml([NAMES, ['room', title, 'Maps']])),
+  );
+
+  assert.equal((await api.json('/places/room')).title, '7.1');
+});

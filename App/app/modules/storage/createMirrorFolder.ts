@@ -2,6 +2,8 @@ import pLimit from 'p-limit';
 import { v5 as hashedUuid } from 'uuid';
 import { z } from 'zod';
 
+import { parseJson } from '@tapeko/data/parseJson';
+
 import type { FileService } from '@app/services/files';
 
 const FILES_AT_ONCE = 8;
@@ -43,12 +45,8 @@ export default function createMirrorFolder(files: FileService): MirrorFolder {
   }
 
   async function readFile(name: string): Promise<Entry | null> {
-    try {
-      const text = await files.readText(`${folder}/${name}`);
-      return entrySchema.parse(JSON.parse(text));
-    } catch {
-      return null;
-    }
+    const text = await files.readText(`${folder}/${name}`).catch(() => null);
+    return parseJson(entrySchema, text);
   }
 
   return {

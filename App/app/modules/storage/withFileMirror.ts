@@ -89,7 +89,10 @@ export default function withFileMirror(
   ): Promise<void> {
     const committed = inOrder(() => openOnce().then(commit));
     // Reads wait for the database, but not for the files.
-    latestChange = committed.catch(() => {});
+    latestChange = committed.catch(() => {
+      // A removal that fails halfway leaves its notes.
+      hasBacklog = true;
+    });
     await inOrder(async () => {
       await committed;
       if (await copyToMirror(keys)) catchUpLater();

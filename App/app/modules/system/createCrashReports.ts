@@ -26,7 +26,8 @@ function withoutContent(event: ErrorEvent): ErrorEvent {
     event_id: event.event_id,
     timestamp: event.timestamp,
     level: event.level,
-    platform: event.platform,
+    // Sentry applies source maps only to events of this platform.
+    platform: 'javascript',
     release: event.release,
     environment: event.environment,
     sdk: event.sdk,

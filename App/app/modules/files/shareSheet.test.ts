@@ -1,0 +1,36 @@
+import '@dev/libraryDoubles/fs';
+
+import Share from 'react-native-share';
+
+import shareSheet from './shareSheet';
+
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+beforeEach(() => {
+  Share.open.mockReset().mockResolvedValue({ success: true });
+});
+
+test('a file is sent by its encoded address, with its type', async () => {
+  await shareSheet.sendFile('/cache/Box #2 50%.m4a', 'audio/mp4');
+
+  expect(Share.open.mock.lastCall).toMatchObject([
+    { url: 'file:///cache/Box%20%232%2050%25.m4a', type: 'audio/mp4' },
+  ]);
+});
+
+test('a file outside the cache is refused instead of being sent empty', async () => {
+  await expect(
+    shareSheet.sendFile('/documents/memo.m4a', 'audio/mp4'),
+  ).rejects.toThrow('cache');
+});
+
+test('a link handed to another app resolves true', async () => {
+  expect(await shareSheet.sendLink('https://tapeko.example/s/abc')).toBe(true);
+});
+
+test('a dismissed sheet resolves false', async () => {
+  Share.open.mockResolvedValue({ success: false, dismissedAction: true });
+
+  expect(await shareSheet.sendLink('https://tapeko.example/s/abc')).toBe(false);
+  expect(Share.open.mock.lastCall).toMatchObject([{ failOnCancel: false }]);
+});

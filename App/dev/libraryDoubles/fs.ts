@@ -1,0 +1,114 @@
+import { NativeModules } from 'react-native';
+
+import { isIos } from './platform';
+
+type Download = { answer(statusCode: number): void; fail(): void };
+
+const contents = new Map<string, Buffer>();
+const folders = new Set<string>();
+const downloads: Download[] = [];
+const undeletable = new Set<string>();
+
+function parentOf(path: string): string {
+  return path.replace(/\/[^/]*$/, '');
+}
+
+function exists(path: string): boolean {
+  return contents.has(path) || folders.has(path);
+}
+
+/** No error has a code, as the library gives none that can be relied on. */
+function read(path: string): Buffer {
+  const bytes = contents.get(path);
+  if (!bytes) throw new Error('No such file');
+  return bytes;
+}
+
+function write(path: string, bytes: Buffer): void {
+  if (!folders.has(parentOf(path))) throw new Error('No such folder');
+  contents.set(path, bytes);
+}
+
+function writeTarget(path: string, bytes: Buffer): void {
+  if (isIos && exists(path)) throw new Error('An item with that name exists');
+  write(path, bytes);
+}
+
+/** Android opens streams by address. */
+function asStream(path: string): string {
+  return isIos ? path : path.replace(/[#?].*/, '');
+}
+
+NativeModules.RNFSManager = {
+  RNFSDocumentDirectoryPath: '/documents',
+  RNFSCachesDirectoryPath: '/cache',
+  RNFSMainBundlePath: isIos ? '/Tapeko.app' : undefined,
+  addListener() {},
+  removeListeners() {},
+  exists: async (path: string) => exists(path),
+  stat: async (path: string) => ({ size: read(path).length }),
+  getFSInfo: async () => ({ freeSpace: 5000, totalSpace: 9000 }),
+  readFile: async (path: string) => read(asStream(path)).toString('base64'),
+  writeFile: async (path: string, base64: string) =>
+    write(asStream(path), Buffer.from(base64, 'base64')),
+  copyFile: async (from: string, to: string) =>
+    writeTarget(asStream(to), read(asStream(from))),
+  copyFileAssets: async (asset: string, to: string) =>
+    write(to, Buffer.from(`asset ${asset}`)),
+  async moveFile(from: string, to: string) {
+    writeTarget(to, read(from));
+    contents.delete(from);
+  },
+  async mkdir(path: string) {
+    for (let folder = path; folder; folder = parentOf(folder))
+      folders.add(folder);
+  },
+  async readDir(folder: string) {
+    if (!folders.has(folder)) throw new Error('No such folder');
+    return [...folders, ...contents.keys()]
+      .filter(path => parentOf(path) === folder)
+      .map(path => ({ path, name: path.slice(folder.length + 1) }));
+  },
+  async unlink(target: string) {
+    if (!exists(target) || undeletable.has(target))
+      throw new Error('Not removed');
+    for (const path of [...folders, ...contents.keys()]) {
+      if (path !== target && !path.startsWith(`${target}/`)) continue;
+      folders.delete(path);
+      contents.delete(path);
+    }
+  },
+  downloadFile({ toFile }: { toFile: string }) {
+    return new Promise((resolve, reject) => {
+      downloads.push({
+        answer(statusCode) {
+          if (statusCode === 200) write(toFile, Buffer.from('audio'));
+          resolve({ statusCode });
+        },
+        fail: () => reject(new Error('The connection was lost')),
+      });
+    });
+  },
+};
+
+/** Replaces only the native half of react-native-fs. */
+const disk = {
+  downloads,
+  undeletable,
+  exists,
+  text: (path: string): string => read(path).toString(),
+  filePaths: (): string[] => [...contents.keys()],
+  put(path: string, data: string | Buffer): void {
+    NativeModules.RNFSManager.mkdir(parentOf(path));
+    write(path, Buffer.from(data));
+  },
+  reset(): void {
+    contents.clear();
+    undeletable.clear();
+    folders.clear();
+    folders.add('/documents').add('/cache');
+    downloads.length = 0;
+  },
+};
+
+export default disk;

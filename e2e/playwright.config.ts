@@ -43,9 +43,9 @@ export default defineConfig({
     {
       name: 'preview',
       // A build, so that editing a file never reloads a running test.
-      command: 'npx vite build && npx vite preview',
+      command: 'npx vite build dev/preview && npx vite preview dev/preview',
       url: PREVIEW_URL,
-      cwd: '../App/dev/preview',
+      cwd: '../App',
       env,
       timeout: 120_000,
     },

@@ -11,7 +11,11 @@ export const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
+export function isPaid({ state }: Entitlement): boolean {
+  return state === 'yearly' || state === 'lifetime';
+}
+
 /** Whether the user may record, replace, move and lock. Playing is always free. */
-export function isActive({ state }: Entitlement): boolean {
-  return state === 'trial' || state === 'yearly' || state === 'lifetime';
+export function isActive(entitlement: Entitlement): boolean {
+  return entitlement.state === 'trial' || isPaid(entitlement);
 }

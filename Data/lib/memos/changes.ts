@@ -1,3 +1,5 @@
+import { linkPath } from '../links';
+import type { TagTarget } from '../tags/target';
 import {
   contentOf,
   hasContent,
@@ -45,7 +47,6 @@ export function withDetails(
 
 /** Replace, and Undo too: the content it displaces becomes `previous`. */
 export function withContent(memo: Memo, content: MemoContent, now: Date): Memo {
-  // Copies sent nearby answer to the token, so not to a tag with a share link.
   const copiesAnswerTag = memo.nearby !== 'none' && memo.tagShareId === null;
   const replaced: Memo = {
     ...touched(memo, now),
@@ -99,4 +100,28 @@ export function erased(memo: Memo): Memo {
     label: '',
     useBy: null,
   };
+}
+
+/** Copies sent nearby answer to the token, so a share link silences them. */
+export function withShareLinkOnTag(memo: Memo, tagShareId: string): Memo {
+  return {
+    ...memo,
+    tagShareId,
+    nearby: memo.nearby === 'none' ? 'none' : 'sent',
+  };
+}
+
+/** Catches up with a lock or a write that reached the tag but not the record. */
+export function withTagAsFound(
+  memo: Memo,
+  { link, obstacle }: TagTarget,
+): Memo {
+  const shareIds = [memo.shareId, ...memo.formerShareIds];
+  const tagShareId =
+    shareIds.find(id => id && linkPath({ kind: 'share', id }) === link) ?? null;
+  const locked = memo.locked || obstacle === 'readOnly';
+  const isKnown = locked === memo.locked && tagShareId === memo.tagShareId;
+  if (isKnown) return memo;
+  const found = { ...memo, locked, tagShareId };
+  return tagShareId ? withShareLinkOnTag(found, tagShareId) : found;
 }

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
 import { tagTargetSchema } from '../tags/target';
+import { undeleted, withContent, withDetails } from './changes';
 import {
   audioFileSchema,
+  audioFilesOf,
   contentOf,
   isSameContent,
   type Memo,
   memoContentSchema,
   memoSchema,
-  type TagClaim,
   tagClaimSchema,
 } from './memo';
 
@@ -30,20 +31,34 @@ export const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-export function memoFromDraft(draft: Draft, claim: TagClaim, now: Date): Memo {
+function namesOf(draft: Draft): Pick<Memo, 'title' | 'label'> {
+  return { title: draft.title.trim(), label: draft.label.trim() };
+}
+
+/** Throws unless the draft has claimed a tag. */
+export function memoFromDraft(draft: Draft, now: Date): Memo {
   return memoSchema.parse({
     id: draft.id,
-    ...claim,
+    ...draft.claim,
     ...contentOf(draft),
-    title: draft.title.trim(),
-    label: draft.label.trim(),
+    ...namesOf(draft),
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   });
 }
 
+/** A deleted memo comes back as a new thing, so without its use-by date. */
+export function replacedByDraft(memo: Memo, draft: Draft, now: Date): Memo {
+  const useBy = memo.deletedAt ? null : memo.useBy;
+  const named = withDetails(undeleted(memo), { ...namesOf(draft), useBy }, now);
+  return isSameContent(memo, draft) ? named : withContent(named, draft, now);
+}
+
 /** The app can stop after storing a memo and before removing its draft. */
 export function isSavedAs(draft: Draft, memo: Memo | undefined): boolean {
   if (!memo) return false;
-  return draft.replaces === null || isSameContent(draft, memo);
+  if (draft.replaces === null) return true;
+  return draft.audioPath
+    ? audioFilesOf(memo).includes(draft.audioPath)
+    : isSameContent(draft, memo);
 }

@@ -1,4 +1,7 @@
+import type { Duration } from 'date-fns';
+import { add } from 'date-fns/add';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 export const NEAR_DAYS = 7;
@@ -17,4 +20,13 @@ export function warningFor(
   if (days < 0) return { kind: 'passed' };
   if (days === 0) return { kind: 'today' };
   return days <= NEAR_DAYS ? { kind: 'near', days } : null;
+}
+
+/** The day that lies `shift` after `day`, or after today if there is none. */
+export function shiftedDay(
+  day: string | null,
+  shift: Duration,
+  now: Date,
+): string {
+  return lightFormat(add(day ? parseISO(day) : now, shift), 'yyyy-MM-dd');
 }

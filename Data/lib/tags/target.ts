@@ -33,23 +33,3 @@ export function targetOf(tag: Tag, origin: string): TagTarget {
     obstacle: obstacleOf(tag, origin),
   };
 }
-
-/** iPhone and Android report an ISO 15693 tag's bytes in opposite orders. */
-export function isSameUid(one: string | null, other: string | null): boolean {
-  if (one === null || other === null) return false;
-  return one === other || one === other.match(/../g)?.reverse().join('');
-}
-
-/**
- * Whether `held` is the tag with this UID or, where none is known, one of these
- * links. A failed write can erase a tag, so the right UID needs no link, but a
- * tag that has since been given to another memo is no longer the intended one.
- */
-export function isIntendedTag(
-  held: TagTarget,
-  intended: { uid: string | null; links: string[] },
-): boolean {
-  const holdsOurLink = held.link !== null && intended.links.includes(held.link);
-  if (intended.uid === null) return holdsOurLink;
-  return isSameUid(held.uid, intended.uid) && (holdsOurLink || !held.link);
-}

@@ -1,0 +1,122 @@
+import { linkPath } from '../links';
+import { withShareEnded } from '../memos/changes';
+import { contentOf, hasContent, isSameContent, type Memo } from '../memos/memo';
+import { tokenLink } from '../memos/memoLinks';
+
+function union(...lists: (string | null)[][]): string[] {
+  return [...new Set(lists.flat().filter(value => value !== null))].sort();
+}
+
+/** The newer memo wins. On a tie the local one stays, unless it was deleted. */
+export function incomingWins(local: Memo, incoming: Memo): boolean {
+  const lead = Date.parse(incoming.updatedAt) - Date.parse(local.updatedAt);
+  return (
+    lead > 0 ||
+    (lead === 0 && local.deletedAt !== null && incoming.deletedAt === null)
+  );
+}
+
+/** Restore never destroys a recording: what it displaces stays behind Undo. */
+function displace(local: Memo, incoming: Memo, now: Date): Memo {
+  if (incoming.deletedAt) {
+    return {
+      ...local,
+      updatedAt: incoming.updatedAt,
+      deletedAt: local.deletedAt ?? now.toISOString(),
+    };
+  }
+  const keepsContent = isSameContent(local, incoming) || !hasContent(local);
+  return {
+    ...incoming,
+    previous: keepsContent ? local.previous : contentOf(local),
+  };
+}
+
+/** A tag that either copy has given up stays given up, and a lock stays a lock. */
+function withMergedTag(merged: Memo, winner: Memo, loser: Memo): Memo {
+  const { tagToken, tagUid, tagShareId, nextTag } = loser.retiredLinks.includes(
+    tokenLink(winner.tagToken),
+  )
+    ? loser
+    : winner;
+  const onThisTag = [winner, loser].filter(copy => copy.tagToken === tagToken);
+  const sent = onThisTag.filter(copy => copy.nearby !== 'none');
+  const isOutdated = sent.some(
+    copy => copy.nearby === 'outdated' || !isSameContent(copy, merged),
+  );
+  const nearby = isOutdated && tagShareId === null ? 'outdated' : 'sent';
+  const tokenLinks = [winner, loser].map(copy => tokenLink(copy.tagToken));
+
+  return {
+    ...merged,
+    tagToken,
+    tagUid,
+    tagShareId,
+    nextTag,
+    locked: onThisTag.some(copy => copy.locked),
+    nearby: sent.length > 0 ? nearby : 'none',
+    retiredLinks: union(
+      winner.retiredLinks,
+      loser.retiredLinks,
+      tokenLinks,
+    ).filter(link => link !== tokenLink(tagToken)),
+  };
+}
+
+/** At most one share goes on. Every other key is kept in order to revoke it. */
+function withMergedShare(merged: Memo, copies: Memo[]): Memo {
+  const endedKeys = copies.flatMap(copy => copy.keysToRevoke);
+  const endedIds = copies.flatMap(copy => copy.formerShareIds);
+  const isRetired = (id: string): boolean =>
+    merged.retiredLinks.includes(linkPath({ kind: 'share', id }));
+  const hasEnded = ({ shareKey, shareId }: Memo): boolean =>
+    !shareKey ||
+    endedKeys.includes(shareKey) ||
+    (shareId !== null && (endedIds.includes(shareId) || isRetired(shareId)));
+
+  const shareKey = copies.find(copy => !hasEnded(copy))?.shareKey ?? null;
+  const holders = copies.filter(copy => shareKey && copy.shareKey === shareKey);
+  const others = copies.filter(copy => !holders.includes(copy));
+  const share = holders.find(copy => copy.shareId) ?? holders[0];
+  const isOutdated = holders.some(
+    copy =>
+      copy.shareUpdate !== 'none' ||
+      copy.title !== merged.title ||
+      !isSameContent(copy, merged),
+  );
+
+  const shared: Memo = {
+    ...merged,
+    shareKey,
+    shareState: share?.shareState ?? 'none',
+    shareId: share?.shareId ?? null,
+    shareUrl: share?.shareUrl ?? null,
+    shareUpdate: isOutdated ? 'audio' : 'none',
+    keysToRevoke: union(
+      endedKeys,
+      others.map(copy => copy.shareKey),
+    ),
+    formerShareIds: union(
+      endedIds,
+      others.map(copy => copy.shareId),
+    ).filter(id => !isRetired(id)),
+  };
+  return shared.deletedAt || !shared.audioPath
+    ? withShareEnded(shared)
+    : shared;
+}
+
+/**
+ * Merges two copies of one memo. Locks and shares change without `updatedAt`,
+ * so they are taken from both copies and not only from the newer.
+ */
+export function mergeMemo(local: Memo, incoming: Memo, now: Date): Memo {
+  const [winner, loser] = incomingWins(local, incoming)
+    ? [incoming, local]
+    : [local, incoming];
+  const merged: Memo = {
+    ...(winner === local ? local : displace(local, incoming, now)),
+    received: local.received && incoming.received,
+  };
+  return withMergedShare(withMergedTag(merged, winner, loser), [winner, loser]);
+}

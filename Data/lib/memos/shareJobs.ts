@@ -1,0 +1,25 @@
+import type { Memo } from './memo';
+
+export type ShareJob = {
+  kind: 'revoke' | 'update' | 'upload';
+  memoId: string;
+  key: string;
+};
+
+/**
+ * What the server has yet to do for a memo. Jobs follow from the record itself,
+ * so they are stored in the same write as the change that caused them.
+ */
+export function shareJobsOf(memo: Memo): ShareJob[] {
+  const { id: memoId, shareKey: key, shareState, shareUpdate } = memo;
+  const jobs: ShareJob[] = memo.keysToRevoke.map(ended => ({
+    kind: 'revoke',
+    memoId,
+    key: ended,
+  }));
+  if (key && shareState === 'uploading')
+    jobs.push({ kind: 'upload', memoId, key });
+  if (key && shareState === 'shared' && shareUpdate !== 'none')
+    jobs.push({ kind: 'update', memoId, key });
+  return jobs;
+}

@@ -1,0 +1,61 @@
+import type { z } from 'zod';
+
+import { problemSchema } from '@tapeko/data/api/problem';
+import { parseJson } from '@tapeko/data/parseJson';
+
+import type { Services } from '@app/services';
+import type { HttpRequest } from '@app/services/network';
+
+export type ApiServices = Pick<Services, 'build' | 'network' | 'secrets'>;
+
+export type Call = Partial<Omit<HttpRequest, 'url'>> & {
+  path: string;
+  json?: object;
+};
+
+const USUAL_TIMEOUT_MS = 8000;
+
+class ApiError extends Error {
+  readonly status: number | null;
+
+  constructor(status: number | null) {
+    super(
+      status ? `The server answered ${status}` : 'The server is out of reach',
+    );
+    this.name = 'ApiError';
+    this.status = status;
+  }
+}
+
+/** The status that our server refused with. Null if it was never reached. */
+export function statusOf(error: unknown): number | null {
+  return error instanceof ApiError ? error.status : null;
+}
+
+/**
+ * Resolves the answer, which is null for a 204. An answer that our server
+ * would not give, such as a Wi-Fi login page, counts as none.
+ */
+export async function request<Answer>(
+  { build, network }: ApiServices,
+  { path, json, headers, ...options }: Call,
+  schema: z.ZodType<Answer>,
+): Promise<Answer> {
+  if (!network.isOnline()) throw new ApiError(null);
+
+  const { status, body } = await network.send({
+    method: 'GET',
+    url: build.serverUrl + path,
+    timeoutMs: USUAL_TIMEOUT_MS,
+    body: json && JSON.stringify(json),
+    headers: {
+      Accept: 'application/json',
+      ...(json && { 'Content-Type': 'application/json' }),
+      ...headers,
+    },
+    ...options,
+  });
+  if (status >= 300)
+    throw new ApiError(parseJson(problemSchema, body) && status);
+  return schema.parse(status === 204 ? null : JSON.parse(body));
+}

@@ -1,0 +1,57 @@
+import { useCallback, useRef, useState } from 'react';
+
+import { describeError, reasonOf } from '@app/i18n/failure';
+
+import { type AppThunk, useAppDispatch } from './store';
+import useTools from './useTools';
+
+export type Action = {
+  /** Resolves true on success. A second press while it runs is ignored. */
+  run(thunk: AppThunk<Promise<unknown>>): Promise<boolean>;
+  /** Shows and announces an error from elsewhere. */
+  fail(error: unknown): void;
+  isRunning: boolean;
+  error: string | null;
+};
+
+/** Runs what the user asked for, and tells them if it failed. */
+export default function useAction(): Action {
+  const dispatch = useAppDispatch();
+  const { i18n, speaker } = useTools();
+  const [error, setError] = useState<string | null>(null);
+  const [isRunning, setIsRunning] = useState(false);
+  // Two presses can land before the state above has been drawn.
+  const hasStarted = useRef(false);
+
+  const fail = useCallback(
+    (cause: unknown) => {
+      if (reasonOf(cause) === 'cancelled') return;
+      const message = describeError(cause, i18n);
+      setError(message);
+      speaker.warn(message);
+    },
+    [i18n, speaker],
+  );
+
+  const run = useCallback(
+    async (thunk: AppThunk<Promise<unknown>>) => {
+      if (hasStarted.current) return false;
+      hasStarted.current = true;
+      setIsRunning(true);
+      setError(null);
+      try {
+        await dispatch(thunk);
+        return true;
+      } catch (cause) {
+        fail(cause);
+        return false;
+      } finally {
+        hasStarted.current = false;
+        setIsRunning(false);
+      }
+    },
+    [dispatch, fail],
+  );
+
+  return { run, fail, isRunning, error };
+}

@@ -1,0 +1,32 @@
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+
+import { Failure } from '@app/i18n/failure';
+import type { Sound } from '@app/sound/playback';
+
+import useTools from './useTools';
+
+/** The screen's own sound, if it is the current one. Leaving the screen stops it. */
+export default function useSound(
+  id: string,
+  onFailure?: (error: unknown) => void,
+): Sound | null {
+  const { speaker } = useTools();
+  const current = useSyncExternalStore(speaker.onChange, speaker.getSound);
+  const sound = current?.id === id ? current : null;
+
+  useFocusEffect(
+    useCallback(
+      () => () => {
+        if (speaker.getSound()?.id === id) speaker.stop();
+      },
+      [id, speaker],
+    ),
+  );
+
+  useEffect(() => {
+    if (sound?.status === 'failed') onFailure?.(new Failure('playFailed'));
+  }, [onFailure, sound]);
+
+  return sound;
+}

@@ -1,0 +1,25 @@
+import type { AppThunk } from '@app/hooks/store';
+
+import type en from './locales/en.json';
+
+export type QuestionName = keyof typeof en.questions;
+
+const HARMLESS: QuestionName[] = ['undoReplace', 'sendAgain'];
+
+/** Asks one of the app's questions in the system's dialog. */
+export default function ask(
+  question: QuestionName,
+  memoName = '',
+): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, { alerts, i18n: { t }, speaker }) => {
+    // The screen reader reads the dialog at once, and must not talk over a memo.
+    speaker.stop();
+    return alerts.confirm({
+      title: t(`questions.${question}.title`, { name: memoName }),
+      message: t(`questions.${question}.message`),
+      confirmLabel: t(`questions.${question}.yes`),
+      cancelLabel: t('common.cancel'),
+      destructive: !HARMLESS.includes(question),
+    });
+  };
+}

@@ -1,0 +1,74 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { TagTarget } from '@tapeko/data/tags/target';
+
+/** Why the user is asked to hold a tag. It chooses the scan sheet's words. */
+export type HoldPurpose =
+  'scan' | 'save' | 'blank' | 'confirm' | 'lock' | 'share' | 'renew';
+
+/** `target` is null when only the tag's link arrived, as from a notification. */
+type Scan = { scanId: string; target: TagTarget | null };
+
+export type TagNotice =
+  | {
+      kind:
+        'otherPhone' | 'formerTag' | 'unsupported' | 'readOnly' | 'tooSmall';
+    }
+  | { kind: 'deletedMemo'; memoId: string }
+  | { kind: 'failed'; message: string };
+
+export type TabRoutes = {
+  Home: undefined;
+  Places: undefined;
+  Settings: undefined;
+};
+
+export type Routes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ScanSheet: { purpose: HoldPurpose };
+  TagNotice: Scan & { notice: TagNotice };
+  TextReader: Scan & { text: string; lang: string };
+  SharedPlayer: Scan & { shareId: string };
+  PlacePlayer: { scanId: string; placeId: string };
+  Record: { draftId: string };
+  LabelSeveral: { draftId: string };
+  MemoDetail: { memoId: string };
+  EditMemo: { memoId: string };
+  UseBy: { memoId: string };
+  Share: { memoId: string };
+  SendNearby: { memoIds: string[] };
+  Find: undefined;
+  RecentlyDeleted: undefined;
+  Paywall: undefined;
+  Language: undefined;
+  SpeechRate: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  Features: undefined;
+};
+
+export type RouteName = keyof Routes;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+/** A route's name, followed by its parameters if it has any. */
+export type Destination = {
+  [Name in RouteName]: undefined extends Routes[Name]
+    ? [name: Name, params?: Routes[Name]]
+    : [name: Name, params: Routes[Name]];
+}[RouteName];
+
+/** Opens screens from anywhere, even before the first one is drawn. */
+export type Screens = {
+  open(...destination: Destination): void;
+  /** Opens in place of an earlier scan's screen, so scans do not pile up. */
+  showScanResult(...destination: Destination): void;
+  /** Goes back if this screen is on top. */
+  close(name: RouteName): void;
+  whenClosed(name: RouteName): Promise<void>;
+};

@@ -1,0 +1,45 @@
+import { type ReactElement, useEffect } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import useTools from '@app/hooks/useTools';
+import { MARGIN } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/themes';
+
+import AppText from '../AppText';
+import Pill from '../Pill';
+import Placeholder from '../Placeholder';
+
+type Props = { onRestart: () => void };
+
+/** Needs no navigator, which may be what crashed. */
+function CrashPage({ onRestart }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { speaker } = useTools();
+  const palette = usePalette();
+
+  useEffect(() => {
+    speaker.silence();
+    speaker.warn(`${t('crash.title')}. ${t('crash.message')}`);
+  }, [speaker, t]);
+
+  return (
+    <SafeAreaView style={[styles.page, { backgroundColor: palette.page }]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <AppText role="heading" variant="title">
+          {t('crash.title')}
+        </AppText>
+        <Placeholder icon="warning" message={t('crash.message')} />
+        <Pill icon="replay" label={t('crash.restart')} onPress={onRestart} />
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  content: { flexGrow: 1, padding: MARGIN },
+});
+
+export default CrashPage;

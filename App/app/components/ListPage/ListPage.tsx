@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+
+import { GAP, MARGIN, RADIUS } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/themes';
+
+import Separator from '../Card/Separator';
+import PageFrame from '../Page/PageFrame';
+import PageTop, { type PageTopProps } from '../Page/PageTop';
+import usePageFocus from '../Page/usePageFocus';
+
+type Props<Item> = PageTopProps & {
+  items: Item[];
+  keyOf: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+  pinned?: ReactNode;
+  /** Drawn between the title and the list. */
+  children?: ReactNode;
+};
+
+/** A page that ends in one card of any number of rows. */
+function ListPage<Item>({
+  items,
+  keyOf,
+  renderRow,
+  pinned,
+  children,
+  ...top
+}: Props<Item>): ReactElement {
+  const palette = usePalette();
+  const { titleRef, rememberPress } = usePageFocus(top.title);
+
+  return (
+    <PageFrame
+      isTab={top.exit === 'tabs'}
+      pinned={pinned}
+      rememberPress={rememberPress}
+    >
+      <FlashList
+        data={items}
+        keyExtractor={keyOf}
+        keyboardShouldPersistTaps="handled"
+        // A row that moves to the top must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <PageTop {...top} titleRef={titleRef} />
+            {children}
+          </View>
+        }
+        renderItem={({ item, index }) => (
+          <View
+            style={[
+              styles.row,
+              { backgroundColor: palette.card },
+              index === 0 && styles.first,
+              index === items.length - 1 && styles.last,
+            ]}
+          >
+            {index > 0 && <Separator />}
+            {renderRow(item)}
+          </View>
+        )}
+      />
+    </PageFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN },
+  header: { gap: GAP, paddingBottom: 8 },
+  row: { overflow: 'hidden' },
+  first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
+});
+
+export default ListPage;

@@ -1,0 +1,45 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import useTools from '@app/hooks/useTools';
+import { describeError } from '@app/i18n/failure';
+import type { IconName } from '@app/theme/icons';
+
+import Page from '../Page';
+import Placeholder from '../Placeholder';
+
+type Props = {
+  title: string;
+  icon: IconName;
+  /** Null while the answer is on its way. */
+  error: Error | null;
+  /** What the user can do about the error. */
+  children: ReactNode;
+};
+
+/** A quick answer needs no announcement, which would talk over it. */
+const NOTICEABLE_WAIT_MS = 1500;
+
+/** Stands in for a page whose content comes from the server. */
+function WaitingPage({ title, icon, error, children }: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { speaker } = useTools();
+  const message = error ? describeError(error, i18n) : t('common.loading');
+
+  useEffect(() => {
+    if (error) return speaker.warn(message);
+    const timer = setTimeout(
+      () => speaker.announce(message),
+      NOTICEABLE_WAIT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [error, message, speaker]);
+
+  return (
+    <Page title={title} footer={error && children}>
+      <Placeholder icon={error ? 'offline' : icon} message={message} />
+    </Page>
+  );
+}
+
+export default WaitingPage;

@@ -1,0 +1,65 @@
+import { withNextTag } from '@tapeko/data/memos/changes';
+import { isFreeTag, isTagOfMemo } from '@tapeko/data/tags/intendedTag';
+
+import { requirePlan } from '@app/features/plans/requirePlan';
+import {
+  checkWritable,
+  claimFor,
+  holdTagToWrite,
+  writeLink,
+} from '@app/features/tags/writeLink';
+import type { AppThunk } from '@app/hooks/store';
+import ask from '@app/i18n/ask';
+import { Failure } from '@app/i18n/failure';
+import type { HeldTag } from '@app/services/nfc';
+
+import { changeMemo, getMemo } from './library';
+
+/** The token is stored first, so that a scan can finish the change after a crash. */
+function writeFreshToken(
+  id: string,
+  reason: 'move' | 'renew',
+  held: HeldTag,
+): AppThunk {
+  return async (dispatch, getState, { build }) => {
+    const memo = getMemo(getState(), id);
+    const target = checkWritable(held.tag, build.linkOrigin);
+    if (reason === 'move' && !isFreeTag(target, memo.nextTag))
+      throw new Failure('notBlank');
+    if (reason === 'renew' && !isTagOfMemo(target, memo))
+      throw new Failure('differentTag');
+
+    const nextTag = { ...claimFor(target, memo.nextTag), reason };
+    await dispatch(changeMemo(id, current => ({ ...current, nextTag })));
+    await dispatch(
+      writeLink(held, { kind: 'memo', id: nextTag.tagToken }, memo.title),
+    );
+    await dispatch(changeMemo(id, withNextTag));
+  };
+}
+
+export function moveToNewTag(id: string): AppThunk {
+  return async (dispatch, _getState, { i18n, speaker }) => {
+    if (!(await dispatch(requirePlan()))) return;
+    if (!(await dispatch(ask('move')))) return;
+
+    await dispatch(
+      holdTagToWrite('blank', held =>
+        dispatch(writeFreshToken(id, 'move', held)),
+      ),
+    );
+    speaker.confirm(i18n.t('memo.moved'));
+  };
+}
+
+/** Gives the memo's tag a fresh token, so that copies sent nearby fall silent. */
+export function renewTag(id: string): AppThunk {
+  return async (dispatch, _getState, { i18n, speaker }) => {
+    await dispatch(
+      holdTagToWrite('renew', held =>
+        dispatch(writeFreshToken(id, 'renew', held)),
+      ),
+    );
+    speaker.confirm(i18n.t('memo.tagRenewed'));
+  };
+}

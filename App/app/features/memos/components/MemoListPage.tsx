@@ -1,0 +1,45 @@
+import { type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Memo } from '@tapeko/data/memos/memo';
+
+import ListPage from '@app/components/ListPage';
+import type { PageTopProps } from '@app/components/Page/PageTop';
+import { useAppDispatch } from '@app/hooks/store';
+import useAction from '@app/hooks/useAction';
+import useSound from '@app/hooks/useSound';
+
+import { dateWarning } from '../describeMemo';
+import playMemo from '../playMemo';
+import MemoRow from './MemoRow';
+
+type Props = Pick<PageTopProps, 'title' | 'exit'> & {
+  memos: Memo[];
+  children: ReactNode;
+};
+
+/** The list owns what its rows play, so opening any memo stops it. */
+const SOUND_ID = 'memoList';
+
+function MemoListPage({ memos, ...page }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const { i18n } = useTranslation();
+  const action = useAction();
+  useSound(SOUND_ID, action.fail);
+
+  function play(memo: Memo): void {
+    dispatch(playMemo(memo, dateWarning(memo, i18n), SOUND_ID));
+  }
+
+  return (
+    <ListPage
+      {...page}
+      error={action.error}
+      items={memos}
+      keyOf={memo => memo.id}
+      renderRow={memo => <MemoRow memo={memo} onPlay={() => play(memo)} />}
+    />
+  );
+}
+
+export default MemoListPage;

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Memo } from '@tapeko/data/memos/memo';
+
+import Glyph from '@app/components/Glyph';
+import Row from '@app/components/Row';
+import useTools from '@app/hooks/useTools';
+import { dayForm, formatClock, formatDate } from '@app/i18n/formats';
+
+import { dateWarning, memoLength, memoName } from '../describeMemo';
+
+type Props = { memo: Memo; onPlay: () => void };
+
+function MemoRow({ memo, onPlay }: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { screens } = useTools();
+
+  const name = memoName(memo, i18n);
+  const warning = dateWarning(memo, i18n);
+  const day = t(`memo.day.${dayForm(memo.updatedAt)}`, {
+    date: formatDate(memo.updatedAt, i18n),
+  });
+  const isShared = memo.shareState === 'shared';
+  const shown = [
+    memo.label,
+    memo.audioPath && formatClock(Math.max(memo.durationMs, 1000)),
+    day,
+  ];
+  const spoken = [
+    name,
+    warning,
+    memo.label,
+    memoLength(memo, i18n),
+    day,
+    memo.locked && t('memo.locked'),
+    isShared && t('memo.shared'),
+  ];
+
+  return (
+    <Row
+      opens
+      icon={memo.audioPath ? 'microphone' : 'text'}
+      label={name}
+      warning={warning}
+      detail={shown.filter(Boolean).join(' · ')}
+      spokenLabel={spoken.filter(Boolean).join(', ')}
+      accessory={
+        <>
+          {isShared && <Glyph icon="link" ink="secondary" />}
+          {memo.locked && <Glyph icon="lock" ink="secondary" />}
+        </>
+      }
+      onPress={() => screens.open('MemoDetail', { memoId: memo.id })}
+      accessibilityActions={[{ name: 'play', label: t('player.play') }]}
+      onAccessibilityAction={onPlay}
+    />
+  );
+}
+
+export default MemoRow;

@@ -1,0 +1,17 @@
+import { type MemoDetails, withDetails } from '@tapeko/data/memos/changes';
+
+import type { AppThunk } from '@app/hooks/store';
+
+import { changeMemo } from './library';
+
+export default function editDetails(
+  id: string,
+  details: Partial<MemoDetails>,
+): AppThunk {
+  return async (dispatch, _getState, { i18n, speaker }) => {
+    await dispatch(
+      changeMemo(id, (memo, now) => withDetails(memo, details, now)),
+    );
+    speaker.confirm(i18n.t('common.saved'));
+  };
+}

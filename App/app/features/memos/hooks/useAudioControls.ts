@@ -1,0 +1,43 @@
+import { useEffect, useRef } from 'react';
+
+import { useAppDispatch, useAppSelector } from '@app/hooks/store';
+import useTools from '@app/hooks/useTools';
+import type { Sound } from '@app/sound/playback';
+
+import { selectSpeed, speedChosen } from '../slice';
+
+type AudioControls = { speed: number; rewind(): void; nextSpeed(): void };
+
+const SPEEDS = [0.75, 1, 1.25];
+const REWIND_MS = 10_000;
+
+/** Both controls fail only when the audio has just ended, which needs no message. */
+export default function useAudioControls(sound: Sound | null): AudioControls {
+  const dispatch = useAppDispatch();
+  const { player } = useTools();
+  const speed = useAppSelector(selectSpeed);
+  const positionMs = useRef(0);
+
+  useEffect(
+    () =>
+      player.onProgress(progress => {
+        positionMs.current = progress.positionMs;
+      }),
+    [player],
+  );
+
+  return {
+    speed,
+    rewind() {
+      if (sound?.isAudio)
+        player
+          .seekTo(Math.max(0, positionMs.current - REWIND_MS))
+          .catch(() => {});
+    },
+    nextSpeed() {
+      const next = SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length] ?? 1;
+      dispatch(speedChosen(next));
+      player.setSpeed(next).catch(() => {});
+    },
+  };
+}

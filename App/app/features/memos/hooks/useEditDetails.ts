@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import type { MemoDetails } from '@tapeko/data/memos/changes';
+
+import { useAppDispatch, useAppSelector } from '@app/hooks/store';
+import useAction from '@app/hooks/useAction';
+import useLeaveGuard from '@app/hooks/useLeaveGuard';
+import ask from '@app/i18n/ask';
+
+import editDetails from '../editDetails';
+import { getMemo } from '../library';
+
+type DetailsForm = {
+  details: MemoDetails;
+  error: string | null;
+  change(changes: Partial<MemoDetails>): void;
+  /** Saves the form, with these last changes, and closes the screen. */
+  save(changes?: Partial<MemoDetails>): Promise<void>;
+};
+
+export default function useEditDetails(memoId: string): DetailsForm {
+  const dispatch = useAppDispatch();
+  const action = useAction();
+  const { title, label, useBy } = useAppSelector(state =>
+    getMemo(state, memoId),
+  );
+  const saved = { title, label, useBy };
+  const [details, setDetails] = useState(saved);
+  const leave = useLeaveGuard(!shallowEqual(details, saved), () =>
+    dispatch(ask('discardChanges')),
+  );
+
+  return {
+    details,
+    error: action.error,
+    change: changes => setDetails({ ...details, ...changes }),
+    async save(changes) {
+      const final = {
+        ...details,
+        title: details.title.trim(),
+        label: details.label.trim(),
+        ...changes,
+      };
+      if (
+        shallowEqual(final, saved) ||
+        (await action.run(editDetails(memoId, final)))
+      )
+        leave();
+    },
+  };
+}

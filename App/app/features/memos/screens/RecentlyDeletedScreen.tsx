@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '@app/components/AppText';
+import Card from '@app/components/Card';
+import ListPage from '@app/components/ListPage';
+import Placeholder from '@app/components/Placeholder';
+import Row from '@app/components/Row';
+import { useAppSelector } from '@app/hooks/store';
+import useAction from '@app/hooks/useAction';
+
+import { eraseAllDeleted, undeleteMemo } from '../deleteMemo';
+import { memoName } from '../describeMemo';
+import { selectRecentlyDeleted } from '../slice';
+
+function RecentlyDeletedScreen(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const action = useAction();
+  const memos = useAppSelector(selectRecentlyDeleted);
+
+  return (
+    <ListPage
+      title={t('deleted.title')}
+      error={action.error}
+      items={memos}
+      keyOf={memo => memo.id}
+      renderRow={memo => (
+        <Row
+          icon="undo"
+          label={memoName(memo, i18n)}
+          detail={t('deleted.undo')}
+          onPress={() => action.run(undeleteMemo(memo.id))}
+        />
+      )}
+    >
+      <AppText>{t('deleted.explanation')}</AppText>
+      {memos.length === 0 ? (
+        <Placeholder icon="delete" message={t('deleted.empty')} />
+      ) : (
+        <Card>
+          <Row
+            destructive
+            icon="delete"
+            label={t('deleted.eraseAll')}
+            onPress={() => action.run(eraseAllDeleted())}
+          />
+        </Card>
+      )}
+    </ListPage>
+  );
+}
+
+export default RecentlyDeletedScreen;

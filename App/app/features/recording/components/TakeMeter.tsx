@@ -1,0 +1,62 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '@app/components/AppText';
+import Placeholder from '@app/components/Placeholder';
+import useTools from '@app/hooks/useTools';
+import { formatClock, formatDuration } from '@app/i18n/formats';
+import type { RecorderTick } from '@app/services/audio';
+
+import type { RecordStage } from '../stage';
+import LevelBars from './LevelBars';
+
+type Props = { stage: RecordStage; durationMs: number };
+
+const SILENCE: RecorderTick = { elapsedMs: 0, level: 0 };
+
+/** The elapsed time and the level. Only this is drawn again on each tick. */
+function TakeMeter({ stage, durationMs }: Props): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { recorder } = useTools();
+  const [tick, setTick] = useState(SILENCE);
+  const isRecording = stage === 'recording';
+
+  useEffect(() => {
+    setTick(SILENCE);
+    return isRecording ? recorder.onTick(setTick) : undefined;
+  }, [isRecording, recorder]);
+
+  if (stage === 'denied')
+    return (
+      <Placeholder icon="microphone" message={t('failures.microphoneDenied')} />
+    );
+
+  return (
+    <View style={styles.meter}>
+      {/* Hidden, so that the screen reader never reads the time into the take. */}
+      <AppText aria-hidden variant="clock">
+        {formatClock(isRecording ? tick.elapsedMs : durationMs)}
+      </AppText>
+      <AppText variant="detail" ink="secondary" centered>
+        {stage === 'unsaved'
+          ? t('record.unsaved', { length: formatDuration(durationMs, i18n) })
+          : t('record.limit')}
+      </AppText>
+      {stage !== 'unsaved' && (
+        <LevelBars level={isRecording ? tick.level : null} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+});
+
+export default TakeMeter;

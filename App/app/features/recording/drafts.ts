@@ -1,0 +1,68 @@
+import { v4 as uuid } from 'uuid';
+
+import type { Draft } from '@tapeko/data/memos/draft';
+import { NO_CONTENT } from '@tapeko/data/memos/memo';
+
+import { removeAudio } from '@app/features/memos/audioFiles';
+import type { AppState, AppThunk } from '@app/hooks/store';
+import { failAs } from '@app/i18n/failure';
+
+import { draftAdded, draftEdited, draftRemoved, selectDraft } from './slice';
+
+export const DRAFT_KEY_PREFIX = 'draft/';
+
+export function getDraft(state: AppState, id: string): Draft {
+  const draft = selectDraft(state, id);
+  if (!draft) throw new Error('No draft has this id');
+  return draft;
+}
+
+/** Starts an empty draft, in memory only, and returns its id. */
+export function beginDraft(start: Partial<Draft>): AppThunk<string> {
+  return dispatch => {
+    const draft: Draft = {
+      id: uuid(),
+      replaces: null,
+      target: null,
+      claim: null,
+      ...NO_CONTENT,
+      openTake: null,
+      title: '',
+      label: '',
+      createdAt: new Date().toISOString(),
+      ...start,
+    };
+    dispatch(draftAdded(draft));
+    return draft.id;
+  };
+}
+
+/** The draft changes in memory first, so a full disk cannot take it away. */
+export function storeDraft(id: string, changes: Partial<Draft> = {}): AppThunk {
+  return async (dispatch, getState, { storage }) => {
+    dispatch(draftEdited({ ...changes, id }));
+    const draft = selectDraft(getState(), id);
+    if (!draft) return;
+    await storage
+      .set({ [DRAFT_KEY_PREFIX + id]: JSON.stringify(draft) })
+      .catch(failAs('notStored'));
+  };
+}
+
+/** Leaves the audio alone. A record that stays behind goes at the next launch. */
+export function forgetDraft(id: string): AppThunk<void> {
+  return (dispatch, _getState, { storage }) => {
+    dispatch(draftRemoved(id));
+    storage.remove([DRAFT_KEY_PREFIX + id]).catch(() => {});
+  };
+}
+
+export function discardDraft(id: string): AppThunk {
+  // In turn with saves, so that audio which has just become a memo's is never removed.
+  return (dispatch, getState, { files, queues }) =>
+    queues.memos(async () => {
+      const audioPath = selectDraft(getState(), id)?.audioPath;
+      dispatch(forgetDraft(id));
+      if (audioPath) await removeAudio(files, [audioPath]);
+    });
+}

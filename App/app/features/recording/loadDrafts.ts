@@ -1,0 +1,54 @@
+import { type Draft, draftSchema, isSavedAs } from '@tapeko/data/memos/draft';
+import { hasContent, NO_CONTENT } from '@tapeko/data/memos/memo';
+
+import { audioFile } from '@app/features/memos/audioFiles';
+import readRecords from '@app/features/memos/readRecords';
+import { selectMemo } from '@app/features/memos/slice';
+import type { AppThunk } from '@app/hooks/store';
+import type { Tools } from '@app/hooks/useTools';
+
+import { DRAFT_KEY_PREFIX, forgetDraft } from './drafts';
+import { draftAdded } from './slice';
+
+/** The app can stop after a take's file is closed and before the draft says so. */
+async function withAudioOnDisk(
+  stored: Draft,
+  { files, recorder }: Tools,
+): Promise<Draft> {
+  const { openTake, audioPath } = stored;
+  const draft = { ...stored, openTake: null };
+
+  const durationMs =
+    openTake && (await recorder.measure(audioFile(files, openTake)));
+  if (durationMs)
+    return {
+      ...draft,
+      audioPath: openTake,
+      durationMs: Math.round(durationMs),
+      text: null,
+    };
+
+  const isGone =
+    audioPath && !(await files.exists(audioFile(files, audioPath)));
+  return isGone ? { ...draft, ...NO_CONTENT } : draft;
+}
+
+/** Needs the memos loaded. Resolves the ids of drafts that cannot be read. */
+export default function loadDrafts(): AppThunk<Promise<string[]>> {
+  return async (dispatch, getState, tools) => {
+    const { records, unreadableIds } = await readRecords(
+      tools.storage,
+      DRAFT_KEY_PREFIX,
+      draftSchema,
+    );
+
+    for (const stored of records) {
+      const draft = await withAudioOnDisk(stored, tools);
+      const memo = selectMemo(getState(), draft.replaces ?? draft.id);
+      if (hasContent(draft) && !isSavedAs(draft, memo))
+        dispatch(draftAdded(draft));
+      else dispatch(forgetDraft(draft.id));
+    }
+    return unreadableIds;
+  };
+}

@@ -1,0 +1,69 @@
+import type { Draft } from '@tapeko/data/memos/draft';
+import { isSameUid } from '@tapeko/data/tags/intendedTag';
+import type { TagTarget } from '@tapeko/data/tags/target';
+
+import { getMemo } from '@app/features/memos/library';
+import { requirePlan } from '@app/features/plans/requirePlan';
+import describeHeld from '@app/features/tags/describeHeld';
+import type { AppThunk } from '@app/hooks/store';
+import ask, { type QuestionName } from '@app/i18n/ask';
+import { Failure } from '@app/i18n/failure';
+
+import { beginDraft } from './drafts';
+import { draftEdited, selectUnsavedDrafts } from './slice';
+
+/** Opens Record for a scanned tag, with the take that already waits for it, if any. */
+export function recordForTag(target: TagTarget): AppThunk {
+  function waitsForTag(draft: Draft): boolean {
+    return isSameUid(draft.target?.uid ?? null, target.uid);
+  }
+
+  return async (dispatch, getState, { i18n: { t }, screens, speaker }) => {
+    if (!(await dispatch(requirePlan()))) return;
+
+    const waiting = selectUnsavedDrafts(getState()).find(waitsForTag);
+    const draftId = waiting?.id ?? dispatch(beginDraft({}));
+    dispatch(draftEdited({ id: draftId, target }));
+    screens.showScanResult('Record', { draftId });
+
+    const content = describeHeld(target, t);
+    speaker.announce(
+      content ? t('record.willErase', { content }) : t('scan.blank'),
+    );
+    if (waiting) speaker.announce(t('record.takeWaits'));
+  };
+}
+
+/** For a tag that someone may still rely on: asks before recording over it. */
+export function recordOverTag(
+  target: TagTarget,
+  question: QuestionName,
+): AppThunk {
+  return async dispatch => {
+    if (target.obstacle) throw new Failure(target.obstacle);
+    if (!(await dispatch(requirePlan()))) return;
+    if (await dispatch(ask(question))) await dispatch(recordForTag(target));
+  };
+}
+
+export function replaceContent(memoId: string): AppThunk {
+  return async (dispatch, getState, { screens }) => {
+    if (!(await dispatch(requirePlan()))) return;
+
+    const { deletedAt, title, label, text } = getMemo(getState(), memoId);
+    const waiting = selectUnsavedDrafts(getState()).find(
+      draft => draft.replaces === memoId,
+    );
+    const kept = deletedAt ? {} : { title, label, text };
+    const draftId =
+      waiting?.id ?? dispatch(beginDraft({ ...kept, replaces: memoId }));
+    screens.open('Record', { draftId });
+  };
+}
+
+export function labelSeveral(): AppThunk {
+  return async (dispatch, _getState, { screens }) => {
+    if (await dispatch(requirePlan()))
+      screens.open('LabelSeveral', { draftId: dispatch(beginDraft({})) });
+  };
+}

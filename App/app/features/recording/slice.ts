@@ -1,0 +1,80 @@
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+
+import type { Draft } from '@tapeko/data/memos/draft';
+import { hasContent } from '@tapeko/data/memos/memo';
+
+export type MicrophonePhase = 'closed' | 'opening' | 'open';
+
+type RecordingState = {
+  drafts: Record<string, Draft>;
+  microphone: MicrophonePhase;
+  /** While a draft is on screen, tags and links that arrive are ignored. */
+  isDraftOnScreen: boolean;
+};
+
+declare module '@app/hooks/store' {
+  interface AppState {
+    recording: RecordingState;
+  }
+}
+
+const initialState: RecordingState = {
+  drafts: {},
+  microphone: 'closed',
+  isDraftOnScreen: false,
+};
+
+export const recordingSlice = createSlice({
+  name: 'recording',
+  initialState,
+  reducers: {
+    draftAdded(state, { payload: draft }: PayloadAction<Draft>) {
+      state.drafts[draft.id] = draft;
+    },
+    draftEdited(
+      state,
+      { payload }: PayloadAction<Partial<Draft> & { id: string }>,
+    ) {
+      const draft = state.drafts[payload.id];
+      if (draft) Object.assign(draft, payload);
+    },
+    draftRemoved(state, { payload: id }: PayloadAction<string>) {
+      const { [id]: _removed, ...others } = state.drafts;
+      state.drafts = others;
+    },
+    microphoneChanged(state, { payload }: PayloadAction<MicrophonePhase>) {
+      state.microphone = payload;
+    },
+    draftShown(state, { payload }: PayloadAction<boolean>) {
+      state.isDraftOnScreen = payload;
+    },
+  },
+  selectors: {
+    selectDraft: (state, id: string): Draft | undefined => state.drafts[id],
+    selectUnsavedDrafts: createSelector(
+      [(state: RecordingState) => state.drafts],
+      drafts => Object.values(drafts).filter(hasContent),
+    ),
+    selectMicrophone: state => state.microphone,
+    selectIgnoresTags: state =>
+      state.isDraftOnScreen || state.microphone !== 'closed',
+  },
+});
+
+export const {
+  draftAdded,
+  draftEdited,
+  draftRemoved,
+  microphoneChanged,
+  draftShown,
+} = recordingSlice.actions;
+export const {
+  selectDraft,
+  selectUnsavedDrafts,
+  selectMicrophone,
+  selectIgnoresTags,
+} = recordingSlice.selectors;

@@ -1,0 +1,76 @@
+import { type ReactElement, useEffect } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import AppText from '@app/components/AppText';
+import Emblem from '@app/components/Emblem';
+import OutlineButton from '@app/components/OutlineButton';
+import usePageFocus from '@app/components/Page/usePageFocus';
+import useTools from '@app/hooks/useTools';
+import { MARGIN } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/themes';
+import type { ScreenProps } from '@app/routes';
+
+function ScanSheetScreen({
+  navigation,
+  route,
+}: ScreenProps<'ScanSheet'>): ReactElement {
+  const { t } = useTranslation();
+  const { nfc } = useTools();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const { titleRef } = usePageFocus(t('hold.title'));
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => nfc.cancel()),
+    [navigation, nfc],
+  );
+
+  return (
+    <View
+      style={[
+        styles.scrim,
+        { backgroundColor: palette.scrim, paddingTop: insets.top },
+      ]}
+    >
+      <View
+        role="dialog"
+        aria-label={t('hold.title')}
+        style={[styles.sheet, { backgroundColor: palette.card }]}
+      >
+        <ScrollView
+          contentContainerStyle={[
+            styles.content,
+            { paddingBottom: MARGIN + insets.bottom },
+          ]}
+        >
+          <AppText
+            ref={titleRef}
+            accessible
+            role="heading"
+            variant="title"
+            centered
+          >
+            {t('hold.title')}
+          </AppText>
+          <Emblem icon="phone" />
+          <AppText centered>{t(`hold.${route.params.purpose}`)}</AppText>
+          <OutlineButton
+            label={t('common.cancel')}
+            spokenLabel={t('hold.cancel')}
+            onPress={navigation.goBack}
+          />
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end' },
+  sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
+  content: { gap: 20, padding: MARGIN, paddingTop: 28 },
+});
+
+export default ScanSheetScreen;

@@ -1,0 +1,41 @@
+import type { PayloadAction } from '@reduxjs/toolkit';
+
+import { readContent, type TagContent } from '@tapeko/data/tags/content';
+import type { Tag } from '@tapeko/data/tags/tag';
+
+import type { AppState } from '@app/hooks/store';
+
+import { selectLastTouch, tagTouched, type Touch } from './slice';
+
+/** A tag as it reached the app. `tag` is null when only its link did. */
+export type Sighting = { content: TagContent; tag: Tag | null };
+
+/** A tag that comes back this soon has wobbled; later, it was touched again. */
+const WOBBLE_MS = 1000;
+
+export function sightingOfTag(tag: Tag): Sighting {
+  return { content: readContent(tag.records), tag };
+}
+
+export function sightingOfUrl(url: string): Sighting {
+  return { content: { uris: [url], texts: [], others: [] }, tag: null };
+}
+
+function touchOf({ content, tag }: Sighting): Touch {
+  const held = content.uris[0] ?? JSON.stringify(content);
+  return { uid: tag?.uid ?? null, held, at: Date.now() };
+}
+
+export function isWobble(state: AppState, sighting: Sighting): boolean {
+  const last = selectLastTouch(state);
+  const touch = touchOf(sighting);
+  if (!last || Math.abs(touch.at - last.at) >= WOBBLE_MS) return false;
+  // Android can report one touch both as a tag and as a link, which has no UID.
+  return touch.uid && last.uid
+    ? touch.uid === last.uid
+    : touch.held === last.held;
+}
+
+export function noteTouch(sighting: Sighting): PayloadAction<Touch> {
+  return tagTouched(touchOf(sighting));
+}

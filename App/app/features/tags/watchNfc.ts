@@ -1,0 +1,26 @@
+import type { AppStore } from '@app/hooks/store';
+import type { Tools } from '@app/hooks/useTools';
+import type { NfcAvailability } from '@app/services/nfc';
+import { together, type Unsubscribe } from '@app/services/subscription';
+
+import { availabilityChanged } from './slice';
+
+export default function watchNfc(
+  { dispatch }: AppStore,
+  { lifecycle, nfc }: Tools,
+): Unsubscribe {
+  function note(availability: NfcAvailability): void {
+    dispatch(availabilityChanged(availability));
+  }
+
+  function check(): void {
+    // Without an answer the Scan button stays, and a scan reports the cause.
+    nfc.getAvailability().then(note, () => {});
+  }
+
+  check();
+  return together(
+    nfc.onAvailabilityChange(note),
+    lifecycle.onChange(presence => presence === 'active' && check()),
+  );
+}

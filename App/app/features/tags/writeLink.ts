@@ -1,0 +1,76 @@
+import { v4 as uuid } from 'uuid';
+
+import { type AppLink, linkUrl } from '@tapeko/data/links';
+import type { TagClaim } from '@tapeko/data/memos/memo';
+import { readContent } from '@tapeko/data/tags/content';
+import { isClaimedTag } from '@tapeko/data/tags/intendedTag';
+import { fitMessage, messageSize } from '@tapeko/data/tags/message';
+import type { Tag } from '@tapeko/data/tags/tag';
+import { type TagTarget, targetOf } from '@tapeko/data/tags/target';
+
+import { selectSettings } from '@app/features/settings/slice';
+import type { AppThunk } from '@app/hooks/store';
+import { Failure, reasonOf } from '@app/i18n/failure';
+import type { HoldPurpose } from '@app/routes';
+import type { HeldTag } from '@app/services/nfc';
+
+import { holdTag, type TagWork } from './holdTag';
+
+/** Describes a tag that is about to be written, or says why it cannot be. */
+export function checkWritable(tag: Tag, origin: string): TagTarget {
+  const target = targetOf(tag, origin);
+  if (target.obstacle) throw new Failure(target.obstacle);
+  return target;
+}
+
+/**
+ * A write that was reported as failed may still have landed. So a token is
+ * tried again only on its own tag, and two boxes never share one.
+ */
+export function claimFor(
+  target: TagTarget,
+  earlier: TagClaim | null,
+): TagClaim {
+  const tagToken =
+    earlier && isClaimedTag(target, earlier) ? earlier.tagToken : uuid();
+  return { tagToken, tagUid: target.uid };
+}
+
+/** Writes the link, and checks that the tag reads it back. */
+export function writeLink(
+  held: HeldTag,
+  link: AppLink,
+  title: string,
+): AppThunk {
+  return async (_dispatch, getState, { build, i18n }) => {
+    const { capacity } = held.tag;
+    const url = linkUrl(link, build.linkOrigin);
+    const message = selectSettings(getState()).titlesOnTags
+      ? fitMessage(
+          { url, title: { text: title, lang: i18n.language } },
+          capacity,
+        )
+      : { url };
+    if (capacity !== null && messageSize(message) > capacity)
+      throw new Failure('tooSmall');
+
+    const readBack = await held.write(message);
+    if (readBack === null) throw new Failure('touchAgain');
+    if (readContent(readBack).uris[0] !== url) throw new Failure('writeFailed');
+  };
+}
+
+/** Like `holdTag`, with a second hold for a tag that the first one formatted. */
+export function holdTagToWrite(
+  purpose: HoldPurpose,
+  work: TagWork<void>,
+): AppThunk {
+  return async dispatch => {
+    try {
+      await dispatch(holdTag(purpose, work));
+    } catch (error) {
+      if (reasonOf(error) !== 'touchAgain') throw error;
+      await dispatch(holdTag('confirm', work));
+    }
+  };
+}

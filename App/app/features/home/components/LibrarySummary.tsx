@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { selectLibraryStatus } from '@app/features/memos/slice';
+import loadLibrary from '@app/features/recording/loadLibrary';
+import Heading from '@app/components/Heading';
+import Notice from '@app/components/Notice';
+import OutlineButton from '@app/components/OutlineButton';
+import Placeholder from '@app/components/Placeholder';
+import { useAppSelector } from '@app/hooks/store';
+import useAction from '@app/hooks/useAction';
+import useAnnouncement from '@app/hooks/useAnnouncement';
+
+type Props = { count: number };
+
+/** Heads the list of memos, or says why there is none. */
+function LibrarySummary({ count }: Props): ReactElement {
+  const { t } = useTranslation();
+  const action = useAction();
+  const status = useAppSelector(selectLibraryStatus);
+  const failure = status === 'failed' ? t('failures.libraryUnreadable') : null;
+  useAnnouncement(failure);
+
+  if (failure) {
+    return (
+      <>
+        <Notice message={failure} />
+        <OutlineButton
+          label={t('common.tryAgain')}
+          onPress={() => action.run(loadLibrary())}
+        />
+      </>
+    );
+  }
+  if (status === 'loading') return <Heading>{t('common.loading')}</Heading>;
+  if (count === 0)
+    return <Placeholder icon="tagOutline" message={t('home.empty')} />;
+  return <Heading>{t('home.count', { count })}</Heading>;
+}
+
+export default LibrarySummary;

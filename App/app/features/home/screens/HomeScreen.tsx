@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import MemoListPage from '@app/features/memos/components/MemoListPage';
+import { selectMemos } from '@app/features/memos/slice';
+import usePlanStatus from '@app/features/plans/hooks/usePlanStatus';
+import { labelSeveral } from '@app/features/recording/openRecord';
+import ScanButton from '@app/features/scan/components/ScanButton';
+import { selectNfcAvailability } from '@app/features/tags/slice';
+import AppText from '@app/components/AppText';
+import OutlineButton from '@app/components/OutlineButton';
+import SideBySide from '@app/components/SideBySide';
+import { useAppSelector } from '@app/hooks/store';
+import useAction from '@app/hooks/useAction';
+import useTools from '@app/hooks/useTools';
+
+import LibrarySummary from '../components/LibrarySummary';
+import Reminders from '../components/Reminders';
+
+function HomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { screens } = useTools();
+  const action = useAction();
+  const memos = useAppSelector(selectMemos);
+  const canScan = useAppSelector(selectNfcAvailability) === 'on';
+  const planStatus = usePlanStatus();
+
+  return (
+    <MemoListPage title={t('tabs.Home')} exit="tabs" memos={memos}>
+      <ScanButton />
+      <AppText variant="detail" ink="secondary" centered>
+        {planStatus}
+      </AppText>
+      <Reminders />
+      <SideBySide>
+        {canScan && (
+          <OutlineButton
+            icon="several"
+            label={t('several.title')}
+            onPress={() => action.run(labelSeveral())}
+          />
+        )}
+        {memos.length > 0 && (
+          <OutlineButton
+            icon="find"
+            label={t('find.title')}
+            onPress={() => screens.open('Find')}
+          />
+        )}
+      </SideBySide>
+      <LibrarySummary count={memos.length} />
+    </MemoListPage>
+  );
+}
+
+export default HomeScreen;

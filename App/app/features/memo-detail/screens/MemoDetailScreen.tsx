@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AudioPlayer from '@app/features/memos/components/AudioPlayer';
+import { deleteMemo } from '@app/features/memos/deleteMemo';
+import { dateWarning, memoName } from '@app/features/memos/describeMemo';
+import { getMemo } from '@app/features/memos/library';
+import playMemo from '@app/features/memos/playMemo';
+import SharingNotices from '@app/features/sharing/components/SharingNotices';
+import Card from '@app/components/Card';
+import Notice from '@app/components/Notice';
+import Page from '@app/components/Page';
+import Pill from '@app/components/Pill';
+import ReadingCard from '@app/components/ReadingCard';
+import Row from '@app/components/Row';
+import { useAppSelector } from '@app/hooks/store';
+import useAction from '@app/hooks/useAction';
+import useSound from '@app/hooks/useSound';
+import useTools from '@app/hooks/useTools';
+import type { ScreenProps } from '@app/routes';
+
+import MemoActions from '../components/MemoActions';
+import MemoFacts from '../components/MemoFacts';
+
+function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { speaker } = useTools();
+  const { run, fail, error } = useAction();
+  const memo = useAppSelector(state => getMemo(state, route.params.memoId));
+  const sound = useSound(memo.id, fail);
+
+  function play(): void {
+    void run(async dispatch => dispatch(playMemo(memo)));
+  }
+
+  return (
+    <Page title={memoName(memo, i18n)} error={error}>
+      <MemoFacts memo={memo} />
+      <Notice message={dateWarning(memo, i18n)} />
+      {memo.text === null ? (
+        <AudioPlayer sound={sound} onPlay={play} />
+      ) : (
+        <>
+          <ReadingCard text={memo.text} />
+          {sound ? (
+            <Pill icon="stop" label={t('common.stop')} onPress={speaker.stop} />
+          ) : (
+            <Pill icon="play" label={t('player.play')} onPress={play} />
+          )}
+        </>
+      )}
+      <SharingNotices memo={memo} run={run} />
+      {!memo.received && <MemoActions memo={memo} run={run} />}
+      <Card>
+        <Row
+          destructive
+          icon="delete"
+          label={t('memo.delete')}
+          onPress={() => run(deleteMemo(memo.id))}
+        />
+      </Card>
+    </Page>
+  );
+}
+
+export default MemoDetailScreen;

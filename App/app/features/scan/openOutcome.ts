@@ -1,0 +1,115 @@
+import { v4 as uuid } from 'uuid';
+
+import { withNextTag, withTagAsFound } from '@tapeko/data/memos/changes';
+import type { Memo } from '@tapeko/data/memos/memo';
+import type { ScanOutcome } from '@tapeko/data/tags/classify';
+import type { TagTarget } from '@tapeko/data/tags/target';
+
+import { dateWarning, memoName } from '@app/features/memos/describeMemo';
+import { changeMemo, getMemo } from '@app/features/memos/library';
+import playMemo from '@app/features/memos/playMemo';
+import { recordForTag } from '@app/features/recording/openRecord';
+import { completeSave } from '@app/features/recording/saveDraft';
+import { selectSettings } from '@app/features/settings/slice';
+import speakText from '@app/features/text-reader/speakText';
+import { countUsage } from '@app/features/usage/slice';
+import type { AppThunk } from '@app/hooks/store';
+import type { TagNotice } from '@app/routes';
+
+/** The sound starts first. It waits for no screen and no storage. */
+function openMemo(memo: Memo, target: TagTarget | null): AppThunk<void> {
+  return (dispatch, getState, { i18n, screens, speaker }) => {
+    const warning = dateWarning(memo, i18n);
+    if (selectSettings(getState()).autoPlay) dispatch(playMemo(memo, warning));
+    else
+      speaker.announce(
+        [warning, memoName(memo, i18n)].filter(Boolean).join('. '),
+      );
+
+    screens.showScanResult('MemoDetail', { memoId: memo.id });
+    // If this is not stored now, the next scan finds the same.
+    if (target)
+      dispatch(
+        changeMemo(memo.id, current => withTagAsFound(current, target)),
+      ).catch(() => {});
+  };
+}
+
+/** For a tag whose write went through although the app never learned of it. */
+function finishThenOpen(
+  finish: AppThunk<Promise<unknown>>,
+  memoId: string,
+): AppThunk {
+  return async (dispatch, getState, { i18n, speaker }) => {
+    const isCurrent = speaker.reserve();
+    await dispatch(finish);
+    if (!isCurrent()) return;
+    dispatch(openMemo(getMemo(getState(), memoId), null));
+    speaker.announce(i18n.t('common.saved'));
+  };
+}
+
+export function showNotice(
+  notice: TagNotice,
+  target: TagTarget | null,
+): AppThunk<void> {
+  return (_dispatch, _getState, { screens }) =>
+    screens.showScanResult('TagNotice', { scanId: uuid(), target, notice });
+}
+
+export function openOutcome(
+  outcome: ScanOutcome,
+  target: TagTarget | null,
+): AppThunk {
+  return async (dispatch, _getState, { screens }) => {
+    switch (outcome.kind) {
+      case 'memo':
+        return dispatch(openMemo(outcome.memo, target));
+      case 'unfinishedSave':
+        return dispatch(
+          finishThenOpen(completeSave(outcome.draft.id), outcome.draft.id),
+        );
+      case 'unfinishedTagChange':
+        return dispatch(
+          finishThenOpen(
+            changeMemo(outcome.memo.id, withNextTag),
+            outcome.memo.id,
+          ),
+        );
+      case 'deletedMemo':
+        return dispatch(
+          showNotice({ kind: 'deletedMemo', memoId: outcome.memo.id }, target),
+        );
+      case 'formerTag':
+      case 'otherPhone':
+        return dispatch(showNotice(outcome, target));
+      case 'share':
+        return screens.showScanResult('SharedPlayer', {
+          scanId: uuid(),
+          target,
+          shareId: outcome.shareId,
+        });
+      case 'place':
+        return screens.showScanResult('PlacePlayer', {
+          scanId: uuid(),
+          placeId: outcome.placeId,
+        });
+      case 'text': {
+        const reading = {
+          scanId: uuid(),
+          target,
+          text: outcome.text,
+          lang: outcome.lang,
+        };
+        dispatch(speakText(reading.scanId, reading));
+        dispatch(countUsage('text_tag_read'));
+        return screens.showScanResult('TextReader', reading);
+      }
+      case 'nothingToPlay':
+        if (target && !target.obstacle) return dispatch(recordForTag(target));
+        return dispatch(
+          showNotice({ kind: target?.obstacle ?? 'unsupported' }, target),
+        );
+    }
+  };
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '@app/components/AppText';
+import OutlineButton from '@app/components/OutlineButton';
+import Page from '@app/components/Page';
+import Pill from '@app/components/Pill';
+import useAction from '@app/hooks/useAction';
+import type { ScreenProps } from '@app/routes';
+
+import ScanButton from '../components/ScanButton';
+import useTagNotice from '../hooks/useTagNotice';
+
+function TagNoticeScreen({
+  navigation,
+  route,
+}: ScreenProps<'TagNotice'>): ReactElement {
+  const { t } = useTranslation();
+  const action = useAction();
+  const { title, message, record, bringBack } = useTagNotice(route.params);
+  const isOtherPhones = route.params.notice.kind === 'otherPhone';
+
+  const actions = (
+    <>
+      {record ? (
+        <Pill
+          icon="microphone"
+          label={isOtherPhones ? t('notice.replace') : t('notice.record')}
+          onPress={() => action.run(record)}
+        />
+      ) : (
+        <ScanButton />
+      )}
+      {bringBack && (
+        <OutlineButton
+          icon="undo"
+          label={t('deleted.undo')}
+          onPress={() => action.run(bringBack)}
+        />
+      )}
+      {isOtherPhones && (
+        <OutlineButton
+          label={t('restore.offer')}
+          onPress={() => navigation.navigate('Restore')}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Page
+      title={title}
+      emblem="tagProblem"
+      error={action.error}
+      footer={actions}
+    >
+      <AppText centered>{message}</AppText>
+    </Page>
+  );
+}
+
+export default TagNoticeScreen;

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '@app/components/AppText';
+import Notice from '@app/components/Notice';
+import Page from '@app/components/Page';
+import Pill from '@app/components/Pill';
+import ProgressTrack from '@app/components/ProgressTrack';
+import useAnnouncement from '@app/hooks/useAnnouncement';
+
+import useTransfer, { type TransferJob } from '../hooks/useTransfer';
+
+type Props = {
+  kind: 'backup' | 'restore';
+  job: TransferJob;
+  children: ReactNode;
+};
+
+function TransferPage({ kind, job, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { fraction, summary, error, start } = useTransfer(job);
+  const working = t(`${kind}.working`);
+  useAnnouncement(fraction === null ? null : working);
+
+  const footer = (
+    <>
+      {fraction !== null && (
+        <ProgressTrack label={working} fraction={fraction} />
+      )}
+      <Pill
+        icon={kind}
+        label={fraction === null ? t(`${kind}.start`) : working}
+        onPress={start}
+      />
+    </>
+  );
+
+  return (
+    <Page title={t(`${kind}.title`)} error={error} footer={footer}>
+      <Notice tone="done" message={summary} />
+      <AppText>{t(`${kind}.explanation`)}</AppText>
+      {children}
+    </Page>
+  );
+}
+
+export default TransferPage;

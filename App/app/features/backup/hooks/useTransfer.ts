@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import type { AppThunk } from '@app/hooks/store';
+import useAction from '@app/hooks/useAction';
+import useTools from '@app/hooks/useTools';
+import type { OnProgress } from '@app/services/files';
+
+export type TransferJob = (onProgress: OnProgress) => AppThunk<Promise<string>>;
+
+type Transfer = {
+  /** Null unless it is running. */
+  fraction: number | null;
+  summary: string | null;
+  error: string | null;
+  start(): void;
+};
+
+/** Runs a backup or a restore, and speaks its summary. */
+export default function useTransfer(job: TransferJob): Transfer {
+  const { speaker } = useTools();
+  const action = useAction();
+  const [percent, setPercent] = useState(0);
+  const [summary, setSummary] = useState<string | null>(null);
+
+  return {
+    fraction: action.isRunning ? percent / 100 : null,
+    summary,
+    error: action.error,
+    start: () =>
+      action.run(async dispatch => {
+        setSummary(null);
+        setPercent(0);
+        const result = await dispatch(
+          job(fraction => setPercent(Math.round(fraction * 100))),
+        );
+        setSummary(result);
+        speaker.confirm(result);
+      }),
+  };
+}

@@ -1,0 +1,51 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import type { i18n as I18n } from 'i18next';
+
+import { forBackup } from '@tapeko/data/backup/backupFile';
+import type { Memo } from '@tapeko/data/memos/memo';
+
+import { memoName } from '@app/features/memos/describeMemo';
+import { selectMemos, selectRecords } from '@app/features/memos/slice';
+import { readOrderKeys } from '@app/features/plans/heldOrders';
+import loadLibrary from '@app/features/recording/loadLibrary';
+import { countUsage } from '@app/features/usage/slice';
+import type { AppThunk } from '@app/hooks/store';
+import { failAs, Failure } from '@app/i18n/failure';
+import type { OnProgress } from '@app/services/files';
+
+import packMemos from './packMemos';
+import { backupMade } from './slice';
+import { inWorkFolder } from './workFolders';
+
+export function describeLeftOut(memos: Memo[], i18n: I18n): string {
+  const names = memos.map(memo => memoName(memo, i18n)).join(', ');
+  return names && i18n.t('backup.leftOut', { names });
+}
+
+/** Saves a zip where the user chooses, and resolves a summary for them. */
+export function makeBackup(onProgress: OnProgress): AppThunk<Promise<string>> {
+  return (dispatch, getState, tools) =>
+    inWorkFolder(tools.files, async folder => {
+      const { documents, i18n, queues, storage } = tools;
+      await dispatch(loadLibrary());
+      const now = new Date();
+      const zipPath = `${folder}/Tapeko-backup-${lightFormat(now, 'yyyy-MM-dd')}.zip`;
+      const orderKeys = await readOrderKeys(storage);
+
+      // In the queue, so that no recording is removed while it is being copied.
+      const leftOut = await queues.memos(() =>
+        packMemos(
+          tools,
+          { memos: selectRecords(getState()).map(forBackup), orderKeys },
+          zipPath,
+          onProgress,
+        ),
+      );
+      const count = selectMemos(getState()).length - leftOut.length;
+      if (!(await documents.saveZip(zipPath))) throw new Failure('cancelled');
+
+      dispatch(backupMade(now.toISOString()));
+      dispatch(countUsage('backup_made'));
+      return `${i18n.t('backup.done', { count })} ${describeLeftOut(leftOut, i18n)}`.trim();
+    }).catch(failAs('fileNotMade'));
+}

@@ -1,0 +1,56 @@
+import { BackupError } from '@tapeko/data/backup/backupFile';
+
+import { memoName } from '@app/features/memos/describeMemo';
+import { selectMemos } from '@app/features/memos/slice';
+import { addOrderKeys } from '@app/features/plans/heldOrders';
+import loadLibrary from '@app/features/recording/loadLibrary';
+import { countUsage } from '@app/features/usage/slice';
+import type { AppThunk } from '@app/hooks/store';
+import { failAs, Failure } from '@app/i18n/failure';
+import type { OnProgress } from '@app/services/files';
+
+import commitBackup from './commitBackup';
+import { wholeLibraryRestored } from './slice';
+import stageBackup from './stageBackup';
+import { inWorkFolder } from './workFolders';
+
+function restoreIn(
+  folder: string,
+  onProgress: OnProgress,
+): AppThunk<Promise<string>> {
+  return async (dispatch, getState, tools) => {
+    const { documents, entitlements, i18n, storage } = tools;
+    const zipPath = `${folder}/picked.zip`;
+    if (!(await documents.pickZip(zipPath))) throw new Failure('cancelled');
+
+    await dispatch(loadLibrary());
+    const staged = await stageBackup(tools, zipPath, folder, onProgress);
+    const hasOrders = staged.orderKeys.length > 0;
+    if (hasOrders) await addOrderKeys(storage, staged.orderKeys);
+    const counts = await dispatch(commitBackup(staged));
+    // Offline, the keys wait for "Restore purchases".
+    if (hasOrders) entitlements.restore().catch(() => {});
+
+    if (counts.added === selectMemos(getState()).length)
+      dispatch(wholeLibraryRestored(new Date().toISOString()));
+    dispatch(countUsage('backup_restored'));
+    return i18n.t('restore.done', counts);
+  };
+}
+
+/** Merges the zip that the user picks, and resolves a summary for them. */
+export default function restoreBackup(
+  onProgress: OnProgress,
+): AppThunk<Promise<string>> {
+  return (dispatch, _getState, { files, i18n }) =>
+    inWorkFolder(files, folder =>
+      dispatch(restoreIn(folder, onProgress)),
+    ).catch(error => {
+      if (!(error instanceof BackupError))
+        return failAs('restoreFailed')(error);
+      throw new Failure(
+        error.fault,
+        error.memo ? memoName(error.memo, i18n) : '',
+      );
+    });
+}

@@ -1,0 +1,50 @@
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { selectMemos } from '@app/features/memos/slice';
+
+export const backupStateSchema = z.object({
+  lastMadeAt: z.iso.datetime().nullable().catch(null),
+  /** Memos not changed since then are in a backup, made here or restored from. */
+  coveredUntil: z.string().catch(''),
+});
+
+type BackupState = z.infer<typeof backupStateSchema>;
+
+declare module '@app/hooks/store' {
+  interface AppState {
+    backup: BackupState;
+  }
+}
+
+export const backupSlice = createSlice({
+  name: 'backup',
+  initialState: backupStateSchema.parse({}),
+  reducers: {
+    backupMade(state, { payload: at }: PayloadAction<string>) {
+      state.lastMadeAt = at;
+      state.coveredUntil = at;
+    },
+    wholeLibraryRestored(state, { payload: at }: PayloadAction<string>) {
+      state.coveredUntil = at;
+    },
+  },
+  selectors: {
+    selectLastBackupAt: state => state.lastMadeAt,
+    selectCoveredUntil: state => state.coveredUntil,
+  },
+});
+
+export const { backupMade, wholeLibraryRestored } = backupSlice.actions;
+export const { selectLastBackupAt } = backupSlice.selectors;
+
+export const selectCountInNoBackup = createSelector(
+  [selectMemos, backupSlice.selectors.selectCoveredUntil],
+  (memos, coveredUntil) =>
+    memos.filter(memo => !memo.received && memo.updatedAt > coveredUntil)
+      .length,
+);

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+
+import { settingsChanged } from '@app/features/settings/slice';
+import { useAppDispatch } from '@app/hooks/store';
+import useTools from '@app/hooks/useTools';
+
+export const STEPS = ['scan', 'record', 'places'] as const;
+
+type Step = (typeof STEPS)[number];
+
+export default function useOnboarding(): { step: Step; goOn(): Promise<void> } {
+  const dispatch = useAppDispatch();
+  const { microphone } = useTools();
+  const [step, setStep] = useState<Step>('scan');
+
+  async function goOn(): Promise<void> {
+    // A refusal holds nobody up: Record explains it, and typed memos need none.
+    if (step === 'record') await microphone.request().catch(() => false);
+
+    const next = STEPS[STEPS.indexOf(step) + 1];
+    if (next) setStep(next);
+    else dispatch(settingsChanged({ onboardingDone: true }));
+  }
+
+  return { step, goOn };
+}

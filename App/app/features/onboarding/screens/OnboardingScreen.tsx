@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AppText from '@app/components/AppText';
+import OutlineButton from '@app/components/OutlineButton';
+import Page from '@app/components/Page';
+import Pill from '@app/components/Pill';
+import useTools from '@app/hooks/useTools';
+import type { ScreenProps } from '@app/routes';
+
+import useOnboarding, { STEPS } from '../hooks/useOnboarding';
+
+const EMBLEMS = {
+  scan: 'phone',
+  record: 'microphone',
+  places: 'place',
+} as const;
+
+function OnboardingScreen({
+  navigation,
+}: ScreenProps<'Onboarding'>): ReactElement {
+  const { t } = useTranslation();
+  const { nfc } = useTools();
+  const { step, goOn } = useOnboarding();
+
+  const footer = (
+    <>
+      <AppText variant="detail" ink="secondary" centered>
+        {t('onboarding.step', {
+          step: STEPS.indexOf(step) + 1,
+          steps: STEPS.length,
+        })}
+      </AppText>
+      <Pill
+        icon="next"
+        label={step === 'places' ? t('onboarding.start') : t('onboarding.next')}
+        onPress={goOn}
+      />
+      <OutlineButton
+        label={t('restore.offer')}
+        onPress={() => navigation.navigate('Restore')}
+      />
+    </>
+  );
+
+  return (
+    <Page
+      title={t(`onboarding.${step}.title`)}
+      emblem={EMBLEMS[step]}
+      exit="none"
+      footer={footer}
+    >
+      {step === 'scan' && (
+        <AppText centered>{t(`onboarding.scan.${nfc.reading}`)}</AppText>
+      )}
+      <AppText centered>{t(`onboarding.${step}.text`)}</AppText>
+    </Page>
+  );
+}
+
+export default OnboardingScreen;

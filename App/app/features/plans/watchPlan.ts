@@ -1,0 +1,22 @@
+import type { AppStore } from '@app/hooks/store';
+import type { Tools } from '@app/hooks/useTools';
+import { together, type Unsubscribe } from '@app/services/subscription';
+
+import { checkPlan } from './requirePlan';
+import { entitlementChanged } from './slice';
+
+export default function watchPlan(
+  { dispatch }: AppStore,
+  { entitlements, lifecycle }: Tools,
+): Unsubscribe {
+  void dispatch(checkPlan());
+  return together(
+    entitlements.onChange(entitlement =>
+      dispatch(entitlementChanged(entitlement)),
+    ),
+    // A trial can end while the app is in the background.
+    lifecycle.onChange(
+      presence => presence === 'active' && dispatch(checkPlan()),
+    ),
+  );
+}

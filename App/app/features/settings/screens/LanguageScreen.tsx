@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UI_LANGUAGES } from '@tapeko/data/languages';
+
+import Card from '@app/components/Card';
+import ChoiceRow from '@app/components/ChoiceRow';
+import Page from '@app/components/Page';
+import { useAppDispatch, useAppSelector } from '@app/hooks/store';
+import { languageName } from '@app/i18n/languageNames';
+
+import { selectSettings, settingsChanged } from '../slice';
+
+function LanguageScreen(): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { uiLang } = useAppSelector(selectSettings);
+
+  return (
+    <Page title={t('settings.language')}>
+      <Card footnote={t('settings.machineMade')}>
+        <ChoiceRow
+          label={t('settings.system')}
+          chosen={uiLang === 'system'}
+          onPress={() => dispatch(settingsChanged({ uiLang: 'system' }))}
+        />
+        {UI_LANGUAGES.map(lang => (
+          <ChoiceRow
+            key={lang}
+            lang={lang}
+            label={languageName(lang)}
+            chosen={uiLang === lang}
+            onPress={() => dispatch(settingsChanged({ uiLang: lang }))}
+          />
+        ))}
+      </Card>
+    </Page>
+  );
+}
+
+export default LanguageScreen;

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Card from '@app/components/Card';
+import ChoiceRow from '@app/components/ChoiceRow';
+import Page from '@app/components/Page';
+import { useAppDispatch, useAppSelector } from '@app/hooks/store';
+import useSound from '@app/hooks/useSound';
+import useTools from '@app/hooks/useTools';
+
+import { selectSettings, settingsChanged } from '../slice';
+import { nameOfRate, SPEECH_RATES } from '../speechRates';
+
+const SOUND_ID = 'speechSample';
+
+function SpeechRateScreen(): ReactElement {
+  const { t, i18n } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { speaker } = useTools();
+  const { speechRate } = useAppSelector(selectSettings);
+  useSound(SOUND_ID);
+
+  function choose(rate: number): void {
+    dispatch(settingsChanged({ speechRate: rate }));
+    speaker.play(SOUND_ID, [
+      { text: t('settings.speechSample'), lang: i18n.language, rate },
+    ]);
+  }
+
+  return (
+    <Page title={t('settings.speechRate')}>
+      <Card footnote={t('settings.speechRateDetail')}>
+        {SPEECH_RATES.map(({ name, rate }) => (
+          <ChoiceRow
+            key={name}
+            label={t(`settings.rates.${name}`)}
+            chosen={name === nameOfRate(speechRate)}
+            onPress={() => choose(rate)}
+          />
+        ))}
+      </Card>
+    </Page>
+  );
+}
+
+export default SpeechRateScreen;

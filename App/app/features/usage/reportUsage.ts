@@ -1,0 +1,30 @@
+import type { AppStore } from '@app/hooks/store';
+import type { Tools } from '@app/hooks/useTools';
+import type { Unsubscribe } from '@app/services/subscription';
+
+import { eventsTaken, selectUsageEvents } from './slice';
+
+/** Batches keep the moment of each scan from the server. */
+const REPORT_EVERY_MS = 60_000;
+
+export default function reportUsage(
+  store: AppStore,
+  { api, lifecycle }: Tools,
+): Unsubscribe {
+  function report(): void {
+    const events = selectUsageEvents(store.getState());
+    if (events.length === 0) return;
+    store.dispatch(eventsTaken());
+    // Counts are not worth keeping on the phone for another try.
+    api.reportUsage(events).catch(() => {});
+  }
+
+  const timer = setInterval(report, REPORT_EVERY_MS);
+  const unsubscribe = lifecycle.onChange(
+    presence => presence === 'background' && report(),
+  );
+  return () => {
+    clearInterval(timer);
+    unsubscribe();
+  };
+}

@@ -1,0 +1,40 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { UsageEvent } from '@tapeko/data/api/usage';
+
+import { selectSettings, settingsChanged } from '@app/features/settings/slice';
+import type { AppThunk } from '@app/hooks/store';
+
+declare module '@app/hooks/store' {
+  interface AppState {
+    usage: UsageEvent[];
+  }
+}
+
+/** The events that wait for the next report. */
+export const usageSlice = createSlice({
+  name: 'usage',
+  initialState: [] as UsageEvent[],
+  reducers: {
+    eventCounted: (events, { payload }: PayloadAction<UsageEvent>) => [
+      ...events,
+      payload,
+    ],
+    eventsTaken: () => [],
+  },
+  extraReducers: builder =>
+    builder.addCase(settingsChanged, (events, { payload }) =>
+      payload.analyticsOn === false ? [] : events,
+    ),
+  selectors: { selectUsageEvents: events => events },
+});
+
+export const { eventsTaken } = usageSlice.actions;
+export const { selectUsageEvents } = usageSlice.selectors;
+
+export function countUsage(event: UsageEvent): AppThunk<void> {
+  return (dispatch, getState) => {
+    if (selectSettings(getState()).analyticsOn)
+      dispatch(usageSlice.actions.eventCounted(event));
+  };
+}

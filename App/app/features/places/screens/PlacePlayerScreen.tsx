@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ScanButton from '@app/features/scan/components/ScanButton';
+import ReadingPage from '@app/features/text-reader/components/ReadingPage';
+import Pill from '@app/components/Pill';
+import WaitingPage from '@app/components/WaitingPage';
+import { reasonOf } from '@app/i18n/failure';
+import type { ScreenProps } from '@app/routes';
+
+import PlaceLanguagePicker from '../components/PlaceLanguagePicker';
+import useHearPlace from '../hooks/useHearPlace';
+
+function PlacePlayerScreen({
+  route,
+}: ScreenProps<'PlacePlayer'>): ReactElement {
+  const { t } = useTranslation();
+  const { placeId, scanId } = route.params;
+  const { place, error, retry, chooseLanguage } = useHearPlace(placeId, scanId);
+
+  if (!place) {
+    return (
+      <WaitingPage title={t('places.place')} icon="place" error={error}>
+        {reasonOf(error) === 'placeGone' ? (
+          <ScanButton />
+        ) : (
+          <Pill icon="replay" label={t('common.tryAgain')} onPress={retry} />
+        )}
+      </WaitingPage>
+    );
+  }
+
+  return (
+    <ReadingPage
+      title={place.itemTitle}
+      lang={place.lang}
+      overline={place.venueName}
+      soundId={scanId}
+      reading={place}
+    >
+      <PlaceLanguagePicker
+        languages={place.languages}
+        current={place.lang}
+        onChoose={chooseLanguage}
+      />
+    </ReadingPage>
+  );
+}
+
+export default PlacePlayerScreen;

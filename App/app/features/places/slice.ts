@@ -1,0 +1,52 @@
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+import { z } from 'zod';
+
+import { type PlaceVisit, placeVisitSchema } from '@tapeko/data/placeVisit';
+
+export const placesStateSchema = z.object({
+  /** The latest first, one for each item and language. */
+  visits: z.array(placeVisitSchema).catch([]),
+});
+
+type PlacesState = z.infer<typeof placesStateSchema>;
+
+declare module '@app/hooks/store' {
+  interface AppState {
+    places: PlacesState;
+  }
+}
+
+const VISITS_KEPT = 50;
+
+export const placesSlice = createSlice({
+  name: 'places',
+  initialState: placesStateSchema.parse({}),
+  reducers: {
+    placeVisited(state, { payload: visit }: PayloadAction<PlaceVisit>) {
+      const others = state.visits.filter(
+        other =>
+          other.placeTagId !== visit.placeTagId || other.lang !== visit.lang,
+      );
+      state.visits = [visit, ...others].slice(0, VISITS_KEPT);
+    },
+    placeWithdrawn(state, { payload: placeId }: PayloadAction<string>) {
+      state.visits = state.visits.filter(visit => visit.placeTagId !== placeId);
+    },
+  },
+  selectors: { selectVisits: state => state.visits },
+});
+
+export const { placeVisited, placeWithdrawn } = placesSlice.actions;
+export const { selectVisits } = placesSlice.selectors;
+
+/** Each item once, in the language it was last heard in. */
+export const selectRecentPlaces = createSelector([selectVisits], visits =>
+  visits.filter(
+    visit =>
+      visit === visits.find(first => first.placeTagId === visit.placeTagId),
+  ),
+);

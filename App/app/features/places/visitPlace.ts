@@ -1,0 +1,52 @@
+import { bestCopy, copyOf, type PlaceVisit } from '@tapeko/data/placeVisit';
+
+import { statusOf } from '@app/api/request';
+import type { AppThunk } from '@app/hooks/store';
+import { Failure } from '@app/i18n/failure';
+
+import keepVenueOffline from './keepVenueOffline';
+import { placeVisited, placeWithdrawn, selectVisits } from './slice';
+import { readVenueCopies, removeVenueCopies } from './venueCopies';
+
+export type PlaceAnswer = { visit: PlaceVisit; isSavedCopy: boolean };
+
+/** Venue copies are an extra, so trouble with them never hides a place. */
+function findPlace(
+  placeId: string,
+  lang: string,
+): AppThunk<Promise<PlaceAnswer>> {
+  return async (dispatch, getState, tools) => {
+    try {
+      const place = await tools.api.getPlace(placeId, lang);
+      keepVenueOffline(tools, place.venueId, lang).catch(() => {});
+      return { visit: copyOf(place, new Date()), isSavedCopy: false };
+    } catch (error) {
+      if (statusOf(error) === 404) {
+        dispatch(placeWithdrawn(placeId));
+        await removeVenueCopies(tools.cache, placeId).catch(() => {});
+        throw new Failure('placeGone');
+      }
+    }
+
+    const visits = selectVisits(getState()).filter(
+      visit => visit.placeTagId === placeId,
+    );
+    const venueCopies = await readVenueCopies(tools.cache, placeId).catch(
+      () => [],
+    );
+    const visit = bestCopy([...visits, ...venueCopies], lang);
+    if (!visit) throw new Failure('placeOffline');
+    return { visit, isSavedCopy: true };
+  };
+}
+
+export default function visitPlace(
+  placeId: string,
+  lang: string,
+): AppThunk<Promise<PlaceAnswer>> {
+  return async dispatch => {
+    const answer = await dispatch(findPlace(placeId, lang));
+    dispatch(placeVisited(answer.visit));
+    return answer;
+  };
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import ProgressTrack from '@app/components/ProgressTrack';
+import { useAppSelector } from '@app/hooks/store';
+
+import { selectUploadFraction } from '../slice';
+
+type Props = { shareKey: string | null };
+
+function UploadProgress({ shareKey }: Props): ReactElement {
+  const { t } = useTranslation();
+  const fraction = useAppSelector(state =>
+    selectUploadFraction(state, shareKey),
+  );
+  return <ProgressTrack label={t('share.uploading')} fraction={fraction} />;
+}
+
+export default UploadProgress;

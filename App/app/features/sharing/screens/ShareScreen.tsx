@@ -1,0 +1,98 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { renewTag } from '@app/features/memos/changeTag';
+import { memoName } from '@app/features/memos/describeMemo';
+import { getMemo } from '@app/features/memos/library';
+import Card from '@app/components/Card';
+import Page from '@app/components/Page';
+import Row from '@app/components/Row';
+import { useAppSelector } from '@app/hooks/store';
+import useAction from '@app/hooks/useAction';
+import useTools from '@app/hooks/useTools';
+import type { ScreenProps } from '@app/routes';
+
+import SharingNotices from '../components/SharingNotices';
+import useWriteLinkAfterUpload from '../hooks/useWriteLinkAfterUpload';
+import { sendAudioFile } from '../sendAudioFile';
+import { shareOnline, stopSharing } from '../shareOnline';
+
+function ShareScreen({
+  navigation,
+  route,
+}: ScreenProps<'Share'>): ReactElement {
+  const { t, i18n } = useTranslation();
+  const { shareSheet } = useTools();
+  const { run, error } = useAction();
+  const memo = useAppSelector(state => getMemo(state, route.params.memoId));
+  const { id, audioPath, locked, shareState, shareUrl, tagShareId } = memo;
+  const tagHoldsEndedShare =
+    tagShareId !== null && shareState === 'none' && !locked;
+  useWriteLinkAfterUpload(memo, run);
+
+  return (
+    <Page
+      title={t('share.title')}
+      overline={memoName(memo, i18n)}
+      error={error}
+    >
+      <SharingNotices memo={memo} run={run} />
+      <Card
+        heading={shareUrl ? t('memo.shared') : t('share.onlineHeading')}
+        footnote={locked ? t('share.lockedTag') : undefined}
+      >
+        {audioPath && shareState === 'none' && (
+          <Row
+            icon="online"
+            label={t('share.online')}
+            detail={t('share.onlineDetail')}
+            onPress={() => run(shareOnline(id))}
+          />
+        )}
+        {shareUrl && (
+          <Row
+            opens
+            icon="link"
+            label={t('share.sendLink')}
+            onPress={() => run(() => shareSheet.sendLink(shareUrl))}
+          />
+        )}
+        {shareState !== 'none' && (
+          <Row
+            destructive
+            icon="unlink"
+            label={t('share.stop')}
+            onPress={() => run(stopSharing(id))}
+          />
+        )}
+        {tagHoldsEndedShare && (
+          <Row
+            icon="tag"
+            label={t('share.removeLink')}
+            detail={t('share.removeLinkDetail')}
+            onPress={() => run(renewTag(id))}
+          />
+        )}
+      </Card>
+      <Card heading={t('share.fileHeading')} footnote={t('share.fileFootnote')}>
+        {audioPath && (
+          <Row
+            opens
+            icon="file"
+            label={t('share.sendAudio')}
+            onPress={() => run(sendAudioFile(memo))}
+          />
+        )}
+        <Row
+          opens
+          icon="nearby"
+          label={t('nearby.title')}
+          detail={t('nearby.detail')}
+          onPress={() => navigation.navigate('SendNearby', { memoIds: [id] })}
+        />
+      </Card>
+    </Page>
+  );
+}
+
+export default ShareScreen;

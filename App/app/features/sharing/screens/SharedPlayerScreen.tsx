@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import AudioPlayer from '@app/features/memos/components/AudioPlayer';
+import { recordOverTag } from '@app/features/recording/openRecord';
+import ScanButton from '@app/features/scan/components/ScanButton';
+import Page from '@app/components/Page';
+import Pill from '@app/components/Pill';
+import WaitingPage from '@app/components/WaitingPage';
+import useAction from '@app/hooks/useAction';
+import useSound from '@app/hooks/useSound';
+import { reasonOf } from '@app/i18n/failure';
+import type { ScreenProps } from '@app/routes';
+
+import useHearShare from '../hooks/useHearShare';
+
+function SharedPlayerScreen({
+  route,
+}: ScreenProps<'SharedPlayer'>): ReactElement {
+  const { t } = useTranslation();
+  const action = useAction();
+  const { shareId, scanId, target } = route.params;
+  const { title, error, play } = useHearShare(shareId, scanId);
+  const sound = useSound(scanId, action.fail);
+
+  function remedy(): ReactElement {
+    if (reasonOf(error) !== 'shareGone')
+      return <Pill icon="replay" label={t('common.tryAgain')} onPress={play} />;
+    if (!target || target.obstacle) return <ScanButton />;
+    return (
+      <Pill
+        icon="microphone"
+        label={t('reader.useForMemo')}
+        onPress={() => action.run(recordOverTag(target, 'overwriteOtherPhone'))}
+      />
+    );
+  }
+
+  if (!title) {
+    return (
+      <WaitingPage title={t('share.sharedMemo')} icon="link" error={error}>
+        {remedy()}
+      </WaitingPage>
+    );
+  }
+
+  return (
+    <Page
+      title={title}
+      overline={t('share.sharedWithYou')}
+      error={sound?.status === 'failed' ? action.error : null}
+    >
+      <AudioPlayer sound={sound} onPlay={play} />
+    </Page>
+  );
+}
+
+export default SharedPlayerScreen;

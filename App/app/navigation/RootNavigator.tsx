@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import BackupScreen from '@app/features/backup/screens/BackupScreen';
+import RestoreScreen from '@app/features/backup/screens/RestoreScreen';
+import MemoDetailScreen from '@app/features/memo-detail/screens/MemoDetailScreen';
+import EditMemoScreen from '@app/features/memos/screens/EditMemoScreen';
+import FindScreen from '@app/features/memos/screens/FindScreen';
+import RecentlyDeletedScreen from '@app/features/memos/screens/RecentlyDeletedScreen';
+import UseByScreen from '@app/features/memos/screens/UseByScreen';
+import FeaturesScreen from '@app/features/onboarding/screens/FeaturesScreen';
+import OnboardingScreen from '@app/features/onboarding/screens/OnboardingScreen';
+import PlacePlayerScreen from '@app/features/places/screens/PlacePlayerScreen';
+import PaywallScreen from '@app/features/plans/screens/PaywallScreen';
+import LabelSeveralScreen from '@app/features/recording/screens/LabelSeveralScreen';
+import RecordScreen from '@app/features/recording/screens/RecordScreen';
+import TagNoticeScreen from '@app/features/scan/screens/TagNoticeScreen';
+import LanguageScreen from '@app/features/settings/screens/LanguageScreen';
+import SpeechRateScreen from '@app/features/settings/screens/SpeechRateScreen';
+import { selectSettings } from '@app/features/settings/slice';
+import SendNearbyScreen from '@app/features/sharing/screens/SendNearbyScreen';
+import SharedPlayerScreen from '@app/features/sharing/screens/SharedPlayerScreen';
+import ShareScreen from '@app/features/sharing/screens/ShareScreen';
+import ScanSheetScreen from '@app/features/tags/screens/ScanSheetScreen';
+import TextReaderScreen from '@app/features/text-reader/screens/TextReaderScreen';
+import { useAppSelector } from '@app/hooks/store';
+import useReducedMotion from '@app/hooks/useReducedMotion';
+import { usePalette } from '@app/theme/themes';
+import type { Routes } from '@app/routes';
+
+import type { StackScreens } from './createScreens';
+import TabNavigator from './TabNavigator';
+
+type Props = { screens: StackScreens };
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function RootNavigator({ screens }: Props): ReactElement | null {
+  const palette = usePalette();
+  const isStill = useReducedMotion();
+  const { isLoaded, onboardingDone } = useAppSelector(selectSettings);
+  if (!isLoaded) return null;
+
+  return (
+    <NavigationContainer
+      ref={screens.containerRef}
+      onReady={screens.onReady}
+      documentTitle={{ enabled: false }}
+      theme={{
+        ...DefaultTheme,
+        colors: { ...DefaultTheme.colors, background: palette.page },
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isStill ? 'none' : 'default',
+        }}
+      >
+        {onboardingDone ? (
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+        <Stack.Screen name="MemoDetail" component={MemoDetailScreen} />
+        <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="SendNearby" component={SendNearbyScreen} />
+        <Stack.Screen name="Find" component={FindScreen} />
+        <Stack.Screen name="TagNotice" component={TagNoticeScreen} />
+        <Stack.Screen name="TextReader" component={TextReaderScreen} />
+        <Stack.Screen name="SharedPlayer" component={SharedPlayerScreen} />
+        <Stack.Screen name="PlacePlayer" component={PlacePlayerScreen} />
+        <Stack.Screen name="Language" component={LanguageScreen} />
+        <Stack.Screen name="SpeechRate" component={SpeechRateScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen
+          name="RecentlyDeleted"
+          component={RecentlyDeletedScreen}
+        />
+        <Stack.Screen name="Features" component={FeaturesScreen} />
+        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+          <Stack.Screen name="Record" component={RecordScreen} />
+          <Stack.Screen name="LabelSeveral" component={LabelSeveralScreen} />
+          <Stack.Screen name="EditMemo" component={EditMemoScreen} />
+          <Stack.Screen name="UseBy" component={UseByScreen} />
+          <Stack.Screen name="Paywall" component={PaywallScreen} />
+        </Stack.Group>
+        <Stack.Screen
+          name="ScanSheet"
+          component={ScanSheetScreen}
+          options={{ presentation: 'transparentModal', animation: 'none' }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+export default RootNavigator;

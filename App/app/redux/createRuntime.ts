@@ -1,0 +1,83 @@
+import pLimit from 'p-limit';
+
+import { clearWorkFolders } from '@app/features/backup/workFolders';
+import { eraseLongDeleted } from '@app/features/memos/deleteMemo';
+import watchPlan from '@app/features/plans/watchPlan';
+import loadLibrary from '@app/features/recording/loadLibrary';
+import { listenForTags, openLaunchTag } from '@app/features/scan/listenForTags';
+import applySettings from '@app/features/settings/applySettings';
+import { settingsLoaded } from '@app/features/settings/slice';
+import runShareQueue from '@app/features/sharing/runShareQueue';
+import watchNfc from '@app/features/tags/watchNfc';
+import reportUsage from '@app/features/usage/reportUsage';
+import { countUsage } from '@app/features/usage/slice';
+import { createApi } from '@app/api/createApi';
+import type { AppStore, AppThunk } from '@app/hooks/store';
+import type { Tools } from '@app/hooks/useTools';
+import { createI18n, systemLanguage } from '@app/i18n/createI18n';
+import { createSpeaker } from '@app/sound/speaker';
+import type { Screens } from '@app/routes';
+import type { Services } from '@app/services';
+import { together, type Unsubscribe } from '@app/services/subscription';
+
+import createStore from './createStore';
+
+/** The whole app but for its screens. */
+export type Runtime = { store: AppStore; tools: Tools; start(): Unsubscribe };
+
+/** Android takes no audio focus, so a memo would play on over a call. */
+function pauseInBackground(
+  _store: AppStore,
+  { lifecycle, speaker }: Tools,
+): Unsubscribe {
+  return lifecycle.onChange(
+    presence => presence === 'background' && speaker.pause(),
+  );
+}
+
+const BACKGROUND_WORK = [
+  applySettings,
+  listenForTags,
+  pauseInBackground,
+  reportUsage,
+  runShareQueue,
+  watchNfc,
+  watchPlan,
+];
+
+function launch(): AppThunk {
+  return async (dispatch, _getState, { api, files }) => {
+    dispatch(settingsLoaded());
+    await dispatch(openLaunchTag());
+    dispatch(countUsage('app_opened'));
+    // Home reports a library that failed to load. The rest is tried again later.
+    await Promise.allSettled([
+      dispatch(loadLibrary()).then(() => dispatch(eraseLongDeleted())),
+      clearWorkFolders(files),
+      api.registerDevice(),
+    ]);
+  };
+}
+
+export default function createRuntime(
+  services: Services,
+  screens: Screens,
+): Runtime {
+  const tools: Tools = {
+    ...services,
+    screens,
+    api: createApi(services),
+    i18n: createI18n(systemLanguage(services.locale.preferredLanguages())),
+    speaker: createSpeaker(services),
+    queues: { memos: pLimit(1), microphone: pLimit(1), venues: pLimit(1) },
+  };
+  const { store, rehydrated } = createStore(tools);
+
+  function start(): Unsubscribe {
+    const stop = together(...BACKGROUND_WORK.map(work => work(store, tools)));
+    void rehydrated.then(() => store.dispatch(launch()));
+    return together(stop, tools.speaker.silence);
+  }
+
+  return { store, tools, start };
+}

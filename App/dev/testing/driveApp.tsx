@@ -1,0 +1,82 @@
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import {
+  createTestPhone,
+  type TestPhone,
+  type TestPhoneOptions,
+} from '@dev/standIns/createTestPhone';
+import type { SimulatedTag } from '@dev/standIns/tags';
+import App from '@app/App';
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Longer than a tremor or a wobble, so that each gesture counts as meant. */
+const BETWEEN_GESTURES_MS = 1100;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 7, 10, 0) });
+});
+
+/** Lets time pass, and the app finish what it can. */
+export async function wait(ms = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  // Screens that appeared meanwhile start work of their own.
+  await act(() => jest.advanceTimersByTimeAsync(1));
+  await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+/** For anything that happens to the phone, such as a switch or a sound ending. */
+export async function happen(event: () => unknown) {
+  await act(async () => void event());
+  await wait();
+}
+
+/** Reads tags as the platform under test does. */
+export function newPhone(options: TestPhoneOptions = {}) {
+  return createTestPhone({
+    reading: Platform.OS === 'ios' ? 'systemSheet' : 'always',
+    ...options,
+  });
+}
+
+export async function launch(phone: TestPhone) {
+  render(
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <App services={phone.services} />
+    </SafeAreaProvider>,
+  );
+  await wait();
+}
+
+export function kill(phone: TestPhone) {
+  phone.close();
+  screen.unmount();
+}
+
+export async function restart(phone: TestPhone) {
+  kill(phone);
+  await launch(phone);
+}
+
+export async function press(name: string | RegExp, role = 'button') {
+  await wait(BETWEEN_GESTURES_MS);
+  await happen(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+export async function openTab(name: string) {
+  await press(name, Platform.OS === 'ios' ? 'button' : 'tab');
+}
+
+export async function type(label: string, text: string) {
+  await happen(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+export async function hold(phone: TestPhone, tag: SimulatedTag) {
+  await wait(BETWEEN_GESTURES_MS);
+  await happen(() => phone.hold(tag));
+}

@@ -1,0 +1,54 @@
+import type {
+  TestPhone,
+  TestPhoneOptions,
+} from '@dev/standIns/createTestPhone';
+import { blankTag, type SimulatedTag } from '@dev/standIns/tags';
+
+import { happen, hold, launch, newPhone, press, type } from './driveApp';
+
+export async function finishOnboarding() {
+  await press('Next');
+  await press('Next');
+  await press('Get started');
+}
+
+/** A fresh install, on Home. */
+export async function openApp(options: TestPhoneOptions = {}) {
+  const phone = newPhone(options);
+  await launch(phone);
+  await finishOnboarding();
+  return phone;
+}
+
+export async function scan(phone: TestPhone, tag: SimulatedTag) {
+  await press('Scan tag');
+  await hold(phone, tag);
+}
+
+export async function recordTake(phone: TestPhone, words: string, ms = 10_000) {
+  await press('Record');
+  await happen(() => phone.speakIntoMicrophone(words, ms));
+  await press('Stop');
+}
+
+export async function goHome() {
+  await press('Back to My tags');
+}
+
+/** From Home to Home. The words are the memo's title too. Resolves its tag. */
+export async function labelTag(phone: TestPhone, words: string, label = '') {
+  const tag = blankTag();
+  await scan(phone, tag);
+  await type('Title (optional)', words);
+  await type('Tag label', label);
+  await recordTake(phone, words);
+  await press('Save');
+  await hold(phone, tag);
+  await goHome();
+  return tag;
+}
+
+/** What has been played or spoken, without the announcements. */
+export function heard(phone: TestPhone) {
+  return phone.output.filter(line => /^(Played|Spoke)/.test(line));
+}

@@ -16,6 +16,8 @@ export type Chip = {
   state: 'on' | 'off' | 'absent';
   /** The error text that each named native method answers with. */
   faults: Record<string, string>;
+  /** How long a call takes to reach native code. */
+  latencyMs: number;
   /** The request that waits for a tag. */
   request: Answer | null;
   isInSession: boolean;
@@ -34,6 +36,7 @@ export function createChip(): Chip {
   return {
     state: 'on',
     faults: {},
+    latencyMs: 0,
     request: null,
     isInSession: false,
     heldTag: null,

@@ -41,8 +41,10 @@ export default function resetNfcManager(): NfcDouble {
     NativeModules.NfcManager[name] = (...parameters: unknown[]) => {
       const answer = parameters.at(-1) as Answer;
       const fault = chip.faults[name];
-      if (fault) answer(fault);
-      else Reflect.apply(method, undefined, parameters);
+      const run = (): void =>
+        fault ? answer(fault) : Reflect.apply(method, undefined, parameters);
+      if (chip.latencyMs > 0) setTimeout(run, chip.latencyMs);
+      else run();
     };
   }
 

@@ -37,7 +37,6 @@ function bundle(platform: string): string {
     '--minify=false',
     `--bundle-output=${script}`,
     `--sourcemap-output=${script}.map`,
-    `--sourcemap-sources-root=${ROOT}`,
     `--assets-dest=${folder}`,
   ]);
   return script;
@@ -51,12 +50,20 @@ function compile(script: string): number {
   return statSync(bytecode).size;
 }
 
+/** Relative, because the repository itself may lie in a folder named dev. */
+function sourcesOf(script: string): string[] {
+  const { sources } = JSON.parse(readFileSync(`${script}.map`, 'utf8'));
+  return sources.map((source: string) =>
+    path.isAbsolute(source) ? path.relative(ROOT, source) : source,
+  );
+}
+
 console.log(`Bundling for ${loadBuildSettings().appDomain}`);
 
 for (const platform of ['ios', 'android']) {
   const script = bundle(platform);
   const bytes = compile(script);
-  const { sources } = JSON.parse(readFileSync(`${script}.map`, 'utf8'));
+  const sources = sourcesOf(script);
 
   console.log(`${platform}: ${megabytes(bytes)} of bytecode`);
   for (const problem of bundleProblems({ bytes, sources })) {

@@ -1,4 +1,4 @@
-import { DevSettings } from 'react-native';
+import ReactNative from 'react-native';
 
 import { createFakeEntitlements } from '@dev/standIns/entitlements';
 
@@ -6,8 +6,10 @@ import addPlanMenuItems from './addPlanMenuItems';
 
 function openDevMenu() {
   const menu = {};
-  jest.spyOn(DevSettings, 'addMenuItem').mockImplementation((title, choose) => {
-    menu[title] = choose;
+  jest.spyOn(ReactNative, 'DevSettings', 'get').mockReturnValue({
+    addMenuItem(title, choose) {
+      menu[title] = choose;
+    },
   });
   const entitlements = createFakeEntitlements();
   addPlanMenuItems(entitlements);

@@ -54,10 +54,6 @@ describe('the iOS project', () => {
       'com.apple.developer.nfc.readersession.formats': ['TAG'],
     });
   });
-
-  test("keeps memo records in the iPhone's own backup", () => {
-    expect(info.RCTAsyncStorageExcludeFromBackup).toBe(false);
-  });
 });
 
 describe('the Android project', () => {

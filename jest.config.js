@@ -5,6 +5,7 @@ const PUBLISHED_AS_ES_MODULES = [
   '@shopify/flash-list',
   '@exodus/bytes',
   '@reduxjs',
+  '@sentry',
   'react-redux',
   'immer',
   'uuid',

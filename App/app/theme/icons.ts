@@ -38,7 +38,7 @@ export const ICONS = {
   replay: 'replay',
   restore: 'tray-arrow-down',
   rewind: 'rewind-10',
-  scan: 'nfc',
+  scan: 'nfc-variant',
   settings: 'cog',
   settingsOutline: 'cog-outline',
   several: 'tag-multiple',

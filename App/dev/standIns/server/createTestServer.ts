@@ -1,0 +1,119 @@
+import type { PlaceItem } from '@tapeko/data/api/admin/places';
+
+import type { HttpRequest, HttpResponse } from '@app/services/network';
+
+import { TEST_ORIGIN } from '../createTestPhone';
+import type { Server } from '../network';
+import { json, NO_CONTENT, problem } from './answers';
+import { createPlaceStore } from './places';
+import { createShareStore, type LiveShare } from './shares';
+
+/**
+ * Each `…Next` spoils one request: the next whose method and path begin with
+ * `route`, such as `POST /shares`, or else the very next. Calls add up.
+ */
+type Troubles = {
+  /** Refuses with this status, and changes nothing. */
+  failNext(status: number, route?: string): void;
+  /** Something other than our server answers. */
+  answerNext(answer: HttpResponse, route?: string): void;
+  /** The request arrives only when the returned function is called. */
+  hangNext(route?: string): () => void;
+  /** The request takes effect, but the phone never learns of it. */
+  loseNextAnswer(route?: string): void;
+};
+
+type Controls = {
+  putPlace(item: PlaceItem): void;
+  /** The shares that a listener can play, oldest first. */
+  liveShares(): LiveShare[];
+  /** What a media URL plays now. Null once it is replaced or revoked. */
+  wordsAt(mediaUrl: string): string | null;
+  /** As the operator can. */
+  takeDown(shareId: string): void;
+  /** Every token issued so far gets 401. */
+  forgetDevices(): void;
+};
+
+export type TestServer = Server & Troubles & Controls;
+
+/** Our server in memory, for test phones. It sells nothing and counts nothing. */
+export function createTestServer(): TestServer {
+  const places = createPlaceStore();
+  const shares = createShareStore(TEST_ORIGIN);
+  const bearers = new Set<string | undefined>();
+  const troubles: { route: string; serve: Server }[] = [];
+  let deviceCount = 0;
+
+  function addDevice(): HttpResponse {
+    deviceCount += 1;
+    const token = `device-${deviceCount}`;
+    bearers.add(`Bearer ${token}`);
+    return json({ token }, 201);
+  }
+
+  async function serve(request: HttpRequest): Promise<HttpResponse> {
+    const { pathname, searchParams } = new URL(request.url);
+    const [, subject, id = ''] = pathname.split('/');
+    if (subject === 'shares' && !bearers.has(request.headers.Authorization))
+      return problem(401);
+
+    switch (`${request.method} /${subject}`) {
+      case 'GET /places':
+        return places.get(id, searchParams);
+      case 'GET /venues':
+        return places.listVenue(id, searchParams);
+      case 'POST /devices':
+        return addDevice();
+      case 'POST /shares':
+        return shares.create(request);
+      case 'PUT /shares':
+        return shares.update(id, request);
+      case 'DELETE /shares':
+        return id ? shares.revoke(id, request) : shares.revokeByKey(request);
+      case 'GET /s':
+        return shares.get(id);
+      case 'GET /plans':
+        return json([]);
+      case 'POST /events':
+        return NO_CONTENT;
+      default:
+        return problem(404);
+    }
+  }
+
+  function receive(request: HttpRequest): Promise<HttpResponse> {
+    const asked = `${request.method} ${new URL(request.url).pathname}`;
+    const trouble = troubles.find(({ route }) => asked.startsWith(route));
+    if (!trouble) return serve(request);
+    troubles.splice(troubles.indexOf(trouble), 1);
+    return trouble.serve(request);
+  }
+
+  function spoilNext(spoilt: Server, route = ''): void {
+    troubles.push({ route, serve: spoilt });
+  }
+
+  const controls: Troubles & Controls = {
+    failNext: (status, route) => spoilNext(async () => problem(status), route),
+    answerNext: (answer, route) => spoilNext(async () => answer, route),
+    hangNext(route) {
+      let letArrive = (): void => {};
+      const arrived = new Promise<void>(resolve => (letArrive = resolve));
+      spoilNext(request => arrived.then(() => serve(request)), route);
+      return letArrive;
+    },
+    loseNextAnswer: route =>
+      spoilNext(async request => {
+        await serve(request);
+        throw new Error('The answer was lost');
+      }, route),
+    putPlace: places.put,
+    liveShares: shares.live,
+    wordsAt: shares.wordsAt,
+    takeDown: shares.takeDown,
+    forgetDevices: () => bearers.clear(),
+  };
+
+  return Object.assign(receive, controls);
+}

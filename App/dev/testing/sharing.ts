@@ -1,0 +1,69 @@
+import type {
+  TestPhone,
+  TestPhoneOptions,
+} from '@dev/standIns/createTestPhone';
+import type { OutsideFile } from '@dev/standIns/fileDialogs';
+import {
+  createTestServer,
+  type TestServer,
+} from '@dev/standIns/server/createTestServer';
+
+import { hold, kill, launch, openTab, press } from './driveApp';
+import { labelTag, openApp, recordTake } from './journeys';
+
+export async function openMemo() {
+  await press(/^One pill/);
+}
+
+/** A phone on the Share screen of its one memo, "One pill". */
+export async function openShareScreen(options: TestPhoneOptions = {}) {
+  const server = createTestServer();
+  const phone = await openApp({ server, ...options });
+  const tag = await labelTag(phone, 'One pill');
+  await openMemo();
+  await press('Share');
+  return { server, phone, tag };
+}
+
+/** The same, with the memo shared online and its link on the tag. */
+export async function shareMemo() {
+  const { server, phone, tag } = await openShareScreen();
+  await press(/^Share online/);
+  await hold(phone, tag);
+  return { server, phone, tag };
+}
+
+/** From Memo Detail. */
+export async function replaceRecording(phone: TestPhone, words: string) {
+  await press('Replace recording');
+  await recordTake(phone, words);
+  await press('Save');
+}
+
+/** From Home to Home. */
+export async function restoreFile(phone: TestPhone, file: OutsideFile) {
+  await openTab('Settings');
+  await press(/^Restore/);
+  phone.pickNext(file);
+  await press('Choose a file');
+  await press(/^Back/);
+  await openTab('My tags');
+}
+
+/** Only one app can be on screen, so the first is closed. */
+export async function changePhones(from: TestPhone, to: TestPhone) {
+  kill(from);
+  await launch(to);
+}
+
+/** The words of the shared recording that the phone is playing, or null. */
+export function streamedWords(phone: TestPhone, server: TestServer) {
+  return server.wordsAt(phone.playback()?.words ?? '');
+}
+
+/** Takes a method and the start of a path, such as `POST /shares`. */
+export function requestsTo(phone: TestPhone, route: string) {
+  return phone.requests.filter(({ method, url }) =>
+    `${method} ${new URL(url).pathname}`.startsWith(route),
+  );
+}

@@ -1,6 +1,7 @@
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import {
+  baseLanguage,
   closestLanguage,
   UI_LANGUAGES,
   type UiLanguage,
@@ -14,12 +15,18 @@ declare module 'i18next' {
   }
 }
 
+/** The regions that Unicode's CLDR gives European Portuguese. */
+const EUROPEAN_PORTUGUESE = /-(AO|CH|CV|FR|GQ|GW|LU|MO|MZ|PT|ST|TL)$/;
+
+function uiLanguageFor(tag: string): UiLanguage | undefined {
+  if (baseLanguage(tag) === 'pt')
+    return EUROPEAN_PORTUGUESE.test(tag) ? 'pt-PT' : 'pt-BR';
+  return closestLanguage(tag, UI_LANGUAGES);
+}
+
 /** The first of the phone's languages that the app speaks, or English. */
 export function systemLanguage(preferred: string[]): UiLanguage {
-  return (
-    preferred.map(tag => closestLanguage(tag, UI_LANGUAGES)).find(Boolean) ??
-    'en'
-  );
+  return preferred.map(uiLanguageFor).find(Boolean) ?? 'en';
 }
 
 export function createI18n(language: UiLanguage): I18n {

@@ -61,6 +61,10 @@ export function createSpeaker(services: Services): Speaker {
     silence,
     announce,
     cue,
+    play(id, parts) {
+      // It would be in the take, and on iOS it would cut the microphone off.
+      if (!isMuted) playback.play(id, parts);
+    },
     confirm(message) {
       cue('saved');
       announce(message);

@@ -6,10 +6,12 @@ import {
   audioFileSchema,
   audioFilesOf,
   contentOf,
+  hasContent,
   isSameContent,
   type Memo,
   memoContentSchema,
   memoSchema,
+  NO_CONTENT,
   tagClaimSchema,
 } from './memo';
 
@@ -33,6 +35,29 @@ export type Draft = z.infer<typeof draftSchema>;
 
 function namesOf(draft: Draft): Pick<Memo, 'title' | 'label'> {
   return { title: draft.title.trim(), label: draft.label.trim() };
+}
+
+const NOTHING_SAVED = { ...NO_CONTENT, title: '', label: '' };
+
+function savedPartOf(memo: Memo | undefined): typeof NOTHING_SAVED {
+  return memo && !memo.deletedAt ? memo : NOTHING_SAVED;
+}
+
+/** The memo that the draft becomes or changes. */
+export function memoIdOf(draft: Draft): string {
+  return draft.replaces ?? draft.id;
+}
+
+/** Whether the draft holds a take or a text that its memo lacks. */
+export function hasNewContent(draft: Draft, memo: Memo | undefined): boolean {
+  return hasContent(draft) && !isSameContent(draft, savedPartOf(memo));
+}
+
+export function hasChanges(draft: Draft, memo: Memo | undefined): boolean {
+  const { title, label } = savedPartOf(memo);
+  return (
+    hasNewContent(draft, memo) || draft.title !== title || draft.label !== label
+  );
 }
 
 /** Throws unless the draft has claimed a tag. */
@@ -60,5 +85,5 @@ export function isSavedAs(draft: Draft, memo: Memo | undefined): boolean {
   if (draft.replaces === null) return true;
   return draft.audioPath
     ? audioFilesOf(memo).includes(draft.audioPath)
-    : isSameContent(draft, memo);
+    : isSameContent(draft, savedPartOf(memo));
 }

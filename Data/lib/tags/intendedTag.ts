@@ -42,12 +42,13 @@ export function isFreeTag(held: TagTarget, claim: TagClaim | null): boolean {
   );
 }
 
+/** The tag first scanned, or the one that an earlier try began to write. */
 export function isTagOfDraft(
   held: TagTarget,
-  { target, claim }: Draft,
+  { target, claim }: Pick<Draft, 'target' | 'claim'>,
 ): boolean {
-  if (!target) return isFreeTag(held, claim);
   if (claim && isClaimedTag(held, claim)) return true;
+  if (!target) return false;
   if (target.uid !== null || target.link !== null)
     return isTagWith(held, target.uid, [target.link]);
   // With neither a UID nor a link, only its content tells the tag apart.

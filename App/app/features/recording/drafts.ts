@@ -1,9 +1,10 @@
 import { v4 as uuid } from 'uuid';
 
-import type { Draft } from '@tapeko/data/memos/draft';
+import { type Draft, hasNewContent, memoIdOf } from '@tapeko/data/memos/draft';
 import { NO_CONTENT } from '@tapeko/data/memos/memo';
 
 import { removeAudio } from '@app/features/memos/audioFiles';
+import { selectMemo } from '@app/features/memos/slice';
 import type { AppState, AppThunk } from '@app/hooks/store';
 import { failAs } from '@app/i18n/failure';
 
@@ -57,12 +58,27 @@ export function forgetDraft(id: string): AppThunk<void> {
   };
 }
 
+/** A take that is still being closed counts as something to keep. */
+export function forgetIfUnused(id: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState(), id);
+    if (!draft || draft.openTake) return;
+    const memo = selectMemo(getState(), memoIdOf(draft));
+    if (!hasNewContent(draft, memo)) dispatch(forgetDraft(id));
+  };
+}
+
 export function discardDraft(id: string): AppThunk {
   // In turn with saves, so that audio which has just become a memo's is never removed.
   return (dispatch, getState, { files, queues }) =>
     queues.memos(async () => {
-      const audioPath = selectDraft(getState(), id)?.audioPath;
+      const draft = selectDraft(getState(), id);
+      if (!draft) return;
       dispatch(forgetDraft(id));
-      if (audioPath) await removeAudio(files, [audioPath]);
+      const takes = [draft.audioPath, draft.openTake];
+      await removeAudio(
+        files,
+        takes.filter(take => take !== null),
+      );
     });
 }

@@ -1,4 +1,9 @@
-import { type Draft, draftSchema, isSavedAs } from '@tapeko/data/memos/draft';
+import {
+  type Draft,
+  draftSchema,
+  isSavedAs,
+  memoIdOf,
+} from '@tapeko/data/memos/draft';
 import { hasContent, NO_CONTENT } from '@tapeko/data/memos/memo';
 
 import { audioFile } from '@app/features/memos/audioFiles';
@@ -8,7 +13,7 @@ import type { AppThunk } from '@app/hooks/store';
 import type { Tools } from '@app/hooks/useTools';
 
 import { DRAFT_KEY_PREFIX, forgetDraft } from './drafts';
-import { draftAdded } from './slice';
+import { draftAdded, selectDraft } from './slice';
 
 /** The app can stop after a take's file is closed and before the draft says so. */
 async function withAudioOnDisk(
@@ -43,8 +48,10 @@ export default function loadDrafts(): AppThunk<Promise<string[]>> {
     );
 
     for (const stored of records) {
+      // A draft begun while the library was loading is newer than its record.
+      if (selectDraft(getState(), stored.id)) continue;
       const draft = await withAudioOnDisk(stored, tools);
-      const memo = selectMemo(getState(), draft.replaces ?? draft.id);
+      const memo = selectMemo(getState(), memoIdOf(draft));
       if (hasContent(draft) && !isSavedAs(draft, memo))
         dispatch(draftAdded(draft));
       else dispatch(forgetDraft(draft.id));

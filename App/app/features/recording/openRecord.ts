@@ -47,7 +47,7 @@ export function recordOverTag(
 }
 
 export function replaceContent(memoId: string): AppThunk {
-  return async (dispatch, getState, { screens }) => {
+  return async (dispatch, getState, { i18n, screens, speaker }) => {
     if (!(await dispatch(requirePlan()))) return;
 
     const { deletedAt, title, label, text } = getMemo(getState(), memoId);
@@ -58,6 +58,7 @@ export function replaceContent(memoId: string): AppThunk {
     const draftId =
       waiting?.id ?? dispatch(beginDraft({ ...kept, replaces: memoId }));
     screens.open('Record', { draftId });
+    if (waiting) speaker.announce(i18n.t('record.takeWaits'));
   };
 }
 

@@ -4,7 +4,8 @@ import {
   replacedByDraft,
 } from '@tapeko/data/memos/draft';
 import type { Memo } from '@tapeko/data/memos/memo';
-import { isTagOfDraft } from '@tapeko/data/tags/intendedTag';
+import { isFreeTag, isTagOfDraft } from '@tapeko/data/tags/intendedTag';
+import type { TagTarget } from '@tapeko/data/tags/target';
 
 import { commitMemos, getMemo } from '@app/features/memos/library';
 import {
@@ -19,7 +20,7 @@ import { Failure } from '@app/i18n/failure';
 import type { HeldTag } from '@app/services/nfc';
 
 import { forgetDraft, getDraft, storeDraft } from './drafts';
-import { draftEdited, selectDraft } from './slice';
+import { selectDraft } from './slice';
 
 /** Stores the draft as a memo, if it has not become one while waiting its turn. */
 function commitDraft(
@@ -47,55 +48,64 @@ export function completeSave(draftId: string): AppThunk {
 }
 
 /** The token is stored first, so that a scan can finish the save after a crash. */
-export function saveToHeldTag(draftId: string, held: HeldTag): AppThunk {
-  return async (dispatch, getState, { build }) => {
-    const draft = getDraft(getState(), draftId);
-    const target = checkWritable(held.tag, build.linkOrigin);
-    if (!isTagOfDraft(target, draft))
-      throw new Failure(draft.target ? 'differentTag' : 'notBlank');
-
+function writeDraft(draft: Draft, held: HeldTag, target: TagTarget): AppThunk {
+  return async dispatch => {
     const claim = claimFor(target, draft.claim);
-    await dispatch(storeDraft(draftId, { claim }));
+    await dispatch(storeDraft(draft.id, { claim }));
     await dispatch(
       writeLink(held, { kind: 'memo', id: claim.tagToken }, draft.title.trim()),
     );
-    await dispatch(completeSave(draftId));
+    await dispatch(completeSave(draft.id));
   };
 }
 
-/** A new memo needs its tag. A replacement writes none, so it works on locked tags. */
-export function saveDraft(draftId: string): AppThunk {
+function writeIfIntended(draftId: string, held: HeldTag): AppThunk {
+  return async (dispatch, getState, { build }) => {
+    const draft = getDraft(getState(), draftId);
+    const target = checkWritable(held.tag, build.linkOrigin);
+    if (!isTagOfDraft(target, draft)) throw new Failure('differentTag');
+    await dispatch(writeDraft(draft, held, target));
+  };
+}
+
+export function writeIfBlank(draftId: string, held: HeldTag): AppThunk {
+  return async (dispatch, getState, { build }) => {
+    const draft = getDraft(getState(), draftId);
+    const target = checkWritable(held.tag, build.linkOrigin);
+    if (!isFreeTag(target, draft.claim)) throw new Failure('notBlank');
+    await dispatch(writeDraft(draft, held, target));
+  };
+}
+
+function saveToScannedTag(draftId: string): AppThunk {
+  return dispatch =>
+    dispatch(
+      holdTagToWrite('save', held => dispatch(writeIfIntended(draftId, held))),
+    );
+}
+
+/** For a draft that has no tag yet, or whose tag is lost, locked or broken. */
+export function saveToBlankTag(draftId: string): AppThunk {
+  return dispatch =>
+    dispatch(
+      holdTagToWrite('blank', held => dispatch(writeIfBlank(draftId, held))),
+    );
+}
+
+/** Writes no tag, so it works on locked ones. */
+function saveReplacement(draftId: string, memoId: string): AppThunk {
   return async (dispatch, getState, { speaker }) => {
-    const { replaces, target } = getDraft(getState(), draftId);
-    if (replaces) {
-      speaker.stop();
-      await dispatch(
-        commitDraft(draftId, draft =>
-          replacedByDraft(getMemo(getState(), replaces), draft, new Date()),
-        ),
-      );
-      dispatch(countUsage('memo_replaced'));
-    } else {
-      await dispatch(
-        holdTagToWrite(target ? 'save' : 'blank', held =>
-          dispatch(saveToHeldTag(draftId, held)),
-        ),
-      );
-    }
+    speaker.stop();
+    await dispatch(
+      commitDraft(draftId, draft =>
+        replacedByDraft(getMemo(getState(), memoId), draft, new Date()),
+      ),
+    );
+    dispatch(countUsage('memo_replaced'));
   };
 }
 
-/** For when the tag first scanned is lost, locked or broken. */
-export function saveToAnotherTag(draftId: string): AppThunk {
-  return async (dispatch, getState) => {
-    const { target } = getDraft(getState(), draftId);
-    dispatch(draftEdited({ id: draftId, target: null }));
-    try {
-      await dispatch(saveDraft(draftId));
-    } catch (error) {
-      // Plain Save must go on refusing every tag but the first.
-      await dispatch(storeDraft(draftId, { target }));
-      throw error;
-    }
-  };
+export function saveDraft({ id, replaces, target }: Draft): AppThunk {
+  if (replaces) return saveReplacement(id, replaces);
+  return target ? saveToScannedTag(id) : saveToBlankTag(id);
 }

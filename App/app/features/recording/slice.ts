@@ -7,11 +7,12 @@ import {
 import type { Draft } from '@tapeko/data/memos/draft';
 import { hasContent } from '@tapeko/data/memos/memo';
 
-export type MicrophonePhase = 'closed' | 'opening' | 'open';
+type MicrophonePhase = 'closed' | 'opening' | 'open';
+type Microphone = { phase: MicrophonePhase; draftId: string | null };
 
 type RecordingState = {
   drafts: Record<string, Draft>;
-  microphone: MicrophonePhase;
+  microphone: Microphone;
   /** While a draft is on screen, tags and links that arrive are ignored. */
   isDraftOnScreen: boolean;
 };
@@ -24,7 +25,7 @@ declare module '@app/hooks/store' {
 
 const initialState: RecordingState = {
   drafts: {},
-  microphone: 'closed',
+  microphone: { phase: 'closed', draftId: null },
   isDraftOnScreen: false,
 };
 
@@ -46,7 +47,7 @@ export const recordingSlice = createSlice({
       const { [id]: _removed, ...others } = state.drafts;
       state.drafts = others;
     },
-    microphoneChanged(state, { payload }: PayloadAction<MicrophonePhase>) {
+    microphoneChanged(state, { payload }: PayloadAction<Microphone>) {
       state.microphone = payload;
     },
     draftShown(state, { payload }: PayloadAction<boolean>) {
@@ -59,9 +60,12 @@ export const recordingSlice = createSlice({
       [(state: RecordingState) => state.drafts],
       drafts => Object.values(drafts).filter(hasContent),
     ),
-    selectMicrophone: state => state.microphone,
+    /** Record can open over Label several, so each asks about its own draft. */
+    selectMicrophone: ({ microphone }, draftId: string): MicrophonePhase =>
+      microphone.draftId === draftId ? microphone.phase : 'closed',
+    selectIsMicrophoneInUse: state => state.microphone.phase !== 'closed',
     selectIgnoresTags: state =>
-      state.isDraftOnScreen || state.microphone !== 'closed',
+      state.isDraftOnScreen || state.microphone.phase !== 'closed',
   },
 });
 
@@ -76,5 +80,6 @@ export const {
   selectDraft,
   selectUnsavedDrafts,
   selectMicrophone,
+  selectIsMicrophoneInUse,
   selectIgnoresTags,
 } = recordingSlice.selectors;

@@ -9,23 +9,33 @@ import {
 } from '@app/features/memos/audioFiles';
 import type { AppThunk } from '@app/hooks/store';
 import { failAs, Failure } from '@app/i18n/failure';
+import { formatDuration } from '@app/i18n/formats';
+import type { FileService } from '@app/services/files';
 
 import { getDraft, storeDraft } from './drafts';
 import {
   draftEdited,
   microphoneChanged,
   selectDraft,
+  selectIsMicrophoneInUse,
   selectMicrophone,
 } from './slice';
 
+export type Ending = 'stopped' | 'limitReached' | 'interrupted';
+
 /** Twice what the longest take needs. */
 const ROOM_FOR_A_TAKE = MAX_UPLOAD_BYTES;
+
+async function checkRoom(files: FileService): Promise<void> {
+  if ((await files.freeBytes()) < ROOM_FOR_A_TAKE)
+    throw new Failure('diskFull');
+}
 
 function releaseMicrophone(): AppThunk<void> {
   return (dispatch, _getState, { keepAwake, speaker }) => {
     keepAwake.set(false);
     speaker.unmute();
-    dispatch(microphoneChanged('closed'));
+    dispatch(microphoneChanged({ phase: 'closed', draftId: null }));
   };
 }
 
@@ -35,9 +45,7 @@ function openMicrophone(draftId: string): AppThunk {
     _getState,
     { files, i18n, keepAwake, recorder, speaker },
   ) => {
-    if ((await files.freeBytes()) < ROOM_FOR_A_TAKE)
-      throw new Failure('diskFull');
-
+    await checkRoom(files);
     const openTake = `${uuid()}.m4a`;
     await files.makeFolder(audioFolder(files));
     await dispatch(storeDraft(draftId, { openTake }));
@@ -49,15 +57,15 @@ function openMicrophone(draftId: string): AppThunk {
 
 export function startTake(draftId: string): AppThunk {
   return async (dispatch, getState, { queues }) => {
-    if (selectMicrophone(getState()) !== 'closed') return;
-    dispatch(microphoneChanged('opening'));
+    if (selectIsMicrophoneInUse(getState())) return;
+    dispatch(microphoneChanged({ phase: 'opening', draftId }));
 
     await queues.microphone(async () => {
       try {
         await dispatch(openMicrophone(draftId)).catch(
           failAs('recordingFailed'),
         );
-        dispatch(microphoneChanged('open'));
+        dispatch(microphoneChanged({ phase: 'open', draftId }));
       } catch (error) {
         dispatch(releaseMicrophone());
         throw error;
@@ -66,37 +74,63 @@ export function startTake(draftId: string): AppThunk {
   };
 }
 
+/** Makes the file that is being recorded the draft's take. */
+function closeMicrophone(draftId: string, take: string): AppThunk {
+  return async (dispatch, _getState, { files, recorder }) => {
+    try {
+      // A recorder that fails to stop may still have closed its file.
+      const durationMs = await recorder
+        .stop()
+        .catch(() => recorder.measure(audioFile(files, take)));
+      if (!durationMs) {
+        await checkRoom(files);
+        throw new Failure('recordingFailed');
+      }
+      dispatch(
+        draftEdited({
+          id: draftId,
+          audioPath: take,
+          durationMs: Math.round(durationMs),
+          openTake: null,
+        }),
+      );
+    } finally {
+      dispatch(releaseMicrophone());
+    }
+  };
+}
+
 /**
- * Closes the microphone and keeps the take. An earlier take goes only once the
+ * Stops without a sound and keeps the take. An earlier take goes only once the
  * new one is stored. Resolves false if nothing was being recorded.
  */
 export function stopTake(draftId: string): AppThunk<Promise<boolean>> {
-  return (dispatch, getState, { files, queues, recorder, speaker }) =>
+  return (dispatch, getState, { files, queues }) =>
     queues.microphone(async () => {
-      const openTake = selectDraft(getState(), draftId)?.openTake;
-      if (!openTake || selectMicrophone(getState()) !== 'open') return false;
+      const before = selectDraft(getState(), draftId);
+      const isOpen = selectMicrophone(getState(), draftId) === 'open';
+      if (!before?.openTake || !isOpen) return false;
 
-      const earlierTake = getDraft(getState(), draftId).audioPath;
-      const durationMs = await recorder
-        .stop()
-        .catch(() => recorder.measure(audioFile(files, openTake)))
-        .catch(() => null);
-      if (durationMs) {
-        dispatch(
-          draftEdited({
-            id: draftId,
-            audioPath: openTake,
-            durationMs: Math.round(durationMs),
-            openTake: null,
-          }),
-        );
-      }
-      dispatch(releaseMicrophone());
-      if (!durationMs) throw new Failure('recordingFailed');
-
-      speaker.cue('stopped');
+      await dispatch(closeMicrophone(draftId, before.openTake));
       await dispatch(storeDraft(draftId));
-      if (earlierTake) await removeAudio(files, [earlierTake]);
+      if (before.audioPath) await removeAudio(files, [before.audioPath]);
       return true;
     });
+}
+
+/** Stops, keeps the take and tells the user why it ended. */
+export function endTake(draftId: string, ending: Ending): AppThunk {
+  return async (dispatch, getState, { i18n, nfc, speaker }) => {
+    if (selectMicrophone(getState(), draftId) === 'closed') return;
+    // Label several listens for a tag as long as the microphone is open.
+    const wasRecording = await dispatch(stopTake(draftId)).finally(() =>
+      nfc.cancel(),
+    );
+    if (!wasRecording) return;
+
+    const { durationMs } = getDraft(getState(), draftId);
+    const length = formatDuration(durationMs, i18n);
+    speaker.cue('stopped');
+    speaker.announce(i18n.t(`record.${ending}`, { length }));
+  };
 }

@@ -10,11 +10,21 @@ import { type TagTarget, targetOf } from '@tapeko/data/tags/target';
 
 import { selectSettings } from '@app/features/settings/slice';
 import type { AppThunk } from '@app/hooks/store';
-import { Failure, reasonOf } from '@app/i18n/failure';
+import { Failure } from '@app/i18n/failure';
 import type { HoldPurpose } from '@app/routes';
 import type { HeldTag } from '@app/services/nfc';
 
 import { holdTag, type TagWork } from './holdTag';
+
+/** The write formatted a tag, which can be read back only on another hold. */
+class UnconfirmedWrite extends Failure {
+  readonly tag: Tag;
+
+  constructor(tag: Tag) {
+    super('touchAgain');
+    this.tag = tag;
+  }
+}
 
 /** Describes a tag that is about to be written, or says why it cannot be. */
 export function checkWritable(tag: Tag, origin: string): TagTarget {
@@ -55,8 +65,29 @@ export function writeLink(
       throw new Failure('tooSmall');
 
     const readBack = await held.write(message);
-    if (readBack === null) throw new Failure('touchAgain');
+    if (readBack === null) throw new UnconfirmedWrite(held.tag);
     if (readContent(readBack).uris[0] !== url) throw new Failure('writeFailed');
+  };
+}
+
+/** If `firstHold` only formats its tag, asks for that same tag and does `work` on it. */
+export function withSecondHold(
+  firstHold: AppThunk,
+  work: TagWork<void>,
+): AppThunk {
+  return async dispatch => {
+    try {
+      await dispatch(firstHold);
+    } catch (error) {
+      if (!(error instanceof UnconfirmedWrite)) throw error;
+      const { uid } = error.tag;
+      await dispatch(
+        holdTag('confirm', async held => {
+          if (held.tag.uid !== uid) throw new Failure('differentTag');
+          await work(held);
+        }),
+      );
+    }
   };
 }
 
@@ -65,12 +96,5 @@ export function holdTagToWrite(
   purpose: HoldPurpose,
   work: TagWork<void>,
 ): AppThunk {
-  return async dispatch => {
-    try {
-      await dispatch(holdTag(purpose, work));
-    } catch (error) {
-      if (reasonOf(error) !== 'touchAgain') throw error;
-      await dispatch(holdTag('confirm', work));
-    }
-  };
+  return withSecondHold(holdTag(purpose, work), work);
 }

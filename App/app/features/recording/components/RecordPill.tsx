@@ -5,42 +5,41 @@ import { useTranslation } from 'react-i18next';
 import Pill from '@app/components/Pill';
 import useTools from '@app/hooks/useTools';
 
-import type { RecordStage } from '../stage';
+import type { DraftEditor } from '../hooks/useDraftEditor';
+import type { RecordStage } from '../hooks/useTake';
 
 type Props = {
-  stage: RecordStage;
+  editor: DraftEditor;
   stopLabel: string;
-  record: () => void;
-  stop: () => void;
-  save: () => void;
+  onRecord: () => void;
+  onStop: () => void;
+  onSave: () => void;
 };
 
 /** One button through every stage, so that the screen reader's focus never moves. */
 function RecordPill({
-  stage,
+  editor: { action, take },
   stopLabel,
-  record,
-  stop,
-  save,
+  onRecord,
+  onStop,
+  onSave,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { microphone } = useTools();
+  const stopPill = { icon: 'stop', label: stopLabel, recording: true } as const;
   const pills: Record<RecordStage, ComponentProps<typeof Pill>> = {
     denied: {
       icon: 'settings',
       label: t('record.openSettings'),
-      onPress: () => microphone.openSettings(),
+      onPress: () => action.run(() => microphone.openSettings()),
     },
-    ready: { icon: 'microphone', label: t('record.record'), onPress: record },
-    recording: {
-      icon: 'stop',
-      label: stopLabel,
-      onPress: stop,
-      recording: true,
-    },
-    unsaved: { icon: 'done', label: t('common.save'), onPress: save },
+    ready: { icon: 'microphone', label: t('record.record'), onPress: onRecord },
+    // The label changes early, so that it is not read into the take.
+    starting: { ...stopPill, onPress: () => {} },
+    recording: { ...stopPill, onPress: onStop },
+    unsaved: { icon: 'done', label: t('common.save'), onPress: onSave },
   };
-  const pill = pills[stage];
+  const pill = pills[take.stage];
 
   return (
     <Pill

@@ -8,7 +8,7 @@ import useTools from '@app/hooks/useTools';
 import { formatClock, formatDuration } from '@app/i18n/formats';
 import type { RecorderTick } from '@app/services/audio';
 
-import type { RecordStage } from '../stage';
+import type { RecordStage } from '../hooks/useTake';
 import LevelBars from './LevelBars';
 
 type Props = { stage: RecordStage; durationMs: number };
@@ -20,7 +20,7 @@ function TakeMeter({ stage, durationMs }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const { recorder } = useTools();
   const [tick, setTick] = useState(SILENCE);
-  const isRecording = stage === 'recording';
+  const isRecording = stage === 'starting' || stage === 'recording';
 
   useEffect(() => {
     setTick(SILENCE);

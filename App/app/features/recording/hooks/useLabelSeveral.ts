@@ -1,96 +1,80 @@
 import { useState } from 'react';
 
-import type { Draft } from '@tapeko/data/memos/draft';
+import { hasContent } from '@tapeko/data/memos/memo';
 
-import { selectMemo } from '@app/features/memos/slice';
+import { getMemo } from '@app/features/memos/library';
 import { type AppThunk, useAppDispatch } from '@app/hooks/store';
-import useAction from '@app/hooks/useAction';
 import useTools from '@app/hooks/useTools';
+import { Failure } from '@app/i18n/failure';
 
 import { beginDraft } from '../drafts';
 import labelOnTouch from '../labelOnTouch';
-import { saveDraft } from '../saveDraft';
-import { draftEdited } from '../slice';
-import { type RecordStage, stageOf } from '../stage';
-import { startTake, stopTake } from '../takes';
-import useDraft from './useDraft';
-import useDraftOnScreen from './useDraftOnScreen';
-import useMicrophoneAccess from './useMicrophoneAccess';
-import useTake from './useTake';
+import { saveToBlankTag } from '../saveDraft';
+import { stopTake } from '../takes';
+import useDraftEditor, { type DraftEditor } from './useDraftEditor';
+import useIgnoreTags from './useIgnoreTags';
+import useSteadyPress from './useSteadyPress';
 
 type LabelSeveral = {
-  draft: Draft;
-  stage: RecordStage;
-  error: string | null;
+  editor: DraftEditor;
   savedCount: number;
-  edit(changes: Partial<Draft>): void;
   record(): void;
-  stop(): void;
+  stopAndSave(): void;
   save(): void;
 };
+
+/** The tag label carries over, and so does the choice to type. */
+function beginDraftAfter(memoId: string): AppThunk<string> {
+  return (dispatch, getState) => {
+    const { label, text } = getMemo(getState(), memoId);
+    return dispatch(beginDraft({ label, text: text === null ? null : '' }));
+  };
+}
+
+function stopAndAskForTag(draftId: string): AppThunk {
+  return async (dispatch, _getState, { nfc, speaker }) => {
+    nfc.cancel();
+    // A touch or a call may have ended the take just before the press.
+    if (!(await dispatch(stopTake(draftId)))) throw new Failure('cancelled');
+    speaker.cue('stopped');
+    await dispatch(saveToBlankTag(draftId));
+  };
+}
 
 export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
   const dispatch = useAppDispatch();
   const { i18n, nfc, speaker } = useTools();
-  const action = useAction();
   const [draftId, setDraftId] = useState(firstDraftId);
   const [savedCount, setSavedCount] = useState(0);
-  const draft = useDraft(draftId);
-  const take = useTake(draftId, action.fail);
-  const access = useMicrophoneAccess(true);
-  const isEmpty = draft.audioPath === null;
-  const hasUnsavedWork = take.isRecording || !isEmpty;
-  useDraftOnScreen({
-    draft,
-    take,
-    hasUnsavedWork,
-    ignoresTags: hasUnsavedWork,
-  });
+  const editor = useDraftEditor(draftId, hasContent);
+  const { action, draft, take } = editor;
+  const steadied = useSteadyPress();
+  // Between labels, a tag can be touched to check it.
+  useIgnoreTags(take.isUnderWay || hasContent(draft));
 
-  function moveOnIfSaved(): AppThunk<void> {
-    return (_dispatch, getState) => {
-      const memo = selectMemo(getState(), draftId);
-      if (!memo) return;
-      setDraftId(dispatch(beginDraft({ label: memo.label })));
-      setSavedCount(savedCount + 1);
-      speaker.confirm(i18n.t('several.savedNext', { number: savedCount + 1 }));
-    };
+  function moveOn(): void {
+    // Save may have been pressed while a touched tag was being written.
+    nfc.cancel();
+    setDraftId(dispatch(beginDraftAfter(draftId)));
+    setSavedCount(savedCount + 1);
+    speaker.confirm(i18n.t('several.savedNext', { number: savedCount + 1 }));
   }
 
   async function record(): Promise<void> {
-    if (!(await access.request())) return;
-    await dispatch(startTake(draftId));
-    if (nfc.reading === 'always') {
-      // Not awaited, so that Stop can be pressed meanwhile.
-      dispatch(labelOnTouch(draftId)).then(
-        () => dispatch(moveOnIfSaved()),
-        action.fail,
-      );
-    }
+    const isRecording = await editor.record();
+    if (isRecording && nfc.reading === 'always')
+      await dispatch(labelOnTouch(draftId)).then(moveOn, action.fail);
   }
 
-  async function save(): Promise<void> {
-    await dispatch(saveDraft(draftId));
-    dispatch(moveOnIfSaved());
-  }
-
-  async function stopAndSave(): Promise<void> {
-    nfc.cancel();
-    if (await dispatch(stopTake(draftId))) await save();
+  async function saveAndMoveOn(save: AppThunk): Promise<void> {
+    if (await editor.saveBy(() => dispatch(save))) moveOn();
   }
 
   return {
-    draft,
-    stage: stageOf({
-      isRecording: take.isRecording,
-      isEmpty,
-      isDenied: access.isDenied,
-    }),
-    error: action.error,
+    editor,
     savedCount,
-    edit: changes => dispatch(draftEdited({ ...changes, id: draftId })),
-    record: take.steadied(() => action.run(record)),
-    stop: take.steadied(() => action.run(stopAndSave)),
-    save: take.steadied(() => action.run(save)),
+    record: steadied(record),
+    stopAndSave: steadied(() => saveAndMoveOn(stopAndAskForTag(draftId))),
+    save: steadied(() => saveAndMoveOn(saveToBlankTag(draftId))),
   };
 }

@@ -27,8 +27,9 @@ export default function useMicrophoneAccess(
 
   useEffect(() => {
     if (!isDenied) return;
-    return lifecycle.onChange(async presence => {
-      if (presence === 'active') setIsAllowed(await microphone.isAllowed());
+    return lifecycle.onChange(presence => {
+      if (presence === 'active')
+        microphone.isAllowed().then(setIsAllowed, () => setIsAllowed(false));
     });
   }, [isDenied, lifecycle, microphone]);
 

@@ -1,90 +1,77 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect } from 'react';
 
 import { MAX_RECORDING_MS } from '@tapeko/data/limits';
+import type { Draft } from '@tapeko/data/memos/draft';
 
-import {
-  type AppThunk,
-  useAppDispatch,
-  useAppSelector,
-} from '@app/hooks/store';
+import { useAppDispatch, useAppSelector } from '@app/hooks/store';
 import useTools from '@app/hooks/useTools';
-import { formatDuration } from '@app/i18n/formats';
+import { Failure } from '@app/i18n/failure';
 import { together } from '@app/services/subscription';
 
-import { getDraft } from '../drafts';
 import { selectMicrophone } from '../slice';
-import { stopTake } from '../takes';
+import { type Ending, endTake, startTake } from '../takes';
+import useMicrophoneAccess from './useMicrophoneAccess';
 
-type Ending = 'stopped' | 'limitReached' | 'interrupted';
+/** `starting` lasts from the press of Record until the microphone is open. */
+export type RecordStage =
+  'denied' | 'ready' | 'starting' | 'recording' | 'unsaved';
 
 export type Take = {
-  isRecording: boolean;
-  /** Stops and keeps the take, and says how long it is. */
+  stage: RecordStage;
+  isUnderWay: boolean;
+  /** Resolves once the microphone is open. */
+  start(): Promise<void>;
+  /** Stops and keeps the take, and says how long it is. Never rejects. */
   stop(): Promise<void>;
-  /** Wraps a press of the big button, so that a tremor's second press is ignored. */
-  steadied(onPress: () => void): () => void;
 };
 
-const TREMOR_MS = 500;
-
-function endTake(draftId: string, ending: Ending): AppThunk {
-  return async (dispatch, getState, { i18n, nfc, speaker }) => {
-    // Label several listens for a tag as long as the microphone is open.
-    const wasRecording = await dispatch(stopTake(draftId)).finally(() =>
-      nfc.cancel(),
-    );
-    if (!wasRecording) return;
-    const length = formatDuration(
-      getDraft(getState(), draftId).durationMs,
-      i18n,
-    );
-    speaker.announce(i18n.t(`record.${ending}`, { length }));
-  };
-}
-
-/** Watches over a take: the time limit, interruptions and shaky presses. */
+/** Records into a draft, and ends the take at the time limit or an interruption. */
 export default function useTake(
-  draftId: string,
+  { id, audioPath, text }: Draft,
   fail: (error: unknown) => void,
 ): Take {
   const dispatch = useAppDispatch();
   const { lifecycle, recorder } = useTools();
-  const microphone = useAppSelector(selectMicrophone);
-  const isRecording = microphone !== 'closed';
-  const lastPressAt = useRef(0);
+  const microphone = useAppSelector(state => selectMicrophone(state, id));
+  const isUnderWay = microphone !== 'closed';
+  const isEmpty = audioPath === null && text === null;
+  const access = useMicrophoneAccess(isEmpty);
 
   const end = useCallback(
-    (ending: Ending) => dispatch(endTake(draftId, ending)).catch(fail),
-    [dispatch, draftId, fail],
+    (ending: Ending) => dispatch(endTake(id, ending)).catch(fail),
+    [dispatch, fail, id],
   );
 
   useEffect(() => {
-    if (!isRecording) return;
+    if (!isUnderWay) return;
     return together(
-      recorder.onTick(
-        ({ elapsedMs }) => elapsedMs >= MAX_RECORDING_MS && end('limitReached'),
-      ),
+      recorder.onTick(({ elapsedMs }) => {
+        if (elapsedMs >= MAX_RECORDING_MS) void end('limitReached');
+      }),
       recorder.onInterruption(() => end('interrupted')),
-      lifecycle.onChange(
-        presence => presence !== 'active' && end('interrupted'),
-      ),
+      lifecycle.onChange(presence => {
+        if (presence !== 'active') void end('interrupted');
+      }),
     );
-  }, [end, isRecording, lifecycle, recorder]);
+  }, [end, isUnderWay, lifecycle, recorder]);
 
   // Even a crash that takes the screen away must not leave the microphone open.
-  useEffect(
-    () => () => void dispatch(stopTake(draftId)).catch(fail),
-    [dispatch, draftId, fail],
-  );
+  useEffect(() => () => void end('interrupted'), [end]);
+
+  function currentStage(): RecordStage {
+    if (microphone === 'opening') return 'starting';
+    if (microphone === 'open') return 'recording';
+    if (!isEmpty) return 'unsaved';
+    return access.isDenied ? 'denied' : 'ready';
+  }
 
   return {
-    isRecording,
-    stop: () => end('stopped'),
-    steadied: onPress => () => {
-      const isTremor = Math.abs(Date.now() - lastPressAt.current) < TREMOR_MS;
-      if (isTremor || microphone === 'opening') return;
-      lastPressAt.current = Date.now();
-      onPress();
+    stage: currentStage(),
+    isUnderWay,
+    async start() {
+      if (!(await access.request())) throw new Failure('microphoneDenied');
+      await dispatch(startTake(id));
     },
+    stop: () => end('stopped'),
   };
 }

@@ -9,7 +9,9 @@ import useTools from '@app/hooks/useTools';
 import type { ScreenProps } from '@app/routes';
 
 import RecordPill from '../components/RecordPill';
-import TakeMeter from '../components/TakeMeter';
+import TakeControls from '../components/TakeControls';
+import TypedText from '../components/TypedText';
+import WaysOut from '../components/WaysOut';
 import useLabelSeveral from '../hooks/useLabelSeveral';
 
 function LabelSeveralScreen({
@@ -17,25 +19,39 @@ function LabelSeveralScreen({
 }: ScreenProps<'LabelSeveral'>): ReactElement {
   const { t } = useTranslation();
   const { nfc } = useTools();
-  const labeller = useLabelSeveral(route.params.draftId);
-  const { draft, stage, savedCount } = labeller;
+  const { editor, savedCount, record, stopAndSave, save } = useLabelSeveral(
+    route.params.draftId,
+  );
+  const { action, draft, edit } = editor;
 
   return (
     <Page
       title={t('several.title')}
       exit="done"
-      error={labeller.error}
-      pinned={<RecordPill {...labeller} stopLabel={t('several.stop')} />}
+      error={action.error}
+      pinned={
+        <RecordPill
+          editor={editor}
+          stopLabel={t('several.stop')}
+          onRecord={record}
+          onStop={stopAndSave}
+          onSave={save}
+        />
+      }
     >
-      <AppText>{t(`several.steps.${nfc.reading}`)}</AppText>
-      <NameFields label={draft.label} onChange={labeller.edit} />
-      <TakeMeter stage={stage} durationMs={draft.durationMs} />
+      {draft.text === null && (
+        <AppText>{t(`several.steps.${nfc.reading}`)}</AppText>
+      )}
       {savedCount > 0 && (
         <Notice
           tone="done"
           message={t('several.count', { count: savedCount })}
         />
       )}
+      <TypedText editor={editor} />
+      <NameFields label={draft.label} onChange={edit} />
+      <TakeControls editor={editor} onRecordAgain={record} />
+      <WaysOut editor={editor} />
     </Page>
   );
 }

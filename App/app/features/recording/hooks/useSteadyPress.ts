@@ -1,0 +1,19 @@
+import { useRef } from 'react';
+
+type Steadied = (onPress: () => void) => () => void;
+
+const TREMOR_MS = 500;
+
+/**
+ * The big button changes its job with every press, so a tremor's second press
+ * would undo the first. Handlers wrapped by the result ignore such a press.
+ */
+export default function useSteadyPress(): Steadied {
+  const lastPressAt = useRef(0);
+
+  return onPress => () => {
+    if (Math.abs(Date.now() - lastPressAt.current) < TREMOR_MS) return;
+    lastPressAt.current = Date.now();
+    onPress();
+  };
+}

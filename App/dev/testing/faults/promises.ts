@@ -1,0 +1,82 @@
+import { audioFilesOf } from '@tapeko/data/memos/memo';
+
+import { ACTIONS } from './actions';
+import { type Box, draftOf, memoOf, type World } from './world';
+
+export async function scanAll(box: Box, user, { server }: World) {
+  const heard = [];
+  for (const tag of box.tags) {
+    const { played, shareId } = await user.scan(tag);
+    const share = server.liveShares().find(live => live.shareId === shareId);
+    heard.push(played ?? share?.words ?? null);
+  }
+  return heard;
+}
+
+async function wrongMemos(box: Box, world: World) {
+  // The first scans finish whatever a fault left half done.
+  await scanAll(box, box.owner, world);
+  const byOwner = await scanAll(box, box.owner, world);
+  const byListener = await scanAll(box, box.listener, world);
+  const memo = memoOf(box);
+  const shown =
+    memo?.deletedAt === null ? await box.owner.wordsIn(memo.audioPath) : null;
+
+  const broken = [];
+  if (!box.mayShow.includes(shown)) broken.push(`its memo says "${shown}"`);
+  if (byOwner.filter(Boolean).length > 1) broken.push('two tags play it');
+  for (const [index, tag] of box.tags.entries()) {
+    const [own, other] = [byOwner[index], byListener[index]];
+    if (own !== shown && (own !== null || tag === box.sureTag))
+      broken.push(`its owner hears "${own}"`);
+    // A file that was sent cannot be taken back. The owner is told so, or has given the tag up.
+    const isOldCopy =
+      box.takes.includes(other) &&
+      (memo?.nearby === 'outdated' || own === null);
+    if (other !== null && other !== own && !isOldCopy)
+      broken.push(`a listener hears "${other}"`);
+  }
+  return broken;
+}
+
+async function lostRecordings(box: Box) {
+  const memo = memoOf(box);
+  const files = [
+    draftOf(box)?.audioPath,
+    ...(memo ? audioFilesOf(memo) : []),
+  ].filter(Boolean);
+  const kept = await Promise.all(files.map(box.owner.wordsIn));
+  return box.lastFinishedTake && !kept.includes(box.lastFinishedTake)
+    ? [`"${box.lastFinishedTake}" is lost`]
+    : [];
+}
+
+/** A memo whose upload failed knows its share's key, but not its id. */
+function canRevoke(box: Box, { shareId, title }) {
+  if (!ACTIONS.revoke.isOffered(box)) return false;
+  return memoOf(box).shareState === 'failed'
+    ? title.startsWith(box.name)
+    : memoOf(box).shareId === shareId;
+}
+
+/** Lets both phones reach the server, then lists each promise that does not hold. */
+export async function brokenPromises(world: World) {
+  for (const user of world.users) {
+    user.phone.set({ offline: false });
+    await user.restart();
+  }
+
+  const broken = [];
+  for (const box of world.boxes) {
+    const faults = [
+      ...(await wrongMemos(box, world)),
+      ...(await lostRecordings(box)),
+    ];
+    broken.push(...faults.map(fault => `${box.name}: ${fault}`));
+  }
+  for (const share of world.server.liveShares()) {
+    if (!world.boxes.some(box => canRevoke(box, share)))
+      broken.push(`the share of "${share.words}" is beyond revoking`);
+  }
+  return broken;
+}

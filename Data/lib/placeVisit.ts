@@ -17,6 +17,13 @@ export const placeVisitSchema = z.object({
 });
 export type PlaceVisit = z.infer<typeof placeVisitSchema>;
 
+const VISITS_KEPT = 50;
+/**
+ * The visits are stored as one row, and Android cannot read a row over 2 MB. A
+ * character takes up to 3 bytes. Fifty texts of 10,000 characters still fit.
+ */
+const CHARACTERS_KEPT = 600_000;
+
 export function copyOf(place: Place, now: Date): PlaceVisit {
   const { id, venueName, title, lang, text, defaultLang, languages } = place;
   return {
@@ -31,6 +38,24 @@ export function copyOf(place: Place, now: Date): PlaceVisit {
   };
 }
 
+/** Puts the visit first, in place of any to the same item in the same language. */
+export function withVisit(
+  visits: PlaceVisit[],
+  visit: PlaceVisit,
+): PlaceVisit[] {
+  const others = visits.filter(
+    other => other.placeTagId !== visit.placeTagId || other.lang !== visit.lang,
+  );
+  const kept: PlaceVisit[] = [];
+  let characters = 0;
+  for (const next of [visit, ...others].slice(0, VISITS_KEPT)) {
+    characters += JSON.stringify(next).length;
+    if (characters > CHARACTERS_KEPT) break;
+    kept.push(next);
+  }
+  return kept;
+}
+
 /** Among one item's copies: the nearest language, then its default, then any; the newest. */
 export function bestCopy(
   copies: PlaceVisit[],
@@ -40,10 +65,13 @@ export function bestCopy(
     (one, other) => Date.parse(other.fetchedAt) - Date.parse(one.fetchedAt),
   );
   const [newest] = newestFirst;
-  const lang =
-    closestLanguage(
-      wanted,
-      newestFirst.map(copy => copy.lang),
-    ) ?? newest?.defaultLang;
-  return newestFirst.find(copy => copy.lang === lang) ?? newest;
+  if (!newest) return undefined;
+
+  // The venue may have withdrawn a translation because it was wrong.
+  const offered = newestFirst.filter(copy =>
+    newest.languages.includes(copy.lang),
+  );
+  const languages = offered.map(copy => copy.lang);
+  const lang = closestLanguage(wanted, languages) ?? newest.defaultLang;
+  return offered.find(copy => copy.lang === lang) ?? newest;
 }

@@ -8,7 +8,7 @@ import {
   type TestServer,
 } from '@dev/standIns/server/createTestServer';
 
-import { hold, kill, launch, openTab, press } from './driveApp';
+import { happen, hold, kill, launch, openTab, press } from './driveApp';
 import { labelTag, openApp, recordTake } from './journeys';
 
 export async function openMemo() {
@@ -66,4 +66,17 @@ export function requestsTo(phone: TestPhone, route: string) {
   return phone.requests.filter(({ method, url }) =>
     `${method} ${new URL(url).pathname}`.startsWith(route),
   );
+}
+
+/** Closes the owner's app, and opens a fresh install on another phone. */
+export async function openOtherPhone(
+  owner: TestPhone,
+  options: TestPhoneOptions = {},
+) {
+  kill(owner);
+  return openApp(options);
+}
+
+export async function setOffline(phone: TestPhone, offline: boolean) {
+  await happen(() => phone.set({ offline }));
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import useTools from '@app/hooks/useTools';
@@ -23,21 +24,26 @@ const NOTICEABLE_WAIT_MS = 1500;
 /** Stands in for a page whose content comes from the server. */
 function WaitingPage({ title, icon, error, children }: Props): ReactElement {
   const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
   const { speaker } = useTools();
   const message = error ? describeError(error, i18n) : t('common.loading');
 
+  // Once a newer scan's screen covers this one, it says nothing more.
   useEffect(() => {
-    if (error) return speaker.warn(message);
-    const timer = setTimeout(
-      () => speaker.announce(message),
-      NOTICEABLE_WAIT_MS,
-    );
+    if (error && navigation.isFocused()) speaker.warn(message);
+  }, [error, message, navigation, speaker]);
+
+  useEffect(() => {
+    if (error) return;
+    const timer = setTimeout(() => {
+      if (navigation.isFocused()) speaker.announce(message);
+    }, NOTICEABLE_WAIT_MS);
     return () => clearTimeout(timer);
-  }, [error, message, speaker]);
+  }, [error, message, navigation, speaker]);
 
   return (
     <Page title={title} footer={error && children}>
-      <Placeholder icon={error ? 'offline' : icon} message={message} />
+      <Placeholder icon={icon} message={message} />
     </Page>
   );
 }

@@ -5,7 +5,11 @@ import {
 } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { type PlaceVisit, placeVisitSchema } from '@tapeko/data/placeVisit';
+import {
+  type PlaceVisit,
+  placeVisitSchema,
+  withVisit,
+} from '@tapeko/data/placeVisit';
 
 export const placesStateSchema = z.object({
   /** The latest first, one for each item and language. */
@@ -20,18 +24,12 @@ declare module '@app/hooks/store' {
   }
 }
 
-const VISITS_KEPT = 50;
-
 export const placesSlice = createSlice({
   name: 'places',
   initialState: placesStateSchema.parse({}),
   reducers: {
     placeVisited(state, { payload: visit }: PayloadAction<PlaceVisit>) {
-      const others = state.visits.filter(
-        other =>
-          other.placeTagId !== visit.placeTagId || other.lang !== visit.lang,
-      );
-      state.visits = [visit, ...others].slice(0, VISITS_KEPT);
+      state.visits = withVisit(state.visits, visit);
     },
     placeWithdrawn(state, { payload: placeId }: PayloadAction<string>) {
       state.visits = state.visits.filter(visit => visit.placeTagId !== placeId);

@@ -54,7 +54,7 @@ export default function useHearPlace(
 
   return {
     place: query.isError ? undefined : query.data,
-    error: query.error,
+    error: query.isFetching ? null : query.error,
     retry: query.refetch,
     chooseLanguage(chosen) {
       speaker.stop();

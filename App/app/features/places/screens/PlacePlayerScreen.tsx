@@ -19,9 +19,14 @@ function PlacePlayerScreen({
   const { place, error, retry, chooseLanguage } = useHearPlace(placeId, scanId);
 
   if (!place) {
+    const reason = reasonOf(error);
     return (
-      <WaitingPage title={t('places.place')} icon="place" error={error}>
-        {reasonOf(error) === 'placeGone' ? (
+      <WaitingPage
+        title={t('places.place')}
+        icon={reason === 'placeOffline' ? 'offline' : 'place'}
+        error={error}
+      >
+        {reason === 'placeGone' ? (
           <ScanButton />
         ) : (
           <Pill icon="replay" label={t('common.tryAgain')} onPress={retry} />

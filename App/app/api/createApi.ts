@@ -54,6 +54,8 @@ export type Api = {
 
 /** Five minutes of audio at 80 kbit/s, a poor mobile connection. */
 const UPLOAD_TIMEOUT_MS = 4 * 60 * 1000;
+/** A page holds a hundred items, and nobody is waiting for it. */
+const VENUE_PAGE_TIMEOUT_MS = 60 * 1000;
 
 function uploadOptions({
   key,
@@ -67,8 +69,8 @@ function uploadOptions({
   return {
     body,
     headers: { [SHARE_KEY_HEADER]: key },
-    timeoutMs: UPLOAD_TIMEOUT_MS,
     onUploadProgress: onProgress,
+    ...(audio && { timeoutMs: UPLOAD_TIMEOUT_MS }),
   };
 }
 
@@ -89,7 +91,14 @@ export function createApi(services: ApiServices): Api {
       get(`/places/${id}?${new URLSearchParams({ lang })}`, placeSchema),
     getVenuePlaces(venueId, lang, after) {
       const query = new URLSearchParams({ lang, ...(after && { after }) });
-      return get(`/venues/${venueId}/places?${query}`, venuePlacesSchema);
+      return request(
+        services,
+        {
+          path: `/venues/${venueId}/places?${query}`,
+          timeoutMs: VENUE_PAGE_TIMEOUT_MS,
+        },
+        venuePlacesSchema,
+      );
     },
     createShare: upload =>
       device.request(

@@ -1,4 +1,4 @@
-import type { Memo } from './memo';
+import { isSameContent, type Memo } from './memo';
 
 export type ShareJob = {
   kind: 'revoke' | 'update' | 'upload';
@@ -22,4 +22,10 @@ export function shareJobsOf(memo: Memo): ShareJob[] {
   if (key && shareState === 'shared' && shareUpdate !== 'none')
     jobs.push({ kind: 'update', memoId, key });
   return jobs;
+}
+
+/** The server now has `sent`. A change made while it was on its way is still due. */
+export function withSentConfirmed(memo: Memo, sent: Memo): Memo {
+  const isUnchanged = memo.title === sent.title && isSameContent(memo, sent);
+  return isUnchanged ? { ...memo, shareUpdate: 'none' } : memo;
 }

@@ -1,11 +1,11 @@
 import type { ShareJob } from '@tapeko/data/memos/shareJobs';
 
-import type { AppStore } from '@app/hooks/store';
+import type { AppState, AppStore } from '@app/hooks/store';
 import type { Tools } from '@app/hooks/useTools';
 import { together, type Unsubscribe } from '@app/services/subscription';
 
 import { doShareJob, giveUpIfHopeless } from './shareJobs';
-import { selectShareJobs } from './slice';
+import { selectRevocations, selectTransfers } from './slice';
 
 const FIRST_PAUSE_MS = 2000;
 const LONGEST_PAUSE_MS = 5 * 60 * 1000;
@@ -14,8 +14,9 @@ function nameOf({ kind, key }: ShareJob): string {
   return `${kind} ${key}`;
 }
 
-/** The one owner of uploads, updates and revocations. It does one job at a time. */
-export default function runShareQueue(
+/** Does the selected jobs one at a time. One that fails waits, and the rest go on. */
+function runJobs(
+  selectJobs: (state: AppState) => ShareJob[],
   store: AppStore,
   { lifecycle, network }: Tools,
 ): Unsubscribe {
@@ -26,7 +27,7 @@ export default function runShareQueue(
 
   function nextJob(): ShareJob | undefined {
     if (isStopped || !network.isOnline()) return undefined;
-    return selectShareJobs(store.getState()).find(
+    return selectJobs(store.getState()).find(
       job => !pausedJobs.has(nameOf(job)),
     );
   }
@@ -83,5 +84,19 @@ export default function runShareQueue(
       isStopped = true;
       endPauses();
     },
+  );
+}
+
+/**
+ * The one owner of uploads, updates and revocations. A recording can take
+ * minutes to send, so revocations do not wait in line with the others.
+ */
+export default function runShareQueue(
+  store: AppStore,
+  tools: Tools,
+): Unsubscribe {
+  return together(
+    runJobs(selectRevocations, store, tools),
+    runJobs(selectTransfers, store, tools),
   );
 }

@@ -28,7 +28,10 @@ function packForNearby(memoIds: string[]): AppThunk<Promise<string>> {
       if (leftOut.length === memos.length) throw new Failure('notSendable');
       if (leftOut.length > 0) speaker.warn(describeLeftOut(leftOut, i18n));
 
-      const neverSent = memos.filter(memo => memo.nearby === 'none');
+      const leftOutIds = new Set(leftOut.map(memo => memo.id));
+      const neverSent = memos.filter(
+        memo => memo.nearby === 'none' && !leftOutIds.has(memo.id),
+      );
       await dispatch(
         commitMemos(neverSent.map(memo => ({ ...memo, nearby: 'sent' }))),
       );

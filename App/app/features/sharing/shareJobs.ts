@@ -1,7 +1,7 @@
 import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
 import { withShareEnded } from '@tapeko/data/memos/changes';
-import { isSameContent, type Memo } from '@tapeko/data/memos/memo';
-import type { ShareJob } from '@tapeko/data/memos/shareJobs';
+import type { Memo } from '@tapeko/data/memos/memo';
+import { type ShareJob, withSentConfirmed } from '@tapeko/data/memos/shareJobs';
 
 import { audioFile } from '@app/features/memos/audioFiles';
 import { memoName } from '@app/features/memos/describeMemo';
@@ -15,7 +15,8 @@ import type { FileService, UploadPart } from '@app/services/files';
 import { uploadProgressed } from './slice';
 
 const FIRST_UPLOAD_TRIES = 3;
-const AUDIO_REFUSED = [413, 415];
+/** Over the device's quota, too large, or not AAC. */
+const AUDIO_REFUSED = [409, 413, 415];
 
 export function isShareGone(error: unknown): boolean {
   return statusOf(error) === 404 || statusOf(error) === 410;
@@ -48,16 +49,16 @@ function changeIfStillShared(
 function upload(job: ShareJob): AppThunk {
   return async (dispatch, getState, { api, files, i18n, speaker }) => {
     const { key } = job;
-    const memo = getMemo(getState(), job.memoId);
+    const sent = getMemo(getState(), job.memoId);
     const { shareId, url } = await api.createShare({
       key,
-      title: memo.title,
-      audio: await audioPartOf(memo, files),
+      title: sent.title,
+      audio: await audioPartOf(sent, files),
       onProgress: fraction => dispatch(uploadProgressed({ key, fraction })),
     });
     const shared = await dispatch(
-      changeIfStillShared(job, current => ({
-        ...current,
+      changeIfStillShared(job, memo => ({
+        ...withSentConfirmed(memo, sent),
         shareState: 'shared',
         shareId,
         shareUrl: url,
@@ -82,11 +83,7 @@ function update(job: ShareJob): AppThunk {
       audio,
     });
     const updated = await dispatch(
-      changeIfStillShared(job, memo => {
-        const changedSince =
-          memo.title !== sent.title || !isSameContent(memo, sent);
-        return changedSince ? memo : { ...memo, shareUpdate: 'none' };
-      }),
+      changeIfStillShared(job, memo => withSentConfirmed(memo, sent)),
     );
     if (updated.shareKey !== job.key || updated.shareUpdate !== 'none') return;
     speaker.announce(i18n.t('share.updated'));
@@ -130,9 +127,12 @@ export function giveUpIfHopeless(
     return { ...memo, shareState: 'failed' };
   }
 
-  return async (dispatch, _getState, { i18n, speaker }) => {
-    if (job.kind === 'revoke' || !(isGone || isRefused || isOutOfTries))
-      return false;
+  return async (dispatch, getState, { i18n, speaker }) => {
+    if (job.kind === 'revoke') return false;
+    const hasEnded = getMemo(getState(), job.memoId).shareKey !== job.key;
+    if (hasEnded) return true;
+    if (!isGone && !isRefused && !isOutOfTries) return false;
+
     const memo = await dispatch(changeIfStillShared(job, givenUp));
     speaker.announce(
       i18n.t('share.uploadFailed', { name: memoName(memo, i18n) }),

@@ -1,9 +1,153 @@
-import { shareMemo } from '@dev/testing/sharing';
+import { screen } from '@testing-library/react-native';
 
-test('Share online uploads the recording with its title', async () => {
-  const { server } = await shareMemo();
+import { blankTag, linkTag } from '@dev/standIns/tags';
+import {
+  happen,
+  hold,
+  kill,
+  launch,
+  openTab,
+  press,
+  restart,
+} from '@dev/testing/driveApp';
+import { finishOnboarding, heard, scan } from '@dev/testing/journeys';
+import {
+  openMemo,
+  openShareScreen,
+  restoreFile,
+  setOffline,
+  shareMemo,
+} from '@dev/testing/sharing';
 
-  expect(server.liveShares()).toMatchObject([
-    { title: 'One pill', words: 'One pill' },
-  ]);
+describe('Share online', () => {
+  test('uploads the recording with its title', async () => {
+    const { server } = await shareMemo();
+
+    expect(server.liveShares()).toMatchObject([
+      { title: 'One pill', words: 'One pill' },
+    ]);
+  });
+
+  test('writes the link to the tag', async () => {
+    const { server, tag } = await shareMemo();
+
+    expect(tag.bytes).toEqual(linkTag(server.liveShares()[0].url).bytes);
+  });
+
+  test('writes nothing to a different tag', async () => {
+    const { phone } = await openShareScreen();
+    const other = blankTag();
+    await press(/^Share online/);
+
+    await hold(phone, other);
+
+    expect(other.bytes).toEqual([]);
+    expect(screen.getByText(/^This is a different tag/)).toBeOnTheScreen();
+  });
+
+  test('lets the link be written later if the user had left', async () => {
+    const { server, phone, tag } = await openShareScreen();
+    const finishUpload = server.hangNext('POST /shares');
+    await press(/^Share online/);
+    await press('Back');
+    await happen(finishUpload);
+
+    await press(/^Write link to tag/);
+    await hold(phone, tag);
+
+    expect(tag.bytes).toEqual(linkTag(server.liveShares()[0].url).bytes);
+  });
+
+  test('gives a locked tag a link to send, and does not ask for the tag', async () => {
+    const { server, phone, tag } = await openShareScreen();
+    await press('Back');
+    await press('Lock tag');
+    await hold(phone, tag);
+    await press('Share');
+
+    await press(/^Share online/);
+    await press('Send link');
+
+    expect(phone.sentLinks).toEqual([server.liveShares()[0].url]);
+    expect(phone.isWaitingForTag()).toBe(false);
+  });
+});
+
+describe('the owner’s shared tag', () => {
+  test('plays offline', async () => {
+    const { phone, tag } = await shareMemo();
+    await setOffline(phone, true);
+    await restart(phone);
+
+    await scan(phone, tag);
+
+    expect(heard(phone)).toEqual(['Played: One pill']);
+  });
+
+  test('plays after the share is revoked', async () => {
+    const { phone, tag } = await shareMemo();
+    await press('Stop sharing');
+    await restart(phone);
+
+    await scan(phone, tag);
+
+    expect(heard(phone)).toEqual(['Played: One pill']);
+  });
+});
+
+describe('Stop sharing', () => {
+  test('revokes the share and says so', async () => {
+    const { server, phone } = await shareMemo();
+
+    await press('Stop sharing');
+
+    expect(server.liveShares()).toEqual([]);
+    expect(phone.output.at(-1)).toBe('Announced: No longer shared: One pill');
+  });
+
+  test('changes nothing when the user cancels', async () => {
+    const { server, phone } = await shareMemo();
+    phone.answerAlerts(false);
+
+    await press('Stop sharing');
+
+    expect(server.liveShares()).toHaveLength(1);
+  });
+
+  test('works after the server has refused the device token', async () => {
+    const { server } = await shareMemo();
+    server.forgetDevices();
+
+    await press('Stop sharing');
+
+    expect(server.liveShares()).toEqual([]);
+  });
+
+  test('works after a reinstall and a restore', async () => {
+    const { server, phone } = await shareMemo();
+    await restart(phone);
+    await openTab('Settings');
+    await press(/^Backup/);
+    await press('Make a backup');
+    kill(phone);
+    await phone.reinstall();
+    await launch(phone);
+    await finishOnboarding();
+    await restoreFile(phone, phone.savedFiles[0]);
+    await openMemo();
+    await press('Share');
+
+    await press('Stop sharing');
+
+    expect(server.liveShares()).toEqual([]);
+  });
+
+  test('offline, says that others can still play the memo', async () => {
+    const { phone } = await shareMemo();
+    await setOffline(phone, true);
+
+    await press('Stop sharing');
+
+    expect(screen.getByText(/Others can still play it/)).toBeOnTheScreen();
+  });
 });

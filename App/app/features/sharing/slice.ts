@@ -36,11 +36,16 @@ export const sharingSlice = createSlice({
 export const { uploadProgressed } = sharingSlice.actions;
 export const { selectUploadFraction } = sharingSlice.selectors;
 
+const selectShareJobs = createSelector([selectRecords], memos =>
+  memos.flatMap(shareJobsOf),
+);
+
+export const selectRevocations = createSelector([selectShareJobs], jobs =>
+  jobs.filter(job => job.kind === 'revoke'),
+);
+
 /** Correcting what others can already hear comes before any new share. */
-export const selectShareJobs = createSelector([selectRecords], memos => {
-  const jobs = memos.flatMap(shareJobsOf);
-  return [
-    ...jobs.filter(job => job.kind !== 'upload'),
-    ...jobs.filter(job => job.kind === 'upload'),
-  ];
-});
+export const selectTransfers = createSelector([selectShareJobs], jobs => [
+  ...jobs.filter(job => job.kind === 'update'),
+  ...jobs.filter(job => job.kind === 'upload'),
+]);

@@ -51,7 +51,7 @@ export default function useHearShare(
 
   return {
     title: query.isError ? undefined : query.data,
-    error: query.error,
+    error: query.isFetching ? null : query.error,
     // Each play asks again, so a listener never hears a replaced or revoked memo.
     play() {
       wantsSound.current = true;

@@ -32,7 +32,7 @@ function SendNearbyScreen({ route }: ScreenProps<'SendNearby'>): ReactElement {
         <ChoiceRow
           role="checkbox"
           label={memoName(memo, i18n)}
-          detail={memo.label}
+          detail={memo.tagShareId ? t('nearby.tagHoldsLink') : memo.label}
           chosen={isChosen(memo.id)}
           onPress={() => toggle(memo.id)}
         />

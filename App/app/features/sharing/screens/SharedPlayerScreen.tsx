@@ -38,7 +38,11 @@ function SharedPlayerScreen({
 
   if (!title) {
     return (
-      <WaitingPage title={t('share.sharedMemo')} icon="link" error={error}>
+      <WaitingPage
+        title={t('share.sharedMemo')}
+        icon={reasonOf(error) === 'shareOffline' ? 'offline' : 'link'}
+        error={error}
+      >
         {remedy()}
       </WaitingPage>
     );

@@ -1,0 +1,117 @@
+import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
+
+import { createTestPhone } from '@dev/standIns/createTestPhone';
+import { json, loginPage } from '@dev/standIns/server/answers';
+import { createTestServer } from '@dev/standIns/server/createTestServer';
+
+import { createApi } from './createApi';
+import { statusOf } from './request';
+
+const KEY = '00000003-0000-4000-8000-000000000001';
+const OTHER_KEY = '00000003-0000-4000-8000-000000000002';
+const UPLOAD = { key: KEY, title: 'Pills', audio: new Blob(['One pill']) };
+
+function setUp(server = createTestServer()) {
+  const phone = createTestPhone({ server });
+  return { server, phone, api: createApi(phone.services) };
+}
+
+function pathsAsked(phone) {
+  return phone.requests.map(({ url }) => new URL(url).pathname);
+}
+
+describe('the device token', () => {
+  test('is asked for once and kept across restarts', async () => {
+    const { phone, api } = setUp();
+    await api.registerDevice();
+    phone.close();
+
+    await createApi(phone.services).createShare(UPLOAD);
+
+    expect(pathsAsked(phone)).toEqual(['/devices', '/shares']);
+  });
+
+  test('is renewed only once for a call that is refused', async () => {
+    const { server, phone, api } = setUp();
+    server.failNext(401, 'POST /shares');
+    server.failNext(401, 'POST /shares');
+
+    const status = await api.createShare(UPLOAD).catch(statusOf);
+
+    expect(status).toBe(401);
+    expect(pathsAsked(phone)).toEqual([
+      '/devices',
+      '/shares',
+      '/devices',
+      '/shares',
+    ]);
+  });
+
+  test('is not needed from a broken keychain in order to revoke', async () => {
+    const { server, phone, api } = setUp();
+    await api.createShare(UPLOAD);
+    const fail = () => Promise.reject(new Error('The keychain is locked'));
+    const secrets = { get: fail, set: fail };
+
+    await createApi({ ...phone.services, secrets }).revokeShare(KEY);
+
+    expect(server.liveShares()).toEqual([]);
+  });
+});
+
+test('a phone that knows it is offline fails without asking', async () => {
+  const { services } = createTestPhone();
+  const network = { isOnline: () => false, send: jest.fn() };
+  const api = createApi({ ...services, network });
+
+  await expect(api.getPlace('bell', 'en')).rejects.toThrow('out of reach');
+
+  expect(network.send).not.toHaveBeenCalled();
+});
+
+test('a refusal carries the server’s status', async () => {
+  const { api } = setUp();
+  const audio = new Blob([new Uint8Array(MAX_UPLOAD_BYTES + 1)]);
+
+  const status = await api.createShare({ ...UPLOAD, audio }).catch(statusOf);
+
+  expect(status).toBe(413);
+});
+
+test('a Wi-Fi login page does not pass for a revocation', async () => {
+  const { server, api } = setUp();
+  server.answerNext(loginPage(), 'DELETE /shares');
+
+  await expect(api.revokeShare(KEY)).rejects.toThrow();
+});
+
+test('one device cannot change another’s share', async () => {
+  const { server, api } = setUp();
+  const { shareId } = await api.createShare(UPLOAD);
+  const stranger = setUp(server).api;
+
+  const status = await stranger
+    .updateShare(shareId, { ...UPLOAD, key: OTHER_KEY })
+    .catch(statusOf);
+
+  expect(status).toBe(403);
+});
+
+test('a new device that holds the key can change the share', async () => {
+  const { server, api } = setUp();
+  const { shareId } = await api.createShare(UPLOAD);
+  const newDevice = setUp(server).api;
+
+  await newDevice.updateShare(shareId, { ...UPLOAD, title: 'Drops' });
+
+  expect(server.liveShares()).toMatchObject([{ title: 'Drops' }]);
+});
+
+test('shared audio on another host is refused', async () => {
+  const { server, api } = setUp();
+  server.answerNext(
+    json({ title: '', mediaUrl: 'https://tapeko.test.example/a.m4a' }),
+  );
+
+  await expect(api.getSharedMemo('id')).rejects.toThrow('not on our server');
+});

@@ -54,9 +54,10 @@ export function searchMemos(
 }
 
 /** Each tag label once, in the order and spelling in which it first appears. */
-export function labelsOf(memos: Memo[]): string[] {
+export function labelsOf(memos: Memo[], limit = Infinity): string[] {
   const spellings = new Map<string, string>();
   for (const label of new Set(memos.map(memo => memo.label))) {
+    if (spellings.size === limit) break;
     if (label && !spellings.has(fold(label))) spellings.set(fold(label), label);
   }
   return [...spellings.values()];

@@ -15,7 +15,7 @@ export type ScanOutcome =
   | { kind: 'unfinishedTagChange'; memo: Memo }
   | { kind: 'deletedMemo'; memo: Memo }
   | { kind: 'formerTag' }
-  | { kind: 'otherPhone' }
+  | { kind: 'otherPhone'; tagToken: string }
   | { kind: 'share'; shareId: string }
   | { kind: 'place'; placeId: string }
   | ({ kind: 'text' } & TagText)
@@ -46,7 +46,9 @@ function classifyLink(link: AppLink, context: ScanContext): ScanOutcome {
   if (link.kind === 'share') return { kind: 'share', shareId: link.id };
 
   const draft = context.drafts.find(({ claim }) => claim?.tagToken === link.id);
-  return draft ? { kind: 'unfinishedSave', draft } : { kind: 'otherPhone' };
+  return draft
+    ? { kind: 'unfinishedSave', draft }
+    : { kind: 'otherPhone', tagToken: link.id };
 }
 
 /** Decides what a scanned tag, or a link that opened the app, stands for. */

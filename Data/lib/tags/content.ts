@@ -1,6 +1,6 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 
-import { closestLanguage, normalizeLanguage } from '../languages';
+import { baseLanguage, closestLanguage, normalizeLanguage } from '../languages';
 import { type AppLink, parseLink } from '../links';
 import { parseMessage, TNF } from './ndef';
 import type { NdefRecord } from './tag';
@@ -31,6 +31,8 @@ export type TagContent = {
 const UTF16_FLAG = 0x80;
 const LANGUAGE_LENGTH_BITS = 0x3f;
 const UNDECODABLE = '\uFFFD';
+/** ISO 639's codes for undetermined, several, uncoded and no language. */
+const NO_ONE_LANGUAGE = ['und', 'mul', 'mis', 'zxx'];
 
 const KINDS_BY_TYPE = new Map<string, ContentKind>([
   ['text/vcard', 'contact'],
@@ -63,6 +65,7 @@ function textOf(record: NdefRecord): TagText | null {
 
   const status = payload[0] ?? 0;
   const textStart = 1 + (status & LANGUAGE_LENGTH_BITS);
+  if (textStart > payload.length) return null;
   const encoding = status & UTF16_FLAG ? 'utf-16be' : 'utf-8';
   return {
     lang: decode(payload.slice(1, textStart)),
@@ -70,14 +73,17 @@ function textOf(record: NdefRecord): TagText | null {
   };
 }
 
+/** A damaged Smart Poster stays as it is, so that its tag does not pass for blank. */
+function unwrapPoster(record: NdefRecord): NdefRecord[] {
+  const inside = isWellKnown(record, 'Sp') ? parseMessage(record.payload) : [];
+  return inside.length > 0 ? inside : [record];
+}
+
 /** Sorts a tag's records, those inside a Smart Poster too, by what they hold. */
 export function readContent(records: NdefRecord[]): TagContent {
   const content: TagContent = { texts: [], uris: [], others: [] };
-  const unwrapped = records.flatMap(record =>
-    isWellKnown(record, 'Sp') ? parseMessage(record.payload) : record,
-  );
 
-  for (const record of unwrapped) {
+  for (const record of records.flatMap(unwrapPoster)) {
     if (record.tnf === TNF.empty || isWellKnown(record, 'act')) continue;
     const uri = uriOf(record);
     const text = textOf(record);
@@ -119,13 +125,19 @@ export function kindsIn(content: TagContent, origin: string): ContentKind[] {
   ];
 }
 
+function namedLanguage(code: string): string | null {
+  return NO_ONE_LANGUAGE.includes(baseLanguage(code))
+    ? null
+    : normalizeLanguage(code);
+}
+
 /** Joins the texts in the app's language, or else in the tag's first one. */
 export function textToSpeak(
   texts: TagText[],
   appLanguage: string,
 ): TagText | null {
   const known = texts.map(({ lang, text }) => ({
-    lang: normalizeLanguage(lang) ?? appLanguage,
+    lang: namedLanguage(lang) ?? appLanguage,
     text,
   }));
   const languages = known.map(({ lang }) => lang);

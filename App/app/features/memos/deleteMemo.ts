@@ -13,7 +13,7 @@ import { memoDeleted, selectRecentlyDeleted } from './slice';
 const KEPT_DAYS = 30;
 
 export function deleteMemo(id: string): AppThunk {
-  return async (dispatch, getState, { i18n, screens, speaker }) => {
+  return async (dispatch, getState, { i18n, speaker }) => {
     const memo = getMemo(getState(), id);
     const name = memoName(memo, i18n);
     if (!(await dispatch(ask(memo.shareKey ? 'deleteShared' : 'delete', name))))
@@ -21,7 +21,6 @@ export function deleteMemo(id: string): AppThunk {
 
     await dispatch(changeMemo(id, deleted));
     dispatch(memoDeleted(id));
-    screens.close('MemoDetail');
     speaker.announce(i18n.t('deleted.done', { name }));
   };
 }

@@ -1,10 +1,14 @@
-import { audioFilesOf, type Memo } from '@tapeko/data/memos/memo';
+import {
+  audioFilesOf,
+  isSameContent,
+  type Memo,
+} from '@tapeko/data/memos/memo';
 
 import type { AppState, AppThunk } from '@app/hooks/store';
 import { failAs } from '@app/i18n/failure';
 
 import { removeAudio } from './audioFiles';
-import { readMemoByLink, writeMemos } from './memoStorage';
+import { readIdByLink, readMemoByLink, writeMemos } from './memoStorage';
 import { memosStored, selectMemo } from './slice';
 
 /** A memo's record outlives even its deletion, so a known id always has one. */
@@ -22,21 +26,42 @@ export function loadMemoFor(link: string): AppThunk {
   };
 }
 
+/** Once the library has loaded: whether this link's memo is here but damaged. */
+export function isMemoUnreadable(link: string): AppThunk<Promise<boolean>> {
+  return async (_dispatch, getState, { storage }) => {
+    const id = await readIdByLink(storage, link);
+    return id !== null && !selectMemo(getState(), id);
+  };
+}
+
+function audioGivenUp(before: Memo, after: Memo): string[] {
+  const kept = audioFilesOf(after);
+  return audioFilesOf(before).filter(file => !kept.includes(file));
+}
+
 /**
  * The one way that memos are stored: all or none, then shown, and only then is
  * the audio they gave up removed. Call it from a task of the `memos` queue.
  */
 export function commitMemos(memos: Memo[]): AppThunk {
-  return async (dispatch, getState, { files, storage }) => {
-    const givenUp = memos.flatMap(memo => {
-      const before = selectMemo(getState(), memo.id) ?? memo;
-      return audioFilesOf(before).filter(
-        file => !audioFilesOf(memo).includes(file),
-      );
-    });
+  return async (dispatch, getState, { files, speaker, storage }) => {
+    const changes = memos.map(after => ({
+      before: selectMemo(getState(), after.id) ?? after,
+      after,
+    }));
     await writeMemos(storage, memos).catch(failAs('notStored'));
     dispatch(memosStored(memos));
-    await removeAudio(files, givenUp);
+
+    // A scan may have started the old version while the change was under way.
+    const heard = changes.find(
+      ({ after }) => after.id === speaker.getSound()?.id,
+    );
+    if (heard && !isSameContent(heard.before, heard.after)) speaker.stop();
+
+    await removeAudio(
+      files,
+      changes.flatMap(({ before, after }) => audioGivenUp(before, after)),
+    );
   };
 }
 

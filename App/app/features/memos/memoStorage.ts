@@ -14,11 +14,18 @@ export function readMemos(storage: StorageService): Promise<Records<Memo>> {
   return readRecords(storage, MEMO, memoSchema);
 }
 
+export function readIdByLink(
+  storage: StorageService,
+  link: string,
+): Promise<string | null> {
+  return storage.get(LINK + link);
+}
+
 export async function readMemoByLink(
   storage: StorageService,
   link: string,
 ): Promise<Memo | null> {
-  const id = await storage.get(LINK + link);
+  const id = await readIdByLink(storage, link);
   return id === null
     ? null
     : parseJson(memoSchema, await storage.get(MEMO + id));

@@ -34,7 +34,10 @@ const initialState: MemosState = {
 };
 
 function newestFirst(memos: Memo[], timeOf: (memo: Memo) => string): Memo[] {
-  return memos.sort((one, other) => (timeOf(one) < timeOf(other) ? 1 : -1));
+  return memos.sort((one, other) => {
+    if (timeOf(one) === timeOf(other)) return 0;
+    return timeOf(one) < timeOf(other) ? 1 : -1;
+  });
 }
 
 const selectAll = createSelector([(state: MemosState) => state.byId], byId =>

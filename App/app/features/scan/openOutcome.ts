@@ -2,11 +2,16 @@ import { v4 as uuid } from 'uuid';
 
 import { withNextTag, withTagAsFound } from '@tapeko/data/memos/changes';
 import type { Memo } from '@tapeko/data/memos/memo';
+import { tokenLink } from '@tapeko/data/memos/memoLinks';
 import type { ScanOutcome } from '@tapeko/data/tags/classify';
 import type { TagTarget } from '@tapeko/data/tags/target';
 
 import { dateWarning, memoName } from '@app/features/memos/describeMemo';
-import { changeMemo, getMemo } from '@app/features/memos/library';
+import {
+  changeMemo,
+  getMemo,
+  isMemoUnreadable,
+} from '@app/features/memos/library';
 import playMemo from '@app/features/memos/playMemo';
 import { recordForTag } from '@app/features/recording/openRecord';
 import { completeSave } from '@app/features/recording/saveDraft';
@@ -49,12 +54,33 @@ function finishThenOpen(
   };
 }
 
-export function showNotice(
+function showNotice(
   notice: TagNotice,
   target: TagTarget | null,
 ): AppThunk<void> {
   return (_dispatch, _getState, { screens }) =>
     screens.showScanResult('TagNotice', { scanId: uuid(), target, notice });
+}
+
+export function showFailure(message: string): AppThunk<void> {
+  return (dispatch, _getState, { speaker }) => {
+    speaker.cue('failed');
+    dispatch(showNotice({ kind: 'failed', message }, null));
+  };
+}
+
+/** A damaged memo's tag must not pass for another phone's, which offers Replace. */
+function explainUnknownToken(
+  tagToken: string,
+  target: TagTarget | null,
+): AppThunk {
+  return async (dispatch, _getState, { i18n, speaker }) => {
+    const isCurrent = speaker.reserve();
+    const isOwn = await dispatch(isMemoUnreadable(tokenLink(tagToken)));
+    if (!isCurrent()) return;
+    if (isOwn) dispatch(showFailure(i18n.t('home.unreadable', { count: 1 })));
+    else dispatch(showNotice({ kind: 'otherPhone' }, target));
+  };
 }
 
 export function openOutcome(
@@ -81,8 +107,9 @@ export function openOutcome(
           showNotice({ kind: 'deletedMemo', memoId: outcome.memo.id }, target),
         );
       case 'formerTag':
-      case 'otherPhone':
         return dispatch(showNotice(outcome, target));
+      case 'otherPhone':
+        return dispatch(explainUnknownToken(outcome.tagToken, target));
       case 'share':
         return screens.showScanResult('SharedPlayer', {
           scanId: uuid(),

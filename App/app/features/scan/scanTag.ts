@@ -24,7 +24,7 @@ import {
 import type { AppThunk } from '@app/hooks/store';
 import { describeError } from '@app/i18n/failure';
 
-import { openOutcome, showNotice } from './openOutcome';
+import { openOutcome, showFailure } from './openOutcome';
 
 /** Loading more of the library cannot change these outcomes. */
 const CERTAIN: ScanOutcome['kind'][] = ['memo', 'place', 'text'];
@@ -67,14 +67,7 @@ function openSighting({ content, tag }: Sighting): AppThunk {
         ),
       );
     } catch (error) {
-      if (!isCurrent()) return;
-      speaker.cue('failed');
-      dispatch(
-        showNotice(
-          { kind: 'failed', message: describeError(error, i18n) },
-          null,
-        ),
-      );
+      if (isCurrent()) dispatch(showFailure(describeError(error, i18n)));
     }
   };
 }

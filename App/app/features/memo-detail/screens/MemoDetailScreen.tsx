@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import AudioPlayer from '@app/features/memos/components/AudioPlayer';
 import { deleteMemo } from '@app/features/memos/deleteMemo';
-import { dateWarning, memoName } from '@app/features/memos/describeMemo';
+import { memoName } from '@app/features/memos/describeMemo';
+import useDateWarning from '@app/features/memos/hooks/useDateWarning';
 import { getMemo } from '@app/features/memos/library';
 import playMemo from '@app/features/memos/playMemo';
 import SharingNotices from '@app/features/sharing/components/SharingNotices';
@@ -21,13 +22,16 @@ import type { ScreenProps } from '@app/routes';
 
 import MemoActions from '../components/MemoActions';
 import MemoFacts from '../components/MemoFacts';
+import useCloseWhenDeleted from '../hooks/useCloseWhenDeleted';
 
 function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
   const { t, i18n } = useTranslation();
   const { speaker } = useTools();
   const { run, fail, error } = useAction();
   const memo = useAppSelector(state => getMemo(state, route.params.memoId));
+  const warning = useDateWarning(memo);
   const sound = useSound(memo.id, fail);
+  useCloseWhenDeleted(memo);
 
   function play(): void {
     void run(async dispatch => dispatch(playMemo(memo)));
@@ -36,7 +40,7 @@ function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
   return (
     <Page title={memoName(memo, i18n)} error={error}>
       <MemoFacts memo={memo} />
-      <Notice message={dateWarning(memo, i18n)} />
+      <Notice message={warning} />
       {memo.text === null ? (
         <AudioPlayer sound={sound} onPlay={play} />
       ) : (

@@ -16,12 +16,13 @@ type Props = { sound: Sound | null; onPlay: () => void };
 function AudioPlayer({ sound, onPlay }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const { speaker } = useTools();
-  const controls = useAudioControls(sound);
+  const isLoaded = sound !== null && sound.isAudio && sound.status !== 'failed';
+  const controls = useAudioControls(isLoaded);
   const speed = formatNumber(controls.speed, i18n);
 
   return (
     <>
-      <PlaybackProgress isLoaded={sound?.isAudio === true} />
+      <PlaybackProgress isLoaded={isLoaded} />
       {sound?.status === 'playing' ? (
         <Pill icon="pause" label={t('player.pause')} onPress={speaker.pause} />
       ) : (
@@ -36,7 +37,7 @@ function AudioPlayer({ sound, onPlay }: Props): ReactElement {
           icon="rewind"
           label={t('player.rewind')}
           spokenLabel={t('player.rewindSpoken')}
-          onPress={controls.rewind}
+          onPress={isLoaded ? controls.rewind : onPlay}
         />
         <OutlineButton
           icon="speed"

@@ -1,11 +1,10 @@
-import { type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 
 import ListPage from '@app/components/ListPage';
 import type { PageTopProps } from '@app/components/Page/PageTop';
-import { useAppDispatch } from '@app/hooks/store';
 import useAction from '@app/hooks/useAction';
 import useSound from '@app/hooks/useSound';
 
@@ -22,13 +21,14 @@ type Props = Pick<PageTopProps, 'title' | 'exit'> & {
 const SOUND_ID = 'memoList';
 
 function MemoListPage({ memos, ...page }: Props): ReactElement {
-  const dispatch = useAppDispatch();
   const { i18n } = useTranslation();
   const action = useAction();
   useSound(SOUND_ID, action.fail);
 
   function play(memo: Memo): void {
-    dispatch(playMemo(memo, dateWarning(memo, i18n), SOUND_ID));
+    void action.run(async dispatch =>
+      dispatch(playMemo(memo, dateWarning(memo, i18n), SOUND_ID)),
+    );
   }
 
   return (

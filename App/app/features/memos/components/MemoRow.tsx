@@ -8,7 +8,8 @@ import Row from '@app/components/Row';
 import useTools from '@app/hooks/useTools';
 import { dayForm, formatClock, formatDate } from '@app/i18n/formats';
 
-import { dateWarning, memoLength, memoName } from '../describeMemo';
+import { memoLength, memoName } from '../describeMemo';
+import useDateWarning from '../hooks/useDateWarning';
 
 type Props = { memo: Memo; onPlay: () => void };
 
@@ -17,7 +18,7 @@ function MemoRow({ memo, onPlay }: Props): ReactElement {
   const { screens } = useTools();
 
   const name = memoName(memo, i18n);
-  const warning = dateWarning(memo, i18n);
+  const warning = useDateWarning(memo);
   const day = t(`memo.day.${dayForm(memo.updatedAt)}`, {
     date: formatDate(memo.updatedAt, i18n),
   });

@@ -2,7 +2,6 @@ import { useEffect, useRef } from 'react';
 
 import { useAppDispatch, useAppSelector } from '@app/hooks/store';
 import useTools from '@app/hooks/useTools';
-import type { Sound } from '@app/sound/playback';
 
 import { selectSpeed, speedChosen } from '../slice';
 
@@ -12,32 +11,35 @@ const SPEEDS = [0.75, 1, 1.25];
 const REWIND_MS = 10_000;
 
 /** Both controls fail only when the audio has just ended, which needs no message. */
-export default function useAudioControls(sound: Sound | null): AudioControls {
+export default function useAudioControls(isLoaded: boolean): AudioControls {
   const dispatch = useAppDispatch();
   const { player } = useTools();
   const speed = useAppSelector(selectSpeed);
   const positionMs = useRef(0);
 
-  useEffect(
-    () =>
-      player.onProgress(progress => {
-        positionMs.current = progress.positionMs;
-      }),
-    [player],
-  );
+  useEffect(() => {
+    positionMs.current = 0;
+    if (!isLoaded) return;
+    return player.onProgress(progress => {
+      positionMs.current = progress.positionMs;
+    });
+  }, [isLoaded, player]);
+
+  // The player can outlive the store, as when Android rebuilds the activity.
+  useEffect(() => {
+    player.setSpeed(speed).catch(() => {});
+  }, [player, speed]);
 
   return {
     speed,
     rewind() {
-      if (sound?.isAudio)
-        player
-          .seekTo(Math.max(0, positionMs.current - REWIND_MS))
-          .catch(() => {});
+      player
+        .seekTo(Math.max(0, positionMs.current - REWIND_MS))
+        .catch(() => {});
     },
     nextSpeed() {
       const next = SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length] ?? 1;
       dispatch(speedChosen(next));
-      player.setSpeed(next).catch(() => {});
     },
   };
 }

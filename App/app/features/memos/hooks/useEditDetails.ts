@@ -26,7 +26,9 @@ export default function useEditDetails(memoId: string): DetailsForm {
     getMemo(state, memoId),
   );
   const saved = { title, label, useBy };
-  const [details, setDetails] = useState(saved);
+  // Only the edits are held, so Save never undoes a change made meanwhile.
+  const [edits, setEdits] = useState<Partial<MemoDetails>>({});
+  const details = { ...saved, ...edits };
   const leave = useLeaveGuard(!shallowEqual(details, saved), () =>
     dispatch(ask('discardChanges')),
   );
@@ -34,7 +36,7 @@ export default function useEditDetails(memoId: string): DetailsForm {
   return {
     details,
     error: action.error,
-    change: changes => setDetails({ ...details, ...changes }),
+    change: changes => setEdits(earlier => ({ ...earlier, ...changes })),
     async save(changes) {
       const final = {
         ...details,

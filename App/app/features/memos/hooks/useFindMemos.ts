@@ -37,8 +37,7 @@ export default function useFindMemos(): FindMemos {
     () => searchMemos(index, query, label),
     [index, label, query],
   );
-  const labels =
-    label === null ? labelsOf(found).slice(0, LABELS_SHOWN) : [label];
+  const labels = label === null ? labelsOf(found, LABELS_SHOWN) : [label];
   const summary =
     found.length > 0
       ? t('home.count', { count: found.length })

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Notice from '@app/components/Notice';
+import Pill from '@app/components/Pill';
+import useAction from '@app/hooks/useAction';
+import useAnnouncement from '@app/hooks/useAnnouncement';
+import useTools from '@app/hooks/useTools';
+
+type Props = { availability: 'off' | 'absent' };
+
+function NfcExplanation({ availability }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { nfc } = useTools();
+  const action = useAction();
+  const explanation = t(`failures.${availability}`);
+  useAnnouncement(useIsFocused() ? explanation : null);
+
+  return (
+    <>
+      <Notice message={explanation} />
+      {availability === 'off' && (
+        <Pill
+          icon="settings"
+          label={t('scan.turnOn')}
+          onPress={() => action.run(() => nfc.openSettings())}
+        />
+      )}
+      <Notice message={action.error} />
+    </>
+  );
+}
+
+export default NfcExplanation;

@@ -1,26 +1,20 @@
-import { z } from 'zod';
-
-import { orderKeySchema } from '../api/orders';
-import { erased } from '../memos/changes';
-import { contentOf, hasContent, type Memo, memoSchema } from '../memos/memo';
+import { deleted, erased } from '../memos/changes';
+import { contentOf, type Memo, memoSchema } from '../memos/memo';
 import { tokenLink } from '../memos/memoLinks';
 
 export const SCHEMA_VERSION = 1;
 export const INDEX_FILE = 'memos.json';
 export const AUDIO_FOLDER = 'audio';
 
-/** About 80,000 voice memos. The index is the only part read into memory. */
-export const MAX_INDEX_BYTES = 64 * 1024 * 1024;
+/** About 40,000 voice memos. The index is the only part read into memory. */
+export const MAX_INDEX_BYTES = 32 * 1024 * 1024;
 
 /** The content of `memos.json`. */
-export const backupSchema = z.object({
-  schemaVersion: z.literal(SCHEMA_VERSION),
-  memos: z.array(
-    memoSchema.refine(memo => memo.deletedAt !== null || hasContent(memo)),
-  ),
-  orderKeys: z.array(orderKeySchema).max(1000).default([]),
-});
-export type Backup = z.infer<typeof backupSchema>;
+export type Backup = {
+  schemaVersion: typeof SCHEMA_VERSION;
+  memos: Memo[];
+  orderKeys: string[];
+};
 
 export type BackupFault =
   | 'backupDamaged'
@@ -29,6 +23,7 @@ export type BackupFault =
   | 'backupTooNew'
   | 'backupLacksAudio'
   | 'backupEscapes'
+  | 'backupOverLimit'
   | 'backupTooLarge'
   | 'backupConflicts';
 
@@ -48,6 +43,16 @@ export class BackupError extends Error {
 /** Of a deleted memo, a backup keeps only what knows its tag and revokes its shares. */
 export function forBackup(memo: Memo): Memo {
   return memo.deletedAt ? erased(memo) : { ...memo, previous: null };
+}
+
+/**
+ * What a backup keeps of a memo whose recording is gone: null, unless it has
+ * shares. A new phone has no memo to stop sharing, so it gets a deleted one and
+ * revokes them. It is dated so that any whole copy of the memo wins over it.
+ */
+export function forRevoking(memo: Memo, now: Date): Memo | null {
+  const remains = { ...erased(deleted(memo, now)), updatedAt: memo.createdAt };
+  return remains.keysToRevoke.length > 0 ? remains : null;
 }
 
 /** Lists what goes to another person, so that no key or share id can slip in. */

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 
+import { orderKeySchema } from '../api/orders';
+import { hasContent, memoSchema } from '../memos/memo';
 import { parseJson } from '../parseJson';
 import {
   AUDIO_FOLDER,
   type Backup,
   BackupError,
-  backupSchema,
   forBackup,
   INDEX_FILE,
   MAX_INDEX_BYTES,
@@ -14,10 +15,25 @@ import {
 
 export type ZippedFile = { path: string; size: number };
 
+/** Room for every recording of the largest index, and Finder's twin of each. */
+export const MAX_ZIP_ENTRIES = 150_000;
+/** An index packs to about a tenth of its size, and a recording hardly at all. */
+const MAX_EXPANSION = 200;
+const HARMLESS_BYTES = 4 * 1024 * 1024;
+const MAX_ORDER_KEYS = 1000;
+
 const ESCAPING_PATH = /^([/\\]|[a-z]:)|(^|[/\\])\.\.([/\\]|$)/i;
 const BYTE_ORDER_MARK = /^\uFEFF/;
 
 const versionSchema = z.looseObject({ schemaVersion: z.int() });
+const outlineSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  memos: z.array(z.unknown()),
+  orderKeys: z.array(z.unknown()).max(MAX_ORDER_KEYS).default([]),
+});
+const wholeMemoSchema = memoSchema.refine(
+  memo => memo.deletedAt !== null || hasContent(memo),
+);
 
 /** Zip programs differ in their slashes, and file systems in letter case. */
 function plainPath({ path }: ZippedFile): string {
@@ -26,6 +42,7 @@ function plainPath({ path }: ZippedFile): string {
 
 /** Finds `memos.json`, also in the wrapper folder that Finder or Explorer adds. */
 export function findIndex(files: ZippedFile[]): ZippedFile {
+  if (files.length > MAX_ZIP_ENTRIES) throw new BackupError('backupOverLimit');
   if (files.some(file => ESCAPING_PATH.test(file.path)))
     throw new BackupError('backupEscapes');
 
@@ -35,8 +52,24 @@ export function findIndex(files: ZippedFile[]): ZippedFile {
   });
   if (!index) throw new BackupError('notABackup');
   if (others.length > 0) throw new BackupError('severalBackups');
-  if (index.size > MAX_INDEX_BYTES) throw new BackupError('backupTooLarge');
+  if (index.size > MAX_INDEX_BYTES) throw new BackupError('backupOverLimit');
   return index;
+}
+
+export function unpackedBytes(files: ZippedFile[]): number {
+  return files.reduce((sum, file) => sum + file.size, 0);
+}
+
+/** Refuses a small zip that would swell to fill the phone's memory or disk. */
+export function checkExpansion(files: ZippedFile[], zipBytes: number): void {
+  if (unpackedBytes(files) > Math.max(HARMLESS_BYTES, zipBytes * MAX_EXPANSION))
+    throw new BackupError('backupOverLimit');
+}
+
+function read<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const result = schema.safeParse(value);
+  if (!result.success) throw new BackupError('backupDamaged');
+  return result.data;
 }
 
 function hasRepeats(values: string[]): boolean {
@@ -48,16 +81,18 @@ export function parseIndex(text: string): Backup {
   if (versioned && versioned.schemaVersion > SCHEMA_VERSION)
     throw new BackupError('backupTooNew');
 
-  const backup = backupSchema.safeParse(versioned).data;
-  if (!backup) throw new BackupError('backupDamaged');
-
-  const ids = backup.memos.map(memo => memo.id);
-  const audioNames = backup.memos.flatMap(
-    memo => memo.audioPath?.toLowerCase() ?? [],
+  // Item by item, because a list's schema would go on after the first fault.
+  const outline = read(outlineSchema, versioned);
+  const memos = outline.memos.map(memo =>
+    forBackup(read(wholeMemoSchema, memo)),
   );
+  const orderKeys = outline.orderKeys.map(key => read(orderKeySchema, key));
+
+  const ids = memos.map(memo => memo.id);
+  const audioNames = memos.flatMap(memo => memo.audioPath?.toLowerCase() ?? []);
   if (hasRepeats(ids) || hasRepeats(audioNames))
     throw new BackupError('backupDamaged');
-  return { ...backup, memos: backup.memos.map(forBackup) };
+  return { schemaVersion: SCHEMA_VERSION, memos, orderKeys };
 }
 
 /** Each recording's place in the zip, by its memo's id. */

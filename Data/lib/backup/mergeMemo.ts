@@ -1,7 +1,7 @@
 import { linkPath } from '../links';
-import { withShareEnded } from '../memos/changes';
 import { contentOf, hasContent, isSameContent, type Memo } from '../memos/memo';
 import { tokenLink } from '../memos/memoLinks';
+import { isSameUid } from '../tags/intendedTag';
 
 function union(...lists: (string | null)[][]): string[] {
   return [...new Set(lists.flat().filter(value => value !== null))].sort();
@@ -32,20 +32,33 @@ function displace(local: Memo, incoming: Memo, now: Date): Memo {
   };
 }
 
+function hasRetiredTagOf(copy: Memo, other: Memo): boolean {
+  return copy.retiredLinks.includes(tokenLink(other.tagToken));
+}
+
+/** The links that the tag of a copy may hold, once the memo is on `kept`'s tag. */
+function linksLeftBehind(copy: Memo, kept: Memo): string[] {
+  if (copy.tagToken === kept.tagToken) return [];
+  const { tagToken, tagUid, tagShareId } = copy;
+  return tagShareId && !isSameUid(tagUid, kept.tagUid)
+    ? [tokenLink(tagToken), linkPath({ kind: 'share', id: tagShareId })]
+    : [tokenLink(tagToken)];
+}
+
 /** A tag that either copy has given up stays given up, and a lock stays a lock. */
 function withMergedTag(merged: Memo, winner: Memo, loser: Memo): Memo {
-  const { tagToken, tagUid, tagShareId, nextTag } = loser.retiredLinks.includes(
-    tokenLink(winner.tagToken),
-  )
-    ? loser
-    : winner;
+  const hasLoserMovedOn =
+    hasRetiredTagOf(loser, winner) && !hasRetiredTagOf(winner, loser);
+  const kept = hasLoserMovedOn ? loser : winner;
+  const { tagToken, tagUid, tagShareId, nextTag } = kept;
   const onThisTag = [winner, loser].filter(copy => copy.tagToken === tagToken);
   const sent = onThisTag.filter(copy => copy.nearby !== 'none');
-  const isOutdated = sent.some(
-    copy => copy.nearby === 'outdated' || !isSameContent(copy, merged),
-  );
+  const isOutdated =
+    merged.deletedAt !== null ||
+    sent.some(
+      copy => copy.nearby === 'outdated' || !isSameContent(copy, merged),
+    );
   const nearby = isOutdated && tagShareId === null ? 'outdated' : 'sent';
-  const tokenLinks = [winner, loser].map(copy => tokenLink(copy.tagToken));
 
   return {
     ...merged,
@@ -58,7 +71,8 @@ function withMergedTag(merged: Memo, winner: Memo, loser: Memo): Memo {
     retiredLinks: union(
       winner.retiredLinks,
       loser.retiredLinks,
-      tokenLinks,
+      linksLeftBehind(winner, kept),
+      linksLeftBehind(loser, kept),
     ).filter(link => link !== tokenLink(tagToken)),
   };
 }
@@ -74,7 +88,9 @@ function withMergedShare(merged: Memo, copies: Memo[]): Memo {
     endedKeys.includes(shareKey) ||
     (shareId !== null && (endedIds.includes(shareId) || isRetired(shareId)));
 
-  const shareKey = copies.find(copy => !hasEnded(copy))?.shareKey ?? null;
+  const isShareable = !merged.deletedAt && merged.audioPath !== null;
+  const shareKey =
+    copies.find(copy => isShareable && !hasEnded(copy))?.shareKey ?? null;
   const holders = copies.filter(copy => shareKey && copy.shareKey === shareKey);
   const others = copies.filter(copy => !holders.includes(copy));
   const share = holders.find(copy => copy.shareId) ?? holders[0];
@@ -85,7 +101,7 @@ function withMergedShare(merged: Memo, copies: Memo[]): Memo {
       !isSameContent(copy, merged),
   );
 
-  const shared: Memo = {
+  return {
     ...merged,
     shareKey,
     shareState: share?.shareState ?? 'none',
@@ -101,9 +117,6 @@ function withMergedShare(merged: Memo, copies: Memo[]): Memo {
       others.map(copy => copy.shareId),
     ).filter(id => !isRetired(id)),
   };
-  return shared.deletedAt || !shared.audioPath
-    ? withShareEnded(shared)
-    : shared;
 }
 
 /**

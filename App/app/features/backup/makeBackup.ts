@@ -27,6 +27,7 @@ export function makeBackup(onProgress: OnProgress): AppThunk<Promise<string>> {
   return (dispatch, getState, tools) =>
     inWorkFolder(tools.files, async folder => {
       const { documents, i18n, queues, storage } = tools;
+      onProgress(0);
       await dispatch(loadLibrary());
       const now = new Date();
       const zipPath = `${folder}/Tapeko-backup-${lightFormat(now, 'yyyy-MM-dd')}.zip`;

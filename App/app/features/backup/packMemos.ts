@@ -1,6 +1,7 @@
 import {
   AUDIO_FOLDER,
   type Backup,
+  forRevoking,
   INDEX_FILE,
   MAX_INDEX_BYTES,
   SCHEMA_VERSION,
@@ -48,6 +49,9 @@ export default function packMemos(
       else leftOut.push(memo);
       onProgress(index / memos.length / 2);
     }
+    backup.memos.push(
+      ...leftOut.flatMap(memo => forRevoking(memo, new Date()) ?? []),
+    );
 
     const indexPath = `${folder}/${INDEX_FILE}`;
     await files.writeText(indexPath, JSON.stringify(backup));

@@ -14,22 +14,29 @@ import { wholeLibraryRestored } from './slice';
 import stageBackup from './stageBackup';
 import { inWorkFolder } from './workFolders';
 
+function restoreOrders(keys: string[]): AppThunk {
+  return async (_dispatch, _getState, { entitlements, storage }) => {
+    if (keys.length === 0) return;
+    await addOrderKeys(storage, keys);
+    await entitlements.restore();
+  };
+}
+
 function restoreIn(
   folder: string,
   onProgress: OnProgress,
 ): AppThunk<Promise<string>> {
   return async (dispatch, getState, tools) => {
-    const { documents, entitlements, i18n, storage } = tools;
+    const { documents, i18n } = tools;
     const zipPath = `${folder}/picked.zip`;
     if (!(await documents.pickZip(zipPath))) throw new Failure('cancelled');
 
+    onProgress(0);
     await dispatch(loadLibrary());
     const staged = await stageBackup(tools, zipPath, folder, onProgress);
-    const hasOrders = staged.orderKeys.length > 0;
-    if (hasOrders) await addOrderKeys(storage, staged.orderKeys);
     const counts = await dispatch(commitBackup(staged));
-    // Offline, the keys wait for "Restore purchases".
-    if (hasOrders) entitlements.restore().catch(() => {});
+    // The memos are in. If the plan is not, "Restore purchases" says what to do.
+    dispatch(restoreOrders(staged.orderKeys)).catch(() => {});
 
     if (counts.added === selectMemos(getState()).length)
       dispatch(wholeLibraryRestored(new Date().toISOString()));

@@ -1,8 +1,10 @@
 import { type Backup, BackupError } from '@tapeko/data/backup/backupFile';
 import {
+  checkExpansion,
   findAudio,
   findIndex,
   parseIndex,
+  unpackedBytes,
   type ZippedFile,
 } from '@tapeko/data/backup/inspectBackup';
 
@@ -32,8 +34,7 @@ export default async function stageBackup(
     report: OnProgress,
   ): Promise<void> {
     if (wanted.length === 0) return;
-    const bytes = wanted.reduce((sum, file) => sum + file.size, 0);
-    if (bytes + SPARE_BYTES > (await files.freeBytes()))
+    if (unpackedBytes(wanted) + SPARE_BYTES > (await files.freeBytes()))
       throw new BackupError('backupTooLarge');
 
     await files.makeFolder(to);
@@ -53,6 +54,7 @@ export default async function stageBackup(
 
   const entries = await zip.list(zipPath).catch(damaged);
   const index = findIndex(entries);
+  checkExpansion(entries, await files.size(zipPath));
   await unpack([index], `${folder}/index`, () => {});
   const backup = parseIndex(
     await files.readText(`${folder}/index/${index.path}`).catch(damaged),

@@ -8,7 +8,7 @@ import type { OnProgress } from '@app/services/files';
 export type TransferJob = (onProgress: OnProgress) => AppThunk<Promise<string>>;
 
 type Transfer = {
-  /** Null unless it is running. */
+  /** Null unless it is at work. Waiting for a file to be chosen is not work. */
   fraction: number | null;
   summary: string | null;
   error: string | null;
@@ -19,17 +19,17 @@ type Transfer = {
 export default function useTransfer(job: TransferJob): Transfer {
   const { speaker } = useTools();
   const action = useAction();
-  const [percent, setPercent] = useState(0);
+  const [percent, setPercent] = useState<number | null>(null);
   const [summary, setSummary] = useState<string | null>(null);
 
   return {
-    fraction: action.isRunning ? percent / 100 : null,
+    fraction: action.isRunning && percent !== null ? percent / 100 : null,
     summary,
     error: action.error,
     start: () =>
       action.run(async dispatch => {
         setSummary(null);
-        setPercent(0);
+        setPercent(null);
         const result = await dispatch(
           job(fraction => setPercent(Math.round(fraction * 100))),
         );

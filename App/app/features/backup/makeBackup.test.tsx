@@ -1,0 +1,141 @@
+import { screen } from '@testing-library/react-native';
+
+import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
+
+import {
+  backupOf,
+  leaveSettings,
+  makeBackup,
+  openAppWith,
+  reinstallWith,
+} from '@dev/testing/backup';
+import { press, restart } from '@dev/testing/driveApp';
+import { heard, labelTag, openApp, scan } from '@dev/testing/journeys';
+import { shareMemo } from '@dev/testing/sharing';
+import { audioFolder, removeAudio } from '@app/features/memos/audioFiles';
+import { writeMemos } from '@app/features/memos/memoStorage';
+
+const twoMemos = backupOf([sampleMemo(1), sampleMemo(2)]);
+
+test('a tag plays again after backup, reinstall and restore', async () => {
+  const phone = await openApp();
+  const tag = await labelTag(phone, 'Eye drops');
+
+  await reinstallWith(phone, await makeBackup(phone));
+  await scan(phone, tag);
+
+  expect(heard(phone)).toEqual(['Played: Eye drops']);
+});
+
+test('a backup is saved and announced without a plan', async () => {
+  const phone = await openAppWith(twoMemos, { entitlement: 'expired' });
+
+  await makeBackup(phone);
+
+  expect(phone.output.slice(-2)).toEqual([
+    'Saved: Tapeko-backup-2027-01-07.zip',
+    'Announced: Backup saved with 2 memos.',
+  ]);
+});
+
+test('a backup that the user does not save does not count as made', async () => {
+  const phone = await openAppWith(twoMemos);
+  phone.dismissNextSheet();
+
+  await makeBackup(phone);
+
+  expect(screen.getByText('No backup made yet')).toBeOnTheScreen();
+});
+
+test('a full phone says why it can make no backup', async () => {
+  const phone = await openAppWith(twoMemos);
+  phone.set({ diskFull: true });
+
+  await makeBackup(phone);
+
+  expect(screen.getByText(/could not be made.*may be full/)).toBeOnTheScreen();
+});
+
+describe('a memo whose recording is gone', () => {
+  test('is named as left out', async () => {
+    const phone = await openAppWith(twoMemos);
+    await removeAudio(phone.services.files, ['take-2.m4a']);
+
+    await makeBackup(phone);
+
+    expect(phone.output.at(-1)).toBe(
+      'Announced: Backup saved with 1 memo. Left out because the recording is missing: Memo 2.',
+    );
+  });
+
+  test('does not keep the others from being restored', async () => {
+    const phone = await openAppWith(twoMemos);
+    await removeAudio(phone.services.files, ['take-2.m4a']);
+
+    await reinstallWith(phone, await makeBackup(phone));
+
+    expect(
+      screen.getByRole('button', { name: /^Memo \d/ }),
+    ).toHaveAccessibleName(/^Memo 1/);
+  });
+
+  test('has its share revoked by the phone that restores the backup', async () => {
+    const { phone, server } = await shareMemo();
+    await phone.services.files.remove(audioFolder(phone.services.files));
+    await restart(phone);
+    const file = await makeBackup(phone);
+    expect(server.liveShares()).toHaveLength(1);
+
+    await reinstallWith(phone, file);
+
+    expect(server.liveShares()).toEqual([]);
+  });
+});
+
+describe('the backup reminder', () => {
+  const REMINDER = /in no backup/;
+
+  function typedMemos(count: number) {
+    return Array.from({ length: count }, (_, index) =>
+      sampleMemo(index, { audioPath: null, text: 'Rice' }),
+    );
+  }
+
+  async function openAppHavingMade(count: number) {
+    const phone = await openApp();
+    await writeMemos(phone.services.storage, typedMemos(count));
+    await restart(phone);
+    return phone;
+  }
+
+  test('stays away while few memos are at risk', async () => {
+    await openAppHavingMade(9);
+
+    expect(screen.queryByText(REMINDER)).toBeNull();
+  });
+
+  test('leads to Backup once ten memos are in none', async () => {
+    await openAppHavingMade(10);
+
+    await press('Backup, 10 memos are in no backup');
+
+    expect(screen.getByText('The file is private')).toBeOnTheScreen();
+  });
+
+  test('is gone for good after a backup', async () => {
+    const phone = await openAppHavingMade(10);
+
+    await makeBackup(phone);
+    await leaveSettings();
+    await restart(phone);
+
+    expect(screen.queryByText(REMINDER)).toBeNull();
+  });
+
+  test('stays away from a library that has just been restored', async () => {
+    await openAppWith(backupOf(typedMemos(10)));
+
+    expect(screen.getByText('10 memos')).toBeOnTheScreen();
+    expect(screen.queryByText(REMINDER)).toBeNull();
+  });
+});

@@ -25,6 +25,14 @@ test('SIGTERM ends the server with exit code 0', async () => {
   assert.equal(await server.stop('SIGTERM'), 0);
 });
 
+test('shutdown ends even when nobody reads the log any more', async () => {
+  const server = await spawnServer(testDatabase.url);
+  server.closeLog();
+  await server.api.status('/healthz');
+
+  assert.equal(await server.stop('SIGTERM'), 0);
+});
+
 test('an upload under way finishes during shutdown', async () => {
   const server = await spawnServer(testDatabase.url);
   const owner = await server.api.asNewDevice();

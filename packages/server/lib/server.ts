@@ -52,6 +52,8 @@ export async function startServer(
     async stop() {
       await closeGracefully(server);
       await Promise.all([database.$client.end(), audioDatabase.$client.end()]);
+      // pino's own flush at exit retries forever if the log's reader is gone.
+      await new Promise(resolve => log.flush(resolve));
     },
   };
 }

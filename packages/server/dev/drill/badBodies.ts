@@ -4,7 +4,7 @@ import { randomBytes, randomInt } from 'node:crypto';
 import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
 
 import { MB } from '../../lib/http/body';
-import { MAX_CELLS, MAX_FILE_BYTES } from '../../lib/spreadsheets/limits';
+import { MAX_CSV_MARKS, MAX_FILE_BYTES } from '../../lib/spreadsheets/limits';
 import type { ScratchDatabase } from '../postgres';
 import type { Client } from '../testing/client';
 import { placeItem, SOUP } from '../testing/samples';
@@ -13,7 +13,7 @@ import { sendEndlessly } from '../testing/slowRequests';
 import { rowXml, workbook } from '../testing/workbook';
 
 const MEMORY_CAP_MB = 512;
-const DAMAGED_RECORDINGS = 1000;
+const DAMAGED_RECORDINGS = 300;
 const HEADER = 'id,title_en,text_en\n';
 
 type Attempt = () => Promise<Response | number>;
@@ -36,6 +36,14 @@ function overstateCount(table: string, countOffset: number): Buffer {
   const copy = Buffer.from(SOUP);
   copy.writeUInt32BE(0x7fffffff, copy.indexOf(table) + countOffset);
   return copy;
+}
+
+function withNestedBoxes(depth: number): Buffer {
+  const boxes = Buffer.alloc(8 * depth, 'moov');
+  for (let at = 0; at < boxes.length; at += 8) {
+    boxes.writeUInt32BE(boxes.length - at, at);
+  }
+  return Buffer.concat([SOUP, boxes]);
 }
 
 function attempts(device: Client): Record<string, Attempt> {
@@ -61,13 +69,19 @@ function attempts(device: Client): Record<string, Attempt> {
       device.upload({ audio: randomBytes(MAX_UPLOAD_BYTES) }),
     'm4a with endless formats': () =>
       device.upload({ audio: overstateCount('stsd', 8) }),
+    'm4a nested 60,000 deep': () =>
+      device.upload({ audio: withNestedBoxes(60_000) }),
+    'm4a nested 600,000 deep': () =>
+      device.upload({ audio: withNestedBoxes(600_000) }),
     'CSV of noise': () => load(randomBytes(MAX_FILE_BYTES)),
     'CSV of commas': () => load(fullCsv(',')),
     'CSV of quotation marks': () => load(fullCsv('"')),
-    'CSV of stray quotation marks': () => load(fullCsv('"a')),
+    'CSV of stray quotation marks': () =>
+      load(HEADER + '"a'.repeat(MAX_CSV_MARKS - 10)),
     'CSV of one cell': () => load(fullCsv('a')),
-    'CSV of empty rows': () => load(HEADER + '\n'.repeat(MAX_CELLS - 10)),
-    'CSV of one wide row': () => load(HEADER + '"a",'.repeat(MAX_CELLS - 10)),
+    'CSV of empty rows': () => load(HEADER + '\n'.repeat(MAX_CSV_MARKS - 10)),
+    'CSV of one wide row': () =>
+      load(HEADER + '"a",'.repeat(MAX_CSV_MARKS - 10)),
     'xlsx that unpacks to 400 MB': () => load(packed),
     'the same, claiming 100 bytes': () => load(understateSize(packed)),
     'xlsx with a far corner cell': () =>

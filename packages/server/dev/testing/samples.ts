@@ -11,6 +11,7 @@ export const PILLS = read('blood-pressure-pills.m4a');
 export const SOUP = read('lentil-soup.m4a');
 /** An m4a file whose codec is Apple Lossless. */
 export const LOSSLESS = read('lossless.m4a');
+export const MP3_IN_MP4 = read('mp3.m4a');
 export const MUSEUM_CSV = read('../venues/harbour-museum.csv').toString();
 
 /** A playable recording unlike any other, padded to exactly `size` bytes. */

@@ -12,6 +12,7 @@ export type ServerProcess = {
   api: Client;
   /** The most memory it has held so far. Only Linux tells; elsewhere NaN. */
   peakMemoryMb: () => number;
+  closeLog: () => void;
   /** Gives the exit code. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 };
@@ -26,6 +27,7 @@ function peakMemoryMb(pid?: number): number {
 export async function spawnServer(
   databaseUrl: string,
   entry: URL = PRODUCTION_ENTRY,
+  variables: NodeJS.ProcessEnv = {},
 ): Promise<ServerProcess> {
   const child = spawn(
     process.execPath,
@@ -34,7 +36,8 @@ export async function spawnServer(
       env: {
         ...TEST_SETTINGS,
         DATABASE_URL: databaseUrl,
-        PATH: process.env.PATH,
+        TMPDIR: process.env.TMPDIR,
+        ...variables,
       },
       stdio: ['ignore', 'pipe', 'inherit'],
     },
@@ -51,6 +54,7 @@ export async function spawnServer(
   return {
     api: new Client(`http://127.0.0.1:${port}`),
     peakMemoryMb: () => peakMemoryMb(child.pid),
+    closeLog: () => child.stdout.destroy(),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       const [code] = await exit;

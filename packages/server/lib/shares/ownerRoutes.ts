@@ -51,7 +51,7 @@ export function ownerRoutes({ settings, database }: Context): Router {
   const limitKeyRevokes = limitPerHour(settings.UPLOADS_PER_HOUR);
   const readForm = createLargeBodyReader({
     maxBytes: MAX_FORM_BYTES,
-    atOnce: 4,
+    atOnce: 3,
   });
 
   async function receive(

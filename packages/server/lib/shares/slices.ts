@@ -24,7 +24,11 @@ export function createSliceReader(database: Queries): SliceReader {
   const length = sql.placeholder('length');
   const query = database
     .select({
-      bytes: sql<Buffer>`substr(${recordings.audio}, ${from}, ${length})`,
+      // Node decodes base64 twice as fast as the hex that `bytea` is sent in.
+      bytes:
+        sql`encode(substr(${recordings.audio}, ${from}, ${length}), 'base64')`.mapWith(
+          text => Buffer.from(text, 'base64'),
+        ),
       size: recordings.size,
     })
     .from(recordings)

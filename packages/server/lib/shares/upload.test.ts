@@ -3,7 +3,12 @@ import { test } from 'node:test';
 
 import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
 
-import { LOSSLESS, PILLS, recordingOfSize } from '../../dev/testing/samples';
+import {
+  LOSSLESS,
+  MP3_IN_MP4,
+  PILLS,
+  recordingOfSize,
+} from '../../dev/testing/samples';
 import { startInstance } from '../../dev/testing/testServer';
 
 const { api } = await startInstance();
@@ -40,7 +45,8 @@ for (const [kind, form, status] of [
   ['far over 5 MB', { audio: recordingOfSize(2 * MAX_UPLOAD_BYTES) }, 413],
   ['that is not audio', { audio: Buffer.from('<html>Hello</html>') }, 415],
   ['that is empty', { audio: Buffer.alloc(0) }, 415],
-  ['in another codec', { audio: LOSSLESS }, 415],
+  ['of MP3 in an MP4 file', { audio: MP3_IN_MP4 }, 415],
+  ['of Apple Lossless', { audio: LOSSLESS }, 415],
   ['that was cut short', { audio: PILLS.subarray(0, -1000) }, 415],
   ['without audio', { audio: undefined }, 400],
   ['with a title of 61 characters', { title: 'x'.repeat(61) }, 400],

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { HttpError } from '../http/problems';
 import { isHeader, NO_HEADER } from './header';
-import { MAX_CELLS, MAX_HEADER_ROW, MAX_ITEMS } from './limits';
+import { MAX_CSV_MARKS, MAX_HEADER_ROW, MAX_ITEMS } from './limits';
 import { type Row, tooManyItems, unreadable } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
@@ -20,14 +20,14 @@ function decode(file: Buffer): string {
   }
 }
 
-/** Counts before parsing, since millions of empty cells would fill the memory. */
-function checkCellCount(text: string): void {
-  const cellEnd = /[,;\t|\r\n]/g;
-  for (let count = 0; cellEnd.test(text); count += 1) {
-    if (count === MAX_CELLS) {
+/** The parser makes an object for each cell and for each stray quotation mark. */
+function checkMarkCount(text: string): void {
+  const mark = /[,;\t|\r\n"]/g;
+  for (let count = 0; mark.test(text); count += 1) {
+    if (count === MAX_CSV_MARKS) {
       throw new HttpError(
         413,
-        `The file has more than ${MAX_CELLS} separators and line breaks. Delete its empty rows and columns, or split it.`,
+        `The file has more than ${MAX_CSV_MARKS} separators, line breaks and quotation marks. Delete its empty rows and columns, or split it.`,
       );
     }
   }
@@ -48,8 +48,9 @@ function findSeparator(text: string): string {
 
 export function readCsv(file: Buffer): Row[] {
   const decoded = decode(file);
-  checkCellCount(decoded);
-  const text = decoded.replace(/\r\n?/g, '\n');
+  checkMarkCount(decoded);
+  // The CR of a CRLF goes when its cell is trimmed, which saves a copy here.
+  const text = decoded.replace(/\r(?!\n)/g, '\n');
 
   const rows: Row[] = [];
   let number = 0;

@@ -12,8 +12,12 @@ import { FORMULA_START } from './formulas';
 const BYTE_ORDER_MARK = '\ufeff';
 
 function toCsv(rows: string[][]): string {
-  const options = { quotes: true, escapeFormulae: FORMULA_START };
-  return `${Papa.unparse(rows, options)}\r\n`;
+  const csv = Papa.unparse(rows, {
+    escapeFormulae: FORMULA_START,
+    // Some programs also split at these, which could start a cell with "=".
+    quotes: cell => /[;\t]/.test(cell),
+  });
+  return `${csv}\r\n`;
 }
 
 /** Default languages first, then the others by their tags. */

@@ -2,8 +2,8 @@ export const MAX_FILE_BYTES = 24 * 1024 * 1024;
 export const MAX_UNPACKED_BYTES = 32 * 1024 * 1024;
 export const MAX_ITEMS = 30_000;
 export const MAX_COLUMNS = 256;
-/** Empty ones count too. */
-export const MAX_CELLS = 2_000_000;
+/** Separators, line breaks and quotation marks in a CSV file. */
+export const MAX_CSV_MARKS = 2_000_000;
 /** How far down the header may be. */
 export const MAX_HEADER_ROW = 50;
 /** Reading stops at this many. */

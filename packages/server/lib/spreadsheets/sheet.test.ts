@@ -5,7 +5,7 @@ import { runSql } from '../../dev/postgres';
 import { problemOf } from '../../dev/testing/client';
 import { startInstance, testDatabase } from '../../dev/testing/testServer';
 import { rowXml, sheetXml, workbook } from '../../dev/testing/workbook';
-import { MAX_CELLS, MAX_ITEMS, MAX_UNPACKED_BYTES } from './limits';
+import { MAX_CSV_MARKS, MAX_ITEMS, MAX_UNPACKED_BYTES } from './limits';
 
 const { api } = await startInstance();
 const admin = api.asAdmin();
@@ -24,6 +24,7 @@ const SAME_AS_CLEAN = {
   'a byte-order mark': `\ufeff${HEADER}${ROW}`,
   'marked UTF-16': Buffer.from(`\ufeff${HEADER}${ROW}`, 'utf16le'),
   'Windows line ends': (HEADER + ROW).replaceAll('\n', '\r\n'),
+  'old Mac line ends': (HEADER + ROW).replaceAll('\n', '\r'),
   'capitals and spaces in the header': ` ID ,Title EN, TEXT_En \n${ROW}`,
   'empty rows': `\n${HEADER},,\n\n${ROW},,\n`,
   'a title row': `Our café; menu, 2027\n\n${HEADER}${ROW}`,
@@ -95,7 +96,7 @@ const REFUSED = [
     HEADER + 'a,b,c\n'.repeat(MAX_ITEMS + 1),
     /at most \d+ items/,
   ],
-  ['millions of empty cells', HEADER + ','.repeat(MAX_CELLS), /separators/],
+  ['millions of empty cells', HEADER + ','.repeat(MAX_CSV_MARKS), /separators/],
   ['a damaged zip', workbook(sheetXml([NAMES])).subarray(0, 200), /damaged/],
   [
     'two sheets of items',

@@ -2,6 +2,7 @@
 const audio = document.querySelector('audio');
 const button = document.querySelector('button');
 const status = document.querySelector('[role=status]');
+const address = audio.src;
 
 function showState() {
   const { play, pause } = button.dataset;
@@ -9,15 +10,22 @@ function showState() {
   status.textContent = audio.error ? status.dataset.failure : '';
 }
 
+// Browsers replay what they hold for an address. A new one makes them ask the
+// server, so that a page left open never repeats an old dose.
+function forgetRecording() {
+  audio.src = `${address}?at=${Date.now()}`;
+  showState();
+}
+
 function play() {
-  // Asks the server again, so that a page left open never plays an old dose.
-  if (audio.currentTime === 0 || audio.ended || audio.error) audio.load();
+  if (audio.error) forgetRecording();
   audio.play().catch(showState);
 }
 
 for (const event of ['play', 'pause', 'error']) {
   audio.addEventListener(event, showState);
 }
+audio.addEventListener('ended', forgetRecording);
 button.hidden = false;
 button.addEventListener('click', () =>
   audio.paused || audio.error ? play() : audio.pause(),

@@ -7,7 +7,8 @@ import {
 import type { Draft } from '@tapeko/data/memos/draft';
 import { hasContent } from '@tapeko/data/memos/memo';
 
-type MicrophonePhase = 'closed' | 'opening' | 'open';
+/** `calledOff`: the take was ended while the microphone was still opening. */
+type MicrophonePhase = 'closed' | 'opening' | 'calledOff' | 'open';
 type Microphone = { phase: MicrophonePhase; draftId: string | null };
 
 type RecordingState = {

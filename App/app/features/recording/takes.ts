@@ -42,7 +42,7 @@ function releaseMicrophone(): AppThunk<void> {
 function openMicrophone(draftId: string): AppThunk {
   return async (
     dispatch,
-    _getState,
+    getState,
     { files, i18n, keepAwake, recorder, speaker },
   ) => {
     await checkRoom(files);
@@ -51,6 +51,9 @@ function openMicrophone(draftId: string): AppThunk {
     await dispatch(storeDraft(draftId, { openTake }));
     keepAwake.set(true);
     await speaker.muteAfter(i18n.t('record.starting'));
+    // Going on would put a moment of silence in place of an earlier take.
+    if (selectMicrophone(getState(), draftId) === 'calledOff')
+      throw new Failure('recordingFailed');
     await recorder.start(audioFile(files, openTake));
   };
 }
@@ -121,7 +124,11 @@ export function stopTake(draftId: string): AppThunk<Promise<boolean>> {
 /** Stops, keeps the take and tells the user why it ended. */
 export function endTake(draftId: string, ending: Ending): AppThunk {
   return async (dispatch, getState, { i18n, nfc, speaker }) => {
-    if (selectMicrophone(getState(), draftId) === 'closed') return;
+    const phase = selectMicrophone(getState(), draftId);
+    if (phase === 'closed') return;
+    if (phase === 'opening')
+      dispatch(microphoneChanged({ phase: 'calledOff', draftId }));
+
     // Label several listens for a tag as long as the microphone is open.
     const wasRecording = await dispatch(stopTake(draftId)).finally(() =>
       nfc.cancel(),

@@ -59,8 +59,7 @@ export default function useTake(
   useEffect(() => () => void end('interrupted'), [end]);
 
   function currentStage(): RecordStage {
-    if (microphone === 'opening') return 'starting';
-    if (microphone === 'open') return 'recording';
+    if (isUnderWay) return microphone === 'open' ? 'recording' : 'starting';
     if (!isEmpty) return 'unsaved';
     return access.isDenied ? 'denied' : 'ready';
   }

@@ -1,0 +1,138 @@
+import { screen } from '@testing-library/react-native';
+
+import { press, restart, type, wait } from '@dev/testing/driveApp';
+import { goHome, heard, scan } from '@dev/testing/journeys';
+import {
+  audioFiles,
+  button,
+  openRecord,
+  openRecordWithTake,
+  rescan,
+  saveTo,
+  say,
+} from '@dev/testing/recording';
+
+describe('leaving Record', () => {
+  test('with nothing recorded asks nothing', async () => {
+    const { phone } = await openRecord();
+
+    await press('Cancel');
+
+    expect(phone.alerts).toEqual([]);
+    expect(button('Scan tag')).toBeOnTheScreen();
+  });
+
+  test('in the middle of a take keeps it if the user stays', async () => {
+    const { phone } = await openRecord();
+    await say(phone, 'Aspirin');
+    phone.answerAlerts(false);
+
+    await press('Cancel');
+    await press('Listen');
+
+    expect(heard(phone)).toEqual(['Played: Aspirin']);
+  });
+
+  test('and discarding leaves nothing on the phone', async () => {
+    const { phone } = await openRecordWithTake('Aspirin');
+
+    await press('Cancel');
+    await restart(phone);
+
+    expect(button(/^Unsaved memo/)).toBeNull();
+    expect(await audioFiles(phone)).toEqual([]);
+  });
+
+  test('after a failed write can keep the take for later', async () => {
+    const { phone, tag } = await openRecordWithTake('Aspirin', {
+      slip: 'unchanged',
+    });
+    await saveTo(phone, tag);
+
+    await press('Keep for later');
+
+    expect(button(/^Unsaved memo/)).toBeOnTheScreen();
+  });
+});
+
+describe('after the app is killed', () => {
+  test('an unsaved take can be saved from Home', async () => {
+    const { phone, tag } = await openRecordWithTake('Aspirin');
+    await restart(phone);
+
+    await press(/^Unsaved memo/);
+    await saveTo(phone, tag);
+
+    expect(await rescan(phone, tag)).toEqual(['Played: Aspirin']);
+  });
+
+  test('scanning the tag of an unsaved take offers that take', async () => {
+    const { phone, tag } = await openRecordWithTake('Aspirin');
+    await restart(phone);
+
+    await scan(phone, tag);
+    await press('Listen');
+
+    expect(heard(phone)).toEqual(['Played: Aspirin']);
+  });
+
+  test('another blank tag is not offered the take', async () => {
+    const { phone, tag } = await openRecordWithTake('Aspirin');
+    await restart(phone);
+
+    await scan(phone, { ...tag, uid: '04AABBCCDDEEFF' });
+
+    expect(button('Record')).toBeOnTheScreen();
+  });
+
+  test('scanning a tag whose write landed completes the save', async () => {
+    const { phone, tag } = await openRecordWithTake('Aspirin', {
+      slip: 'written',
+    });
+    await saveTo(phone, tag);
+    await restart(phone);
+
+    await scan(phone, tag);
+    await goHome();
+
+    expect(heard(phone)).toEqual(['Played: Aspirin']);
+    expect(button(/^Unsaved memo/)).toBeNull();
+  });
+
+  test('typed text is still there', async () => {
+    const { phone } = await openRecord();
+    await press('Type instead');
+    await type('Memo text', 'Two at night');
+    await wait(1000);
+    await restart(phone);
+
+    await press(/^Unsaved memo/);
+
+    expect(screen.getByLabelText('Memo text')).toHaveDisplayValue(
+      'Two at night',
+    );
+  });
+
+  test('a take that was closed but not yet noted is found', async () => {
+    const { phone } = await openRecord();
+    await say(phone, 'Aspirin');
+    await phone.services.recorder.stop();
+    await restart(phone);
+
+    await press(/^Unsaved memo/);
+    await press('Listen');
+
+    expect(heard(phone)).toEqual(['Played: Aspirin']);
+  });
+
+  test('a second take that was cut off leaves the first', async () => {
+    const { phone } = await openRecordWithTake('Aspirin');
+    await press('Record again');
+    await restart(phone);
+
+    await press(/^Unsaved memo/);
+    await press('Listen');
+
+    expect(heard(phone)).toEqual(['Played: Aspirin']);
+  });
+});

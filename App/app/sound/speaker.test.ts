@@ -1,0 +1,89 @@
+import { createTestPhone } from '@dev/standIns/createTestPhone';
+
+import { createSpeaker } from './speaker';
+
+const MEMO = [{ text: 'Aspirin', lang: 'en', rate: 1 }];
+
+function setUp() {
+  const phone = createTestPhone();
+  return { phone, speaker: createSpeaker(phone.services) };
+}
+
+test('an announcement is held back while a memo sounds', () => {
+  const { phone, speaker } = setUp();
+  speaker.play('memo', MEMO);
+
+  speaker.announce('Saved');
+
+  expect(phone.output).toEqual(['Spoke [en]: Aspirin']);
+});
+
+test('an announcement that was held back follows the memo', async () => {
+  const { phone, speaker } = setUp();
+  speaker.play('memo', MEMO);
+  speaker.announce('Saved');
+
+  phone.finishSpeaking();
+  await speaker.whenQuiet();
+
+  expect(phone.output).toEqual(['Spoke [en]: Aspirin', 'Announced: Saved']);
+});
+
+test('silencing drops what was waiting to be announced', () => {
+  const { phone, speaker } = setUp();
+  speaker.play('memo', MEMO);
+  speaker.announce('Saved');
+
+  speaker.silence();
+
+  expect(phone.output).toEqual(['Spoke [en]: Aspirin']);
+});
+
+test('whoever waits for quiet learns that the user cut in', async () => {
+  const { speaker } = setUp();
+  speaker.play('memo', MEMO);
+  const quiet = speaker.whenQuiet();
+
+  speaker.stop();
+
+  expect(await quiet).toBe(false);
+});
+
+test('muting stops what sounds', async () => {
+  const { phone, speaker } = setUp();
+  speaker.play('memo', MEMO);
+
+  await speaker.muteAfter('Speak');
+
+  expect(phone.isSpeaking()).toBe(false);
+});
+
+test('while muted, a warning is only felt', async () => {
+  const { phone, speaker } = setUp();
+  await speaker.muteAfter('Speak');
+
+  speaker.warn('Upload failed');
+
+  expect(phone.vibrations).toEqual(['started', 'failed']);
+  expect(phone.cues).toEqual(['started']);
+  expect(phone.output).toEqual(['Announced: Speak']);
+});
+
+test('while muted, nothing can be played', async () => {
+  const { phone, speaker } = setUp();
+  await speaker.muteAfter('Speak');
+
+  speaker.play('memo', MEMO);
+
+  expect(phone.isSpeaking()).toBe(false);
+});
+
+test('unmuting announces what happened meanwhile', async () => {
+  const { phone, speaker } = setUp();
+  await speaker.muteAfter('Speak');
+  speaker.warn('Upload failed');
+
+  speaker.unmute();
+
+  expect(phone.output.at(-1)).toBe('Announced: Upload failed');
+});

@@ -1,0 +1,122 @@
+import { numberedId, sampleMemo } from '../../dev/sampleMemo';
+import { tokenLink } from '../memos/memoLinks';
+import { isFreeTag, isSameUid, isTagOfDraft, isTagOfMemo } from './intendedTag';
+
+const UID = '04A1B2C3';
+const OTHER_UID = '04D4E5F6';
+const TOKEN = numberedId(7, 1);
+const OTHER_TOKEN = numberedId(7, 2);
+
+function tag(uid, holds = []) {
+  return { uid, link: null, holds, obstacle: null };
+}
+
+function tagWithToken(uid, token) {
+  return { ...tag(uid, ['tapekoLink']), link: tokenLink(token) };
+}
+
+describe('a UID', () => {
+  test('matches its bytes in reverse', () => {
+    expect(isSameUid('E004A1B2', 'B2A104E0')).toBe(true);
+  });
+
+  test('that is missing matches nothing, not even another missing one', () => {
+    expect(isSameUid(null, null)).toBe(false);
+  });
+});
+
+describe('the tag of a memo', () => {
+  const memo = sampleMemo(1, { tagUid: UID, tagToken: TOKEN });
+
+  test.each([
+    ['has its UID and its link', tagWithToken(UID, TOKEN)],
+    ['may have been erased by a failed write', tag(UID)],
+  ])('%s', (_case, held) => {
+    expect(isTagOfMemo(held, memo)).toBe(true);
+  });
+
+  test.each([
+    ['a copy of its link on another tag', tagWithToken(OTHER_UID, TOKEN)],
+    ['one since given to another memo', tagWithToken(UID, OTHER_TOKEN)],
+  ])('is not %s', (_case, held) => {
+    expect(isTagOfMemo(held, memo)).toBe(false);
+  });
+
+  test('is known by its link where there is no UID', () => {
+    expect(
+      isTagOfMemo(tagWithToken(null, TOKEN), { ...memo, tagUid: null }),
+    ).toBe(true);
+  });
+
+  test('is not any blank tag where there is no UID', () => {
+    expect(isTagOfMemo(tag(null), { ...memo, tagUid: null })).toBe(false);
+  });
+
+  test('may already hold the token of an unfinished renewal', () => {
+    const nextTag = { tagUid: UID, tagToken: OTHER_TOKEN, reason: 'renew' };
+
+    expect(
+      isTagOfMemo(tagWithToken(UID, OTHER_TOKEN), { ...memo, nextTag }),
+    ).toBe(true);
+  });
+});
+
+describe('the tag of a draft', () => {
+  test.each([
+    ['is the blank one first scanned', tag(UID), tag(UID)],
+    [
+      'may keep the link it was scanned with',
+      tagWithToken(UID, TOKEN),
+      tagWithToken(UID, TOKEN),
+    ],
+    [
+      'may have been erased by a failed write',
+      tagWithToken(UID, TOKEN),
+      tag(UID),
+    ],
+    [
+      'is known by its content where there is no UID',
+      tag(null, ['text']),
+      tag(null, ['text']),
+    ],
+  ])('%s', (_case, target, held) => {
+    expect(isTagOfDraft(held, { target, claim: null })).toBe(true);
+  });
+
+  test.each([
+    ['another blank one', tag(UID), tag(OTHER_UID)],
+    ['one since given to another memo', tag(UID), tagWithToken(UID, TOKEN)],
+    ['one with a UID if the first had none', tag(null), tag(UID)],
+    [
+      'one with more content where there is no UID',
+      tag(null),
+      tag(null, ['text']),
+    ],
+  ])('is not %s', (_case, target, held) => {
+    expect(isTagOfDraft(held, { target, claim: null })).toBe(false);
+  });
+
+  test('may hold what an earlier try wrote', () => {
+    const draft = { target: tag(UID), claim: { tagUid: UID, tagToken: TOKEN } };
+
+    expect(isTagOfDraft(tagWithToken(UID, TOKEN), draft)).toBe(true);
+  });
+});
+
+describe('a free tag', () => {
+  const claim = { tagUid: UID, tagToken: TOKEN };
+
+  test.each([
+    ['nothing', tag(UID)],
+    ['what an earlier try wrote', tagWithToken(UID, TOKEN)],
+  ])('may hold %s', (_case, held) => {
+    expect(isFreeTag(held, claim)).toBe(true);
+  });
+
+  test.each([
+    ['text', tag(UID, ['text'])],
+    ['link to another memo', tagWithToken(UID, OTHER_TOKEN)],
+  ])('holds no %s', (_case, held) => {
+    expect(isFreeTag(held, claim)).toBe(false);
+  });
+});

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { orderKeySchema, orderSchema } from '@tapeko/data/api/orders';
+import {
+  type Order,
+  orderKeySchema,
+  orderSchema,
+} from '@tapeko/data/api/orders';
 import { parseJson } from '@tapeko/data/parseJson';
 
 import type { StorageService } from '@app/services/storage';
@@ -11,7 +15,7 @@ const MIRROR = 'orders';
 const mirrorSchema = z.record(z.string(), orderSchema);
 
 /** What the server last said of each order, by key, for use offline. */
-export type OrderMirror = z.infer<typeof mirrorSchema>;
+type OrderMirror = z.infer<typeof mirrorSchema>;
 
 export async function readOrderKeys(
   storage: StorageService,
@@ -33,11 +37,21 @@ export async function readOrders(
   return parseJson(mirrorSchema, await storage.get(MIRROR)) ?? {};
 }
 
-export async function mirrorOrders(
+export async function mirrorOrder(
   storage: StorageService,
-  orders: OrderMirror,
+  key: string,
+  order: Order,
 ): Promise<void> {
-  await storage.set({
-    [MIRROR]: JSON.stringify({ ...(await readOrders(storage)), ...orders }),
-  });
+  const orders = { ...(await readOrders(storage)), [key]: order };
+  await storage.set({ [MIRROR]: JSON.stringify(orders) });
+}
+
+/** An order that the server has lost can no longer be paid. A paid one stands. */
+export async function forgetUnlessPaid(
+  storage: StorageService,
+  key: string,
+): Promise<void> {
+  const { [key]: order, ...others } = await readOrders(storage);
+  if (order && order.state !== 'paid')
+    await storage.set({ [MIRROR]: JSON.stringify(others) });
 }

@@ -1,12 +1,13 @@
-import { isPaid } from '@tapeko/data/entitlement';
-
 import type { AppThunk } from '@app/hooks/store';
+
+import { checkPlan } from './requirePlan';
+import { selectHasPaid } from './slice';
 
 /** Opens the paid plan's own page or, without one, the Paywall. */
 export default function managePlan(): AppThunk {
-  return async (_dispatch, _getState, { entitlements, screens }) => {
-    if (isPaid(await entitlements.getEntitlement()))
-      await entitlements.openManagement();
+  return async (dispatch, getState, { entitlements, screens }) => {
+    await dispatch(checkPlan());
+    if (selectHasPaid(getState())) await entitlements.openManagement();
     else screens.open('Paywall');
   };
 }

@@ -10,11 +10,16 @@ import { createApi } from '@app/api/createApi';
 import { type ApiServices, statusOf } from '@app/api/request';
 import type { Services } from '@app/services';
 import type { EntitlementService } from '@app/services/entitlements';
-import { createEmitter, together } from '@app/services/subscription';
+import {
+  createEmitter,
+  together,
+  type Unsubscribe,
+} from '@app/services/subscription';
 
 import {
   addOrderKeys,
-  mirrorOrders,
+  forgetUnlessPaid,
+  mirrorOrder,
   readOrderKeys,
   readOrders,
 } from './heldOrders';
@@ -22,6 +27,19 @@ import {
 type Needs = ApiServices & Pick<Services, 'lifecycle' | 'links' | 'storage'>;
 
 const TRIAL_KEY = 'trial';
+
+/** An iPhone's app turns active after each scan too, which the server must not learn. */
+function onReturnToApp(
+  lifecycle: Services['lifecycle'],
+  listener: () => void,
+): Unsubscribe {
+  let wasAway = false;
+  return lifecycle.onChange(presence => {
+    if (presence === 'inactive') return;
+    if (presence === 'active' && wasAway) listener();
+    wasAway = presence === 'background';
+  });
+}
 
 /** The release's plans: a trial counted on the phone, and orders on our own server. */
 export default function createOrderEntitlements(
@@ -55,10 +73,11 @@ export default function createOrderEntitlements(
   async function checkOrders(): Promise<Entitlement> {
     for (const key of await readOrderKeys(storage)) {
       try {
-        await mirrorOrders(storage, { [key]: await api.getOrder(key) });
+        await mirrorOrder(storage, key, await api.getOrder(key));
       } catch (error) {
         // A key is stored before its order is opened, so some have none.
         if (statusOf(error) !== 404) throw error;
+        await forgetUnlessPaid(storage, key);
       }
     }
     const entitlement = await readEntitlement();
@@ -80,7 +99,7 @@ export default function createOrderEntitlements(
     const key = uuid();
     await addOrderKeys(storage, [key]);
     const order = await api.openOrder({ key, plan });
-    await mirrorOrders(storage, { [key]: order });
+    await mirrorOrder(storage, key, order);
     return order;
   }
 
@@ -111,9 +130,7 @@ export default function createOrderEntitlements(
       checkInBackground();
       return together(
         changes.subscribe(listener),
-        lifecycle.onChange(
-          presence => presence === 'active' && checkInBackground(),
-        ),
+        onReturnToApp(lifecycle, checkInBackground),
       );
     },
   };

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Entitlement } from '@tapeko/data/entitlement';
+import { type Entitlement, isPaid } from '@tapeko/data/entitlement';
 
 type PlansState = { entitlement: Entitlement | null };
 
@@ -20,8 +20,12 @@ export const plansSlice = createSlice({
       state.entitlement = payload;
     },
   },
-  selectors: { selectEntitlement: state => state.entitlement },
+  selectors: {
+    selectEntitlement: state => state.entitlement,
+    selectHasPaid: ({ entitlement }) =>
+      entitlement !== null && isPaid(entitlement),
+  },
 });
 
 export const { entitlementChanged } = plansSlice.actions;
-export const { selectEntitlement } = plansSlice.selectors;
+export const { selectEntitlement, selectHasPaid } = plansSlice.selectors;

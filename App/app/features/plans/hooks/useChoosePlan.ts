@@ -12,7 +12,7 @@ import { failAs, Failure } from '@app/i18n/failure';
 import type { Offer } from '@app/services/entitlements';
 
 import { checkPlan } from '../requirePlan';
-import { selectEntitlement } from '../slice';
+import { selectHasPaid } from '../slice';
 
 type ChoosePlan = {
   prices: Offer['prices'];
@@ -37,8 +37,7 @@ export default function useChoosePlan(): ChoosePlan {
     queryFn: () => entitlements.getOffer(),
   });
   const [chosen, choose] = useState<Plan>();
-  const entitlement = useAppSelector(selectEntitlement);
-  const hasPaid = entitlement !== null && isPaid(entitlement);
+  const hasPaid = useAppSelector(selectHasPaid);
 
   // A pending order can be paid at any moment, not only after a press.
   useEffect(() => {

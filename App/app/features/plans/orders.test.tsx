@@ -1,0 +1,125 @@
+import { screen } from '@testing-library/react-native';
+
+import type { TestPhone } from '@dev/standIns/createTestPhone';
+import { blankTag } from '@dev/standIns/tags';
+import { leaveSettings, makeBackup, restore } from '@dev/testing/backup';
+import {
+  happen,
+  kill,
+  launch,
+  newPhone,
+  openTab,
+  press,
+} from '@dev/testing/driveApp';
+import { finishOnboarding, scan } from '@dev/testing/journeys';
+import { createShop, moveClockByDays } from '@dev/testing/plans';
+
+import createOrderEntitlements from './orderEntitlements';
+
+/** A fresh install with the release's plans, on Home. */
+async function openReleaseApp(shop = createShop()) {
+  const phone = newPhone({ server: shop.server });
+  phone.services.entitlements = createOrderEntitlements(phone.services);
+  await launch(phone);
+  await finishOnboarding();
+  return { phone, shop };
+}
+
+async function meetPaywall(phone: TestPhone) {
+  moveClockByDays(15);
+  await scan(phone, blankTag());
+}
+
+async function leaveAndReturn(phone: TestPhone) {
+  await happen(() => phone.setPresence('background'));
+  await happen(() => phone.setPresence('active'));
+}
+
+async function openAppWithYearlyPlan() {
+  const { phone, shop } = await openReleaseApp();
+  await phone.services.entitlements.purchase('yearly');
+  shop.markOrders('paid');
+  await leaveAndReturn(phone);
+  return { phone, shop };
+}
+
+test('Home counts down the days of the trial', async () => {
+  const { phone } = await openReleaseApp();
+  moveClockByDays(13);
+
+  await leaveAndReturn(phone);
+
+  expect(screen.getByText('Free trial: 1 day left')).toBeOnTheScreen();
+});
+
+test('the Paywall shows the operator’s prices', async () => {
+  const { phone } = await openReleaseApp();
+
+  await meetPaywall(phone);
+
+  expect(screen.getByText('€12.00 per year')).toBeOnTheScreen();
+});
+
+test('an unpaid order keeps the Paywall open and gives its reference', async () => {
+  const { phone } = await openReleaseApp();
+  await meetPaywall(phone);
+
+  await press('Continue');
+  await leaveAndReturn(phone);
+
+  expect(screen.getByText(/Its reference is ORDER-1/)).toBeOnTheScreen();
+  expect(phone.output.at(-1)).toMatch(/^Announced: Your order is waiting/);
+});
+
+test('an order marked paid unlocks recording', async () => {
+  const { phone, shop } = await openReleaseApp();
+  await meetPaywall(phone);
+  await press('Continue');
+
+  shop.markOrders('paid');
+  await leaveAndReturn(phone);
+
+  expect(screen.getByRole('heading', { name: 'New memo' })).toBeOnTheScreen();
+});
+
+test('the Paywall says so when nothing is on sale', async () => {
+  const { phone } = await openReleaseApp(createShop([]));
+
+  await meetPaywall(phone);
+
+  expect(screen.getByText(/^No plans are on sale/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+});
+
+test('prices that could not be loaded offline come with Try again', async () => {
+  const { phone } = await openReleaseApp();
+  await happen(() => phone.set({ offline: true }));
+  await meetPaywall(phone);
+  await happen(() => phone.set({ offline: false }));
+
+  await press('Try again');
+
+  expect(screen.getAllByRole('radio')).toHaveLength(2);
+});
+
+test('a backup brings the plan to a new phone', async () => {
+  const { phone: oldPhone, shop } = await openAppWithYearlyPlan();
+  const file = await makeBackup(oldPhone);
+  kill(oldPhone);
+  const { phone } = await openReleaseApp(shop);
+
+  await restore(phone, file);
+  await leaveSettings();
+
+  expect(screen.getByText(/^Yearly plan, until/)).toBeOnTheScreen();
+});
+
+test('a plan that ran out while the app was open can be bought again', async () => {
+  await openAppWithYearlyPlan();
+  await openTab('Settings');
+  moveClockByDays(366);
+
+  await press(/^Manage subscription/);
+
+  expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+});

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+
+import type { TestPhoneOptions } from '@dev/standIns/createTestPhone';
+import { openTab, press } from '@dev/testing/driveApp';
+import { openApp } from '@dev/testing/journeys';
+
+async function manageSubscription(options: TestPhoneOptions = {}) {
+  const phone = await openApp(options);
+  await openTab('Settings');
+  await press(/^Manage subscription/);
+  return phone;
+}
+
+test('the Paywall shows the trial’s terms and both prices', async () => {
+  await manageSubscription();
+
+  expect(screen.getByText(/free for 14 days/)).toBeOnTheScreen();
+  expect(
+    screen.getByRole('radio', { name: 'Yearly, €19.99 per year' }),
+  ).toBeChecked();
+  expect(
+    screen.getByRole('radio', { name: 'Lifetime, €59.99, paid once' }),
+  ).not.toBeChecked();
+});
+
+test('Continue buys the chosen plan', async () => {
+  const phone = await manageSubscription();
+  await press(/^Lifetime/, 'radio');
+
+  await press('Continue');
+
+  expect(screen.getByText('Lifetime plan')).toBeOnTheScreen();
+  expect(phone.output).toEqual(['Announced: Your plan is active.']);
+});
+
+test.each([
+  ['fails', 'The purchase did not go through. Please try again.'],
+  ['cancelled', 'Purchase cancelled.'],
+])(
+  'an unfinished purchase (%s) is announced and can be tried again',
+  async (nextPurchase, message) => {
+    const phone = await manageSubscription({ nextPurchase });
+
+    await press('Continue');
+    await press('Continue');
+
+    expect(phone.output).toEqual([
+      `Announced: ${message}`,
+      'Announced: Your plan is active.',
+    ]);
+  },
+);
+
+test('Restore purchases brings back a plan bought earlier', async () => {
+  await manageSubscription({ entitlement: 'expired', ownedPlan: 'yearly' });
+
+  await press('Restore purchases');
+
+  expect(screen.getByText(/^Yearly plan, until .*2028/)).toBeOnTheScreen();
+});
+
+test('Restore purchases says when it finds none', async () => {
+  await manageSubscription();
+
+  await press('Restore purchases');
+
+  expect(screen.getByText(/^No paid plan was found/)).toBeOnTheScreen();
+});
+
+test('Manage subscription opens a paid plan’s own page', async () => {
+  const phone = await manageSubscription({ entitlement: 'yearly' });
+
+  expect(phone.output).toEqual(['Opened: subscription management']);
+});

@@ -1,0 +1,54 @@
+import type { Order, Price } from '@tapeko/data/api/orders';
+
+import { TEST_ORIGIN } from '@dev/standIns/createTestPhone';
+import { json, problem } from '@dev/standIns/server/answers';
+import { createTestServer } from '@dev/standIns/server/createTestServer';
+import type { HttpRequest } from '@app/services/network';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+const PRICES: Price[] = [
+  { plan: 'yearly', amount: 12, currency: 'EUR' },
+  { plan: 'lifetime', amount: 40, currency: 'EUR' },
+];
+
+export function moveClockByDays(days: number) {
+  jest.setSystemTime(Date.now() + days * DAY_MS);
+}
+
+/** A server that sells plans, and what its operator can do. */
+export function createShop(prices = PRICES) {
+  const orders = new Map<string, Order>();
+  const serveTheRest = createTestServer();
+
+  function open({ key, plan }) {
+    orders.set(key, {
+      plan,
+      reference: `ORDER-${orders.size + 1}`,
+      state: 'pending',
+      expiresAt: null,
+      url: `${TEST_ORIGIN}/orders/${key}`,
+    });
+    return json(orders.get(key), 201);
+  }
+
+  async function server(request: HttpRequest) {
+    const [, subject, key] = new URL(request.url).pathname.split('/');
+    if (subject === 'plans') return json(prices);
+    if (subject !== 'orders') return serveTheRest(request);
+    if (request.method === 'POST')
+      return open(JSON.parse(String(request.body)));
+    return orders.has(key) ? json(orders.get(key)) : problem(404);
+  }
+
+  function markOrders(state: 'paid' | 'refunded') {
+    const inAYear = new Date(Date.now() + 365 * DAY_MS).toISOString();
+    for (const order of orders.values()) {
+      order.state = state;
+      order.expiresAt =
+        state === 'paid' && order.plan === 'yearly' ? inAYear : null;
+    }
+  }
+
+  return { server, orders, markOrders };
+}

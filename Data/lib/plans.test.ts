@@ -1,0 +1,87 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import type { Order } from './api/orders';
+import { advanceTrial, entitlementOf } from './plans';
+
+function day(number: number) {
+  return Date.UTC(2027, 0, 1) + number * millisecondsInDay;
+}
+
+function dateOf(number: number) {
+  return new Date(day(number)).toISOString();
+}
+
+/** The entitlement once the app was opened with the clock on each of these days. */
+function afterOpeningOn(days: number[], orders: Order[] = []) {
+  const trial = days.map(day).reduce(advanceTrial, null);
+  return entitlementOf(trial, orders, trial.clockAt);
+}
+
+function order(fields: Partial<Order>): Order {
+  return {
+    plan: 'lifetime',
+    state: 'paid',
+    expiresAt: null,
+    reference: 'K7QM-3XWA',
+    url: 'https://tapeko.test/orders/key',
+    ...fields,
+  };
+}
+
+function yearlyUntil(number: number) {
+  return order({ plan: 'yearly', expiresAt: dateOf(number) });
+}
+
+describe('the trial', () => {
+  test('runs for 14 days from the first start', () => {
+    expect(afterOpeningOn([0, 13.9])).toEqual({
+      state: 'trial',
+      expiresAt: dateOf(14),
+    });
+  });
+
+  test('is over after 14 days', () => {
+    expect(afterOpeningOn([0, 14]).state).toBe('expired');
+  });
+
+  test('stays over when the clock is set back', () => {
+    expect(afterOpeningOn([0, 15, 1]).state).toBe('expired');
+  });
+
+  test('has as many days left after the clock is set back as before', () => {
+    expect(afterOpeningOn([0, 10, -100]).expiresAt).toBe(dateOf(-96));
+  });
+
+  test('runs out on a clock that stays set back', () => {
+    expect(afterOpeningOn([0, 10, -100, -96]).state).toBe('expired');
+  });
+
+  test('loses no days when the clock is put right again', () => {
+    expect(afterOpeningOn([0, 5, -100, 6]).expiresAt).toBe(dateOf(14));
+  });
+});
+
+describe('orders', () => {
+  test.each(['pending', 'refunded'])('give nothing while %s', state => {
+    expect(afterOpeningOn([0, 20], [order({ state })]).state).toBe('expired');
+  });
+
+  test('give a yearly plan until the latest of them ends', () => {
+    const orders = [yearlyUntil(700), yearlyUntil(365)];
+
+    expect(afterOpeningOn([0, 360], orders)).toEqual({
+      state: 'yearly',
+      expiresAt: dateOf(700),
+    });
+  });
+
+  test('give nothing once their year is over', () => {
+    expect(afterOpeningOn([0, 365], [yearlyUntil(365)]).state).toBe('expired');
+  });
+
+  test('give a lifetime plan in preference to a yearly one', () => {
+    const orders = [order({}), yearlyUntil(365)];
+
+    expect(afterOpeningOn([0], orders).state).toBe('lifetime');
+  });
+});

@@ -8,7 +8,8 @@ export const settingsSchema = z.object({
   uiLang: z.enum(['system', ...UI_LANGUAGES]).catch('system'),
   speechRate: z.number().min(0.5).max(1.5).catch(1),
   autoPlay: z.boolean().catch(true),
-  analyticsOn: z.boolean().catch(true),
+  /** A choice that cannot be read may have been a no. */
+  analyticsOn: z.boolean().default(true).catch(false),
   /** Off by default, because anyone can read a tag. */
   titlesOnTags: z.boolean().catch(false),
 });

@@ -1,5 +1,5 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer } from 'redux-persist';
+import { persistReducer, type Storage } from 'redux-persist';
 import type { z } from 'zod';
 
 import type { StorageService } from '@app/services/storage';
@@ -11,6 +11,30 @@ type Options = {
   schema: z.ZodObject;
   onWriteFailure?: () => void;
 };
+
+/**
+ * redux-persist writes a slice back at every launch: unchanged or, if it could
+ * not be read, as its defaults. Neither write may reach the phone's storage.
+ */
+function storageForSlice(storage: StorageService): Storage {
+  let wasRead = false;
+  let latest: string | null = null;
+
+  return {
+    async getItem(name: string) {
+      latest = await storage.get(name);
+      wasRead = true;
+      return latest;
+    },
+    async setItem(name: string, value: string) {
+      if (!wasRead) throw new Error('What is stored could not be read');
+      if (value === latest) return;
+      latest = value;
+      await storage.set({ [name]: value });
+    },
+    removeItem: (name: string) => storage.remove([name]),
+  };
+}
 
 export default function persisted<State>(
   reducer: Reducer<State>,
@@ -28,12 +52,7 @@ export default function persisted<State>(
         _persist: { version, rehydrated: false },
       }),
       writeFailHandler: onWriteFailure,
-      storage: {
-        getItem: (name: string) => storage.get(name),
-        setItem: (name: string, value: string) =>
-          storage.set({ [name]: value }),
-        removeItem: (name: string) => storage.remove([name]),
-      },
+      storage: storageForSlice(storage),
     },
     reducer,
   ) as Reducer<State>;

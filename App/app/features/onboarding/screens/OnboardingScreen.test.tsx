@@ -1,0 +1,51 @@
+import { screen } from '@testing-library/react-native';
+
+import { launch, newPhone, press, restart, wait } from '@dev/testing/driveApp';
+import { openApp } from '@dev/testing/journeys';
+
+test.each([
+  ['systemSheet', /the top of your phone/],
+  ['always', /the middle of your phone’s back/],
+])('the first page says where to hold a tag (%s)', async (reading, place) => {
+  await launch(newPhone({ reading }));
+
+  expect(screen.getByText(place)).toBeOnTheScreen();
+  expect(screen.getByText(/Plain tags fail on metal/)).toBeOnTheScreen();
+});
+
+test('each page takes the screen reader’s focus', async () => {
+  const phone = newPhone();
+  await launch(phone);
+
+  await press('Next');
+  await wait(1000);
+
+  expect(phone.focused.length).toBe(2);
+});
+
+test('the microphone is asked for only after the page that explains it', async () => {
+  const phone = newPhone();
+  const request = jest.spyOn(phone.services.microphone, 'request');
+  await launch(phone);
+  await press('Next');
+  expect(request).not.toHaveBeenCalled();
+
+  await press('Next');
+
+  expect(request).toHaveBeenCalledTimes(1);
+});
+
+test('refusing the microphone still leads to Home', async () => {
+  await openApp({ microphoneDenied: true });
+
+  expect(screen.getByRole('heading', { name: 'My tags' })).toBeOnTheScreen();
+});
+
+test('the introduction is shown only once', async () => {
+  const phone = await openApp();
+  await wait(100);
+
+  await restart(phone);
+
+  expect(screen.getByRole('heading', { name: 'My tags' })).toBeOnTheScreen();
+});

@@ -55,6 +55,7 @@ function RootNavigator({ screens }: Props): ReactElement | null {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
+          presentation: 'card',
           animation: isStill ? 'none' : 'default',
         }}
       >
@@ -80,7 +81,16 @@ function RootNavigator({ screens }: Props): ReactElement | null {
           component={RecentlyDeletedScreen}
         />
         <Stack.Screen name="Features" component={FeaturesScreen} />
-        <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+        {/*
+          Modals in look, cards in kind: a tag can open a screen over one, and
+          iOS can neither push onto a true modal nor close one that is covered.
+        */}
+        <Stack.Group
+          screenOptions={{
+            animation: isStill ? 'none' : 'slide_from_bottom',
+            gestureEnabled: false,
+          }}
+        >
           <Stack.Screen name="Record" component={RecordScreen} />
           <Stack.Screen name="LabelSeveral" component={LabelSeveralScreen} />
           <Stack.Screen name="EditMemo" component={EditMemoScreen} />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
@@ -31,21 +31,35 @@ function TabBar({
   const palette = usePalette();
   const isTextLarge = useIsTextLarge();
 
+  function cellColors(isSelected: boolean): ViewStyle {
+    return {
+      backgroundColor: isSelected ? palette.tile : palette.card,
+      borderRightColor: palette.separator,
+      borderTopColor: isSelected ? palette.tint : palette.separator,
+    };
+  }
+
   return (
     <View
       accessibilityRole={ROLES.bar}
+      // Keeps the tabs inside the bar in the native tree, where VoiceOver counts them.
+      collapsable={false}
       style={[
         styles.bar,
         {
           backgroundColor: palette.card,
           borderColor: palette.separator,
           paddingBottom: insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
         },
       ]}
     >
       {TABS.map(({ name, icon, selectedIcon }, index) => {
         const isSelected = index === state.index;
         const ink = isSelected ? 'tint' : 'secondary';
+        // Bold is wider, and could send a large tab to another line when pressed.
+        const isBold = isSelected && !isTextLarge;
         return (
           <Control
             key={name}
@@ -53,7 +67,12 @@ function TabBar({
             aria-selected={isSelected}
             label={t(`tabs.${name}`)}
             onPress={() => navigation.navigate(name)}
-            style={[styles.tab, !isTextLarge && styles.equalShare]}
+            style={[
+              styles.tab,
+              isTextLarge
+                ? [styles.cell, cellColors(isSelected)]
+                : styles.equalShare,
+            ]}
           >
             {!isTextLarge && (
               <Glyph
@@ -63,7 +82,7 @@ function TabBar({
               />
             )}
             <AppText
-              variant={isSelected ? 'strongDetail' : 'detail'}
+              variant={isBold ? 'strongDetail' : 'detail'}
               ink={ink}
               centered
             >
@@ -86,6 +105,7 @@ const styles = StyleSheet.create({
     gap: 0,
     padding: 8,
   },
+  cell: { borderTopWidth: 4, borderRightWidth: 1, paddingHorizontal: 6 },
   equalShare: { flexBasis: 0, paddingHorizontal: 0 },
 });
 

@@ -23,7 +23,7 @@ export const DARK: Palette = {
   page: '#000000',
   card: '#1C1C1E',
   tile: '#242A35',
-  halo: '#161D29',
+  halo: '#222C3D',
   text: '#FFFFFF',
   secondary: '#B8B8BF',
   tint: '#8AB8FF',

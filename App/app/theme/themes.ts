@@ -1,20 +1,17 @@
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-  useTheme,
-} from 'react-native-paper';
+import { DefaultTheme, type MD3Theme, useTheme } from 'react-native-paper';
 
 import { DARK, LIGHT, type Palette } from './palettes';
 
 type Theme = MD3Theme & { palette: Palette };
 
-function themeFrom(base: MD3Theme, palette: Palette): Theme {
+/** Importing Paper's light and dark themes would bundle all its components. */
+function themeFrom(palette: Palette): Theme {
   return {
-    ...base,
+    ...DefaultTheme,
+    dark: palette === DARK,
     palette,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary: palette.tint,
       background: palette.page,
       surface: palette.card,
@@ -24,8 +21,8 @@ function themeFrom(base: MD3Theme, palette: Palette): Theme {
   };
 }
 
-export const LIGHT_THEME = themeFrom(MD3LightTheme, LIGHT);
-export const DARK_THEME = themeFrom(MD3DarkTheme, DARK);
+export const LIGHT_THEME = themeFrom(LIGHT);
+export const DARK_THEME = themeFrom(DARK);
 
 export function usePalette(): Palette {
   return useTheme<Theme>().palette;

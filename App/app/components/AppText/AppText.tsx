@@ -1,5 +1,10 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  type TextProps,
+  useWindowDimensions,
+} from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import useIsTextLarge from '@app/hooks/useIsTextLarge';
@@ -16,13 +21,6 @@ type Props = TextProps & {
   lang?: string;
 };
 
-/** Scaled up in full, these would not leave room for one word on a line. */
-const WHEN_TEXT_IS_LARGE: Partial<Record<TextVariant, TextVariant>> = {
-  clock: 'title',
-  title: 'strong',
-  pill: 'strong',
-};
-
 function AppText({
   variant = 'body',
   ink = 'text',
@@ -33,16 +31,16 @@ function AppText({
 }: Props): ReactElement {
   const palette = usePalette();
   const { i18n } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isTextLarge = useIsTextLarge();
   const language = lang ?? i18n.language;
-  const shownVariant = (isTextLarge && WHEN_TEXT_IS_LARGE[variant]) || variant;
 
   return (
     <Text
       accessibilityLanguage={language}
       android_hyphenationFrequency={isTextLarge ? 'normal' : 'none'}
       style={[
-        textStyle(shownVariant, language),
+        textStyle(variant, language, fontScale),
         { color: palette[ink] },
         centered && styles.centered,
         style,

@@ -1,4 +1,11 @@
-import { type ReactElement, useContext, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  useContext,
+  useEffect,
+  useId,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
@@ -8,25 +15,49 @@ import { textStyle } from '@app/theme/typography';
 
 import AppText from '../AppText';
 import { LastPressedContext } from '../Control/LastPressedContext';
+import { TypingRoomContext } from './TypingRoomContext';
 
 type Props = TextInputProps & { label: string };
 
-/** A text field. Its label lies over it, so that the whole row is the target. */
-function FieldRow({ label, ...input }: Props): ReactElement {
+/**
+ * A text field. Its label lies over it, so that the whole row is the target.
+ * Its text always wraps, but holds line breaks only if `multiline`.
+ */
+function FieldRow({
+  label,
+  multiline,
+  onChangeText,
+  ...input
+}: Props): ReactElement {
   const palette = usePalette();
   const { i18n } = useTranslation();
   const field = useRef<TextInput>(null);
+  const labelId = useId();
   const rememberPress = useContext(LastPressedContext);
-  const [labelHeight, setLabelHeight] = useState(32);
+  const room = useContext(TypingRoomContext);
+  const [labelHeight, setLabelHeight] = useState(30);
   const [isFocused, setIsFocused] = useState(false);
 
+  function keepInView(): void {
+    if (isFocused && field.current) room.scrollIntoView(field.current);
+  }
+
+  useEffect(keepInView, [isFocused, room]);
+
   return (
-    <View>
+    <View onLayout={keepInView}>
       <TextInput
         ref={field}
         aria-label={label}
-        returnKeyType={input.multiline ? 'default' : 'done'}
-        selectionColor={palette.tint}
+        // TalkBack reads a filled field's text in place of its `aria-label`.
+        aria-labelledby={labelId}
+        multiline
+        submitBehavior={multiline ? 'newline' : 'blurAndSubmit'}
+        returnKeyType={multiline ? 'default' : 'done'}
+        cursorColor={palette.tint}
+        onChangeText={text =>
+          onChangeText?.(multiline ? text : text.replace(/[\r\n]+/g, ' '))
+        }
         onFocus={() => {
           rememberPress(field);
           setIsFocused(true);
@@ -35,18 +66,22 @@ function FieldRow({ label, ...input }: Props): ReactElement {
         style={[
           textStyle('body', i18n.language),
           styles.input,
-          input.multiline && styles.multiline,
-          { color: palette.text, paddingTop: labelHeight },
+          {
+            color: palette.text,
+            paddingTop: labelHeight,
+            maxHeight: room.height,
+          },
+          multiline && { minHeight: Math.min(ROOMY, room.height ?? ROOMY) },
           isFocused && { borderColor: palette.tint },
         ]}
         {...input}
       />
       <View
-        aria-hidden
-        style={styles.label}
+        accessibilityElementsHidden
+        style={[styles.label, { backgroundColor: palette.card }]}
         onLayout={event => setLabelHeight(event.nativeEvent.layout.height)}
       >
-        <AppText variant="detail" ink="secondary">
+        <AppText nativeID={labelId} variant="detail" ink="secondary">
           {label}
         </AppText>
       </View>
@@ -55,6 +90,7 @@ function FieldRow({ label, ...input }: Props): ReactElement {
 }
 
 const BORDER = 2;
+const ROOMY = 180;
 
 const styles = StyleSheet.create({
   input: {
@@ -64,13 +100,14 @@ const styles = StyleSheet.create({
     borderWidth: BORDER,
     borderColor: 'transparent',
     borderRadius: RADIUS,
+    textAlignVertical: 'top',
   },
-  multiline: { minHeight: 180, textAlignVertical: 'top' },
   label: {
     position: 'absolute',
+    top: BORDER,
     left: MARGIN,
     right: MARGIN,
-    paddingTop: 10,
+    paddingTop: 8,
     pointerEvents: 'none',
   },
 });

@@ -1,6 +1,12 @@
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
 import { GAP, MARGIN, RADIUS } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
@@ -9,6 +15,8 @@ import Separator from '../Card/Separator';
 import PageFrame from '../Page/PageFrame';
 import PageTop, { type PageTopProps } from '../Page/PageTop';
 import usePageFocus from '../Page/usePageFocus';
+import usePageMargin from '../Page/usePageMargin';
+import useTypingRoom from '../Page/useTypingRoom';
 
 type Props<Item> = PageTopProps & {
   items: Item[];
@@ -30,22 +38,39 @@ function ListPage<Item>({
 }: Props<Item>): ReactElement {
   const palette = usePalette();
   const { titleRef, rememberPress } = usePageFocus(top.title);
+  const margin = usePageMargin();
+  const list = useRef<FlashListRef<Item>>(null);
+  const scrollTo = useCallback(
+    (offset: number) =>
+      list.current?.scrollToOffset({ offset, animated: false }),
+    [],
+  );
+  const typingRoom = useTypingRoom(scrollTo);
+
+  useEffect(() => {
+    if (top.error) scrollTo(0);
+  }, [scrollTo, top.error]);
 
   return (
     <PageFrame
       isTab={top.exit === 'tabs'}
       pinned={pinned}
       rememberPress={rememberPress}
+      typingRoom={typingRoom}
     >
       <FlashList
+        ref={list}
         data={items}
         keyExtractor={keyOf}
         keyboardShouldPersistTaps="handled"
         // A row that moves to the top must come into view.
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{
+          paddingHorizontal: margin,
+          paddingBottom: MARGIN,
+        }}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <View ref={typingRoom.contentRef} style={styles.header}>
             <PageTop {...top} titleRef={titleRef} />
             {children}
           </View>
@@ -69,7 +94,6 @@ function ListPage<Item>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: MARGIN, paddingBottom: MARGIN },
   header: { gap: GAP, paddingBottom: 8 },
   row: { overflow: 'hidden' },
   first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },

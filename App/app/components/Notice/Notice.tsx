@@ -21,6 +21,7 @@ function Notice({ message, tone = 'warning' }: Props): ReactElement | null {
     <View
       style={[
         styles.notice,
+        isTextLarge && styles.tight,
         { backgroundColor: palette.card, borderColor: palette[ink] },
       ]}
     >
@@ -38,6 +39,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     borderLeftWidth: 6,
   },
+  tight: { paddingHorizontal: 8 },
   message: { flex: 1 },
 });
 

@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useRef,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { GAP, MARGIN } from '@app/theme/metrics';
@@ -6,6 +12,8 @@ import { GAP, MARGIN } from '@app/theme/metrics';
 import PageFrame from './PageFrame';
 import PageTop, { type PageTopProps } from './PageTop';
 import usePageFocus from './usePageFocus';
+import usePageMargin from './usePageMargin';
+import useTypingRoom from './useTypingRoom';
 
 type Props = PageTopProps & {
   /** Sits at the bottom, and scrolls with the rest when room is short. */
@@ -17,38 +25,51 @@ type Props = PageTopProps & {
 
 function Page({ footer, pinned, children, ...top }: Props): ReactElement {
   const { titleRef, rememberPress } = usePageFocus(top.title);
+  const margin = usePageMargin();
   const scrollView = useRef<ScrollView>(null);
+  const scrollTo = useCallback(
+    (y: number) => scrollView.current?.scrollTo({ y, animated: false }),
+    [],
+  );
+  const typingRoom = useTypingRoom(scrollTo);
 
   useEffect(() => {
-    if (top.error) scrollView.current?.scrollTo({ y: 0, animated: false });
-  }, [top.error]);
+    if (top.error) scrollTo(0);
+  }, [scrollTo, top.error]);
+
+  // A new title is a new page, which is read from its top.
+  useEffect(() => {
+    scrollTo(0);
+  }, [scrollTo, top.title]);
 
   return (
     <PageFrame
       isTab={top.exit === 'tabs'}
       pinned={pinned}
       rememberPress={rememberPress}
+      typingRoom={typingRoom}
     >
       <ScrollView
         ref={scrollView}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        contentContainerStyle={styles.grow}
       >
-        <PageTop {...top} titleRef={titleRef} />
-        {children}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <View
+          ref={typingRoom.contentRef}
+          style={[styles.content, { paddingHorizontal: margin }]}
+        >
+          <PageTop {...top} titleRef={titleRef} />
+          {children}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
       </ScrollView>
     </PageFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: GAP,
-    paddingHorizontal: MARGIN,
-    paddingBottom: MARGIN,
-  },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: GAP, paddingBottom: MARGIN },
   footer: { marginTop: 'auto', gap: GAP },
 });
 

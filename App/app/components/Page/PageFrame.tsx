@@ -1,20 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 
 import {
   LastPressedContext,
   type RememberPress,
 } from '../Control/LastPressedContext';
+import { TypingRoomContext } from '../FieldRow/TypingRoomContext';
+import usePageMargin from './usePageMargin';
+import type { PageTypingRoom } from './useTypingRoom';
 
 type Props = {
   isTab: boolean;
   pinned?: ReactNode;
   rememberPress: RememberPress;
+  typingRoom: PageTypingRoom;
   children: ReactNode;
 };
 
@@ -23,11 +31,16 @@ function PageFrame({
   isTab,
   pinned,
   rememberPress,
+  typingRoom,
   children,
 }: Props): ReactElement {
   const palette = usePalette();
   const navigation = useNavigation();
+  const margin = usePageMargin();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  // Above a keyboard, a phone on its side has no room to stack field and button.
+  const isSideways = width > height;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
@@ -39,16 +52,31 @@ function PageFrame({
     <LastPressedContext value={rememberPress}>
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the home bar's margin.
+        keyboardVerticalOffset={-safeArea.paddingBottom}
         style={[styles.fill, { backgroundColor: palette.page }]}
       >
         <View
-          style={[styles.fill, safeArea]}
+          // A collapsed view would never get VoiceOver's escape gesture.
+          collapsable={false}
+          style={[styles.fill, safeArea, isSideways && styles.sideways]}
           onAccessibilityEscape={() =>
             navigation.canGoBack() && navigation.goBack()
           }
         >
-          {children}
-          {pinned && <View style={styles.pinned}>{pinned}</View>}
+          <View style={styles.fill} onLayout={typingRoom.onLayout}>
+            <TypingRoomContext value={typingRoom}>{children}</TypingRoomContext>
+          </View>
+          {pinned && (
+            <View
+              style={[
+                { padding: margin },
+                isSideways ? styles.pinnedBeside : styles.pinnedBelow,
+              ]}
+            >
+              {pinned}
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </LastPressedContext>
@@ -57,7 +85,9 @@ function PageFrame({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  pinned: { padding: MARGIN, paddingTop: 8 },
+  sideways: { flexDirection: 'row' },
+  pinnedBelow: { paddingTop: 8 },
+  pinnedBeside: { width: '40%', justifyContent: 'flex-end', paddingLeft: 0 },
 });
 
 export default PageFrame;

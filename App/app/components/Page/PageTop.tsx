@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@app/theme/icons';
 import { GAP } from '@app/theme/metrics';
@@ -7,6 +7,7 @@ import { GAP } from '@app/theme/metrics';
 import AppText from '../AppText';
 import Emblem from '../Emblem';
 import Notice from '../Notice';
+import Title from '../Title';
 import ExitButton from './ExitButton';
 
 export type PageTopProps = {
@@ -23,7 +24,7 @@ export type PageTopProps = {
   error?: string | null;
 };
 
-type Props = PageTopProps & { titleRef: Ref<Text> };
+type Props = PageTopProps & { titleRef: Ref<View> };
 
 /** Drawn in the page, because a native bar can neither wrap nor hold 64 points. */
 function PageTop({
@@ -45,16 +46,9 @@ function PageTop({
       <View style={[styles.titles, emblem && styles.centered]}>
         {emblem && <Emblem icon={emblem} size={168} />}
         {overline ? <AppText ink="secondary">{overline}</AppText> : null}
-        <AppText
-          ref={titleRef}
-          accessible
-          role="heading"
-          variant="title"
-          lang={lang}
-          centered={emblem !== undefined}
-        >
+        <Title ref={titleRef} lang={lang} centered={emblem !== undefined}>
           {title}
-        </AppText>
+        </Title>
       </View>
       <Notice message={error} />
     </>

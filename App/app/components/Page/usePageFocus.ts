@@ -1,13 +1,13 @@
 import { type RefObject, useCallback, useRef } from 'react';
-import type { HostInstance, Text } from 'react-native';
-import { useFocusEffect } from '@react-navigation/native';
+import type { HostInstance, View } from 'react-native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 
 import useTools from '@app/hooks/useTools';
 
 import type { RememberPress } from '../Control/LastPressedContext';
 
 type PageFocus = {
-  titleRef: RefObject<Text | null>;
+  titleRef: RefObject<View | null>;
   rememberPress: RememberPress;
 };
 
@@ -20,7 +20,8 @@ const TRANSITION_MS = 550;
  */
 export default function usePageFocus(title: string): PageFocus {
   const { screenReader, speaker } = useTools();
-  const titleRef = useRef<Text>(null);
+  const navigation = useNavigation();
+  const titleRef = useRef<View>(null);
   const lastPress = useRef<{
     title: string;
     control: RefObject<HostInstance | null>;
@@ -41,8 +42,10 @@ export default function usePageFocus(title: string): PageFocus {
       return () => {
         isFocusDue.current = false;
         clearTimeout(timer);
+        const isLeftForAnotherTab = navigation.getParent()?.isFocused();
+        if (isLeftForAnotherTab) lastPress.current = null;
       };
-    }, [screenReader, speaker, title]),
+    }, [navigation, screenReader, speaker, title]),
   );
 
   const rememberPress = useCallback<RememberPress>(

@@ -32,6 +32,7 @@ function Pill({ icon, label, onPress, recording }: Props): ReactElement {
       onPress={onPress}
       style={[
         styles.pill,
+        isTextLarge && styles.squarer,
         { backgroundColor: palette.pill, borderColor: palette.outline },
         recording && {
           backgroundColor: palette.recordingPill,
@@ -57,6 +58,8 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     boxShadow: '0 3px 0 #00000038',
   },
+  /** Round ends would cut into the corners of several long lines. */
+  squarer: { borderRadius: 32, paddingHorizontal: 8 },
   label: { flexShrink: 1 },
 });
 

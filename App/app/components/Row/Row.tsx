@@ -94,6 +94,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     alignContent: 'center',
+    justifyContent: 'flex-end',
     gap: GAP,
     paddingLeft: MARGIN,
     paddingRight: GAP,

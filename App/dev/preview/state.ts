@@ -18,12 +18,18 @@ type PreviewSwitches = {
   textSize: 'normal' | 'double';
   screenSize: 'regular' | 'small';
   recordsSample: boolean;
+  showsKeyboard: boolean;
 };
 
 /** The switches that only a phone in a browser has. */
 export const previewSwitches = createSavedSwitchboard<PreviewSwitches>(
   `phone-${PHONE_ID}/preview`,
-  { textSize: 'normal', screenSize: 'regular', recordsSample: false },
+  {
+    textSize: 'normal',
+    screenSize: 'regular',
+    recordsSample: false,
+    showsKeyboard: false,
+  },
 );
 
 export type OpenAlert = {

@@ -10,13 +10,15 @@ import { display, PHONE_ID, previewSwitches, switches } from '../state';
 import useSwitchboard from '../useSwitchboard';
 import AlertDialog from './AlertDialog';
 import enlargeText from './enlargeText';
+import Keyboard from './Keyboard';
 import { SCREEN_SIZES } from './screen';
 import SystemScanSheet from './SystemScanSheet';
 
 export default function PhoneFrame(): ReactElement {
   const { isAppOpen, launchCount, alerts, scanPrompt } =
     useSwitchboard(display);
-  const { screenSize, textSize } = useSwitchboard(previewSwitches);
+  const { screenSize, showsKeyboard, textSize } =
+    useSwitchboard(previewSwitches);
   const { offline } = useSwitchboard(switches);
   const [alert] = alerts;
 
@@ -47,6 +49,7 @@ export default function PhoneFrame(): ReactElement {
           <p>The app is closed. A held tag can launch it.</p>
         </div>
       )}
+      {showsKeyboard && <Keyboard />}
       {scanPrompt !== null && <SystemScanSheet prompt={scanPrompt} />}
       {alert && <AlertDialog alert={alert} />}
     </main>

@@ -43,10 +43,24 @@
     outline: none;
   }
 
+  /* A phone's field grows with its text, and has no ring but the app's own. */
+  textarea {
+    field-sizing: content;
+    outline: none;
+  }
+
   &.large-text [data-scales] {
     font-size: calc(2 * var(--font-size)) !important;
     line-height: calc(2 * var(--line-height)) !important;
   }
+}
+
+.keyboard {
+  display: grid;
+  flex: none;
+  place-content: center;
+  height: 40%;
+  background: var(--separator);
 }
 
 .home-screen {

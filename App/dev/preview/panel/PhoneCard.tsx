@@ -59,6 +59,11 @@ export default function PhoneCard(): ReactElement {
         onChange={screenSize => previewSwitches.set({ screenSize })}
       />
       <Toggle
+        label="Show a keyboard"
+        isOn={preview.showsKeyboard}
+        onChange={showsKeyboard => previewSwitches.set({ showsKeyboard })}
+      />
+      <Toggle
         label="Record a spoken sample"
         isOn={preview.recordsSample}
         onChange={recordsSample => previewSwitches.set({ recordsSample })}

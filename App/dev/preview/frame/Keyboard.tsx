@@ -1,0 +1,26 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+/** Takes the room of a phone's keyboard while one of the app's fields is typed in. */
+export default function Keyboard(): ReactElement | null {
+  const [isUp, setIsUp] = useState(false);
+
+  useEffect(() => {
+    const isTyping = (): boolean =>
+      document.querySelector('.app textarea:focus') !== null;
+    const listeners = new AbortController();
+    document.addEventListener(
+      'focusin',
+      () => isTyping() && setIsUp(true),
+      listeners,
+    );
+    // Going down at the start of a click would move the button away from under it.
+    document.addEventListener(
+      'pointerup',
+      () => setIsUp(isTyping()),
+      listeners,
+    );
+    return () => listeners.abort();
+  }, []);
+
+  return isUp ? <div className="keyboard">Keyboard</div> : null;
+}

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+
+import { hold, press, restart, type } from '@dev/testing/driveApp';
+import {
+  lastAnnouncement,
+  memoRows,
+  openAppWith,
+  PILLS,
+  SOUP,
+  tagOf,
+} from '@dev/testing/memos';
+
+async function typeNewTitle() {
+  const phone = await openAppWith([PILLS, SOUP]);
+  await press(/^Pills/);
+  await press('Edit title');
+  await type('Title (optional)', 'Evening pills');
+  return phone;
+}
+
+test('a new title is stored, and puts its memo first', async () => {
+  const phone = await typeNewTitle();
+
+  await press('Save');
+  await restart(phone);
+
+  expect(memoRows()[0]).toHaveAccessibleName(/^Evening pills/);
+});
+
+test('a recent tag label is picked without typing', async () => {
+  await typeNewTitle();
+
+  await press('Freezer', 'radio');
+  await press('Save');
+
+  expect(screen.getByText('Freezer · 10 seconds')).toBeOnTheScreen();
+});
+
+test('Cancel asks before it discards what was typed', async () => {
+  const phone = await typeNewTitle();
+  phone.answerAlerts(false);
+
+  await press('Cancel');
+
+  expect(phone.alerts).toMatchObject([{ title: 'Discard your changes?' }]);
+  expect(screen.getByDisplayValue('Evening pills')).toBeOnTheScreen();
+});
+
+test('a failed save says so, and keeps what was typed', async () => {
+  const phone = await typeNewTitle();
+  phone.set({ diskFull: true });
+
+  await press('Save');
+
+  expect(lastAnnouncement(phone)).toMatch(/^Not saved/);
+  expect(screen.getByDisplayValue('Evening pills')).toBeOnTheScreen();
+});
+
+test('Save keeps a use-by date that was set while the form was open', async () => {
+  const phone = await typeNewTitle();
+  await hold(phone, tagOf(PILLS));
+  await press('Use-by date');
+  await press('In a year');
+  await press('Save');
+  await press('Back');
+
+  await press('Save');
+
+  expect(screen.getByText('Use by 7 January 2028')).toBeOnTheScreen();
+});

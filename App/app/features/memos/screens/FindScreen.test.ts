@@ -1,0 +1,49 @@
+import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
+
+import { press, type, wait } from '@dev/testing/driveApp';
+import {
+  button,
+  lastAnnouncement,
+  memoRows,
+  openAppWith,
+  PILLS,
+  SOUP,
+} from '@dev/testing/memos';
+
+const FIELD = 'Search titles, tag labels and text';
+const PEAS = sampleMemo(3, { title: 'Purée of peas', label: 'Freezer' });
+
+async function openFind() {
+  const phone = await openAppWith([PILLS, SOUP, PEAS]);
+  await press('Find');
+  return phone;
+}
+
+test('typing narrows the list', async () => {
+  await openFind();
+
+  await type(FIELD, 'PUREE');
+
+  expect(memoRows()).toHaveLength(1);
+  expect(button(/^Purée of peas/)).toBeOnTheScreen();
+});
+
+test('only the result at a pause in typing is announced', async () => {
+  const phone = await openFind();
+  await type(FIELD, 'sou');
+  await type(FIELD, 'sour');
+
+  await wait(1000);
+
+  expect(phone.output).not.toContain('Announced: 1 memo');
+  expect(lastAnnouncement(phone)).toMatch(/^No memos found/);
+});
+
+test('a whole tag label’s memos can be sent nearby', async () => {
+  await openFind();
+  await press('Freezer', 'radio');
+
+  await press('Send to a nearby phone');
+
+  expect(button('Send 2 memos')).toBeOnTheScreen();
+});

@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+
+import { textTag } from '@dev/standIns/tags';
+import {
+  happen,
+  hold,
+  kill,
+  launch,
+  newPhone,
+  press,
+} from '@dev/testing/driveApp';
+import { heard } from '@dev/testing/journeys';
+import {
+  button,
+  heading,
+  linkOf,
+  openAppWith,
+  PILLS,
+  SOUP,
+  tagOf,
+} from '@dev/testing/memos';
+
+async function closedPhoneWith(memos, options) {
+  const phone = await openAppWith(memos, options);
+  kill(phone);
+  return phone;
+}
+
+/** Holds the library's loading back. Returns a function that lets it go on. */
+function stallLibrary(phone) {
+  const { storage } = phone.services;
+  const keys = storage.keys();
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  jest.spyOn(storage, 'keys').mockReturnValue(released.then(() => keys));
+  return release;
+}
+
+test.each(['always', 'systemSheet'])(
+  'a tag launches the app and plays once (reading: %s)',
+  async reading => {
+    const phone = await closedPhoneWith([PILLS, SOUP], { reading });
+    phone.hold(tagOf(PILLS));
+
+    await launch(phone);
+
+    expect(heard(phone)).toEqual(['Played: Pills']);
+    expect(heading('Pills')).toBeOnTheScreen();
+    expect(button('Pause')).toBeOnTheScreen();
+  },
+);
+
+test('a text tag launches the app and is spoken', async () => {
+  const phone = await closedPhoneWith([], { reading: 'always' });
+  phone.hold(textTag('Spare keys'));
+
+  await launch(phone);
+
+  expect(heard(phone)).toEqual(['Spoke [en]: Spare keys']);
+});
+
+test('the launching tag plays before the library has loaded', async () => {
+  const phone = await closedPhoneWith([PILLS]);
+  stallLibrary(phone);
+  phone.hold(tagOf(PILLS));
+
+  await launch(phone);
+
+  expect(heard(phone)).toEqual(['Played: Pills']);
+});
+
+test('the late answer for an earlier tag does not displace a later one', async () => {
+  const phone = await closedPhoneWith([PILLS]);
+  const release = stallLibrary(phone);
+  await launch(phone);
+  await hold(phone, tagOf(SOUP));
+  await hold(phone, tagOf(PILLS));
+
+  await happen(release);
+
+  expect(heading('Pills')).toBeOnTheScreen();
+});
+
+test('a link plays in the open app, even on a phone without NFC', async () => {
+  const phone = await openAppWith([PILLS], { nfc: 'absent' });
+
+  await happen(() => phone.openLink(linkOf(PILLS)));
+
+  expect(heard(phone)).toEqual(['Played: Pills']);
+});
+
+test('onboarding waits behind a link on the first launch', async () => {
+  const phone = newPhone();
+  phone.openLink(linkOf(PILLS));
+  await launch(phone);
+
+  await press('Back');
+
+  expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+});

@@ -1,0 +1,90 @@
+import { screen } from '@testing-library/react-native';
+
+import { lockedTag } from '@dev/standIns/tags';
+import { press } from '@dev/testing/driveApp';
+import {
+  goHome,
+  heard,
+  openApp,
+  recordTake,
+  scan,
+} from '@dev/testing/journeys';
+import {
+  button,
+  heading,
+  lastAnnouncement,
+  openAppWith,
+  PILLS,
+  tagOf,
+} from '@dev/testing/memos';
+
+describe('another phone’s tag', () => {
+  test('it is announced, and suggests restoring a backup', async () => {
+    const phone = await openApp();
+
+    await scan(phone, tagOf(PILLS));
+
+    expect(lastAnnouncement(phone)).toMatch(
+      /^This tag belongs to another phone/,
+    );
+    expect(button('Restore a backup')).toBeOnTheScreen();
+  });
+
+  test('Replace asks before it opens Record', async () => {
+    const phone = await openApp();
+    await scan(phone, tagOf(PILLS));
+
+    await press('Replace');
+
+    expect(phone.alerts).toMatchObject([
+      { title: 'Replace another phone’s tag?' },
+    ]);
+    expect(heading('New memo')).toBeOnTheScreen();
+  });
+
+  test('a locked one offers no Replace', async () => {
+    const phone = await openApp();
+
+    await scan(phone, lockedTag(tagOf(PILLS)));
+
+    expect(screen.getByText(/The tag is locked/)).toBeOnTheScreen();
+    expect(button('Replace')).toBeNull();
+  });
+});
+
+describe('a deleted memo’s tag', () => {
+  const DELETED = { ...PILLS, deletedAt: '2027-01-05T09:00:00.000Z' };
+
+  test('it says so, and offers a new recording', async () => {
+    const phone = await openAppWith([DELETED]);
+
+    await scan(phone, tagOf(DELETED));
+
+    expect(heard(phone)).toEqual([]);
+    expect(lastAnnouncement(phone)).toMatch(/^This tag’s memo was deleted/);
+    expect(button('Record a new memo')).toBeOnTheScreen();
+  });
+
+  test('Undo delete opens the memo again', async () => {
+    const phone = await openAppWith([DELETED]);
+    await scan(phone, tagOf(DELETED));
+
+    await press('Undo delete');
+
+    expect(heading('Pills')).toBeOnTheScreen();
+  });
+
+  test('a locked one plays the memo that is newly recorded for it', async () => {
+    const phone = await openAppWith([DELETED]);
+    const tag = lockedTag(tagOf(DELETED));
+    await scan(phone, tag);
+    await press('Record a new memo');
+    await recordTake(phone, 'Vitamins');
+    await press('Save');
+    await goHome();
+
+    await scan(phone, tag);
+
+    expect(heard(phone)).toEqual(['Played: Vitamins']);
+  });
+});

@@ -4,7 +4,6 @@ import { happen, press } from '@dev/testing/driveApp';
 import { goHome, heard, recordTake, scan } from '@dev/testing/journeys';
 import {
   button,
-  heading,
   lastAnnouncement,
   openAppWith,
   openMemo,

@@ -27,6 +27,22 @@ test('the path of an unknown route is not logged', async () => {
   assert.doesNotMatch(logLines[0], /private-token/);
 });
 
+test('an upload that breaks off is not logged as a failure', async () => {
+  const { api, logLines } = await startInstance();
+  const owner = await api.asNewDevice();
+  const upload = await stallUpload(
+    owner,
+    'POST',
+    '/shares',
+    shareForm({ audio: PILLS }),
+  );
+
+  upload.abandon();
+  await owner.share();
+
+  assert.doesNotMatch(logLines.join(), /"error"/);
+});
+
 test('a failed query is logged without its values', async t => {
   const { api, logLines } = await startInstance();
   await testDatabase.allowConnections(false);

@@ -62,10 +62,10 @@ function discardBody(request: Request): void {
 export function answerWithProblem(log: Logger): ErrorRequestHandler {
   return (error, request, response, _next) => {
     const { status, message, extra } = toHttpError(error);
-    const clientLeft = request.socket.destroyed && status === 500;
+    const clientLeft = response.destroyed && status === 500;
     if (status >= 500 && !clientLeft) logFailure(log, error);
 
-    if (response.headersSent || request.socket.destroyed) {
+    if (response.headersSent || response.destroyed) {
       response.destroy();
       return;
     }

@@ -11,8 +11,9 @@ import {
 import { places } from '../database/schema';
 import { HttpError } from '../http/problems';
 import { listItems, saveItems } from '../places/queries';
+import type { Entry } from './entry';
 import { checkItem, type ImportOptions, mergeEntry } from './merge';
-import type { Entry, Sheet } from './sheet';
+import type { Sheet } from './sheet';
 import { refuseFaults } from './table';
 
 const BATCH_SIZE = 500;
@@ -28,7 +29,7 @@ export type ImportedItem = {
 /** One that every row has. English helps the most visitors from abroad. */
 function chooseDefaultLanguage({ languages, entries }: Sheet): string {
   const complete = languages.filter(lang =>
-    entries.every(({ title, text }) => title[lang] && text[lang]),
+    entries.every(entry => entry.text[lang]),
   );
   const candidates = complete.length > 0 ? complete : languages;
   return closestLanguage('en', candidates) ?? candidates[0] ?? 'en';

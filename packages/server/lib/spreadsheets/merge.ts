@@ -1,7 +1,7 @@
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
 import type { Fault, ImportQuery } from '@tapeko/data/api/admin/spreadsheets';
 
-import type { Entry } from './sheet';
+import type { Entry } from './entry';
 
 export type ImportOptions = ImportQuery & { venueId: string };
 

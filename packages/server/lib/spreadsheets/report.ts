@@ -1,9 +1,10 @@
 import type { ImportReport } from '@tapeko/data/api/admin/spreadsheets';
 import { linkUrl } from '@tapeko/data/links';
 
+import type { Entry } from './entry';
 import type { Column } from './header';
 import type { ImportedItem } from './import';
-import type { Entry, Sheet } from './sheet';
+import type { Sheet } from './sheet';
 
 function emptyColumns(entry: Entry, columns: Column[]): string[] {
   return columns

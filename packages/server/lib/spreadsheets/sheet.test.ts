@@ -89,6 +89,11 @@ const REFUSED = [
     /Row 4, column id: Row 2 has the same id/,
   ],
   ['a space in an id', `${HEADER}our cafe,Café,Soup`, /Row 2, column id: /],
+  [
+    'cells shifted into an empty column',
+    'id,title_en,text_en,notes\nbell,a,b,\ncafe,Café,Soup, nuts,',
+    /Row 3, column E: .*more cells/,
+  ],
   ['a second header', HEADER + ROW + HEADER, /Row 3, .*second header/],
   ['an unclear active cell', `active,${HEADER}maybe,${ROW}`, /column active: /],
   [

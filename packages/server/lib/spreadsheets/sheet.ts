@@ -1,16 +1,8 @@
-import { z } from 'zod';
-
-import {
-  placeTextSchema,
-  placeTitleSchema,
-} from '@tapeko/data/api/admin/places';
 import type { Fault } from '@tapeko/data/api/admin/spreadsheets';
-import { idSchema } from '@tapeko/data/api/fields';
 
 import { readCsv } from './csv';
-import { unescapeFormula } from './formulas';
+import { type Entry, readRow } from './entry';
 import {
-  type Column,
   findHeader,
   type Header,
   isHeader,
@@ -18,85 +10,11 @@ import {
   readHeader,
 } from './header';
 import { MAX_FAULTS, MAX_ITEMS } from './limits';
-import {
-  columnLetter,
-  refuseFaults,
-  type Row,
-  tooManyItems,
-  unreadable,
-} from './table';
+import { columnLetter, refuseFaults, tooManyItems, unreadable } from './table';
 import { isZip, readXlsx } from './xlsx';
-
-/** What a row says. Empty cells are left out. */
-export type Entry = {
-  row: number;
-  id: string;
-  title: Record<string, string>;
-  text: Record<string, string>;
-  active?: boolean;
-};
 
 /** A row with a fault gives no entry. */
 export type Sheet = Header & { entries: Entry[]; faults: Fault[] };
-
-// Spreadsheet programs write TRUE and FALSE in their own language.
-const activeSchema = z.stringbool({
-  truthy: 'true yes y 1 vrai wahr verdadero vero waar prawda verdadeiro'.split(
-    ' ',
-  ),
-  falsy: 'false no n 0 faux falsch falso onwaar fałsz'.split(' '),
-  error: 'Write true or false',
-});
-
-const TRANSLATION_SCHEMAS = { title: placeTitleSchema, text: placeTextSchema };
-
-/** Puts the cell's value into the entry, or returns what is wrong with it. */
-function readCell(
-  cell: string | Date,
-  column: Column | undefined,
-  entry: Entry,
-): string | undefined {
-  if (column?.field === 'other' || column?.field === 'url') return undefined;
-  if (cell instanceof Date) return 'This became a date. Format it as text';
-
-  const value = unescapeFormula(cell.trim());
-  if (column?.field === 'id') {
-    entry.id = value;
-    return idSchema.safeParse(value).error?.issues[0]?.message;
-  }
-  if (value === '') return undefined;
-  if (value.includes('\ufffd')) return 'A wrong encoding destroyed a character';
-
-  if (column?.field === 'active') {
-    const { data, error } = activeSchema.safeParse(value);
-    entry.active = data;
-    return error?.issues[0]?.message;
-  }
-  if (column && 'lang' in column) {
-    const { data, error } = TRANSLATION_SCHEMAS[column.field].safeParse(value);
-    if (data) entry[column.field][column.lang] = data;
-    return error?.issues[0]?.message;
-  }
-  return 'This column has no header. In CSV, a text that holds the separator needs quotation marks';
-}
-
-function readRow(
-  { number: row, cells }: Row,
-  columns: Column[],
-): { entry: Entry; faults: Fault[] } {
-  const entry: Entry = { row, id: '', title: {}, text: {} };
-  const faults: Fault[] = [];
-  const width = Math.max(cells.length, columns.length);
-
-  for (let index = 0; index < width && faults.length < MAX_FAULTS; index += 1) {
-    const message = readCell(cells[index] ?? '', columns[index], entry);
-    if (message) {
-      const column = columns[index]?.name || columnLetter(index);
-      faults.push({ row, column, message });
-    }
-  }
-  return { entry, faults };
-}
 
 /** Reads a CSV or xlsx file. It goes by the bytes, not the content type. */
 export async function readSheet(file: Buffer): Promise<Sheet> {
@@ -109,6 +27,8 @@ export async function readSheet(file: Buffer): Promise<Sheet> {
   if (itemRows.length > MAX_ITEMS) throw tooManyItems();
 
   const sheet: Sheet = { ...readHeader(headerRow), entries: [], faults: [] };
+  const shortestRow = Math.min(...itemRows.map(row => row.cells.length));
+  const usualWidth = Math.max(headerRow.cells.length, shortestRow);
   const rowOfId = new Map<string, number>();
   for (const row of itemRows) {
     const { entry, faults } = readRow(row, sheet.columns);
@@ -118,6 +38,13 @@ export async function readSheet(file: Buffer): Promise<Sheet> {
       faults.push({ ...idCell, message: `Row ${earlierRow} has the same id` });
     } else if (entry.id.toLowerCase() === 'id' && isHeader(row.cells)) {
       faults.push({ ...idCell, message: 'This is a second header' });
+    } else if (faults.length === 0 && row.cells.length > usualWidth) {
+      faults.push({
+        row: row.number,
+        column: columnLetter(usualWidth),
+        message:
+          'This row has more cells than the others. A text that holds the separator needs quotation marks',
+      });
     }
     rowOfId.set(entry.id, row.number);
 

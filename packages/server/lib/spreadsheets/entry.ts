@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import {
+  placeTextSchema,
+  placeTitleSchema,
+} from '@tapeko/data/api/admin/places';
+import type { Fault } from '@tapeko/data/api/admin/spreadsheets';
+import { idSchema } from '@tapeko/data/api/fields';
+
+import { unescapeFormula } from './formulas';
+import type { Column } from './header';
+import { MAX_FAULTS } from './limits';
+import { columnLetter, type Row } from './table';
+
+/** What a row says. Empty cells are left out. */
+export type Entry = {
+  row: number;
+  id: string;
+  title: Record<string, string>;
+  text: Record<string, string>;
+  active?: boolean;
+};
+
+// Spreadsheet programs write TRUE and FALSE in their own language.
+const activeSchema = z.stringbool({
+  truthy: 'true yes y 1 vrai wahr verdadero vero waar prawda verdadeiro'.split(
+    ' ',
+  ),
+  falsy: 'false no n 0 faux falsch falso onwaar fałsz'.split(' '),
+  error: 'Write true or false',
+});
+
+const TRANSLATION_SCHEMAS = { title: placeTitleSchema, text: placeTextSchema };
+
+/** Puts the cell's value into the entry, or returns what is wrong with it. */
+function readCell(
+  cell: string | Date,
+  column: Column | undefined,
+  entry: Entry,
+): string | undefined {
+  if (column?.field === 'other' || column?.field === 'url') return undefined;
+  if (cell instanceof Date) return 'This became a date. Format it as text';
+
+  const value = unescapeFormula(cell.trim());
+  if (column?.field === 'id') {
+    entry.id = value;
+    return idSchema.safeParse(value).error?.issues[0]?.message;
+  }
+  if (value === '') return undefined;
+  if (value.includes('\ufffd')) return 'A wrong encoding destroyed a character';
+
+  if (column?.field === 'active') {
+    const { data, error } = activeSchema.safeParse(value);
+    entry.active = data;
+    return error?.issues[0]?.message;
+  }
+  if (column && 'lang' in column) {
+    const { data, error } = TRANSLATION_SCHEMAS[column.field].safeParse(value);
+    if (data) entry[column.field][column.lang] = data;
+    return error?.issues[0]?.message;
+  }
+  return 'This column has no header. In CSV, a text that holds the separator needs quotation marks';
+}
+
+export function readRow(
+  { number: row, cells }: Row,
+  columns: Column[],
+): { entry: Entry; faults: Fault[] } {
+  const entry: Entry = { row, id: '', title: {}, text: {} };
+  const faults: Fault[] = [];
+  const width = Math.max(cells.length, columns.length);
+
+  for (let index = 0; index < width && faults.length < MAX_FAULTS; index += 1) {
+    const message = readCell(cells[index] ?? '', columns[index], entry);
+    if (message) {
+      const column = columns[index]?.name || columnLetter(index);
+      faults.push({ row, column, message });
+    }
+  }
+  return { entry, faults };
+}

@@ -15,7 +15,7 @@ import { textStyle } from '@app/theme/typography';
 
 import AppText from '../AppText';
 import { LastPressedContext } from '../Control/LastPressedContext';
-import { TypingRoomContext } from './TypingRoomContext';
+import { ViewportContext } from '../Page/ViewportContext';
 
 type Props = TextInputProps & { label: string };
 
@@ -34,15 +34,16 @@ function FieldRow({
   const field = useRef<TextInput>(null);
   const labelId = useId();
   const rememberPress = useContext(LastPressedContext);
-  const room = useContext(TypingRoomContext);
+  const viewport = useContext(ViewportContext);
   const [labelHeight, setLabelHeight] = useState(30);
   const [isFocused, setIsFocused] = useState(false);
 
+  // iOS leaves a field out of sight when the keyboard shrinks its scroll view.
   function keepInView(): void {
-    if (isFocused && field.current) room.scrollIntoView(field.current);
+    if (isFocused && field.current) viewport.scrollIntoView(field.current);
   }
 
-  useEffect(keepInView, [isFocused, room]);
+  useEffect(keepInView, [isFocused, viewport]);
 
   return (
     <View onLayout={keepInView}>
@@ -69,9 +70,9 @@ function FieldRow({
           {
             color: palette.text,
             paddingTop: labelHeight,
-            maxHeight: room.height,
+            maxHeight: viewport.height,
           },
-          multiline && { minHeight: Math.min(ROOMY, room.height ?? ROOMY) },
+          multiline && { minHeight: Math.min(ROOMY, viewport.height ?? ROOMY) },
           isFocused && { borderColor: palette.tint },
         ]}
         {...input}

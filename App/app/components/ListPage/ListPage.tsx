@@ -1,10 +1,4 @@
-import {
-  type ReactElement,
-  type ReactNode,
-  useCallback,
-  useEffect,
-  useRef,
-} from 'react';
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 
@@ -16,7 +10,7 @@ import PageFrame from '../Page/PageFrame';
 import PageTop, { type PageTopProps } from '../Page/PageTop';
 import usePageFocus from '../Page/usePageFocus';
 import usePageMargin from '../Page/usePageMargin';
-import useTypingRoom from '../Page/useTypingRoom';
+import useViewport from '../Page/useViewport';
 
 type Props<Item> = PageTopProps & {
   items: Item[];
@@ -45,18 +39,14 @@ function ListPage<Item>({
       list.current?.scrollToOffset({ offset, animated: false }),
     [],
   );
-  const typingRoom = useTypingRoom(scrollTo);
-
-  useEffect(() => {
-    if (top.error) scrollTo(0);
-  }, [scrollTo, top.error]);
+  const viewport = useViewport(scrollTo);
 
   return (
     <PageFrame
       isTab={top.exit === 'tabs'}
       pinned={pinned}
       rememberPress={rememberPress}
-      typingRoom={typingRoom}
+      viewport={viewport}
     >
       <FlashList
         ref={list}
@@ -70,7 +60,7 @@ function ListPage<Item>({
           paddingBottom: MARGIN,
         }}
         ListHeaderComponent={
-          <View ref={typingRoom.contentRef} style={styles.header}>
+          <View ref={viewport.contentRef} style={styles.header}>
             <PageTop {...top} titleRef={titleRef} />
             {children}
           </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import useIsTextLarge from '@app/hooks/useIsTextLarge';
@@ -7,6 +7,7 @@ import { usePalette } from '@app/theme/themes';
 
 import AppText from '../AppText';
 import Glyph from '../Glyph';
+import { ViewportContext } from '../Page/ViewportContext';
 
 type Props = { message: string | null; tone?: 'warning' | 'info' | 'done' };
 
@@ -14,11 +15,23 @@ type Props = { message: string | null; tone?: 'warning' | 'info' | 'done' };
 function Notice({ message, tone = 'warning' }: Props): ReactElement | null {
   const palette = usePalette();
   const isTextLarge = useIsTextLarge();
+  const viewport = useContext(ViewportContext);
+  const view = useRef<View>(null);
+  const knownMessage = useRef(message);
+
+  // News may appear far from the button that caused it.
+  useEffect(() => {
+    if (view.current && message !== knownMessage.current)
+      viewport.scrollIntoView(view.current);
+    knownMessage.current = message;
+  }, [message, viewport]);
+
   if (!message) return null;
 
   const ink = tone === 'warning' ? 'destructive' : 'tint';
   return (
     <View
+      ref={view}
       style={[
         styles.notice,
         isTextLarge && styles.tight,

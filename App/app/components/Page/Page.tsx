@@ -13,7 +13,7 @@ import PageFrame from './PageFrame';
 import PageTop, { type PageTopProps } from './PageTop';
 import usePageFocus from './usePageFocus';
 import usePageMargin from './usePageMargin';
-import useTypingRoom from './useTypingRoom';
+import useViewport from './useViewport';
 
 type Props = PageTopProps & {
   /** Sits at the bottom, and scrolls with the rest when room is short. */
@@ -31,11 +31,7 @@ function Page({ footer, pinned, children, ...top }: Props): ReactElement {
     (y: number) => scrollView.current?.scrollTo({ y, animated: false }),
     [],
   );
-  const typingRoom = useTypingRoom(scrollTo);
-
-  useEffect(() => {
-    if (top.error) scrollTo(0);
-  }, [scrollTo, top.error]);
+  const viewport = useViewport(scrollTo);
 
   // A new title is a new page, which is read from its top.
   useEffect(() => {
@@ -47,7 +43,7 @@ function Page({ footer, pinned, children, ...top }: Props): ReactElement {
       isTab={top.exit === 'tabs'}
       pinned={pinned}
       rememberPress={rememberPress}
-      typingRoom={typingRoom}
+      viewport={viewport}
     >
       <ScrollView
         ref={scrollView}
@@ -55,7 +51,7 @@ function Page({ footer, pinned, children, ...top }: Props): ReactElement {
         contentContainerStyle={styles.grow}
       >
         <View
-          ref={typingRoom.contentRef}
+          ref={viewport.contentRef}
           style={[styles.content, { paddingHorizontal: margin }]}
         >
           <PageTop {...top} titleRef={titleRef} />

@@ -14,15 +14,15 @@ import {
   LastPressedContext,
   type RememberPress,
 } from '../Control/LastPressedContext';
-import { TypingRoomContext } from '../FieldRow/TypingRoomContext';
 import usePageMargin from './usePageMargin';
-import type { PageTypingRoom } from './useTypingRoom';
+import type { PageViewport } from './useViewport';
+import { ViewportContext } from './ViewportContext';
 
 type Props = {
   isTab: boolean;
   pinned?: ReactNode;
   rememberPress: RememberPress;
-  typingRoom: PageTypingRoom;
+  viewport: PageViewport;
   children: ReactNode;
 };
 
@@ -31,7 +31,7 @@ function PageFrame({
   isTab,
   pinned,
   rememberPress,
-  typingRoom,
+  viewport,
   children,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -64,8 +64,8 @@ function PageFrame({
             navigation.canGoBack() && navigation.goBack()
           }
         >
-          <View style={styles.fill} onLayout={typingRoom.onLayout}>
-            <TypingRoomContext value={typingRoom}>{children}</TypingRoomContext>
+          <View style={styles.fill} onLayout={viewport.onLayout}>
+            <ViewportContext value={viewport}>{children}</ViewportContext>
           </View>
           {pinned && (
             <View

@@ -38,6 +38,11 @@
     visibility: hidden;
   }
 
+  /* A phone takes away the tabs behind the open one, and so their controls. */
+  [style*='z-index: -1'] {
+    visibility: hidden;
+  }
+
   /* A phone draws the screen reader's focus only while that is on. */
   [tabindex='-1'] {
     outline: none;

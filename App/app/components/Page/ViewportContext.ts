@@ -2,11 +2,9 @@ import { createContext } from 'react';
 import type { HostInstance } from 'react-native';
 
 /** The part of a page that the keyboard and the pinned button leave free. */
-export type TypingRoom = {
+export type Viewport = {
   height?: number;
-  scrollIntoView(field: HostInstance): void;
+  scrollIntoView(view: HostInstance): void;
 };
 
-export const TypingRoomContext = createContext<TypingRoom>({
-  scrollIntoView() {},
-});
+export const ViewportContext = createContext<Viewport>({ scrollIntoView() {} });

@@ -1,18 +1,17 @@
 import { type RefObject, useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 
-import type { TypingRoom } from '../FieldRow/TypingRoomContext';
+import type { Viewport } from './ViewportContext';
 
-export type PageTypingRoom = TypingRoom & {
-  /** For the view that holds the fields, at the top of what scrolls. */
+export type PageViewport = Viewport & {
+  /** For the view at the top of what scrolls. */
   contentRef: RefObject<View | null>;
   onLayout(event: LayoutChangeEvent): void;
 };
 
-/** iOS leaves a field out of sight when the keyboard shrinks its scroll view. */
-export default function useTypingRoom(
+export default function useViewport(
   scrollTo: (offset: number) => void,
-): PageTypingRoom {
+): PageViewport {
   const contentRef = useRef<View>(null);
   const [height, setHeight] = useState<number>();
 
@@ -21,11 +20,12 @@ export default function useTypingRoom(
       contentRef,
       height,
       onLayout: event => setHeight(event.nativeEvent.layout.height),
-      scrollIntoView(field) {
+      scrollIntoView(view) {
         if (!contentRef.current || !height) return;
-        field.measureLayout(contentRef.current, (_x, y, _width, fieldHeight) =>
-          scrollTo(Math.max(0, y + fieldHeight - height)),
-        );
+        view.measureLayout(contentRef.current, (_x, y, _width, viewHeight) => {
+          const roomAbove = Math.max(0, height - viewHeight);
+          scrollTo(Math.max(0, y - roomAbove));
+        });
       },
     }),
     [height, scrollTo],

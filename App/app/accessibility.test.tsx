@@ -1,0 +1,80 @@
+import {
+  isHiddenFromAccessibility,
+  screen,
+} from '@testing-library/react-native';
+
+import { launch, newPhone } from '@dev/testing/driveApp';
+import { openApp } from '@dev/testing/journeys';
+import { answerTo } from '@dev/testing/sweep/answers';
+import { jestTourist } from '@dev/testing/sweep/jestTourist';
+import { textsIn } from '@dev/testing/sweep/texts';
+import { nameOf } from '@dev/testing/sweep/tour';
+import { TOURS } from '@dev/testing/sweep/tours';
+import RootNavigator from '@app/navigation/RootNavigator';
+
+const texts = textsIn('en');
+
+function navigator() {
+  return screen.UNSAFE_getByType(RootNavigator).props.screens.containerRef
+    .current;
+}
+
+/** Found by what they do, so that one without a role is found too. */
+function controlsOnScreen() {
+  return screen.root.findAll(
+    view =>
+      typeof view.type === 'string' &&
+      Boolean(
+        view.props.onClick ?? view.props.onPress ?? view.props.onChangeText,
+      ) &&
+      !isHiddenFromAccessibility(view),
+  );
+}
+
+function describeControl({ type, props }) {
+  return {
+    role:
+      type === 'TextInput' ? 'field' : (props.role ?? props.accessibilityRole),
+    label: props['aria-label'] ?? props.accessibilityLabel,
+  };
+}
+
+async function controlsAlong(tour) {
+  const phone = newPhone({
+    reading: 'always',
+    server: ({ url }) => answerTo(url),
+  });
+  await launch(phone);
+  const controls = [];
+  for (const stop of tour) {
+    await stop.reach(jestTourist(phone));
+    expect(screen.getAllByText(texts.text(stop.shows))[0]).toBeOnTheScreen();
+    expect(navigator().getCurrentRoute().name).toBe(stop.screen);
+    expect(controlsOnScreen()).not.toHaveLength(0);
+    for (const control of controlsOnScreen())
+      controls.push({ at: nameOf(stop), ...describeControl(control) });
+  }
+  return controls;
+}
+
+test.each(Object.entries(TOURS))(
+  'every control has a role and a label: %s',
+  async (_name, tour) => {
+    const controls = await controlsAlong(tour);
+
+    expect(controls.filter(({ role, label }) => !role || !label)).toEqual([]);
+  },
+);
+
+test('the tours leave no screen out', async () => {
+  await openApp();
+  const stack = navigator().getRootState();
+  const [tabs] = stack.routes;
+  const screens = [...stack.routeNames, ...tabs.state.routeNames];
+
+  const toured = Object.values(TOURS)
+    .flat()
+    .map(stop => stop.screen);
+
+  expect(screens.filter(name => !toured.includes(name))).toEqual([tabs.name]);
+});

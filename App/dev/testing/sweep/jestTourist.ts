@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { TEST_ORIGIN, type TestPhone } from '@dev/standIns/createTestPhone';
+
+import { happen, hold, wait } from '../driveApp';
+import { labelled, textsIn } from './texts';
+import type { Tourist } from './tour';
+
+const texts = textsIn('en');
+const STEADY_PRESS_MS = 1000;
+
+async function pressLabelled(label: RegExp) {
+  await wait(STEADY_PRESS_MS);
+  await happen(() => fireEvent.press(screen.getByLabelText(label)));
+}
+
+export function jestTourist(phone: TestPhone): Tourist {
+  return {
+    origin: TEST_ORIGIN,
+    press: key => pressLabelled(texts.label(key)),
+    open: name => pressLabelled(labelled(name)),
+    type: (key, text) =>
+      happen(() =>
+        fireEvent.changeText(screen.getByLabelText(texts.label(key)), text),
+      ),
+    hold: tag => hold(phone, tag),
+    speak: () => happen(() => phone.speakIntoMicrophone('Lentil soup')),
+    set: switches => happen(() => phone.set(switches)),
+    pickNext: phone.pickNext,
+  };
+}

@@ -1,0 +1,177 @@
+import { MEMOS, PLAIN_TOKEN } from './library';
+import {
+  holdLink,
+  inTurn,
+  open,
+  press,
+  restore,
+  set,
+  skipOnboarding,
+  type,
+} from './steps';
+import type { Stop } from './tour';
+
+const RESTORED: Stop = {
+  screen: 'Restore',
+  state: 'done',
+  shows: 'restore.done',
+  reach: inTurn(press('restore.offer'), restore()),
+};
+
+const goHome = inTurn(press('common.back'), skipOnboarding);
+
+export const BROWSING: Stop[] = [
+  RESTORED,
+  { screen: 'Home', state: 'memos', shows: 'find.title', reach: goHome },
+  {
+    screen: 'MemoDetail',
+    state: 'locked and out of date',
+    shows: 'memo.locked',
+    reach: open(MEMOS.locked.title),
+  },
+  {
+    screen: 'Find',
+    state: 'all',
+    shows: 'find.allLabels',
+    reach: press('common.backTo', 'find.title'),
+  },
+  {
+    screen: 'Find',
+    state: 'nothing found',
+    shows: 'find.nothing',
+    reach: type('find.field', 'zebra'),
+  },
+  {
+    screen: 'MemoDetail',
+    state: 'received',
+    shows: 'memo.received',
+    reach: inTurn(
+      type('find.field', MEMOS.received.title),
+      open(MEMOS.received.title),
+    ),
+  },
+  {
+    screen: 'Find',
+    state: 'one label',
+    shows: 'nearby.title',
+    reach: inTurn(
+      press('common.back'),
+      type('find.field', ''),
+      open(MEMOS.typed.label),
+    ),
+  },
+  {
+    screen: 'MemoDetail',
+    state: 'typed',
+    shows: 'memo.editText',
+    reach: open(MEMOS.typed.title),
+  },
+  {
+    screen: 'Share',
+    state: 'typed',
+    shows: 'share.fileFootnote',
+    reach: press('share.title'),
+  },
+];
+
+export const EDITING: Stop[] = [
+  RESTORED,
+  {
+    screen: 'MemoDetail',
+    state: 'playing',
+    shows: 'player.pause',
+    reach: inTurn(goHome, holdLink(`/m/${PLAIN_TOKEN}`)),
+  },
+  {
+    screen: 'EditMemo',
+    state: 'filled in',
+    shows: 'common.save',
+    reach: press('memo.editTitle'),
+  },
+  {
+    screen: 'UseBy',
+    state: 'no date',
+    shows: 'useBy.none',
+    reach: press('common.cancel', 'useBy.title'),
+  },
+  {
+    screen: 'UseBy',
+    state: 'date set',
+    shows: 'useBy.remove',
+    reach: press('useBy.in.threeDays'),
+  },
+  {
+    screen: 'Home',
+    state: 'just deleted',
+    shows: 'deleted.undo',
+    reach: press('common.save', 'memo.delete'),
+  },
+  {
+    screen: 'TagNotice',
+    state: 'deleted memo',
+    shows: 'notice.deletedMemo.title',
+    reach: holdLink(`/m/${PLAIN_TOKEN}`),
+  },
+  {
+    screen: 'RecentlyDeleted',
+    state: 'one memo',
+    shows: 'deleted.eraseAll',
+    reach: press('common.backTo', 'tabs.Settings', 'deleted.title'),
+  },
+  {
+    screen: 'Backup',
+    state: 'made',
+    shows: 'backup.lastMade',
+    reach: press('common.backTo', 'backup.title', 'backup.start'),
+  },
+];
+
+export const SHARING: Stop[] = [
+  RESTORED,
+  {
+    screen: 'Share',
+    state: 'not shared',
+    shows: 'share.onlineDetail',
+    reach: inTurn(goHome, open(MEMOS.plain.title), press('share.title')),
+  },
+  {
+    screen: 'Share',
+    state: 'offline',
+    shows: 'share.waitsForNetwork',
+    reach: inTurn(set({ offline: true }), press('share.online')),
+  },
+  {
+    screen: 'ScanSheet',
+    state: 'sharing',
+    shows: 'hold.share',
+    reach: set({ offline: false }),
+  },
+  {
+    screen: 'Share',
+    state: 'shared',
+    shows: 'share.sendLink',
+    reach: press('hold.cancel'),
+  },
+  {
+    screen: 'SendNearby',
+    state: 'one chosen',
+    shows: 'nearby.explanation',
+    reach: press('nearby.title'),
+  },
+  {
+    screen: 'MemoDetail',
+    state: 'shared',
+    shows: 'memo.shared',
+    reach: press('common.back', 'common.back'),
+  },
+  {
+    screen: 'Share',
+    state: 'locked',
+    shows: 'share.lockedTag',
+    reach: inTurn(
+      press('common.backTo'),
+      open(MEMOS.locked.title),
+      press('share.title'),
+    ),
+  },
+];

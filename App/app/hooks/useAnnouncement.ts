@@ -1,11 +1,14 @@
-import { useEffect } from 'react';
+import { useCallback } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
 
 import useTools from './useTools';
 
-/** Announces a status when it appears or changes. */
+/** Announces a status when it appears or changes, unless its screen is covered. */
 export default function useAnnouncement(message: string | null): void {
   const { speaker } = useTools();
-  useEffect(() => {
-    if (message) speaker.announce(message);
-  }, [message, speaker]);
+  useFocusEffect(
+    useCallback(() => {
+      if (message) speaker.announce(message);
+    }, [message, speaker]),
+  );
 }

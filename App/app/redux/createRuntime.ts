@@ -30,9 +30,12 @@ function pauseInBackground(
   _store: AppStore,
   { lifecycle, speaker }: Tools,
 ): Unsubscribe {
-  return lifecycle.onChange(
-    presence => presence === 'background' && speaker.pause(),
-  );
+  return lifecycle.onChange(presence => {
+    if (presence !== 'background') return;
+    // Stopping also keeps an answer that is still on its way from sounding.
+    if (speaker.getSound()) speaker.pause();
+    else speaker.stop();
+  });
 }
 
 const BACKGROUND_WORK = [

@@ -9,6 +9,7 @@ type Options = {
   storage: StorageService;
   /** Names the fields to keep, and gives each its value at launch. */
   schema: z.ZodObject;
+  /** Left out where the user would lose nothing of their own. */
   onWriteFailure?: () => void;
 };
 
@@ -38,7 +39,7 @@ function storageForSlice(storage: StorageService): Storage {
 
 export default function persisted<State>(
   reducer: Reducer<State>,
-  { key, storage, schema, onWriteFailure }: Options,
+  { key, storage, schema, onWriteFailure = () => {} }: Options,
 ): Reducer<State> {
   return persistReducer(
     {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { selectCountInNoBackup } from '@app/features/backup/slice';
@@ -25,7 +24,6 @@ function Reminders(): ReactElement {
   const { t, i18n } = useTranslation();
   const { screens } = useTools();
   const action = useAction();
-  const isFocused = useIsFocused();
   const drafts = useAppSelector(selectUnsavedDrafts);
   const deleted = useAppSelector(selectLastDeleted);
   const inNoBackup = useAppSelector(selectCountInNoBackup);
@@ -36,7 +34,7 @@ function Reminders(): ReactElement {
       : null;
 
   useAnnouncement(unreadable);
-  useAnnouncement(isFocused && drafts.length > 0 ? t('home.draftWaits') : null);
+  useAnnouncement(drafts.length > 0 ? t('home.draftWaits') : null);
 
   return (
     <>

@@ -156,6 +156,15 @@ describe('a slow server', () => {
     expect(phone.output).toContain('Announced: Loading…');
   });
 
+  test('a late answer does not speak once the app is in the background', async () => {
+    const { phone, answer } = await awaitPlace();
+    await happen(() => phone.setPresence('background'));
+
+    await happen(answer);
+
+    expect(heard(phone)).toEqual([]);
+  });
+
   test('a late answer does not speak over a newer scan', async () => {
     const { phone, answer } = await awaitPlace();
     await hold(phone, textTag('Spare keys'));

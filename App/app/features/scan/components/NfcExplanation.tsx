@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Notice from '@app/components/Notice';
@@ -15,7 +14,7 @@ function NfcExplanation({ availability }: Props): ReactElement {
   const { nfc } = useTools();
   const action = useAction();
   const explanation = t(`failures.${availability}`);
-  useAnnouncement(useIsFocused() ? explanation : null);
+  useAnnouncement(explanation);
 
   return (
     <>

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
@@ -20,14 +19,13 @@ type Props = { memo: Memo; run: Action['run'] };
 /** Where what others hear differs from the memo, and what to do about it. */
 function SharingNotices({ memo, run }: Props): ReactElement {
   const { t } = useTranslation();
-  const isFocused = useIsFocused();
   const status = useShareStatus(memo);
   const oldCopies = memo.nearby === 'outdated' ? t('nearby.outdated') : null;
   const tagLacksLink =
     memo.shareId !== null && memo.tagShareId !== memo.shareId && !memo.locked;
 
-  useAnnouncement(isFocused ? status : null);
-  useAnnouncement(isFocused ? oldCopies : null);
+  useAnnouncement(status);
+  useAnnouncement(oldCopies);
 
   return (
     <>

@@ -4,7 +4,7 @@ import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
 
 import { blankTag } from '@dev/standIns/tags';
 import { backupOf, openAppWith, tagOf } from '@dev/testing/backup';
-import { hold, press } from '@dev/testing/driveApp';
+import { happen, hold, press } from '@dev/testing/driveApp';
 import { heard, openApp, scan } from '@dev/testing/journeys';
 
 const memo = sampleMemo(1, { title: 'Eye drops' });
@@ -121,4 +121,15 @@ describe('a purchase goes on', () => {
 
     expect(phone.output).toContain('Announced: The memo is on its new tag.');
   });
+});
+
+test('a memo touched while the plan is being checked is not covered by Record', async () => {
+  const phone = await openAppWith(backupOf([memo]), { reading: 'always' });
+
+  await happen(() => {
+    phone.hold(blankTag());
+    phone.hold(tagOf(memo));
+  });
+
+  expect(heading('Eye drops')).toBeOnTheScreen();
 });

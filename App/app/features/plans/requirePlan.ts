@@ -1,5 +1,6 @@
 import { isActive } from '@tapeko/data/entitlement';
 
+import { selectScanCount } from '@app/features/tags/slice';
 import { countUsage } from '@app/features/usage/slice';
 import type { AppThunk } from '@app/hooks/store';
 
@@ -14,18 +15,27 @@ export function checkPlan(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Shows the Paywall if needed, and resolves whether the action may go on. */
-export function requirePlan(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { screens, speaker }) => {
-    if (await dispatch(checkPlan())) return true;
-
-    speaker.stop();
-    const isCurrent = speaker.reserve();
+function offerPlans(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { screens }) => {
     dispatch(countUsage('paywall_shown'));
     screens.close('Paywall');
     screens.open('Paywall');
     await screens.whenClosed('Paywall');
-    // A tag scanned over the Paywall replaces the action that opened it.
-    return (await dispatch(checkPlan())) && isCurrent();
+    return dispatch(checkPlan());
+  };
+}
+
+/**
+ * Shows the Paywall if needed, and resolves whether the action may go on. A tag
+ * scanned meanwhile takes the action's place.
+ */
+export function requirePlan(): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { speaker }) => {
+    const scans = selectScanCount(getState());
+    const isWanted = (): boolean => selectScanCount(getState()) === scans;
+
+    speaker.stop();
+    if (await dispatch(checkPlan())) return isWanted();
+    return isWanted() && (await dispatch(offerPlans())) && isWanted();
   };
 }

@@ -21,6 +21,7 @@ import {
   type Sighting,
   sightingOfTag,
 } from '@app/features/tags/sighting';
+import { scanOpened } from '@app/features/tags/slice';
 import type { AppThunk } from '@app/hooks/store';
 import { describeError } from '@app/i18n/failure';
 
@@ -55,6 +56,7 @@ function openSighting({ content, tag }: Sighting): AppThunk {
   return async (dispatch, getState, { build, i18n, speaker }) => {
     speaker.silence();
     speaker.cue('found');
+    dispatch(scanOpened());
     const isCurrent = speaker.reserve();
     try {
       if (selectLibraryStatus(getState()) !== 'loaded')

@@ -5,7 +5,11 @@ import type { NfcAvailability } from '@app/services/nfc';
 /** `held` stands for the tag's content. */
 export type Touch = { uid: string | null; held: string; at: number };
 
-type TagsState = { availability: NfcAvailability; lastTouch: Touch | null };
+type TagsState = {
+  availability: NfcAvailability;
+  lastTouch: Touch | null;
+  scanCount: number;
+};
 
 declare module '@app/hooks/store' {
   interface AppState {
@@ -13,7 +17,11 @@ declare module '@app/hooks/store' {
   }
 }
 
-const initialState: TagsState = { availability: 'on', lastTouch: null };
+const initialState: TagsState = {
+  availability: 'on',
+  lastTouch: null,
+  scanCount: 0,
+};
 
 export const tagsSlice = createSlice({
   name: 'tags',
@@ -22,15 +30,21 @@ export const tagsSlice = createSlice({
     availabilityChanged(state, { payload }: PayloadAction<NfcAvailability>) {
       state.availability = payload;
     },
+    scanOpened(state) {
+      state.scanCount += 1;
+    },
     tagTouched(state, { payload }: PayloadAction<Touch>) {
       state.lastTouch = payload;
     },
   },
   selectors: {
     selectNfcAvailability: state => state.availability,
+    selectScanCount: state => state.scanCount,
     selectLastTouch: state => state.lastTouch,
   },
 });
 
-export const { availabilityChanged, tagTouched } = tagsSlice.actions;
-export const { selectNfcAvailability, selectLastTouch } = tagsSlice.selectors;
+export const { availabilityChanged, scanOpened, tagTouched } =
+  tagsSlice.actions;
+export const { selectNfcAvailability, selectLastTouch, selectScanCount } =
+  tagsSlice.selectors;

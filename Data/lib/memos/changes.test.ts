@@ -169,3 +169,11 @@ describe('catching up with the tag', () => {
     ).toBe(memo);
   });
 });
+
+test('a new use-by date outdates the copies sent nearby', () => {
+  const memo = sampleMemo(1, { nearby: 'sent' });
+
+  expect(withDetails(memo, { useBy: '2027-02-01' }, NOW).nearby).toBe(
+    'outdated',
+  );
+});

@@ -30,6 +30,12 @@ export function withShareEnded(memo: Memo): Memo {
   };
 }
 
+/** Copies sent nearby go on answering a tag as long as it holds the token. */
+function withCopiesOutdated(memo: Memo): Memo {
+  const copiesAnswerTag = memo.nearby !== 'none' && memo.tagShareId === null;
+  return copiesAnswerTag ? { ...memo, nearby: 'outdated' } : memo;
+}
+
 export type MemoDetails = Pick<Memo, 'title' | 'label' | 'useBy'>;
 
 export function withDetails(
@@ -37,7 +43,9 @@ export function withDetails(
   details: Partial<MemoDetails>,
   now: Date,
 ): Memo {
-  const edited = touched({ ...memo, ...details }, now);
+  const changed = touched({ ...memo, ...details }, now);
+  const edited =
+    changed.useBy === memo.useBy ? changed : withCopiesOutdated(changed);
   const shareLacksTitle =
     memo.shareKey !== null &&
     memo.shareUpdate === 'none' &&
@@ -47,13 +55,11 @@ export function withDetails(
 
 /** Replace, and Undo too: the content it displaces becomes `previous`. */
 export function withContent(memo: Memo, content: MemoContent, now: Date): Memo {
-  const copiesAnswerTag = memo.nearby !== 'none' && memo.tagShareId === null;
   const replaced: Memo = {
-    ...touched(memo, now),
+    ...withCopiesOutdated(touched(memo, now)),
     ...contentOf(content),
     previous: hasContent(memo) ? contentOf(memo) : null,
     shareUpdate: memo.shareKey ? 'audio' : 'none',
-    nearby: copiesAnswerTag ? 'outdated' : memo.nearby,
   };
   // Only audio can be shared online.
   return content.audioPath ? replaced : withShareEnded(replaced);

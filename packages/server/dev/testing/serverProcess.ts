@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { TEST_SETTINGS } from '../settings';
 import { Client } from './client';
 
-const PRODUCTION_ENTRY = new URL('../../lib/main.ts', import.meta.url);
+export const PRODUCTION_ENTRY = new URL('../../lib/main.ts', import.meta.url);
 
 export type ServerProcess = {
   api: Client;

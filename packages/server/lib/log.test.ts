@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { shareForm } from '../dev/testing/client';
+import { PILLS } from '../dev/testing/samples';
+import { stallUpload } from '../dev/testing/slowRequests';
 import {
   eventually,
   startInstance,

@@ -13,7 +13,9 @@ export const READER_MODE = {
     NfcAdapter.FLAG_READER_NFC_A |
     NfcAdapter.FLAG_READER_NFC_B |
     NfcAdapter.FLAG_READER_NFC_F |
-    NfcAdapter.FLAG_READER_NFC_V,
+    NfcAdapter.FLAG_READER_NFC_V |
+    // The system's chime would be in a take, and sounds like "done" before a write.
+    NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS,
 };
 
 export default function createAndroidReader(): Reader {

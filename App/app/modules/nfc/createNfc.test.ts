@@ -1,6 +1,7 @@
 import resetAppState from '@dev/libraryDoubles/appState';
 import resetNfcManager, {
   Ndef,
+  NfcAdapter,
   physicalTag,
 } from '@dev/libraryDoubles/nfcManager';
 import { onlyOn } from '@dev/libraryDoubles/platform';
@@ -55,7 +56,7 @@ onlyOn('ios', () => {
 });
 
 onlyOn('android', () => {
-  const readerMode = { isReaderModeEnabled: true, readerModeFlags: 15 };
+  const readerMode = { isReaderModeEnabled: true, readerModeFlags: 0x10f };
 
   beforeEach(() => nfc.start());
 
@@ -69,6 +70,14 @@ onlyOn('android', () => {
       'writable',
       'unsupported',
     ]);
+  });
+
+  test('the system plays no chime of its own for a tag', () => {
+    const { readerModeFlags } = chip.registration;
+
+    expect(
+      readerModeFlags & NfcAdapter.FLAG_READER_NO_PLATFORM_SOUNDS,
+    ).not.toBe(0);
   });
 
   test('a tag that the system hands over before registration is heard too', () => {

@@ -16,7 +16,7 @@ import createIosNfc from './ios';
 
 export { physicalTag } from './chip';
 export { coreNfcError } from './ios';
-export { Ndef } from 'react-native-nfc-manager';
+export { Ndef, NfcAdapter } from 'react-native-nfc-manager';
 
 type NfcDouble = Chip & {
   touch(tag: PhysicalTag): void;

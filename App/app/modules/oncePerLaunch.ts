@@ -1,8 +1,5 @@
 import { AppState, Platform } from 'react-native';
 
-/** A launch mounts the app well within this time of coming to the front. */
-const LAUNCH_WINDOW_MS = 10_000;
-
 /**
  * The system keeps answering with whatever launched the app, so only the first
  * answer counts. On Android JavaScript outlives a closed activity, and the next
@@ -11,20 +8,17 @@ const LAUNCH_WINDOW_MS = 10_000;
 export default function oncePerLaunch<Value>(
   read: () => Promise<Value | null>,
 ): () => Promise<Value | null> {
-  let freshUntil = Infinity;
+  let isTaken = false;
 
   if (Platform.OS === 'android') {
     AppState.addEventListener('change', state => {
-      freshUntil =
-        state === 'background'
-          ? Infinity
-          : Math.min(freshUntil, Date.now() + LAUNCH_WINDOW_MS);
+      if (state === 'background') isTaken = false;
     });
   }
 
   return async () => {
-    const isFresh = Date.now() < freshUntil;
-    freshUntil = 0;
-    return isFresh ? read().catch(() => null) : null;
+    if (isTaken) return null;
+    isTaken = true;
+    return read().catch(() => null);
   };
 }

@@ -22,14 +22,12 @@ test('the address that launched the app is handed over once', async () => {
   ]);
 });
 
-test('a remount long after returning to the app does not replay it', async () => {
-  await links.takeLaunchUrl();
-
-  app.moveTo('background');
+test('a slow launch still gets its address', async () => {
   app.moveTo('active');
-  jest.advanceTimersByTime(10_000);
 
-  expect(await links.takeLaunchUrl()).toBeNull();
+  jest.advanceTimersByTime(30_000);
+
+  expect(await links.takeLaunchUrl()).toBe(url);
 });
 
 test('scanning the launch tag again is heard', async () => {

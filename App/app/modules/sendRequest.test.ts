@@ -57,15 +57,6 @@ test('the platform knows the deadline too, for when timers are halted', () => {
   expect(Xhr.latest.timeout).toBe(8000);
 });
 
-test('a read bypasses the HTTP cache of both platforms', () => {
-  send();
-
-  expect(Xhr.latest.headers).toEqual({
-    'Cache-Control': 'no-cache, no-store',
-    'If-None-Match': '"never"',
-  });
-});
-
 test('an upload leaves its content type to the platform', () => {
   send({
     method: 'POST',

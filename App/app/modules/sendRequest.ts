@@ -1,14 +1,5 @@
 import type { HttpRequest, HttpResponse } from '@app/services/network';
 
-/**
- * Android's HTTP cache obeys the first header. On iOS, React Native skips the
- * cache only for a conditional request, so the second names a tag nobody has.
- */
-const SKIP_CACHE = {
-  'Cache-Control': 'no-cache, no-store',
-  'If-None-Match': '"never"',
-};
-
 export default function sendRequest({
   method,
   url,
@@ -20,9 +11,7 @@ export default function sendRequest({
   return new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     request.open(method, url);
-    const allHeaders =
-      method === 'GET' ? { ...SKIP_CACHE, ...headers } : headers;
-    for (const [name, value] of Object.entries(allHeaders)) {
+    for (const [name, value] of Object.entries(headers)) {
       request.setRequestHeader(name, value);
     }
 

@@ -1,11 +1,24 @@
+// The whole app on its real adapters, with doubles for the libraries beneath them.
 import '@dev/libraryDoubles/documentPicker';
 import '@dev/libraryDoubles/netInfo';
-import '@dev/libraryDoubles/nfcManager';
 
+import { AccessibilityInfo, Linking } from 'react-native';
+import { screen } from '@testing-library/react-native';
+
+import resetAppState from '@dev/libraryDoubles/appState';
 import { sqlite } from '@dev/libraryDoubles/asyncStorage';
 import disk from '@dev/libraryDoubles/fs';
+import resetNfcManager, {
+  Ndef,
+  physicalTag,
+} from '@dev/libraryDoubles/nfcManager';
+import { sounds } from '@dev/libraryDoubles/nitroSound';
 import { onlyOn } from '@dev/libraryDoubles/platform';
 import resetTts from '@dev/libraryDoubles/tts';
+import Xhr from '@dev/libraryDoubles/xmlHttpRequest';
+import { happen, launch, press, wait } from '@dev/testing/driveApp';
+import { finishOnboarding, goHome } from '@dev/testing/journeys';
+import createOrderEntitlements from '@app/features/plans/orderEntitlements';
 
 import createPhoneServices from './createPhoneServices';
 
@@ -19,52 +32,140 @@ jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),
 );
 jest.mock('react-native-localize', () => ({ getLocales: () => [] }));
-jest.mock('@sayem314/react-native-keep-awake', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake() {},
+  deactivateKeepAwake() {},
+}));
 jest.mock('@sentry/react-native', () => ({}));
-jest.mock('react-native-haptic-feedback', () => ({}));
-jest.mock('react-native-sensitive-info', () => ({}));
+jest.mock('react-native-haptic-feedback', () => ({ trigger() {} }));
+jest.mock('react-native-sensitive-info', () => ({
+  getItem: async () => ({ value: 'device-token' }),
+}));
 jest.mock('react-native-share', () => ({}));
 
-const build = {
+const SETTINGS = {
   linkOrigin: 'https://tapeko.example',
   serverUrl: 'https://api.tapeko.example',
   version: '1.2.3',
+  sentryDsn: '',
 };
-const launch = () => createPhoneServices({ ...build, sentryDsn: '' });
+let app, chip, engine;
 
-beforeEach(() => {
-  jest.useFakeTimers();
+const openMicrophone = () => sounds.find(sound => sound.recording);
+const played = () => sounds.flatMap(sound => sound.played);
+const playedMemos = () => played().filter(path => path.endsWith('.m4a'));
+
+function openApp() {
+  const phone = createPhoneServices(SETTINGS);
+  return launch({
+    services: { ...phone, entitlements: createOrderEntitlements(phone) },
+  });
+}
+
+async function touch(tag) {
+  // An iPhone pauses between two sheets.
+  await wait(1000);
+  await happen(() => chip.touch(tag));
+}
+
+async function scan(tag) {
+  await press('Scan tag');
+  await touch(tag);
+}
+
+/** Resolves the path of the take. */
+async function startRecordingFor(tag) {
+  await scan(tag);
+  await press('Record');
+  // The microphone opens once the cues are over.
+  await wait(3000);
+  await happen(() => openMicrophone().tick(2000));
+  return openMicrophone().recording.path;
+}
+
+async function labelTag() {
+  const tag = physicalTag();
+  const take = await startRecordingFor(tag);
+  await press('Stop');
+  await press('Save');
+  await touch(tag);
+  await goHome();
+  return { tag, take };
+}
+
+/** Android reports the tag as well as its link. */
+async function launchBy(tag) {
+  screen.unmount();
+  chip.launchTag = tag;
+  Linking.getInitialURL.mockResolvedValueOnce(
+    Ndef.uri.decodePayload(tag.records[0].payload),
+  );
+  await openApp();
+}
+
+beforeEach(async () => {
   sqlite.reset();
   disk.reset();
+  disk.put('/Tapeko.app/cue_started.wav', 'bundled');
+  sounds.length = 0;
+  app = resetAppState();
+  chip = resetNfcManager();
+  engine = resetTts();
+  globalThis.XMLHttpRequest = Xhr;
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+  await openApp();
+  await finishOnboarding();
 });
 
-test('the app gets its build settings', () => {
-  expect(launch().build).toEqual(build);
+test('a labelled tag plays its recording', async () => {
+  const { tag, take } = await labelTag();
+
+  await scan(tag);
+
+  expect(playedMemos()).toEqual([take]);
 });
 
-test('speech knows when the recorder has the microphone', async () => {
-  const engine = resetTts();
-  engine.unlisted = ['en'];
-  const { recorder, speech } = launch();
+test('a tag that launches the app plays once', async () => {
+  const { tag, take } = await labelTag();
 
-  await recorder.start('/documents/take.m4a');
-  await speech.speak('Hello', { lang: 'en', rate: 1 });
+  await launchBy(tag);
 
-  expect(engine.spoken).toEqual([]);
+  expect(playedMemos()).toEqual([take]);
 });
 
-test('the cache is in no backup', async () => {
-  await launch().cache.set({ place: 'Hall 1' });
+test('a text tag is spoken in its own language', async () => {
+  engine.voices = [{ language: 'en-US' }, { language: 'de-DE' }];
 
-  expect(disk.filePaths()).toEqual([]);
+  await scan(physicalTag({ records: [Ndef.textRecord('Schlüssel', 'de')] }));
+
+  expect(engine.spoken).toMatchObject([
+    { text: 'Schlüssel', language: 'de-DE' },
+  ]);
+});
+
+test('leaving the app ends a take and keeps it', async () => {
+  await startRecordingFor(physicalTag());
+
+  await happen(() => app.moveTo('background'));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });
 
 onlyOn('ios', () => {
-  test('storage comes back with an iPhone’s backup', async () => {
-    await launch().storage.set({ memo: 'pills' });
-
+  test('a tag plays on an iPhone restored from its backup, which lacks the database', async () => {
+    const { tag, take } = await labelTag();
     sqlite.reset();
 
-    expect(await launch().storage.get('memo')).toBe('pills');
+    await launchBy(tag);
+
+    expect(playedMemos()).toEqual([take]);
+  });
+
+  test('the cache is not in an iPhone’s backup', async () => {
+    const before = disk.filePaths();
+
+    await createPhoneServices(SETTINGS).cache.set({ place: 'Hall 1' });
+
+    expect(disk.filePaths()).toEqual(before);
   });
 });

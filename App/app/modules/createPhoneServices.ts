@@ -32,7 +32,6 @@ export default function createPhoneServices({
   sentryDsn,
   ...build
 }: PhoneSettings): Omit<Services, 'entitlements'> {
-  const { isRecording, ...recorder } = createRecorder();
   // The names are those of database files on users' phones.
   const database = createStorage('storage');
   const cache = createStorage('cache');
@@ -42,7 +41,7 @@ export default function createPhoneServices({
     alerts,
     cache,
     crashReports: createCrashReports(sentryDsn, build.version),
-    cueSounds: createCueSounds(isRecording),
+    cueSounds: createCueSounds(),
     documents,
     files,
     haptics,
@@ -54,11 +53,11 @@ export default function createPhoneServices({
     network: createNetwork(),
     nfc: createNfc(),
     player: createPlayer(),
-    recorder,
+    recorder: createRecorder(),
     screenReader: createScreenReader(),
     secrets,
     shareSheet,
-    speech: createSpeech(locale, isRecording),
+    speech: createSpeech(locale),
     storage: Platform.OS === 'ios' ? withFileMirror(database, files) : database,
     zip,
   };

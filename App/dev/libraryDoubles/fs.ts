@@ -47,7 +47,7 @@ NativeModules.RNFSManager = {
   removeListeners() {},
   exists: async (path: string) => exists(path),
   stat: async (path: string) => ({ size: read(path).length }),
-  getFSInfo: async () => ({ freeSpace: 5000, totalSpace: 9000 }),
+  getFSInfo: async () => ({ freeSpace: 5e9, totalSpace: 9e9 }),
   readFile: async (path: string) => read(asStream(path)).toString('base64'),
   writeFile: async (path: string, base64: string) =>
     write(asStream(path), Buffer.from(base64, 'base64')),

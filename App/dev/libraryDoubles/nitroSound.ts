@@ -125,8 +125,11 @@ class SoundDouble {
 }
 
 export let latestSound: SoundDouble;
+/** Every instance so far. A test may empty it. */
+export const sounds: SoundDouble[] = [];
 
 export function createSound(): SoundDouble {
   latestSound = new SoundDouble();
+  sounds.push(latestSound);
   return latestSound;
 }

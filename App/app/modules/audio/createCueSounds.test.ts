@@ -9,14 +9,13 @@ jest.mock('react-native-nitro-sound', () =>
   jest.requireActual('@dev/libraryDoubles/nitroSound'),
 );
 
-let cues, isRecording;
+let cues;
 
 beforeEach(() => {
   jest.useFakeTimers();
   disk.reset();
   disk.put('/Tapeko.app/cue_started.wav', 'bundled');
-  isRecording = false;
-  cues = createCueSounds(() => isRecording);
+  cues = createCueSounds();
 });
 
 async function play() {
@@ -48,14 +47,6 @@ test('a cue that cannot be played does not reject', async () => {
   jest.spyOn(sound, 'startPlayer').mockRejectedValue(new Error('In a call'));
 
   expect((await play()).state).toBe('resolved');
-});
-
-test('no cue sounds while the microphone is open', async () => {
-  isRecording = true;
-
-  await play();
-
-  expect(sound.played).toEqual([]);
 });
 
 onlyOn('ios', () => {

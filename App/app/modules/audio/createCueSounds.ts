@@ -10,9 +10,7 @@ import { waitAtMost } from '../waiting';
 /** A failure during playback never reaches JavaScript. */
 const END_DEADLINE_MS = 1500;
 
-export default function createCueSounds(
-  isRecording: () => boolean,
-): CueSoundService {
+export default function createCueSounds(): CueSoundService {
   const sound = createSound();
   const inOrder = pLimit(1);
   const copied = new Set<Cue>();
@@ -30,9 +28,6 @@ export default function createCueSounds(
 
   async function play(cue: Cue): Promise<void> {
     const path = await pathOf(cue);
-    // It would be in the take, and on iOS any playback cuts the microphone off.
-    if (isRecording()) return;
-
     // No progress listener: with one, iOS reports the end early.
     const ended = new Promise(resolve => sound.addPlaybackEndListener(resolve));
     await sound.startPlayer(path);

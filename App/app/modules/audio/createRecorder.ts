@@ -1,4 +1,4 @@
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import {
   type AudioSet,
   createSound,
@@ -23,12 +23,7 @@ const TICK_SECONDS = 0.1;
 const STALL_MS = 3000;
 const QUIET_ROOM_DB = -60;
 
-type Take = { path: string; elapsedMs: number; isInterrupted: boolean };
-
-type Recorder = RecorderService & {
-  /** True from the call to `start` until `stop` has closed the file. */
-  isRecording: () => boolean;
-};
+type Take = { path: string; elapsedMs: number };
 
 function levelOf(decibels = QUIET_ROOM_DB): number {
   // iOS release builds can report numbers that are none.
@@ -36,7 +31,7 @@ function levelOf(decibels = QUIET_ROOM_DB): number {
   return Math.min(1, Math.max(0, 1 - decibels / QUIET_ROOM_DB));
 }
 
-export default function createRecorder(): Recorder {
+export default function createRecorder(): RecorderService {
   const sound = createSound();
   const ticks = createEmitter<RecorderTick>();
   const interruptions = createEmitter();
@@ -44,15 +39,9 @@ export default function createRecorder(): Recorder {
   let take: Take | null = null;
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function interrupt(): void {
-    if (!take || take.isInterrupted) return;
-    take.isInterrupted = true;
-    interruptions.emit();
-  }
-
   function expectNextTick(): void {
     clearTimeout(stallTimer);
-    stallTimer = setTimeout(interrupt, STALL_MS);
+    stallTimer = setTimeout(interruptions.emit, STALL_MS);
   }
 
   function handleTick({
@@ -63,8 +52,6 @@ export default function createRecorder(): Recorder {
     take.elapsedMs = Math.round(currentPosition);
     expectNextTick();
     ticks.emit({ elapsedMs: take.elapsedMs, level: levelOf(currentMetering) });
-    // The user can leave while the microphone is still opening.
-    if (AppState.currentState === 'background') interrupt();
   }
 
   async function start(path: string): Promise<void> {
@@ -73,7 +60,7 @@ export default function createRecorder(): Recorder {
     const format = Platform.OS === 'ios' ? undefined : MONO_64_KBPS;
     sound.setSubscriptionDuration(TICK_SECONDS);
     await sound.startRecorder(path, format, true);
-    take = { path, elapsedMs: 0, isInterrupted: false };
+    take = { path, elapsedMs: 0 };
     sound.addRecordBackListener(handleTick);
     expectNextTick();
   }
@@ -97,18 +84,11 @@ export default function createRecorder(): Recorder {
     return (await measureRecording(path)) ?? elapsedMs;
   }
 
-  // Away from the front, iOS stops recording and Android records silence.
-  AppState.addEventListener('change', state => {
-    if (state !== 'active') interrupt();
-  });
-
   return {
     start: path => inOrder(start, path),
     stop: () => inOrder(stop),
     measure: measureRecording,
     onTick: ticks.subscribe,
     onInterruption: interruptions.subscribe,
-    isRecording: () =>
-      take !== null || inOrder.activeCount + inOrder.pendingCount > 0,
   };
 }

@@ -8,17 +8,13 @@ import createSpeech from './createSpeech';
 
 const sentence = `${'a'.repeat(2500)}.`;
 const longText = `${sentence} ${sentence}`;
-let engine, speech, isRecording;
+let engine, speech;
 
 beforeEach(() => {
   jest.useFakeTimers();
   engine = resetTts();
   engine.voices = ['de-DE', 'fr-FR', 'nl-NL'].map(language => ({ language }));
-  isRecording = false;
-  speech = createSpeech(
-    { preferredLanguages: () => ['nl-NL'] },
-    () => isRecording,
-  );
+  speech = createSpeech({ preferredLanguages: () => ['nl-NL'] });
 });
 
 afterEach(async () => {
@@ -86,14 +82,6 @@ test('an engine that never reports the end does not hang the reading', async () 
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(reading.state).toBe('resolved');
-});
-
-test('nothing is said while the microphone is open', async () => {
-  isRecording = true;
-
-  await speak('Hallo');
-
-  expect(engine.spoken).toEqual([]);
 });
 
 test.each([

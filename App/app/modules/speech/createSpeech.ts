@@ -16,10 +16,7 @@ function engineRate(rate: number): number {
   return rate <= 1 ? rate / 2 : 0.5 + (rate - 1) / 6;
 }
 
-export default function createSpeech(
-  locale: LocaleService,
-  isRecording: () => boolean,
-): SpeechService {
+export default function createSpeech(locale: LocaleService): SpeechService {
   // The engine has one current language, and looking for a voice changes it.
   const inOrder = pLimit(1);
   let reading: Turn | undefined;
@@ -48,8 +45,7 @@ export default function createSpeech(
     // The queue is held until the engine has the text, not while it speaks.
     await inOrder(async () => {
       await Tts.setDefaultLanguage(language);
-      // It would be in the take, and on iOS speech cuts the microphone off.
-      if (!turn.isOver && !isRecording()) said = utter(part, turn);
+      if (!turn.isOver) said = utter(part, turn);
     });
     await said;
   }

@@ -26,8 +26,8 @@ export type FileService = {
   audioUploadPart(path: string): Promise<UploadPart>;
 };
 
-/** `size` is the archive's own claim about the unpacked entry. */
-export type ZipEntry = { path: string; size: number; isFolder: boolean };
+/** `path` is where `unpack` puts the entry. `size` is the archive's own claim. */
+export type ZipEntry = { path: string; size: number };
 
 /** `fraction` runs from 0 to 1. */
 export type OnProgress = (fraction: number) => void;
@@ -37,11 +37,10 @@ export type ZipService = {
   pack(folder: string, zipPath: string, onProgress: OnProgress): Promise<void>;
   /** Rejects if the file is no readable zip. */
   list(zipPath: string): Promise<ZipEntry[]>;
-  /** Unpacks the named entries. Rejects on damage, leaving partial output. */
+  /** Unpacks everything into a new folder. Rejects on damage, leaving a part. */
   unpack(
     zipPath: string,
     folder: string,
-    entries: string[],
     onProgress: OnProgress,
   ): Promise<void>;
 };

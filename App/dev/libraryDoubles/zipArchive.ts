@@ -40,18 +40,11 @@ NativeModules.RNZipArchive = {
     return Object.entries(open(zipPath)).map(([path, text]) => ({
       path,
       size: text.length,
-      isDirectory: path.endsWith('/'),
     }));
   },
-  async unzip(
-    zipPath: string,
-    folder: string,
-    _charset: string,
-    entries: string[] | null,
-  ) {
+  async unzip(zipPath: string, folder: string) {
     for (const [path, text] of Object.entries(open(zipPath))) {
-      if (!entries || entries.includes(path))
-        disk.put(`${folder}/${path}`, text);
+      disk.put(`${folder}/${isIos ? path : path.replaceAll('\\', '/')}`, text);
     }
   },
 };

@@ -18,23 +18,17 @@ test("a zip lists the folder's files from its root, with their sizes", async () 
   const { zip } = (await phoneWithZip()).services;
 
   expect(await zip.list('/cache/backup.zip')).toEqual([
-    { path: 'audio/soup.m4a', size: 11, isFolder: false },
-    { path: 'memos.json', size: 2, isFolder: false },
+    { path: 'audio/soup.m4a', size: 11 },
+    { path: 'memos.json', size: 2 },
   ]);
 });
 
-test('only the named entries are unpacked', async () => {
+test('a zip unpacks into the folders it was packed from', async () => {
   const { files, zip } = (await phoneWithZip()).services;
 
-  await zip.unpack(
-    '/cache/backup.zip',
-    '/cache/out',
-    ['audio/soup.m4a'],
-    ignoreProgress,
-  );
+  await zip.unpack('/cache/backup.zip', '/cache/out', ignoreProgress);
 
   expect(await files.readText('/cache/out/audio/soup.m4a')).toBe('Lentil soup');
-  expect(await files.exists('/cache/out/memos.json')).toBe(false);
 });
 
 test('a zip with one changed byte is refused', async () => {
@@ -47,7 +41,6 @@ test('a zip with one changed byte is refused', async () => {
   const unpacking = phone.services.zip.unpack(
     '/cache/backup.zip',
     '/cache/out',
-    ['dose.m4a'],
     ignoreProgress,
   );
 

@@ -27,20 +27,17 @@ export function createZip(disk: Disk): ZipService {
       // The library lists an archive by offering each entry to a filter.
       unzipSync(await disk.read(zipPath), {
         filter({ name: path, originalSize: size }) {
-          entries.push({ path, size, isFolder: path.endsWith('/') });
+          entries.push({ path, size });
           return false;
         },
       });
       return entries;
     },
 
-    async unpack(zipPath, folder, entries, onProgress) {
-      const wanted = new Set(entries);
+    async unpack(zipPath, folder, onProgress) {
       const zip = await disk.read(zipPath);
       const files = Object.entries(
-        unzipSync(zip, {
-          filter: ({ name }) => wanted.has(name) && !name.endsWith('/'),
-        }),
+        unzipSync(zip, { filter: ({ name }) => !name.endsWith('/') }),
       );
       const checksums = listedChecksums(zip);
       for (const [index, [path, bytes]] of files.entries()) {

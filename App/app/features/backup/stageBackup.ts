@@ -28,42 +28,26 @@ export default async function stageBackup(
   folder: string,
   onProgress: OnProgress,
 ): Promise<StagedBackup> {
-  async function unpack(
-    wanted: ZippedFile[],
-    to: string,
-    report: OnProgress,
-  ): Promise<void> {
-    if (wanted.length === 0) return;
-    if (unpackedBytes(wanted) + SPARE_BYTES > (await files.freeBytes()))
-      throw new BackupError('backupTooLarge');
-
-    await files.makeFolder(to);
-    await zip
-      .unpack(
-        zipPath,
-        to,
-        wanted.map(file => file.path),
-        report,
-      )
-      .catch(damaged);
-    for (const file of wanted) {
-      if ((await files.size(`${to}/${file.path}`).catch(damaged)) !== file.size)
-        damaged();
-    }
-  }
-
   const entries = await zip.list(zipPath).catch(damaged);
   const index = findIndex(entries);
   checkExpansion(entries, await files.size(zipPath));
-  await unpack([index], `${folder}/index`, () => {});
-  const backup = parseIndex(
-    await files.readText(`${folder}/index/${index.path}`).catch(damaged),
-  );
+  if (unpackedBytes(entries) + SPARE_BYTES > (await files.freeBytes()))
+    throw new BackupError('backupTooLarge');
 
-  const audio = findAudio(backup, index, entries);
-  await unpack([...audio.values()], `${folder}/audio`, onProgress);
-  const audioById = new Map(
-    [...audio].map(([id, file]) => [id, `${folder}/audio/${file.path}`]),
+  const unpacked = `${folder}/unpacked`;
+  await zip.unpack(zipPath, unpacked, onProgress).catch(damaged);
+
+  /** The checks above trusted the sizes that the zip claims. */
+  async function checkedPath({ path, size }: ZippedFile): Promise<string> {
+    const file = `${unpacked}/${path}`;
+    return (await files.size(file).catch(damaged)) === size ? file : damaged();
+  }
+
+  const backup = parseIndex(
+    await files.readText(await checkedPath(index)).catch(damaged),
   );
+  const audioById = new Map<string, string>();
+  for (const [id, file] of findAudio(backup, index, entries))
+    audioById.set(id, await checkedPath(file));
   return { ...backup, audioById };
 }

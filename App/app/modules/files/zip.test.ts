@@ -17,8 +17,8 @@ beforeEach(async () => {
 
 test('a folder’s contents lie at the root of its zip', async () => {
   expect(await zip.list(backup)).toEqual([
-    { path: 'memos.json', size: 2, isFolder: false },
-    { path: 'audio/a.m4a', size: 5, isFolder: false },
+    { path: 'memos.json', size: 2 },
+    { path: 'audio/a.m4a', size: 5 },
   ]);
 });
 
@@ -48,16 +48,19 @@ test('a job that fails never reports being done', async () => {
   expect(onProgress).not.toHaveBeenCalled();
 });
 
-test('only the named entries are unpacked', async () => {
-  await zip.unpack(backup, '/cache/staged', ['memos.json'], ignore);
+test('a zip is unpacked whole', async () => {
+  await zip.unpack(backup, '/cache/staged', ignore);
 
-  expect(await files.list('/cache/staged')).toEqual(['memos.json']);
+  expect(await files.list('/cache/staged')).toEqual(['audio', 'memos.json']);
 });
 
-test('naming no entries unpacks nothing', async () => {
-  await zip.unpack(backup, '/cache/staged', [], ignore);
+test('an entry named with a backslash is unpacked where the list says', async () => {
+  disk.put(backup, JSON.stringify({ 'audio\\a.m4a': 'audio' }));
+  const [{ path }] = await zip.list(backup);
 
-  expect(await files.list('/cache/staged')).toEqual([]);
+  await zip.unpack(backup, '/cache/staged', ignore);
+
+  expect(disk.text(`/cache/staged/${path}`)).toBe('audio');
 });
 
 test('a file that is no zip is refused', async () => {

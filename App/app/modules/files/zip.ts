@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   BEST_SPEED,
   listContents,
@@ -45,22 +46,16 @@ const zip: ZipService = {
 
   async list(zipPath) {
     const entries = await listContents(zipPath);
-    return entries.map(({ path, size, isDirectory }) => ({
-      path,
+    return entries.map(({ path, size }) => ({
+      // Android unpacks the backslashes of some Windows programs as folders.
+      path: Platform.OS === 'android' ? path.replaceAll('\\', '/') : path,
       size,
-      isFolder: isDirectory,
     }));
   },
 
-  async unpack(zipPath, folder, entries, onProgress) {
-    await files.makeFolder(folder);
-    // The library rejects an empty list.
-    if (entries.length === 0) return onProgress(1);
-    await runWithProgress(
-      () => unzip(zipPath, folder, { entries }),
-      onProgress,
-    );
-  },
+  // Naming the wanted entries would compare each with every entry of the zip.
+  unpack: (zipPath, folder, onProgress) =>
+    runWithProgress(() => unzip(zipPath, folder), onProgress),
 };
 
 export default zip;

@@ -62,6 +62,7 @@ async function playToTheEnd(page: Page) {
 const PAGES = {
   'a place': async () => ({ url: '/p/quay-menu' }),
   'an unknown place': async () => ({ url: '/p/unknown' }),
+  'an unknown address': async () => ({ url: '/nowhere' }),
   'a personal tag': async () => ({ url: `/m/${randomUUID()}` }),
   'a shared memo': shareMemo,
   'an order': openOrder,

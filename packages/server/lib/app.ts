@@ -5,8 +5,9 @@ import type { Logger } from 'pino';
 import type { Context } from './context';
 import { deviceRoutes } from './devices/routes';
 import { requireAdmin } from './http/access';
+import { answerErrors } from './http/errorAnswers';
 import { commonHeaders } from './http/headers';
-import { answerWithProblem, HttpError } from './http/problems';
+import { HttpError } from './http/problems';
 import { linkRoutes } from './links/routes';
 import { logRequests } from './log';
 import { describeApi } from './openapi/document';
@@ -24,7 +25,7 @@ export function createApp(
   log: Logger,
   middleware: RequestHandler[],
 ): Express {
-  const { settings, database } = context;
+  const { settings, database, sendPage } = context;
   const apiDescription = describeApi(settings.PUBLIC_URL);
 
   const app = express();
@@ -61,8 +62,8 @@ export function createApp(
   );
 
   app.use(() => {
-    throw new HttpError(404, 'There is no such route.');
+    throw new HttpError(404, 'There is no such route.', { notice: 'noPage' });
   });
-  app.use(answerWithProblem(log));
+  app.use(answerErrors(log, sendPage));
   return app;
 }

@@ -1,4 +1,5 @@
 import type { Database } from './database/connection';
+import type { PageSender } from './pages/send';
 import type { PlaceCache } from './places/cache';
 import type { Settings } from './settings';
 
@@ -9,4 +10,5 @@ export type Context = {
   /** Its own connections, so that listeners never hold up anything else. */
   audioDatabase: Database;
   placeCache: PlaceCache;
+  sendPage: PageSender;
 };

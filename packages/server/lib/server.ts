@@ -8,6 +8,7 @@ import type { Logger } from 'pino';
 import { createApp } from './app';
 import { openDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { createPageSender } from './pages/send';
 import { createPlaceCache } from './places/cache';
 import type { Settings } from './settings';
 
@@ -40,7 +41,8 @@ export async function startServer(
   const database = openDatabase(settings.DATABASE_URL, 10);
   const audioDatabase = openDatabase(settings.DATABASE_URL, 5);
   const placeCache = createPlaceCache(database);
-  const context = { settings, database, audioDatabase, placeCache };
+  const sendPage = createPageSender(settings);
+  const context = { settings, database, audioDatabase, placeCache, sendPage };
 
   const server = createServer(createApp(context, log, middleware));
   server.timeout = SILENT_CLIENT_MS;

@@ -35,6 +35,12 @@ test('a good token gets 503, not 401, while the database is down', async () => {
   assert.equal(response.status, 503);
 });
 
+test('a browser is asked to reload while the database is down', async () => {
+  const page = await duringOutage(() => api.asBrowser().text('/p/bell'));
+
+  assert.match(page, /Wait a moment, then reload this page/);
+});
+
 test('shares play again after an outage, without a restart', async () => {
   const owner = await api.asNewDevice();
   const link = await owner.share();

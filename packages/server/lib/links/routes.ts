@@ -3,7 +3,6 @@ import { Router } from 'express';
 import { linkPath } from '@tapeko/data/links';
 
 import type { Context } from '../context';
-import { createPageSender, pageHeaders } from '../pages/send';
 import type { Settings } from '../settings';
 
 function appleAssociation({ APPLE_TEAM_ID, APP_IDS }: Settings): object {
@@ -31,9 +30,8 @@ function androidAssociation({
 }
 
 /** What makes a tag open the app, and what a personal tag shows without it. */
-export function linkRoutes({ settings }: Context): Router {
+export function linkRoutes({ settings, sendPage }: Context): Router {
   const router = Router();
-  const sendPage = createPageSender(settings);
 
   router.get(
     '/.well-known/apple-app-site-association',
@@ -46,7 +44,7 @@ export function linkRoutes({ settings }: Context): Router {
     response.json(androidAssociation(settings));
   });
 
-  router.get('/m/:token', pageHeaders, (_request, response) => {
+  router.get('/m/:token', (_request, response) => {
     sendPage(response, { template: 'notice', notice: 'memoTag' });
   });
 

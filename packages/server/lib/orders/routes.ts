@@ -17,7 +17,7 @@ import { limitPerHour } from '../http/access';
 import { readJson } from '../http/body';
 import { lookupId } from '../http/params';
 import { HttpError, validate } from '../http/problems';
-import { createPageSender, ifPageWanted, pageHeaders } from '../pages/send';
+import { prefersPage } from '../pages/send';
 import type { Settings } from '../settings';
 import { createOrder, findOrder, listOrders, markOrder } from './queries';
 
@@ -32,9 +32,8 @@ function listPrices(settings: Settings): Price[] {
   });
 }
 
-export function orderRoutes({ settings, database }: Context): Router {
+export function orderRoutes({ settings, database, sendPage }: Context): Router {
   const router = Router();
-  const sendPage = createPageSender(settings);
   const limit = limitPerHour(settings.ORDERS_PER_HOUR);
   const prices = listPrices(settings);
 
@@ -66,27 +65,18 @@ export function orderRoutes({ settings, database }: Context): Router {
     response.status(201).json(forBuyer(order, key));
   });
 
-  router.get(
-    '/orders/:key',
-    ifPageWanted,
-    pageHeaders,
-    async (request, response) => {
-      const order = await findOrder(database, lookupId(request, 'key'));
-      if (order) {
-        const instructions = settings.PAYMENT_INSTRUCTIONS ?? '';
-        sendPage(response, { template: 'order', order, instructions });
-      } else {
-        response.status(404);
-        sendPage(response, { template: 'notice', notice: 'noOrder' });
-      }
-    },
-  );
-
   router.get('/orders/:key', async (request, response) => {
     const key = lookupId(request, 'key');
     const order = await findOrder(database, key);
-    if (!order) throw new HttpError(404, 'No order has this key.');
-    response.json(forBuyer(order, key));
+    if (!order) {
+      throw new HttpError(404, 'No order has this key.', { notice: 'noOrder' });
+    }
+    if (prefersPage(request)) {
+      const instructions = settings.PAYMENT_INSTRUCTIONS ?? '';
+      sendPage(response, { template: 'order', order, instructions });
+    } else {
+      response.json(forBuyer(order, key));
+    }
   });
 
   return router;

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 import { Router } from 'express';
@@ -13,9 +14,10 @@ export function fontRoutes(): Router {
     const file = resolve(
       `@fontsource/atkinson-hyperlegible-next/files/atkinson-hyperlegible-next-${face}-normal.woff2`,
     );
+    const font = readFileSync(file);
     router.get(`/fonts/${face}.woff2`, (_request, response) => {
       response.set('Cache-Control', 'public, max-age=2592000');
-      response.sendFile(file, { dotfiles: 'allow' });
+      response.type('woff2').send(font);
     });
   }
   return router;

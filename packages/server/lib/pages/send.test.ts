@@ -91,6 +91,23 @@ test("a revoked share's page says that it is gone", async () => {
   assert.match(await response.text(), /This memo is no longer shared/);
 });
 
+for (const [path, heading] of [
+  ['/', 'Page not found'],
+  ['/p/50%', 'Page not found'],
+  ['/s/unknown', 'This memo is no longer shared'],
+  ['/orders/unknown', 'Order not found'],
+]) {
+  test(`a browser at ${path} reads "${heading}"`, async () => {
+    assert.ok((await browser.text(path)).includes(`<h1>${heading}</h1>`));
+  });
+}
+
+test('a page may load nothing that its policy does not name', async () => {
+  const { headers } = await browser.get('/m/token');
+
+  assert.match(headers.get('Content-Security-Policy'), /default-src 'none'/);
+});
+
 test('a page links to the stores that the operator named', async () => {
   assert.match(
     await browser.text('/m/token'),
@@ -106,6 +123,12 @@ test("a page's address is not passed on to the sites it links to", async () => {
 
 test('the font comes from this server', async () => {
   assert.equal(await api.status('/fonts/latin-400.woff2'), 200);
+});
+
+test('a range beyond the end of the font is no failure', async () => {
+  const client = api.with({ Range: 'bytes=9999999-' });
+
+  assert.equal(await client.status('/fonts/latin-400.woff2'), 200);
 });
 
 for (const lang of UI_LANGUAGES) {

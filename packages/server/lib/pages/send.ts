@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { Eta } from 'eta';
-import type { RequestHandler, Response } from 'express';
+import type { Request, Response } from 'express';
 import helmet from 'helmet';
 
 import type { OrderRecord } from '@tapeko/data/api/admin/orders';
@@ -13,14 +13,16 @@ import { UI_LANGUAGES } from '@tapeko/data/languages';
 import { preferredLanguage, readerLanguages } from '../languages';
 import type { Settings } from '../settings';
 import * as format from './format';
-import { STRINGS, type Strings } from './strings';
+import { type Notice, STRINGS } from './strings';
 
 /** A file in `templates/`, and what it shows. */
 type Page =
   | { template: 'place'; place: Place }
-  | { template: 'share'; title: string; mediaUrl: string }
+  | { template: 'share'; title: string; mediaPath: string }
   | { template: 'order'; order: OrderRecord; instructions: string }
-  | { template: 'notice'; notice: keyof Strings['notices'] };
+  | { template: 'notice'; notice: Notice };
+
+export type PageSender = (response: Response, page: Page) => void;
 
 function readAsset(name: string): string {
   return readFileSync(join(import.meta.dirname, 'assets', name), 'utf8');
@@ -42,7 +44,7 @@ const templates = new Eta({
   cache: true,
 });
 
-export const pageHeaders: RequestHandler = helmet({
+const setPageHeaders = helmet({
   contentSecurityPolicy: {
     useDefaults: false,
     directives: {
@@ -59,15 +61,11 @@ export const pageHeaders: RequestHandler = helmet({
   },
 });
 
-/** Leaves a client that does not prefer HTML to the next route. */
-export const ifPageWanted: RequestHandler = (request, response, next) => {
-  response.vary('Accept');
-  next(request.accepts('json', 'html') === 'html' ? undefined : 'route');
-};
+export function prefersPage(request: Request): boolean {
+  return request.accepts('json', 'html') === 'html';
+}
 
-export function createPageSender(
-  settings: Settings,
-): (response: Response, page: Page) => void {
+export function createPageSender(settings: Settings): PageSender {
   const stores = [
     { name: 'App Store', url: settings.APP_STORE_URL },
     { name: 'Google Play', url: settings.PLAY_STORE_URL },
@@ -78,8 +76,7 @@ export function createPageSender(
     const lang = preferredLanguage(wanted, UI_LANGUAGES) ?? 'en';
     const strings = STRINGS[lang];
     const data = { ...page, lang, strings, stores, assets, format };
-    response
-      .vary('Accept-Language')
-      .send(templates.render(page.template, data));
+    const html = templates.render(page.template, data);
+    setPageHeaders(response.req, response, () => response.send(html));
   };
 }

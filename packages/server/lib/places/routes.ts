@@ -11,18 +11,16 @@ import type { Context } from '../context';
 import { lookupId } from '../http/params';
 import { HttpError, validate } from '../http/problems';
 import { readerLanguages } from '../languages';
-import { createPageSender, pageHeaders } from '../pages/send';
 import { inLanguage } from './language';
 import { listItems } from './queries';
 
 /** Never rate-limited: a museum's visitors share one address. */
 export function placeRoutes({
-  settings,
   database,
   placeCache,
+  sendPage,
 }: Context): Router {
   const router = Router();
-  const sendPage = createPageSender(settings);
 
   router.get('/places/:id', async (request, response) => {
     const { lang } = validate(placeQuerySchema, request.query, 'query');
@@ -45,7 +43,7 @@ export function placeRoutes({
     } satisfies VenuePlaces);
   });
 
-  router.get('/p/:id', pageHeaders, async (request, response) => {
+  router.get('/p/:id', async (request, response) => {
     const item = await placeCache.findActive(lookupId(request, 'id'));
     if (item) {
       const place = inLanguage(item, readerLanguages(request));

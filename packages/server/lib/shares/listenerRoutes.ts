@@ -6,23 +6,19 @@ import type { SharedMemo } from '@tapeko/data/api/shares';
 import type { Context } from '../context';
 import { recordings, shares } from '../database/schema';
 import { lookupId } from '../http/params';
-import { createPageSender, ifPageWanted, pageHeaders } from '../pages/send';
+import { prefersPage } from '../pages/send';
 import { goneRecording, revokedShare, unknownShare } from './errors';
 import { sendRecording } from './media';
 import { createSliceReader, SLICE_BYTES } from './slices';
-
-function mediaPath(shareId: string, recordingId: string): string {
-  return `/media/${shareId}/${recordingId}.m4a`;
-}
 
 /** Nothing here is cached, so a revoke holds on every instance at once. */
 export function listenerRoutes({
   settings,
   database,
   audioDatabase,
+  sendPage,
 }: Context): Router {
   const router = Router();
-  const sendPage = createPageSender(settings);
   const readSlice = createSliceReader(audioDatabase);
   const findShare = database
     .select({ title: shares.title, recordingId: recordings.id })
@@ -31,32 +27,20 @@ export function listenerRoutes({
     .where(eq(shares.id, sql.placeholder('shareId')))
     .prepare('shared_memo');
 
-  router.get(
-    '/s/:shareId',
-    ifPageWanted,
-    pageHeaders,
-    async (request, response) => {
-      const shareId = lookupId(request, 'shareId');
-      const [share] = await findShare.execute({ shareId });
-      if (share?.recordingId) {
-        const mediaUrl = mediaPath(shareId, share.recordingId);
-        sendPage(response, { template: 'share', title: share.title, mediaUrl });
-      } else {
-        response.status(share ? 410 : 404);
-        sendPage(response, { template: 'notice', notice: 'noShare' });
-      }
-    },
-  );
-
   router.get('/s/:shareId', async (request, response) => {
     const shareId = lookupId(request, 'shareId');
     const [share] = await findShare.execute({ shareId });
     if (!share) throw unknownShare();
     if (!share.recordingId) throw revokedShare();
-    response.json({
-      title: share.title,
-      mediaUrl: settings.PUBLIC_URL + mediaPath(shareId, share.recordingId),
-    } satisfies SharedMemo);
+
+    const { title } = share;
+    const mediaPath = `/media/${shareId}/${share.recordingId}.m4a`;
+    if (prefersPage(request)) {
+      sendPage(response, { template: 'share', title, mediaPath });
+    } else {
+      const mediaUrl = settings.PUBLIC_URL + mediaPath;
+      response.json({ title, mediaUrl } satisfies SharedMemo);
+    }
   });
 
   router.get('/media/:shareId/:recordingId.m4a', async (request, response) => {

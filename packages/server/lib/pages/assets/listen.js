@@ -7,6 +7,7 @@ let isSpeaking = false;
 
 function showSpeaking(value) {
   isSpeaking = value;
+  button.classList.toggle('speaking', value);
   button.textContent = value ? button.dataset.stop : button.dataset.listen;
 }
 

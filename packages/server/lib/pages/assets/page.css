@@ -82,6 +82,7 @@ a {
   align-items: center;
   justify-content: space-between;
   min-height: 64px;
+  padding: 12px 0;
   color: var(--tint);
 }
 :focus-visible {
@@ -102,6 +103,10 @@ svg {
 audio {
   width: 100%;
   height: 64px;
+}
+audio::-webkit-media-controls-enclosure {
+  border-radius: 8px;
+  background: var(--card);
 }
 footer {
   margin-top: 40px;
@@ -132,6 +137,24 @@ dt,
   font-weight: 700;
   cursor: pointer;
 }
+.pill::before {
+  content: '';
+  display: inline-block;
+  width: 0.7em;
+  height: 0.7em;
+  margin-right: 0.5em;
+  background: currentColor;
+  clip-path: polygon(0 0, 100% 50%, 0 100%);
+}
+.speaking::before {
+  clip-path: none;
+}
+.playing::before {
+  box-sizing: border-box;
+  border-inline: 0.25em solid;
+  background: none;
+  clip-path: none;
+}
 .card {
   display: flow-root;
   margin: 0;
@@ -141,6 +164,9 @@ dt,
 }
 .card p {
   margin: 16px 0;
+}
+.card p + a {
+  margin-top: -12px;
 }
 .rows {
   list-style: none;

@@ -4,9 +4,14 @@ const button = document.querySelector('button');
 const status = document.querySelector('[role=status]');
 const address = audio.src;
 
+function isPlaying() {
+  return !audio.paused && !audio.error;
+}
+
 function showState() {
   const { play, pause } = button.dataset;
-  button.textContent = audio.paused || audio.error ? play : pause;
+  button.classList.toggle('playing', isPlaying());
+  button.textContent = isPlaying() ? pause : play;
   status.textContent = audio.error ? status.dataset.failure : '';
 }
 
@@ -27,6 +32,4 @@ for (const event of ['play', 'pause', 'error']) {
 }
 audio.addEventListener('ended', forgetRecording);
 button.hidden = false;
-button.addEventListener('click', () =>
-  audio.paused || audio.error ? play() : audio.pause(),
-);
+button.addEventListener('click', () => (isPlaying() ? audio.pause() : play()));

@@ -12,7 +12,9 @@ import pl from './pl.json';
 import ptBR from './pt-BR.json';
 import ptPT from './pt-PT.json';
 
-export type Strings = typeof en;
+type Strings = typeof en;
+
+export type Notice = keyof Strings['notices'];
 
 /** The translations are machine-made. */
 export const STRINGS: Record<UiLanguage, Strings> = {

@@ -15,8 +15,9 @@ import { adminOrderRoutes, orderRoutes } from './orders/routes';
 import { fontRoutes } from './pages/fonts';
 import { adminPlaceRoutes } from './places/adminRoutes';
 import { placeRoutes } from './places/routes';
+import { adminShareRoutes } from './shares/adminRoutes';
 import { listenerRoutes } from './shares/listenerRoutes';
-import { adminShareRoutes, ownerRoutes } from './shares/ownerRoutes';
+import { ownerRoutes } from './shares/ownerRoutes';
 import { spreadsheetRoutes } from './spreadsheets/routes';
 import { adminUsageRoutes, usageRoutes } from './usage/routes';
 

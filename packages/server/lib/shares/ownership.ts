@@ -4,12 +4,10 @@ import { onlyRow, type Queries } from '../database/connection';
 import { shares } from '../database/schema';
 import { HttpError } from '../http/problems';
 import { randomId } from '../secrets';
+import type { Caller } from './caller';
 import { unknownShare } from './errors';
 
 export type Share = typeof shares.$inferSelect;
-
-/** Who is asking: a device, and the hash of its Share-Key if it sent one. */
-export type Caller = { deviceId: number; keyHash?: string };
 
 // Each function here locks the share until the transaction ends, so that
 // uploads and revokes of one share happen one after the other.

@@ -8,6 +8,9 @@ const RELATIONS =
 /** Text, or the XML of another kind of cell, such as `t="b"><v>1</v>`. */
 type Cell = string | { xml: string };
 
+/** In place of a sheet's rows: a sheet that is only a chart. */
+export const CHART = 'chart';
+
 /** Style 1 is a date. */
 const STYLES =
   '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>';
@@ -31,10 +34,10 @@ export function sheetXml(rows: Cell[][]): string {
 export function workbook(...sheets: string[]): Buffer {
   const names = sheets.map((_, index) => `Sheet${index + 1}`);
   const list = names.map(name => `<sheet name="${name}" r:id="${name}"/>`);
-  const links = names.map(
-    name =>
-      `<Relationship Id="${name}" Type="${RELATIONS}/worksheet" Target="${name}.xml"/>`,
-  );
+  const links = names.map((name, index) => {
+    const type = sheets[index] === CHART ? 'chartsheet' : 'worksheet';
+    return `<Relationship Id="${name}" Type="${RELATIONS}/${type}" Target="${name}.xml"/>`;
+  });
   const files: Record<string, string> = {
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONS}"><sheets>${list.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${links.join('')}<Relationship Id="styles" Type="${RELATIONS}/styles" Target="styles.xml"/></Relationships>`,

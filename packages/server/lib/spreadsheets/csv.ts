@@ -1,4 +1,4 @@
-import { getBOMEncoding } from '@exodus/bytes/encoding-lite.js';
+import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import Papa from 'papaparse';
 
 import { HttpError } from '../http/problems';
@@ -9,15 +9,15 @@ import { type Row, tooManyItems, unreadable } from './table';
 const SEPARATORS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 100_000;
 
+/** UTF-8, or UTF-16 with a byte-order mark. Other bytes become U+FFFD. */
 function decode(file: Buffer): string {
-  try {
-    const encoding = getBOMEncoding(file) ?? 'utf-8';
-    return new TextDecoder(encoding, { fatal: true }).decode(file);
-  } catch {
+  const text = legacyHookDecode(file);
+  if (text.includes('\ufffd')) {
     throw unreadable(
-      'The encoding is unknown. Save the file as "CSV UTF-8" or as xlsx.',
+      'The encoding is unknown. Save the file as "CSV UTF-8" or as xlsx, and retype any character that shows as \ufffd.',
     );
   }
+  return text;
 }
 
 /** The parser makes an object for each cell and for each stray quotation mark. */

@@ -7,10 +7,10 @@ import {
 import type { Fault } from '@tapeko/data/api/admin/spreadsheets';
 import { idSchema } from '@tapeko/data/api/fields';
 
-import { unescapeFormula } from './formulas';
+import { FORMULA_ERROR, unescapeFormula } from './formulas';
 import type { Column } from './header';
 import { MAX_FAULTS } from './limits';
-import { columnLetter, type Row } from './table';
+import { type Cell, columnLetter, type Row } from './table';
 
 /** What a row says. Empty cells are left out. */
 export type Entry = {
@@ -34,14 +34,19 @@ const TRANSLATION_SCHEMAS = { title: placeTitleSchema, text: placeTextSchema };
 
 /** Puts the cell's value into the entry, or returns what is wrong with it. */
 function readCell(
-  cell: string | Date,
+  cell: Cell,
   column: Column | undefined,
   entry: Entry,
 ): string | undefined {
   if (column?.field === 'other' || column?.field === 'url') return undefined;
   if (cell instanceof Date) return 'This became a date. Format it as text';
+  // 0.5 may be shown as 0.50, 0,5 or 50%, and the workbook reader cannot tell.
+  if (typeof cell === 'number' && !Number.isSafeInteger(cell)) {
+    return `This became the number ${cell}. Format it as text`;
+  }
 
-  const value = unescapeFormula(cell.trim());
+  const value = unescapeFormula(String(cell).trim());
+  if (FORMULA_ERROR.test(value)) return `${value} is a failed formula`;
   if (column?.field === 'id') {
     entry.id = value;
     return idSchema.safeParse(value).error?.issues[0]?.message;

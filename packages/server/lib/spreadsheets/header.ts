@@ -3,7 +3,7 @@ import type { Fault } from '@tapeko/data/api/admin/spreadsheets';
 import { normalizeLanguage } from '@tapeko/data/languages';
 
 import { MAX_COLUMNS, MAX_HEADER_ROW } from './limits';
-import { refuseFaults, type Row, unreadable } from './table';
+import { type Cell, refuseFaults, type Row, unreadable } from './table';
 
 export const NO_HEADER = `No header in the first ${MAX_HEADER_ROW} rows. It needs the columns id, title_<lang> and text_<lang>, such as title_en.`;
 
@@ -22,7 +22,7 @@ export type Column = { name: string } & (
 
 export type Header = { columns: Column[]; languages: string[] };
 
-function toColumn(cell: Row['cells'][number]): Column {
+function toColumn(cell: Cell): Column {
   const written = String(cell).trim().slice(0, MAX_NAME_LENGTH);
   const name = written.toLowerCase();
   if (name === '') return { name, field: 'unnamed' };
@@ -41,7 +41,7 @@ function toColumn(cell: Row['cells'][number]): Column {
     : { name: written, field: 'badLanguage' };
 }
 
-export function isHeader(cells: Row['cells']): boolean {
+export function isHeader(cells: Cell[]): boolean {
   const fields = cells.slice(0, MAX_COLUMNS).map(cell => toColumn(cell).field);
   return (
     fields.includes('id') &&

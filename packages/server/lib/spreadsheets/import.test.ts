@@ -68,10 +68,15 @@ test('an import shows to visitors at once', async () => {
   assert.equal((await api.json('/places/bell')).text, 'It cracked.');
 });
 
-test('a dry run reports without saving', async () => {
+test('a dry run reports what it would create', async () => {
   const report = await importMuseum(MUSEUM_CSV, 'venueName=Museum&dryRun=true');
 
   assert.equal(report.created, 3);
+});
+
+test('a dry run saves nothing', async () => {
+  await importMuseum(MUSEUM_CSV, 'venueName=Museum&dryRun=true');
+
   assert.deepEqual((await admin.json('/admin/places')).items, []);
 });
 

@@ -45,8 +45,9 @@ export function spreadsheetRoutes({
   router.get('/admin/venues/:venueId/export', async (request, response) => {
     const venueId = lookupId(request, 'venueId');
     const languages = await venueLanguages(database, venueId);
-    if (languages.length === 0)
+    if (languages.length === 0) {
       throw new HttpError(404, 'No venue has this id.');
+    }
     response.attachment(`${venueId}.csv`);
     await pipeline(exportVenue(database, venueId, languages, origin), response);
   });

@@ -10,7 +10,8 @@ import {
   readHeader,
 } from './header';
 import { MAX_FAULTS, MAX_ITEMS } from './limits';
-import { columnLetter, refuseFaults, tooManyItems, unreadable } from './table';
+import { findShift } from './shift';
+import { refuseFaults, tooManyItems, unreadable } from './table';
 import { isZip, readXlsx } from './xlsx';
 
 /** A row with a fault gives no entry. */
@@ -38,13 +39,8 @@ export async function readSheet(file: Buffer): Promise<Sheet> {
       faults.push({ ...idCell, message: `Row ${earlierRow} has the same id` });
     } else if (entry.id.toLowerCase() === 'id' && isHeader(row.cells)) {
       faults.push({ ...idCell, message: 'This is a second header' });
-    } else if (faults.length === 0 && row.cells.length > usualWidth) {
-      faults.push({
-        row: row.number,
-        column: columnLetter(usualWidth),
-        message:
-          'This row has more cells than the others. A text that holds the separator needs quotation marks',
-      });
+    } else if (faults.length === 0) {
+      faults.push(...findShift(row, sheet.columns, usualWidth));
     }
     rowOfId.set(entry.id, row.number);
 

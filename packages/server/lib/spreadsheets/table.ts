@@ -3,8 +3,10 @@ import type { Fault } from '@tapeko/data/api/admin/spreadsheets';
 import { HttpError } from '../http/problems';
 import { MAX_FAULTS, MAX_ITEMS } from './limits';
 
+export type Cell = string | number | Date;
+
 /** A row that is not empty, numbered as a spreadsheet program shows it. */
-export type Row = { number: number; cells: (string | Date)[] };
+export type Row = { number: number; cells: Cell[] };
 
 /** Refuses the file as a whole. */
 export function unreadable(cause: string): HttpError {

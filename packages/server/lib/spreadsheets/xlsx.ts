@@ -1,12 +1,11 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-import { unzipSync } from 'fflate';
-
 import { HttpError } from '../http/problems';
 import { findHeader, NO_HEADER } from './header';
 import { MAX_UNPACKED_BYTES } from './limits';
 import { type Row, unreadable } from './table';
+import { unpackedXmlBytes } from './xlsxParts';
 import type { Worksheet } from './xlsxProcess';
 
 const DAMAGED = 'The file is damaged, or is no xlsx workbook.';
@@ -20,20 +19,14 @@ export function isZip(file: Buffer): boolean {
   return file.toString('latin1', 0, 4) === 'PK\x03\x04';
 }
 
-/** Adds up the sizes in the zip's directory. Unpacking never keeps more. */
-function unpackedXmlBytes(file: Buffer): number {
-  let total = 0;
+function checkUnpackedSize(file: Buffer): void {
+  let size: number;
   try {
-    unzipSync(file, {
-      filter({ name, originalSize, size }) {
-        if (/\.(xml|rels)$/.test(name)) total += Math.max(originalSize, size);
-        return false;
-      },
-    });
+    size = unpackedXmlBytes(file);
   } catch {
     throw unreadable(DAMAGED);
   }
-  return total;
+  if (size > MAX_UNPACKED_BYTES) throw new HttpError(413, TOO_LARGE);
 }
 
 /**
@@ -61,9 +54,7 @@ async function readWorksheets(file: Buffer): Promise<Worksheet[]> {
 
 /** The rows of the one sheet that has a header. */
 export async function readXlsx(file: Buffer): Promise<Row[]> {
-  if (unpackedXmlBytes(file) > MAX_UNPACKED_BYTES) {
-    throw new HttpError(413, TOO_LARGE);
-  }
+  checkUnpackedSize(file);
   const worksheets = await readWorksheets(file);
   const [sheet, another] = worksheets.filter(({ rows }) => findHeader(rows));
   if (!sheet) throw unreadable(NO_HEADER);

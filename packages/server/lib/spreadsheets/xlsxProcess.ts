@@ -3,27 +3,26 @@ import { once } from 'node:events';
 
 import readWorkbook from 'read-excel-file/universal';
 
-import type { Row } from './table';
+import type { Cell, Row } from './table';
+import { withErrorsAsText } from './xlsxParts';
 
 export type Worksheet = { name: string; rows: Row[] };
 
-/** Spreadsheet programs show 15 digits, and store 7.1 as 7.0999999999999996. */
-function asShown(stored: string): string {
-  return String(Number(Number(stored).toPrecision(15)));
+function toCell(value: unknown): Cell {
+  const isKept = value instanceof Date || typeof value === 'number';
+  return isKept ? value : String(value ?? '');
 }
 
 function toRow(values: unknown[], index: number): Row[] {
   if (values.every(value => value === null)) return [];
-  const cells = values.map(value =>
-    value instanceof Date ? value : String(value ?? ''),
-  );
-  return [{ number: index + 1, cells }];
+  return [{ number: index + 1, cells: values.map(toCell) }];
 }
 
 const [file] = await once(process, 'message');
-const sheets = await readWorkbook(file, { parseNumber: asShown });
+const sheets = await readWorkbook(withErrorsAsText(file));
 process.send?.(
-  sheets.map(({ sheet, data }): Worksheet => ({
+  // A sheet that is only a chart has no data.
+  sheets.map(({ sheet, data = [] }): Worksheet => ({
     name: sheet,
     rows: data.flatMap(toRow),
   })),

@@ -40,6 +40,16 @@ test('the admin API is off without ADMIN_TOKEN', async () => {
   assert.equal(await instance.api.asAdmin().status('/admin/places'), 404);
 });
 
+for (const path of [
+  '/admin/orders?status=paid',
+  '/admin/places?venue=museum',
+  '/admin/usage?since=2027-01-01',
+]) {
+  test(`the misspelt filter in ${path} is refused`, async () => {
+    assert.equal(await api.asAdmin().status(path), 400);
+  });
+}
+
 for (const { method, path } of ADMIN_OPERATIONS) {
   test(`a device token cannot ${method} ${path}`, async () => {
     const device = await api.asNewDevice();

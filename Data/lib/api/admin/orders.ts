@@ -11,9 +11,12 @@ export const orderRecordSchema = orderSchema.omit({ url: true }).extend({
 });
 export type OrderRecord = z.infer<typeof orderRecordSchema>;
 
-export const orderRecordsQuerySchema = pageQuerySchema.extend({
-  state: orderStateSchema.optional(),
-});
+/** Strict, so that a misspelt `state` cannot pass unpaid orders off as paid. */
+export const orderRecordsQuerySchema = pageQuerySchema
+  .extend({
+    state: orderStateSchema.optional(),
+  })
+  .strict();
 export type OrderRecordsQuery = z.infer<typeof orderRecordsQuerySchema>;
 
 export const orderRecordsSchema = pageOf(orderRecordSchema);

@@ -57,7 +57,9 @@ export const taggedPlaceItemSchema = placeItemSchema.extend({
 });
 export type TaggedPlaceItem = z.infer<typeof taggedPlaceItemSchema>;
 
-export const placeItemsQuerySchema = pageQuerySchema.extend({
-  venueId: idSchema.optional(),
-});
+export const placeItemsQuerySchema = pageQuerySchema
+  .extend({
+    venueId: idSchema.optional(),
+  })
+  .strict();
 export const placeItemsSchema = pageOf(taggedPlaceItemSchema);

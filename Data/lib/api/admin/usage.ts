@@ -2,10 +2,14 @@ import { z } from 'zod';
 
 import { usageEventSchema } from '../usage';
 
+const daySchema = z.iso
+  .date()
+  .refine(day => !day.startsWith('0000'), 'There is no year 0');
+
 /** UTC days, both included. */
-export const usageQuerySchema = z.object({
-  from: z.iso.date().optional(),
-  to: z.iso.date().optional(),
+export const usageQuerySchema = z.strictObject({
+  from: daySchema.optional(),
+  to: daySchema.optional(),
 });
 export type UsageQuery = z.infer<typeof usageQuerySchema>;
 

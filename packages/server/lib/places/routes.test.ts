@@ -116,5 +116,12 @@ test("a venue's list goes on where its last page ended", async () => {
     [...first.items, ...second.items].map(item => item.id),
     ['a', 'b', 'c'],
   );
-  assert.equal(second.next, null);
+});
+
+test("the last page of a venue's list has no next page", async () => {
+  const { venueId } = await admin.putPlace();
+
+  const { next } = await api.json(`/venues/${venueId}/places?limit=1`);
+
+  assert.equal(next, null);
 });

@@ -31,6 +31,10 @@ test('counts outside the days asked for are left out', async () => {
   assert.equal(await total('tag_locked', 'to=2020-01-01'), 0);
 });
 
+test('a day that the database cannot hold is a 400', async () => {
+  assert.equal(await api.asAdmin().status('/admin/usage?from=0000-01-01'), 400);
+});
+
 test('an empty report is accepted', async () => {
   assert.equal((await report()).status, 204);
 });

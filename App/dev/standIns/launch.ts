@@ -80,7 +80,7 @@ export function prepareLaunch(hardware: Hardware): Launch {
   const disk = createDisk(own(tables.disk), switches);
   const dialogs = createFileDialogs(disk, hardware.dialogUser, print);
   const reader = createNfcReader(switches, sheet, print);
-  const links = createLinks(reader.isStarted, print);
+  const links = createLinks(print);
   const recorder = createRecorder(hardware.soundInput, disk, switches);
   const speech = createSpeech(hardware.synthesizer, switches, print);
 

@@ -5,8 +5,10 @@ import type { Print } from './output';
 
 export type Links = { service: LinkService; deliver(url: string): void };
 
-export function createLinks(isAppOpen: () => boolean, print: Print): Links {
+/** A link launches the app unless the app already listens for links. */
+export function createLinks(print: Print): Links {
   const arrived = createEmitter<string>();
+  let isListening = false;
   let launchUrl: string | null = null;
 
   return {
@@ -16,11 +18,14 @@ export function createLinks(isAppOpen: () => boolean, print: Print): Links {
         launchUrl = null;
         return url;
       },
-      onUrl: arrived.subscribe,
+      onUrl(listener) {
+        isListening = true;
+        return arrived.subscribe(listener);
+      },
       open: async url => print(`Opened: ${url}`),
     },
     deliver(url) {
-      if (isAppOpen()) arrived.emit(url);
+      if (isListening) arrived.emit(url);
       else launchUrl = url;
     },
   };

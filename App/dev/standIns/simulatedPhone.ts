@@ -9,7 +9,7 @@ import { type Hardware, prepareLaunch } from './launch';
 import { watchSwitch } from './switches';
 import type { SimulatedTag } from './tags';
 
-/** The app counts as closed until it calls `nfc.start()`. */
+/** To a tag, the app counts as closed until it calls `nfc.start()`. */
 export type SimulatedPhone = {
   /** For the current run of the app. `close` replaces them. */
   readonly services: Services;

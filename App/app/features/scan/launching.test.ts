@@ -26,14 +26,21 @@ async function closedPhoneWith(memos, options) {
   return phone;
 }
 
-/** Holds the library's loading back. Returns a function that lets it go on. */
-function stallLibrary(phone) {
-  const { storage } = phone.services;
-  const keys = storage.keys();
+/** Holds the next such call's answer back. Returns a function that lets it go on. */
+function stall(storage, method, ...args) {
+  const answer = storage[method](...args);
   let release;
   const released = new Promise(resolve => (release = resolve));
-  jest.spyOn(storage, 'keys').mockReturnValue(released.then(() => keys));
+  jest.spyOn(storage, method).mockReturnValueOnce(released.then(() => answer));
   return release;
+}
+
+function stallLibrary(phone) {
+  return stall(phone.services.storage, 'keys');
+}
+
+function stallSettings(phone) {
+  return stall(phone.services.storage, 'get', 'persist:settings');
 }
 
 test.each(['always', 'systemSheet'])(
@@ -79,6 +86,44 @@ test('the late answer for an earlier tag does not displace a later one', async (
   await happen(release);
 
   expect(heading('Pills')).toBeOnTheScreen();
+});
+
+describe('while the settings are loading', () => {
+  test('a link waits for them, then plays', async () => {
+    const phone = await closedPhoneWith([PILLS]);
+    const release = stallSettings(phone);
+    await launch(phone);
+
+    await happen(() => phone.openLink(linkOf(PILLS)));
+    expect(heard(phone)).toEqual([]);
+    await happen(release);
+
+    expect(heard(phone)).toEqual(['Played: Pills']);
+  });
+
+  test('a link takes the place of the tag that launched the app', async () => {
+    const phone = await closedPhoneWith([PILLS, SOUP]);
+    const release = stallSettings(phone);
+    phone.hold(tagOf(PILLS));
+    await launch(phone);
+
+    await happen(() => phone.openLink(linkOf(SOUP)));
+    await happen(release);
+
+    expect(heard(phone)).toEqual(['Played: Soup']);
+  });
+
+  test('the launching tag, touched again, still plays once', async () => {
+    const phone = await closedPhoneWith([PILLS]);
+    const release = stallSettings(phone);
+    phone.hold(tagOf(PILLS));
+    await launch(phone);
+
+    await hold(phone, tagOf(PILLS));
+    await happen(release);
+
+    expect(heard(phone)).toEqual(['Played: Pills']);
+  });
 });
 
 test('a link plays in the open app, even on a phone without NFC', async () => {

@@ -1,4 +1,5 @@
 import { sightingOfTag, sightingOfUrl } from '@app/features/tags/sighting';
+import { launchEnded, selectEarlySighting } from '@app/features/tags/slice';
 import type { AppStore, AppThunk } from '@app/hooks/store';
 import type { Tools } from '@app/hooks/useTools';
 import { together, type Unsubscribe } from '@app/services/subscription';
@@ -15,15 +16,22 @@ export function listenForTags(
   );
 }
 
-/** Opens the tag or link that launched the app. Android reports a tag as both. */
+/**
+ * Opens the tag or link that launched the app, or a newer one that has arrived
+ * since. Android reports a launching tag as both a tag and a link.
+ */
 export function openLaunchTag(): AppThunk {
-  return async (dispatch, _getState, { links, nfc }) => {
+  return async (dispatch, getState, { links, nfc }) => {
     const [tag, url] = await Promise.all([
       nfc.takeLaunchTag().catch(() => null),
       links.takeLaunchUrl().catch(() => null),
     ]);
     void nfc.start();
-    if (tag) await dispatch(receiveSighting(sightingOfTag(tag)));
+    dispatch(launchEnded());
+
+    const newer = selectEarlySighting(getState());
+    if (newer) await dispatch(receiveSighting(newer));
+    else if (tag) await dispatch(receiveSighting(sightingOfTag(tag)));
     else if (url) await dispatch(receiveSighting(sightingOfUrl(url)));
   };
 }

@@ -13,15 +13,18 @@ import {
   selectIgnoresTags,
   selectUnsavedDrafts,
 } from '@app/features/recording/slice';
-import { selectSettings } from '@app/features/settings/slice';
 import { awaitTag, underScanSheet } from '@app/features/tags/holdTag';
 import {
   isWobble,
   noteTouch,
-  type Sighting,
   sightingOfTag,
 } from '@app/features/tags/sighting';
-import { scanOpened } from '@app/features/tags/slice';
+import {
+  scanOpened,
+  selectIsLaunching,
+  sightedEarly,
+  type Sighting,
+} from '@app/features/tags/slice';
 import type { AppThunk } from '@app/hooks/store';
 import { describeError } from '@app/i18n/failure';
 
@@ -91,12 +94,14 @@ export function receiveSighting(sighting: Sighting): AppThunk {
     const state = getState();
     // A bank card in the phone's case is no scan.
     if (sighting.tag?.access === 'unsupported') return;
-    if (!selectSettings(state).isLoaded || selectIgnoresTags(state)) return;
+    if (selectIgnoresTags(state)) return;
+    if (selectIsLaunching(state)) {
+      dispatch(sightedEarly(sighting));
+      return;
+    }
 
-    const opened = isWobble(state, sighting)
-      ? null
-      : dispatch(openSighting(sighting));
+    const hasWobbled = isWobble(state, sighting);
     dispatch(noteTouch(sighting));
-    await opened;
+    if (!hasWobbled) await dispatch(openSighting(sighting));
   };
 }

@@ -1,14 +1,16 @@
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-import { readContent, type TagContent } from '@tapeko/data/tags/content';
+import { readContent } from '@tapeko/data/tags/content';
 import type { Tag } from '@tapeko/data/tags/tag';
 
 import type { AppState } from '@app/hooks/store';
 
-import { selectLastTouch, tagTouched, type Touch } from './slice';
-
-/** A tag as it reached the app. `tag` is null when only its link did. */
-export type Sighting = { content: TagContent; tag: Tag | null };
+import {
+  selectLastTouch,
+  type Sighting,
+  tagTouched,
+  type Touch,
+} from './slice';
 
 /** A tag that comes back this soon has wobbled; later, it was touched again. */
 const WOBBLE_MS = 1000;
@@ -22,8 +24,11 @@ export function sightingOfUrl(url: string): Sighting {
 }
 
 function touchOf({ content, tag }: Sighting): Touch {
-  const held = content.uris[0] ?? JSON.stringify(content);
-  return { uid: tag?.uid ?? null, held, at: Date.now() };
+  return {
+    uid: tag?.uid ?? null,
+    content: content.uris[0] ?? JSON.stringify(content),
+    at: Date.now(),
+  };
 }
 
 export function isWobble(state: AppState, sighting: Sighting): boolean {
@@ -33,7 +38,7 @@ export function isWobble(state: AppState, sighting: Sighting): boolean {
   // Android can report one touch both as a tag and as a link, which has no UID.
   return touch.uid && last.uid
     ? touch.uid === last.uid
-    : touch.held === last.held;
+    : touch.content === last.content;
 }
 
 export function noteTouch(sighting: Sighting): PayloadAction<Touch> {

@@ -1,12 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { TagContent } from '@tapeko/data/tags/content';
+import type { Tag } from '@tapeko/data/tags/tag';
+
 import type { NfcAvailability } from '@app/services/nfc';
 
-/** `held` stands for the tag's content. */
-export type Touch = { uid: string | null; held: string; at: number };
+/** A tag as it reached the app. `tag` is null when only its link did. */
+export type Sighting = { content: TagContent; tag: Tag | null };
+
+/** `content` is the tag's link or, without one, all that it holds. */
+export type Touch = { uid: string | null; content: string; at: number };
 
 type TagsState = {
   availability: NfcAvailability;
+  isLaunching: boolean;
+  /** The latest tag or link that arrived while the app was launching. */
+  earlySighting: Sighting | null;
   lastTouch: Touch | null;
   scanCount: number;
 };
@@ -19,6 +28,8 @@ declare module '@app/hooks/store' {
 
 const initialState: TagsState = {
   availability: 'on',
+  isLaunching: true,
+  earlySighting: null,
   lastTouch: null,
   scanCount: 0,
 };
@@ -30,6 +41,12 @@ export const tagsSlice = createSlice({
     availabilityChanged(state, { payload }: PayloadAction<NfcAvailability>) {
       state.availability = payload;
     },
+    sightedEarly(state, { payload }: PayloadAction<Sighting>) {
+      state.earlySighting = payload;
+    },
+    launchEnded(state) {
+      state.isLaunching = false;
+    },
     scanOpened(state) {
       state.scanCount += 1;
     },
@@ -39,12 +56,24 @@ export const tagsSlice = createSlice({
   },
   selectors: {
     selectNfcAvailability: state => state.availability,
+    selectIsLaunching: state => state.isLaunching,
+    selectEarlySighting: state => state.earlySighting,
     selectScanCount: state => state.scanCount,
     selectLastTouch: state => state.lastTouch,
   },
 });
 
-export const { availabilityChanged, scanOpened, tagTouched } =
-  tagsSlice.actions;
-export const { selectNfcAvailability, selectLastTouch, selectScanCount } =
-  tagsSlice.selectors;
+export const {
+  availabilityChanged,
+  sightedEarly,
+  launchEnded,
+  scanOpened,
+  tagTouched,
+} = tagsSlice.actions;
+export const {
+  selectNfcAvailability,
+  selectIsLaunching,
+  selectEarlySighting,
+  selectLastTouch,
+  selectScanCount,
+} = tagsSlice.selectors;

@@ -1,10 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import type { i18n as I18n } from 'i18next';
 
 import { forBackup } from '@tapeko/data/backup/backupFile';
-import type { Memo } from '@tapeko/data/memos/memo';
 
-import { memoName } from '@app/features/memos/describeMemo';
 import { selectMemos, selectRecords } from '@app/features/memos/slice';
 import { readOrderKeys } from '@app/features/plans/heldOrders';
 import loadLibrary from '@app/features/recording/loadLibrary';
@@ -13,14 +10,9 @@ import type { AppThunk } from '@app/hooks/store';
 import { failAs, Failure } from '@app/i18n/failure';
 import type { OnProgress } from '@app/services/files';
 
-import packMemos from './packMemos';
+import packMemos, { describeLeftOut } from './packMemos';
 import { backupMade } from './slice';
 import { inWorkFolder } from './workFolders';
-
-export function describeLeftOut(memos: Memo[], i18n: I18n): string {
-  const names = memos.map(memo => memoName(memo, i18n)).join(', ');
-  return names && i18n.t('backup.leftOut', { names });
-}
 
 /** Saves a zip where the user chooses, and resolves a summary for them. */
 export function makeBackup(onProgress: OnProgress): AppThunk<Promise<string>> {

@@ -1,3 +1,5 @@
+import type { i18n as I18n } from 'i18next';
+
 import {
   AUDIO_FOLDER,
   type Backup,
@@ -9,6 +11,7 @@ import {
 import type { Memo } from '@tapeko/data/memos/memo';
 
 import { audioFile } from '@app/features/memos/audioFiles';
+import { memoName } from '@app/features/memos/describeMemo';
 import { Failure } from '@app/i18n/failure';
 import type { Services } from '@app/services';
 import type { OnProgress } from '@app/services/files';
@@ -60,4 +63,10 @@ export default function packMemos(
     await zip.pack(folder, zipPath, fraction => onProgress((1 + fraction) / 2));
     return leftOut;
   });
+}
+
+/** Empty if none was left out. */
+export function describeLeftOut(memos: Memo[], i18n: I18n): string {
+  const names = memos.map(memo => memoName(memo, i18n)).join(', ');
+  return names && i18n.t('backup.leftOut', { names });
 }

@@ -3,6 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 
 import { happen, hold, press, restart } from '@dev/testing/driveApp';
 import { heard, labelTag, scan } from '@dev/testing/journeys';
+import { openAppWith, PILLS, SOUP } from '@dev/testing/memos';
 import {
   openMemo,
   openOtherPhone,
@@ -12,6 +13,7 @@ import {
   restoreFile,
   shareMemo,
 } from '@dev/testing/sharing';
+import { removeAudio } from '@app/features/memos/audioFiles';
 
 const STILL_OLD = /still hold the old version/;
 
@@ -73,6 +75,42 @@ describe('the file', () => {
 
     const { memos } = JSON.parse(indexOf(phone.sentFiles[0]));
     expect(memos.map(memo => memo.title)).toEqual(['One pill', 'Eye drops']);
+  });
+});
+
+describe('a memo whose recording is gone', () => {
+  const LEFT_OUT = 'Left out because the recording is missing: Soup.';
+
+  async function sendPillsAndMissingSoup() {
+    const phone = await openAppWith([PILLS, SOUP]);
+    await removeAudio(phone.services.files, [SOUP.audioPath]);
+    await press(/^Pills/);
+    await press('Share');
+    await press(/^Send to a nearby phone/);
+    await press(/^Soup/, 'checkbox');
+    await press('Send 2 memos');
+    return phone;
+  }
+
+  test('is announced as left out', async () => {
+    const phone = await sendPillsAndMissingSoup();
+
+    expect(phone.output).toContain(`Announced: ${LEFT_OUT}`);
+  });
+
+  test('is shown as left out', async () => {
+    await sendPillsAndMissingSoup();
+
+    expect(screen.getByText(LEFT_OUT)).toBeOnTheScreen();
+  });
+
+  test('is no longer named once the others are sent without it', async () => {
+    await sendPillsAndMissingSoup();
+    await press(/^Soup/, 'checkbox');
+
+    await press('Send 1 memo');
+
+    expect(screen.queryByText(LEFT_OUT)).toBeNull();
   });
 });
 

@@ -1,7 +1,7 @@
 import { forNearby } from '@tapeko/data/backup/backupFile';
+import type { Memo } from '@tapeko/data/memos/memo';
 
-import { describeLeftOut } from '@app/features/backup/makeBackup';
-import packMemos from '@app/features/backup/packMemos';
+import packMemos, { describeLeftOut } from '@app/features/backup/packMemos';
 import { makeWorkFolder } from '@app/features/backup/workFolders';
 import { renewTag } from '@app/features/memos/changeTag';
 import { commitMemos, getMemo } from '@app/features/memos/library';
@@ -10,15 +10,16 @@ import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
 import { failAs, Failure } from '@app/i18n/failure';
 
+type Packed = { zipPath: string; leftOut: Memo[] };
+
 /** Marks the memos first: the share sheet cannot tell whether the file arrived. */
-function packForNearby(memoIds: string[]): AppThunk<Promise<string>> {
+function packForNearby(memoIds: string[]): AppThunk<Promise<Packed>> {
   return (dispatch, getState, tools) =>
     tools.queues.memos(async () => {
-      const { files, i18n, speaker } = tools;
       const memos = memoIds
         .map(id => getMemo(getState(), id))
         .filter(memo => !memo.deletedAt);
-      const zipPath = `${await makeWorkFolder(files)}/Tapeko-memos.zip`;
+      const zipPath = `${await makeWorkFolder(tools.files)}/Tapeko-memos.zip`;
       const leftOut = await packMemos(
         tools,
         { memos: memos.map(forNearby), orderKeys: [] },
@@ -26,7 +27,6 @@ function packForNearby(memoIds: string[]): AppThunk<Promise<string>> {
         () => {},
       );
       if (leftOut.length === memos.length) throw new Failure('notSendable');
-      if (leftOut.length > 0) speaker.warn(describeLeftOut(leftOut, i18n));
 
       const leftOutIds = new Set(leftOut.map(memo => memo.id));
       const neverSent = memos.filter(
@@ -35,19 +35,22 @@ function packForNearby(memoIds: string[]): AppThunk<Promise<string>> {
       await dispatch(
         commitMemos(neverSent.map(memo => ({ ...memo, nearby: 'sent' }))),
       );
-      return zipPath;
+      return { zipPath, leftOut };
     });
 }
 
-export function sendNearby(memoIds: string[]): AppThunk {
+/** Resolves the memos left out because their audio is gone. */
+export function sendNearby(memoIds: string[]): AppThunk<Promise<Memo[]>> {
   return async (dispatch, _getState, { i18n, shareSheet, speaker }) => {
     if (memoIds.length === 0) throw new Failure('nothingChosen');
     speaker.announce(i18n.t('nearby.preparing'));
-    const zipPath = await dispatch(packForNearby(memoIds)).catch(
+    const { zipPath, leftOut } = await dispatch(packForNearby(memoIds)).catch(
       failAs('fileNotMade'),
     );
+    if (leftOut.length > 0) speaker.warn(describeLeftOut(leftOut, i18n));
     if (await shareSheet.sendFile(zipPath, 'application/zip'))
       dispatch(countUsage('nearby_sent'));
+    return leftOut;
   };
 }
 

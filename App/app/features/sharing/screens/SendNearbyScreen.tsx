@@ -6,26 +6,25 @@ import AppText from '@app/components/AppText';
 import ChoiceRow from '@app/components/ChoiceRow';
 import ListPage from '@app/components/ListPage';
 import Pill from '@app/components/Pill';
-import useAction from '@app/hooks/useAction';
 import type { ScreenProps } from '@app/routes';
 
 import useChooseMemos from '../hooks/useChooseMemos';
-import { sendNearby } from '../sendNearby';
+import useSendNearby from '../hooks/useSendNearby';
 
 function SendNearbyScreen({ route }: ScreenProps<'SendNearby'>): ReactElement {
   const { t, i18n } = useTranslation();
-  const action = useAction();
+  const { isSending, problem, send } = useSendNearby();
   const { memos, chosenIds, isChosen, toggle } = useChooseMemos(
     route.params.memoIds,
   );
-  const label = action.isRunning
+  const label = isSending
     ? t('nearby.preparing')
     : t('nearby.send', { count: chosenIds.length });
 
   return (
     <ListPage
       title={t('nearby.title')}
-      error={action.error}
+      error={problem}
       items={memos}
       keyOf={memo => memo.id}
       renderRow={memo => (
@@ -38,11 +37,7 @@ function SendNearbyScreen({ route }: ScreenProps<'SendNearby'>): ReactElement {
         />
       )}
       pinned={
-        <Pill
-          icon="nearby"
-          label={label}
-          onPress={() => action.run(sendNearby(chosenIds))}
-        />
+        <Pill icon="nearby" label={label} onPress={() => send(chosenIds)} />
       }
     >
       <AppText>{t('nearby.explanation')}</AppText>

@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { blankTag, linkTag, textTag, unformattedTag } from '@dev/standIns/tags';
-import { hold, wait } from '@dev/testing/driveApp';
+import {
+  blankTag,
+  linkTag,
+  lockedTag,
+  textTag,
+  unformattedTag,
+} from '@dev/standIns/tags';
+import { happen, hold, press, wait } from '@dev/testing/driveApp';
+import { heard } from '@dev/testing/journeys';
 import { button, openLabelSeveral, say } from '@dev/testing/recording';
 
 describe('a tag touched while speaking', () => {
@@ -9,7 +16,7 @@ describe('a tag touched while speaking', () => {
     ['text', textTag('Spare keys')],
     ['a web link', linkTag('https://example.org')],
   ])(
-    'is left alone, with only a vibration, if it holds %s',
+    'is left alone, with a vibration but no sound, if it holds %s',
     async (_content, tag) => {
       const phone = await openLabelSeveral();
       const before = [...tag.bytes];
@@ -75,4 +82,68 @@ describe('a tag touched while speaking', () => {
 
     expect(nextBox.bytes).toEqual([]);
   });
+});
+
+describe('after a used tag was touched while speaking', () => {
+  const USED =
+    'A tag that you touched while speaking already holds something, so nothing was written to it.';
+
+  async function touchUsedTag() {
+    const phone = await openLabelSeveral();
+    await say(phone, 'Rice');
+    await hold(phone, textTag('Spare keys'));
+    return phone;
+  }
+
+  test('the screen says why at once', async () => {
+    await touchUsedTag();
+
+    expect(screen.getByText(USED)).toBeOnTheScreen();
+  });
+
+  test('nothing is announced into the take', async () => {
+    const phone = await touchUsedTag();
+
+    expect(phone.output.at(-1)).toBe('Announced: Speak after the tone.');
+  });
+
+  test.each([
+    ['Stop and save', () => press('Stop and save')],
+    ['a blank tag', phone => hold(phone, blankTag())],
+    ['a call', phone => happen(phone.interruptRecording)],
+  ])('the user hears why once %s ends the take', async (_ending, endTake) => {
+    const phone = await touchUsedTag();
+
+    await endTake(phone);
+
+    expect(phone.output).toContain(`Announced: ${USED}`);
+  });
+
+  test('the take goes to the next blank tag', async () => {
+    const phone = await touchUsedTag();
+    const tag = blankTag();
+    await hold(phone, tag);
+
+    await hold(phone, tag);
+
+    expect(heard(phone)).toEqual(['Played: Rice']);
+  });
+
+  test('the next take starts without the notice', async () => {
+    const phone = await touchUsedTag();
+    await hold(phone, blankTag());
+
+    await say(phone, 'Beans');
+
+    expect(screen.queryByText(USED)).toBeNull();
+  });
+});
+
+test('a locked blank tag touched while speaking is said to take no memo', async () => {
+  const phone = await openLabelSeveral();
+  await say(phone, 'Rice');
+
+  await hold(phone, lockedTag());
+
+  expect(screen.getByText(/can’t take a memo/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { isFreeTag } from '@tapeko/data/tags/intendedTag';
-import { targetOf } from '@tapeko/data/tags/target';
+import { type TagTarget, targetOf } from '@tapeko/data/tags/target';
 
 import { awaitTag } from '@app/features/tags/holdTag';
 import { withSecondHold } from '@app/features/tags/writeLink';
@@ -11,14 +11,23 @@ import { writeIfBlank } from './saveDraft';
 import { selectMicrophone } from './slice';
 import { stopTake } from './takes';
 
+/** Gets the words for why a touched tag was not written. */
+type OnSkip = (explanation: string) => void;
+
 const WORTH_WAITING_ON: FailureReason[] = ['timeout', 'readFailed', 'notBlank'];
 
-function stopAndSave(draftId: string, held: HeldTag): AppThunk {
-  return async (dispatch, _getState, { build, speaker }) => {
-    const target = targetOf(held.tag, build.linkOrigin);
-    if (target.obstacle || !isFreeTag(target, null)) {
+function reasonToSkip(target: TagTarget): 'used' | 'unusable' | null {
+  if (!isFreeTag(target, null)) return 'used';
+  return target.obstacle ? 'unusable' : null;
+}
+
+function stopAndSave(draftId: string, held: HeldTag, onSkip: OnSkip): AppThunk {
+  return async (dispatch, _getState, { build, i18n, speaker }) => {
+    const reason = reasonToSkip(targetOf(held.tag, build.linkOrigin));
+    if (reason) {
       // The microphone is open, so this cue is only felt.
       speaker.cue('failed');
+      onSkip(i18n.t(`several.skipped.${reason}`));
       throw new Failure('notBlank');
     }
     // No cue yet: it would make the user lift the phone before the write.
@@ -27,7 +36,7 @@ function stopAndSave(draftId: string, held: HeldTag): AppThunk {
   };
 }
 
-function saveToFirstBlankTag(draftId: string): AppThunk {
+function saveToFirstBlankTag(draftId: string, onSkip: OnSkip): AppThunk {
   return async (dispatch, getState) => {
     const isRecording = (): boolean =>
       selectMicrophone(getState(), draftId) === 'open';
@@ -35,7 +44,9 @@ function saveToFirstBlankTag(draftId: string): AppThunk {
     while (isRecording()) {
       try {
         return await dispatch(
-          awaitTag('scan', held => dispatch(stopAndSave(draftId, held))),
+          awaitTag('scan', held =>
+            dispatch(stopAndSave(draftId, held, onSkip)),
+          ),
         );
       } catch (error) {
         if (!isRecording() || !WORTH_WAITING_ON.includes(reasonOf(error)))
@@ -51,11 +62,27 @@ function saveToFirstBlankTag(draftId: string): AppThunk {
  * it. Rejects as `cancelled` if the take ends another way. Only for phones that
  * read tags without a sheet.
  */
-export default function labelOnTouch(draftId: string): AppThunk {
-  return dispatch =>
-    dispatch(
-      withSecondHold(saveToFirstBlankTag(draftId), held =>
-        dispatch(writeIfBlank(draftId, held)),
-      ),
-    );
+export default function labelOnTouch(
+  draftId: string,
+  onSkip: OnSkip,
+): AppThunk {
+  return async (dispatch, _getState, { speaker }) => {
+    const explanations = new Set<string>();
+
+    function noteSkip(explanation: string): void {
+      explanations.add(explanation);
+      onSkip(explanation);
+    }
+
+    try {
+      await dispatch(
+        withSecondHold(saveToFirstBlankTag(draftId, noteSkip), held =>
+          dispatch(writeIfBlank(draftId, held)),
+        ),
+      );
+    } finally {
+      // Said any sooner, it would be in the take or come during the write.
+      for (const explanation of explanations) speaker.announce(explanation);
+    }
+  };
 }

@@ -18,6 +18,8 @@ import useSteadyPress from './useSteadyPress';
 type LabelSeveral = {
   editor: DraftEditor;
   savedCount: number;
+  /** Why a tag touched during the latest take was not written. */
+  skipNotice: string | null;
   record(): void;
   stopAndSave(): void;
   save(): void;
@@ -46,6 +48,7 @@ export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
   const { i18n, nfc, speaker } = useTools();
   const [draftId, setDraftId] = useState(firstDraftId);
   const [savedCount, setSavedCount] = useState(0);
+  const [skipNotice, setSkipNotice] = useState<string | null>(null);
   const editor = useDraftEditor(draftId, hasContent);
   const { action, draft, take } = editor;
   const steadied = useSteadyPress();
@@ -61,9 +64,13 @@ export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
   }
 
   async function record(): Promise<void> {
+    setSkipNotice(null);
     const isRecording = await editor.record();
     if (isRecording && nfc.reading === 'always')
-      await dispatch(labelOnTouch(draftId)).then(moveOn, action.fail);
+      await dispatch(labelOnTouch(draftId, setSkipNotice)).then(
+        moveOn,
+        action.fail,
+      );
   }
 
   async function saveAndMoveOn(save: AppThunk): Promise<void> {
@@ -73,6 +80,7 @@ export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
   return {
     editor,
     savedCount,
+    skipNotice,
     record: steadied(record),
     stopAndSave: steadied(() => saveAndMoveOn(stopAndAskForTag(draftId))),
     save: steadied(() => saveAndMoveOn(saveToBlankTag(draftId))),

@@ -19,9 +19,8 @@ function LabelSeveralScreen({
 }: ScreenProps<'LabelSeveral'>): ReactElement {
   const { t } = useTranslation();
   const { nfc } = useTools();
-  const { editor, savedCount, record, stopAndSave, save } = useLabelSeveral(
-    route.params.draftId,
-  );
+  const { editor, savedCount, skipNotice, record, stopAndSave, save } =
+    useLabelSeveral(route.params.draftId);
   const { action, draft, edit } = editor;
 
   return (
@@ -48,6 +47,7 @@ function LabelSeveralScreen({
           message={t('several.count', { count: savedCount })}
         />
       )}
+      <Notice message={skipNotice} />
       <TypedText editor={editor} />
       <NameFields label={draft.label} onChange={edit} />
       <TakeControls editor={editor} onRecordAgain={record} />

@@ -10,11 +10,11 @@ beforeEach(() => {
 });
 
 test.each([
-  [true, true],
-  [null, true],
-  [false, false],
-])('a connection reported as %s makes online %s', (isConnected, isOnline) => {
-  reportConnection(isConnected);
+  ['wifi', true],
+  ['unknown', true],
+  ['none', false],
+])('a connection reported as %s makes online %s', (type, isOnline) => {
+  reportConnection(type);
 
   expect(network.isOnline()).toBe(isOnline);
 });
@@ -23,13 +23,13 @@ test('listeners hear only of changes', () => {
   const listener = jest.fn();
   network.onOnlineChange(listener);
 
-  [true, false, false, true].forEach(reportConnection);
+  ['wifi', 'none', 'none', 'cellular'].forEach(reportConnection);
 
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
 
 test('no other host is contacted to test the connection', () => {
-  reportConnection(true);
+  reportConnection('wifi');
 
   expect(fetch).not.toHaveBeenCalled();
 });

@@ -1,4 +1,4 @@
-import NetInfo from '@react-native-community/netinfo';
+import NetInfo, { NetInfoStateType } from '@react-native-community/netinfo';
 
 import type { NetworkService } from '@app/services/network';
 import { createEmitter } from '@app/services/subscription';
@@ -12,9 +12,10 @@ export default function createNetwork(): NetworkService {
   // The library's probe contacts Google. Configuring drops listeners, so it
   // comes first, and `isInternetReachable` means nothing afterwards.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  NetInfo.addEventListener(({ isConnected }) => {
+  NetInfo.addEventListener(({ type }) => {
     const wasOnline = isOnline;
-    isOnline = isConnected !== false;
+    // `isConnected` is false for an unknown kind too, as when Android launches.
+    isOnline = type !== NetInfoStateType.none;
     if (isOnline !== wasOnline) changes.emit(isOnline);
   });
 

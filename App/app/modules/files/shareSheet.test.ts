@@ -2,9 +2,13 @@ import '@dev/libraryDoubles/fs';
 
 import Share from 'react-native-share';
 
+import { onlyOn } from '@dev/libraryDoubles/platform';
+
 import shareSheet from './shareSheet';
 
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+
+const link = 'https://tapeko.example/s/abc';
 
 beforeEach(() => {
   Share.open.mockReset().mockResolvedValue({ success: true });
@@ -25,12 +29,27 @@ test('a file outside the cache is refused instead of being sent empty', async ()
 });
 
 test('a link handed to another app resolves true', async () => {
-  expect(await shareSheet.sendLink('https://tapeko.example/s/abc')).toBe(true);
+  expect(await shareSheet.sendLink(link)).toBe(true);
 });
 
-test('a dismissed sheet resolves false', async () => {
-  Share.open.mockResolvedValue({ success: false, dismissedAction: true });
+test('dismissing the sheet is no error', async () => {
+  await shareSheet.sendLink(link);
 
-  expect(await shareSheet.sendLink('https://tapeko.example/s/abc')).toBe(false);
   expect(Share.open.mock.lastCall).toMatchObject([{ failOnCancel: false }]);
+});
+
+onlyOn('ios', () => {
+  test('a dismissed sheet resolves false', async () => {
+    Share.open.mockResolvedValue({ success: false, dismissedAction: true });
+
+    expect(await shareSheet.sendLink(link)).toBe(false);
+  });
+});
+
+onlyOn('android', () => {
+  test('a share to an app that gives no result resolves true', async () => {
+    Share.open.mockResolvedValue({ success: false, dismissedAction: true });
+
+    expect(await shareSheet.sendLink(link)).toBe(true);
+  });
 });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Share, { type ShareOptions } from 'react-native-share';
 
 import type { ShareSheetService } from '@app/services/files';
@@ -7,7 +8,8 @@ import { toFileUri } from './paths';
 
 async function openSheet(options: ShareOptions): Promise<boolean> {
   const { success } = await Share.open({ ...options, failOnCancel: false });
-  return success;
+  // On Android the library reports most finished shares as dismissed.
+  return success || Platform.OS === 'android';
 }
 
 const shareSheet: ShareSheetService = {

@@ -36,7 +36,7 @@ function writeTarget(path: string, bytes: Buffer): void {
 
 /** Android opens streams by address. */
 function asStream(path: string): string {
-  return isIos ? path : path.replace(/[#?].*/, '');
+  return isIos ? path : decodeURIComponent(path.replace(/[#?].*/, ''));
 }
 
 NativeModules.RNFSManager = {

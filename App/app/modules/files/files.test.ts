@@ -15,6 +15,12 @@ test('text in any script is read back as written', async () => {
   expect(await files.readText('/documents/memos.json')).toBe('Χάπια 薬 💊');
 });
 
+test('text is read from a folder of any name', async () => {
+  disk.put('/cache/Backup #2, 50%/memos.json', '[]');
+
+  expect(await files.readText('/cache/Backup #2, 50%/memos.json')).toBe('[]');
+});
+
 test('a folder lists names, not paths', async () => {
   expect(await files.list('/documents/audio')).toEqual(['memo.m4a']);
 });

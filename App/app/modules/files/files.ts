@@ -1,9 +1,15 @@
+import { Platform } from 'react-native';
 import RNFS from 'react-native-fs';
 import { v4 as uuid } from 'uuid';
 
 import type { FileService } from '@app/services/files';
 
-import { nameOf, toFileUri } from './paths';
+import { encodePath, nameOf, toFileUri } from './paths';
+
+/** Android opens a file by its address, which would end at "#" or "?". */
+function forOpening(path: string): string {
+  return Platform.OS === 'android' ? encodePath(path) : path;
+}
 
 /** Android would overwrite the target without a word. */
 async function refuseExisting(path: string): Promise<void> {
@@ -27,18 +33,17 @@ const files: FileService = {
   list: async folder =>
     (await RNFS.exists(folder)) ? RNFS.readdir(folder) : [],
   makeFolder: path => RNFS.mkdir(path),
-  readText: path => RNFS.readFile(path, 'utf8'),
+  readText: path => RNFS.readFile(forOpening(path), 'utf8'),
   freeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
-  writeText: (path, text) => RNFS.writeFile(path, text, 'utf8'),
+  writeText: (path, text) => RNFS.writeFile(forOpening(path), text, 'utf8'),
   remove,
 
   async copy(from, to) {
     await refuseExisting(to);
-    // Android's copy reads the target as an address and cuts it at "#" or "?".
-    // A move takes any name, and never leaves half a file under it.
+    // A move never leaves half a file under the target's name.
     const unfinished = `${RNFS.CachesDirectoryPath}/${uuid()}.part`;
     try {
-      await RNFS.copyFile(from, unfinished);
+      await RNFS.copyFile(forOpening(from), unfinished);
       await RNFS.moveFile(unfinished, to);
     } catch (error) {
       await remove(unfinished);

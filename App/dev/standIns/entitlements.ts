@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { type Entitlement, TRIAL_DAYS } from '@tapeko/data/entitlement';
 
 import type { EntitlementService, Offer } from '@app/services/entitlements';
@@ -10,8 +12,6 @@ import {
   type Switchboard,
   watchSwitch,
 } from './switches';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const DAYS_LEFT = {
   none: null,
@@ -46,7 +46,7 @@ export function createFakeEntitlements(
     const state = switches.get().entitlement;
     const days = DAYS_LEFT[state];
     if (days === null) return { state, expiresAt: null };
-    const expiry = new Date(firstStart + days * DAY_MS);
+    const expiry = new Date(firstStart + days * millisecondsInDay);
     return { state, expiresAt: expiry.toISOString() };
   }
 

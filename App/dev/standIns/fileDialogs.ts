@@ -6,6 +6,14 @@ import type { Print } from './output';
 /** A file outside the app's folders, so it outlives a reinstall. */
 export type OutsideFile = { name: string; mimeType: string; bytes: Bytes };
 
+export function zipFile(bytes: Uint8Array): OutsideFile {
+  return {
+    name: 'backup.zip',
+    mimeType: 'application/zip',
+    bytes: new Uint8Array(bytes),
+  };
+}
+
 /** What the user does in the system's dialogs. Null or false means Cancel. */
 export type DialogUser = {
   pick(): Promise<OutsideFile | null>;

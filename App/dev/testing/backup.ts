@@ -7,23 +7,13 @@ import type { Backup } from '@tapeko/data/backup/backupFile';
 import type { Memo } from '@tapeko/data/memos/memo';
 
 import {
-  TEST_ORIGIN,
   type TestPhone,
   type TestPhoneOptions,
 } from '@dev/standIns/createTestPhone';
-import type { OutsideFile } from '@dev/standIns/fileDialogs';
-import { linkTag } from '@dev/standIns/tags';
+import { type OutsideFile, zipFile } from '@dev/standIns/fileDialogs';
 
 import { happen, kill, launch, newPhone, openTab, press } from './driveApp';
 import { finishOnboarding } from './journeys';
-
-export function zipFile(bytes: Uint8Array): OutsideFile {
-  return {
-    name: 'backup.zip',
-    mimeType: 'application/zip',
-    bytes: new Uint8Array(bytes),
-  };
-}
 
 export function fixture(name: string) {
   return zipFile(readFileSync(path.join(__dirname, '../fixtures', name)));
@@ -52,10 +42,6 @@ export function backupOf(memos: Memo[], orderKeys: string[] = []) {
 
 export function indexIn(file: OutsideFile): Backup {
   return JSON.parse(strFromU8(unzipSync(file.bytes)['memos.json']));
-}
-
-export function tagOf(memo: Memo) {
-  return { ...linkTag(`${TEST_ORIGIN}/m/${memo.tagToken}`), uid: memo.tagUid };
 }
 
 /** On the Restore screen. */
@@ -94,7 +80,7 @@ async function launchAndRestore(phone: TestPhone, file: OutsideFile) {
 }
 
 /** A fresh install that has restored this file, on Home. */
-export async function openAppWith(
+export async function openAppRestoredFrom(
   file: OutsideFile,
   options: TestPhoneOptions = {},
 ) {

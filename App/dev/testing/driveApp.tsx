@@ -18,6 +18,7 @@ const METRICS = {
 /** Longer than a tremor or a wobble, so that each gesture counts as meant. */
 const BETWEEN_GESTURES_MS = 1100;
 
+// Every test file that imports this one runs on a fake clock.
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2027, 0, 7, 10, 0) });
 });
@@ -79,4 +80,12 @@ export async function type(label: string, text: string) {
 export async function hold(phone: TestPhone, tag: SimulatedTag) {
   await wait(BETWEEN_GESTURES_MS);
   await happen(() => phone.hold(tag));
+}
+
+export function button(name: string | RegExp) {
+  return screen.queryByRole('button', { name });
+}
+
+export function heading(name: string) {
+  return screen.queryByRole('heading', { name });
 }

@@ -25,10 +25,20 @@ export async function scan(phone: TestPhone, tag: SimulatedTag) {
   await hold(phone, tag);
 }
 
-export async function recordTake(phone: TestPhone, words: string, ms = 10_000) {
+/** Starts a take and leaves the microphone open. */
+export async function say(phone: TestPhone, words: string, ms?: number) {
   await press('Record');
   await happen(() => phone.speakIntoMicrophone(words, ms));
+}
+
+export async function recordTake(phone: TestPhone, words: string, ms?: number) {
+  await say(phone, words, ms);
   await press('Stop');
+}
+
+export async function saveTo(phone: TestPhone, tag: SimulatedTag) {
+  await press('Save');
+  await hold(phone, tag);
 }
 
 export async function goHome() {
@@ -42,8 +52,7 @@ export async function labelTag(phone: TestPhone, words: string, label = '') {
   await type('Title (optional)', words);
   await type('Tag label', label);
   await recordTake(phone, words);
-  await press('Save');
-  await hold(phone, tag);
+  await saveTo(phone, tag);
   await goHome();
   return tag;
 }
@@ -51,4 +60,11 @@ export async function labelTag(phone: TestPhone, words: string, label = '') {
 /** What has been played or spoken, without the announcements. */
 export function heard(phone: TestPhone) {
   return phone.output.filter(line => /^(Played|Spoke)/.test(line));
+}
+
+export function lastAnnouncement(phone: TestPhone) {
+  return phone.output
+    .filter(line => line.startsWith('Announced: '))
+    .at(-1)
+    ?.replace('Announced: ', '');
 }

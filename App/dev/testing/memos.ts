@@ -76,18 +76,3 @@ export function memoRows() {
     .getAllByRole('button')
     .filter(row => row.props.accessibilityActions);
 }
-
-export function button(name: string | RegExp) {
-  return screen.queryByRole('button', { name });
-}
-
-export function heading(name: string) {
-  return screen.queryByRole('heading', { name });
-}
-
-export function lastAnnouncement(phone: TestPhone) {
-  return phone.output
-    .filter(line => line.startsWith('Announced: '))
-    .at(-1)
-    ?.replace('Announced: ', '');
-}

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import type { Order, Price } from '@tapeko/data/api/orders';
 
 import { TEST_ORIGIN } from '@dev/standIns/createTestPhone';
@@ -5,15 +7,13 @@ import { json, problem } from '@dev/standIns/server/answers';
 import { createTestServer } from '@dev/standIns/server/createTestServer';
 import type { HttpRequest } from '@app/services/network';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 const PRICES: Price[] = [
   { plan: 'yearly', amount: 12, currency: 'EUR' },
   { plan: 'lifetime', amount: 40, currency: 'EUR' },
 ];
 
 export function moveClockByDays(days: number) {
-  jest.setSystemTime(Date.now() + days * DAY_MS);
+  jest.setSystemTime(Date.now() + days * millisecondsInDay);
 }
 
 /** A server that sells plans, and what its operator can do. */
@@ -42,7 +42,9 @@ export function createShop(prices = PRICES) {
   }
 
   function markOrders(state: 'paid' | 'refunded') {
-    const inAYear = new Date(Date.now() + 365 * DAY_MS).toISOString();
+    const inAYear = new Date(
+      Date.now() + 365 * millisecondsInDay,
+    ).toISOString();
     for (const order of orders.values()) {
       order.state = state;
       order.expiresAt =

@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import { readContent } from '@tapeko/data/tags/content';
 
 import type {
@@ -7,9 +5,8 @@ import type {
   TestPhoneOptions,
 } from '@dev/standIns/createTestPhone';
 import { blankTag, readTag, type SimulatedTag } from '@dev/standIns/tags';
-import { audioFolder } from '@app/features/memos/audioFiles';
 
-import { happen, hold, press } from './driveApp';
+import { press } from './driveApp';
 import { goHome, heard, openApp, recordTake, scan } from './journeys';
 
 type Options = TestPhoneOptions & { tag?: SimulatedTag };
@@ -39,17 +36,6 @@ export async function openLabelSeveral(reading: Options['reading'] = 'always') {
   return phone;
 }
 
-/** Starts a take and leaves the microphone open. */
-export async function say(phone: TestPhone, words: string, ms?: number) {
-  await press('Record');
-  await happen(() => phone.speakIntoMicrophone(words, ms));
-}
-
-export async function saveTo(phone: TestPhone, tag: SimulatedTag) {
-  await press('Save');
-  await hold(phone, tag);
-}
-
 /** From Memo Detail: scans the tag on Home, and resolves all that was heard. */
 export async function rescan(phone: TestPhone, tag: SimulatedTag) {
   await goHome();
@@ -59,12 +45,4 @@ export async function rescan(phone: TestPhone, tag: SimulatedTag) {
 
 export function contentOf(tag: SimulatedTag) {
   return readContent(readTag(tag).records);
-}
-
-export function audioFiles({ services: { files } }: TestPhone) {
-  return files.list(audioFolder(files));
-}
-
-export function button(name: string | RegExp) {
-  return screen.queryByRole('button', { name });
 }

@@ -2,16 +2,16 @@ import type {
   TestPhone,
   TestPhoneOptions,
 } from '@dev/standIns/createTestPhone';
-import type { OutsideFile } from '@dev/standIns/fileDialogs';
 import {
   createTestServer,
   type TestServer,
 } from '@dev/standIns/server/createTestServer';
 
-import { happen, hold, kill, launch, openTab, press } from './driveApp';
+import { happen, hold, kill, press } from './driveApp';
 import { labelTag, openApp, recordTake } from './journeys';
 
-export async function openMemo() {
+/** From Home to the memo that `openShareScreen` made. */
+export async function openOnePill() {
   await press(/^One pill/);
 }
 
@@ -20,7 +20,7 @@ export async function openShareScreen(options: TestPhoneOptions = {}) {
   const server = createTestServer();
   const phone = await openApp({ server, ...options });
   const tag = await labelTag(phone, 'One pill');
-  await openMemo();
+  await openOnePill();
   await press('Share');
   return { server, phone, tag };
 }
@@ -38,22 +38,6 @@ export async function replaceRecording(phone: TestPhone, words: string) {
   await press('Replace recording');
   await recordTake(phone, words);
   await press('Save');
-}
-
-/** From Home to Home. */
-export async function restoreFile(phone: TestPhone, file: OutsideFile) {
-  await openTab('Settings');
-  await press(/^Restore/);
-  phone.pickNext(file);
-  await press('Choose a file');
-  await press(/^Back/);
-  await openTab('My tags');
-}
-
-/** Only one app can be on screen, so the first is closed. */
-export async function changePhones(from: TestPhone, to: TestPhone) {
-  kill(from);
-  await launch(to);
 }
 
 /** The words of the shared recording that the phone is playing, or null. */

@@ -9,11 +9,11 @@ import {
   fixture,
   indexIn,
   makeBackup,
-  openAppWith,
-  tagOf,
+  openAppRestoredFrom,
 } from '@dev/testing/backup';
 import { press } from '@dev/testing/driveApp';
 import { heard, scan } from '@dev/testing/journeys';
+import { tagOf } from '@dev/testing/memos';
 import { requestsTo } from '@dev/testing/sharing';
 
 const version1 = fixture('backup-v1.zip');
@@ -25,7 +25,7 @@ function recordingOf({ audioPath }) {
 
 describe.each(['backup-v1.zip', 'backup-v1-repacked.zip'])('%s', name => {
   test('restores every field of every memo, and the order key', async () => {
-    const phone = await openAppWith(fixture(name));
+    const phone = await openAppRestoredFrom(fixture(name));
 
     const saved = await makeBackup(phone);
 
@@ -33,7 +33,7 @@ describe.each(['backup-v1.zip', 'backup-v1-repacked.zip'])('%s', name => {
   });
 
   test('restores a recording that its tag plays', async () => {
-    const phone = await openAppWith(fixture(name));
+    const phone = await openAppRestoredFrom(fixture(name));
 
     await scan(phone, tagOf(voice));
 
@@ -43,7 +43,7 @@ describe.each(['backup-v1.zip', 'backup-v1-repacked.zip'])('%s', name => {
 
 describe('from a version 1 backup', () => {
   test('a typed memo is spoken', async () => {
-    const phone = await openAppWith(version1);
+    const phone = await openAppRestoredFrom(version1);
 
     await scan(phone, tagOf(typed));
 
@@ -53,7 +53,7 @@ describe('from a version 1 backup', () => {
   });
 
   test('a locked memo shows its lock', async () => {
-    await openAppWith(version1);
+    await openAppRestoredFrom(version1);
 
     await press(/^Lentil soup/);
 
@@ -61,7 +61,7 @@ describe('from a version 1 backup', () => {
   });
 
   test('a shared memo’s tag plays offline', async () => {
-    const phone = await openAppWith(version1, { offline: true });
+    const phone = await openAppRestoredFrom(version1, { offline: true });
 
     await scan(phone, linkTag(shared.shareUrl));
 
@@ -69,7 +69,9 @@ describe('from a version 1 backup', () => {
   });
 
   test('the share of a deleted memo is revoked', async () => {
-    const phone = await openAppWith(version1, { server: createTestServer() });
+    const phone = await openAppRestoredFrom(version1, {
+      server: createTestServer(),
+    });
 
     const revoked = requestsTo(phone, 'DELETE /shares').map(
       request => request.headers[SHARE_KEY_HEADER],

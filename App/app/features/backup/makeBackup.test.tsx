@@ -6,7 +6,7 @@ import {
   backupOf,
   leaveSettings,
   makeBackup,
-  openAppWith,
+  openAppRestoredFrom,
   reinstallWith,
 } from '@dev/testing/backup';
 import { press, restart } from '@dev/testing/driveApp';
@@ -28,7 +28,7 @@ test('a tag plays again after backup, reinstall and restore', async () => {
 });
 
 test('a backup is saved and announced without a plan', async () => {
-  const phone = await openAppWith(twoMemos, { entitlement: 'expired' });
+  const phone = await openAppRestoredFrom(twoMemos, { entitlement: 'expired' });
 
   await makeBackup(phone);
 
@@ -39,7 +39,7 @@ test('a backup is saved and announced without a plan', async () => {
 });
 
 test('a backup that the user does not save does not count as made', async () => {
-  const phone = await openAppWith(twoMemos);
+  const phone = await openAppRestoredFrom(twoMemos);
   phone.dismissNextSheet();
 
   await makeBackup(phone);
@@ -48,7 +48,7 @@ test('a backup that the user does not save does not count as made', async () => 
 });
 
 test('a full phone says why it can make no backup', async () => {
-  const phone = await openAppWith(twoMemos);
+  const phone = await openAppRestoredFrom(twoMemos);
   phone.set({ diskFull: true });
 
   await makeBackup(phone);
@@ -58,7 +58,7 @@ test('a full phone says why it can make no backup', async () => {
 
 describe('a memo whose recording is gone', () => {
   test('is named as left out', async () => {
-    const phone = await openAppWith(twoMemos);
+    const phone = await openAppRestoredFrom(twoMemos);
     await removeAudio(phone.services.files, ['take-2.m4a']);
 
     await makeBackup(phone);
@@ -69,7 +69,7 @@ describe('a memo whose recording is gone', () => {
   });
 
   test('does not keep the others from being restored', async () => {
-    const phone = await openAppWith(twoMemos);
+    const phone = await openAppRestoredFrom(twoMemos);
     await removeAudio(phone.services.files, ['take-2.m4a']);
 
     await reinstallWith(phone, await makeBackup(phone));
@@ -133,7 +133,7 @@ describe('the backup reminder', () => {
   });
 
   test('stays away from a library that has just been restored', async () => {
-    await openAppWith(backupOf(typedMemos(10)));
+    await openAppRestoredFrom(backupOf(typedMemos(10)));
 
     expect(screen.getByText('10 memos')).toBeOnTheScreen();
     expect(screen.queryByText(REMINDER)).toBeNull();

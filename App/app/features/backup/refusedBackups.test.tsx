@@ -4,12 +4,12 @@ import { strToU8, zipSync } from 'fflate';
 import { numberedId, sampleMemo } from '@tapeko/data/dev/sampleMemo';
 
 import type { TestPhone } from '@dev/standIns/createTestPhone';
+import { zipFile } from '@dev/standIns/fileDialogs';
 import {
   backupOf,
   indexText,
-  openAppWith,
+  openAppRestoredFrom,
   restore,
-  zipFile,
   zipOf,
 } from '@dev/testing/backup';
 
@@ -45,7 +45,7 @@ async function everythingStored({ services: { files, storage } }: TestPhone) {
 }
 
 async function openAppWithAMemo() {
-  const phone = await openAppWith(backupOf([sampleMemo()]));
+  const phone = await openAppRestoredFrom(backupOf([sampleMemo()]));
   return { phone, before: await everythingStored(phone) };
 }
 

@@ -6,12 +6,12 @@ import {
   backupOf,
   chooseFile,
   leaveSettings,
-  openAppWith,
+  openAppRestoredFrom,
   restore,
-  tagOf,
 } from '@dev/testing/backup';
 import { openTab, press, restart } from '@dev/testing/driveApp';
 import { heard, openApp, scan } from '@dev/testing/journeys';
+import { tagOf } from '@dev/testing/memos';
 import { removeAudio } from '@app/features/memos/audioFiles';
 
 const onePill = sampleMemo(1, { title: 'One pill' });
@@ -22,7 +22,7 @@ const twoPills = sampleMemo(1, {
 });
 
 test('Restore announces how many memos were added, updated and kept', async () => {
-  const phone = await openAppWith(backupOf([onePill, sampleMemo(2)]));
+  const phone = await openAppRestoredFrom(backupOf([onePill, sampleMemo(2)]));
 
   await restore(
     phone,
@@ -40,7 +40,7 @@ test.each([
 ])(
   'a tag plays the newer recording if the %s was restored first',
   async (_age, first, second) => {
-    const phone = await openAppWith(backupOf([first]));
+    const phone = await openAppRestoredFrom(backupOf([first]));
     await restore(phone, backupOf([second]));
     await restart(phone);
 
@@ -51,7 +51,7 @@ test.each([
 );
 
 test('restoring the same file again keeps every memo as it is', async () => {
-  const phone = await openAppWith(backupOf([onePill]));
+  const phone = await openAppRestoredFrom(backupOf([onePill]));
   const file = backupOf([twoPills, sampleMemo(2)]);
   await restore(phone, file);
 
@@ -61,7 +61,7 @@ test('restoring the same file again keeps every memo as it is', async () => {
 });
 
 test('Undo brings back the recording that Restore displaced', async () => {
-  const phone = await openAppWith(backupOf([onePill]));
+  const phone = await openAppRestoredFrom(backupOf([onePill]));
   await restore(phone, backupOf([twoPills]));
   await leaveSettings();
   await press(/^Two pills/);
@@ -79,7 +79,7 @@ test.each([
     ({ storage }) => storage.set({ [`memo/${onePill.id}`]: '{' }),
   ],
 ])('Restore repairs a memo whose %s', async (_fault, damage) => {
-  const phone = await openAppWith(backupOf([onePill]));
+  const phone = await openAppRestoredFrom(backupOf([onePill]));
   await damage(phone.services);
   await restart(phone);
 

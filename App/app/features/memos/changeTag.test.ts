@@ -1,14 +1,14 @@
 import { blankTag } from '@dev/standIns/tags';
-import { hold, kill, launch, press, restart } from '@dev/testing/driveApp';
-import { goHome, heard, scan } from '@dev/testing/journeys';
 import {
   heading,
-  lastAnnouncement,
-  openMemo,
-  PILLS,
-  SOUP,
-  tagOf,
-} from '@dev/testing/memos';
+  hold,
+  kill,
+  launch,
+  press,
+  restart,
+} from '@dev/testing/driveApp';
+import { goHome, heard, lastAnnouncement, scan } from '@dev/testing/journeys';
+import { openMemo, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
 async function movePillsTo(tag, options) {
   const phone = await openMemo(PILLS, options);

@@ -1,11 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import { happen, hold, openTab, press, wait } from '@dev/testing/driveApp';
-import { heard, scan } from '@dev/testing/journeys';
 import {
   button,
+  happen,
   heading,
-  lastAnnouncement,
+  hold,
+  openTab,
+  press,
+  wait,
+} from '@dev/testing/driveApp';
+import { heard, lastAnnouncement, scan } from '@dev/testing/journeys';
+import {
   openAppWith,
   openMemo,
   PILLS,

@@ -1,10 +1,8 @@
 import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
 
-import { kill, launch, press, restart } from '@dev/testing/driveApp';
-import { labelTag, scan } from '@dev/testing/journeys';
+import { button, kill, launch, press, restart } from '@dev/testing/driveApp';
+import { labelTag, lastAnnouncement, scan } from '@dev/testing/journeys';
 import {
-  button,
-  lastAnnouncement,
   openAppWith,
   PILLS,
   SOUP,

@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { hold, press } from '@dev/testing/driveApp';
-import { goHome, scan } from '@dev/testing/journeys';
-import {
-  lastAnnouncement,
-  openMemo,
-  PILLS,
-  SOUP,
-  tagOf,
-} from '@dev/testing/memos';
+import { goHome, lastAnnouncement, scan } from '@dev/testing/journeys';
+import { openMemo, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
 test('a confirmed lock makes the tag read-only and shows the badge', async () => {
   const phone = await openMemo(PILLS);

@@ -3,18 +3,14 @@ import { screen } from '@testing-library/react-native';
 import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
 
 import { blankTag } from '@dev/standIns/tags';
-import { backupOf, openAppWith, tagOf } from '@dev/testing/backup';
-import { happen, hold, press } from '@dev/testing/driveApp';
+import { happen, heading, hold, press } from '@dev/testing/driveApp';
 import { heard, openApp, scan } from '@dev/testing/journeys';
+import { openAppWith, tagOf } from '@dev/testing/memos';
 
 const memo = sampleMemo(1, { title: 'Eye drops' });
 
-function heading(name: string) {
-  return screen.getByRole('heading', { name });
-}
-
 function openAppAfterTheTrial() {
-  return openAppWith(backupOf([memo]), { entitlement: 'expired' });
+  return openAppWith([memo], { entitlement: 'expired' });
 }
 
 async function chooseOnMemo(action: string) {
@@ -124,7 +120,7 @@ describe('a purchase goes on', () => {
 });
 
 test('a memo touched while the plan is being checked is not covered by Record', async () => {
-  const phone = await openAppWith(backupOf([memo]), { reading: 'always' });
+  const phone = await openAppWith([memo], { reading: 'always' });
 
   await happen(() => {
     phone.hold(blankTag());

@@ -1,16 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, restart, type, wait } from '@dev/testing/driveApp';
-import { goHome, heard, scan } from '@dev/testing/journeys';
-import {
-  audioFiles,
-  button,
-  openRecord,
-  openRecordWithTake,
-  rescan,
-  saveTo,
-  say,
-} from '@dev/testing/recording';
+import { button, press, restart, type, wait } from '@dev/testing/driveApp';
+import { goHome, heard, saveTo, say, scan } from '@dev/testing/journeys';
+import { storedAudio } from '@dev/testing/memos';
+import { openRecord, openRecordWithTake, rescan } from '@dev/testing/recording';
 
 describe('leaving Record', () => {
   test('with nothing recorded asks nothing', async () => {
@@ -40,7 +33,7 @@ describe('leaving Record', () => {
     await restart(phone);
 
     expect(button(/^Unsaved memo/)).toBeNull();
-    expect(await audioFiles(phone)).toEqual([]);
+    expect(await storedAudio(phone)).toEqual([]);
   });
 
   test('after a failed write can keep the take for later', async () => {

@@ -7,9 +7,9 @@ import {
   textTag,
   unformattedTag,
 } from '@dev/standIns/tags';
-import { happen, hold, press, wait } from '@dev/testing/driveApp';
-import { heard } from '@dev/testing/journeys';
-import { button, openLabelSeveral, say } from '@dev/testing/recording';
+import { button, happen, hold, press, wait } from '@dev/testing/driveApp';
+import { heard, say } from '@dev/testing/journeys';
+import { openLabelSeveral } from '@dev/testing/recording';
 
 describe('a tag touched while speaking', () => {
   test.each([

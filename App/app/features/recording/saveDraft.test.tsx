@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { blankTag, lockedTag, textTag } from '@dev/standIns/tags';
 import { happen, hold, press, restart } from '@dev/testing/driveApp';
+import { saveTo } from '@dev/testing/journeys';
 import {
   contentOf,
   openRecordWithTake,
   rescan,
-  saveTo,
   WRITE_FAILED,
 } from '@dev/testing/recording';
 

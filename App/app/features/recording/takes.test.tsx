@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { happen, press, wait } from '@dev/testing/driveApp';
-import { heard, recordTake } from '@dev/testing/journeys';
-import {
-  audioFiles,
-  button,
-  openRecord,
-  openRecordWithTake,
-  say,
-} from '@dev/testing/recording';
+import { button, happen, press, wait } from '@dev/testing/driveApp';
+import { heard, recordTake, say } from '@dev/testing/journeys';
+import { storedAudio } from '@dev/testing/memos';
+import { openRecord, openRecordWithTake } from '@dev/testing/recording';
 
 const FIVE_MINUTES = 300_000;
 const ANNOUNCEMENT_MS = 2000;
@@ -109,7 +104,7 @@ test('recording again leaves only the new take', async () => {
   await press('Listen');
 
   expect(heard(phone)).toEqual(['Played: Ibuprofen']);
-  expect(await audioFiles(phone)).toHaveLength(1);
+  expect(await storedAudio(phone)).toHaveLength(1);
 });
 
 test('a long take is not recorded over unless the user agrees', async () => {

@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { textTag } from '@dev/standIns/tags';
 import {
+  button,
   happen,
+  heading,
   hold,
   kill,
   launch,
@@ -10,15 +12,7 @@ import {
   press,
 } from '@dev/testing/driveApp';
 import { heard } from '@dev/testing/journeys';
-import {
-  button,
-  heading,
-  linkOf,
-  openAppWith,
-  PILLS,
-  SOUP,
-  tagOf,
-} from '@dev/testing/memos';
+import { linkOf, openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
 async function closedPhoneWith(memos, options) {
   const phone = await openAppWith(memos, options);

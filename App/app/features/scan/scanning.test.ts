@@ -8,18 +8,9 @@ import {
   unformattedTag,
   unsupportedTag,
 } from '@dev/standIns/tags';
-import { happen, openTab, press } from '@dev/testing/driveApp';
-import { heard, openApp, scan } from '@dev/testing/journeys';
-import {
-  button,
-  heading,
-  lastAnnouncement,
-  memoRows,
-  openAppWith,
-  PILLS,
-  SOUP,
-  tagOf,
-} from '@dev/testing/memos';
+import { button, happen, heading, openTab, press } from '@dev/testing/driveApp';
+import { heard, lastAnnouncement, openApp, scan } from '@dev/testing/journeys';
+import { memoRows, openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
 describe('a memo’s tag', () => {
   test('it plays its own memo and shows it', async () => {

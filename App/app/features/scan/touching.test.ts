@@ -1,17 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { textTag, tooSmallTag, unsupportedTag } from '@dev/standIns/tags';
-import { happen, hold, press, type, wait } from '@dev/testing/driveApp';
-import { heard } from '@dev/testing/journeys';
 import {
   button,
+  happen,
   heading,
-  linkOf,
-  openAppWith,
-  PILLS,
-  SOUP,
-  tagOf,
-} from '@dev/testing/memos';
+  hold,
+  press,
+  type,
+  wait,
+} from '@dev/testing/driveApp';
+import { heard } from '@dev/testing/journeys';
+import { linkOf, openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
 const WOBBLE_MS = 600;
 

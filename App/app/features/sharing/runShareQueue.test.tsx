@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { happen, press, restart, wait } from '@dev/testing/driveApp';
 import { goHome, labelTag } from '@dev/testing/journeys';
 import {
-  openMemo,
+  openOnePill,
   openShareScreen,
   requestsTo,
   setOffline,
@@ -120,7 +120,7 @@ test('a revocation does not wait for another memo’s slow upload', async () => 
   await press(/^Share online/);
   await press('Back');
   await goHome();
-  await openMemo();
+  await openOnePill();
   await press('Share');
 
   await press('Stop sharing');

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native';
-import { strFromU8, unzipSync } from 'fflate';
 
+import { indexIn, leaveSettings, restore } from '@dev/testing/backup';
 import { happen, hold, press, restart } from '@dev/testing/driveApp';
 import { heard, labelTag, scan } from '@dev/testing/journeys';
 import { openAppWith, PILLS, SOUP } from '@dev/testing/memos';
 import {
-  openMemo,
+  openOnePill,
   openOtherPhone,
   openShareScreen,
   replaceRecording,
   requestsTo,
-  restoreFile,
   shareMemo,
 } from '@dev/testing/sharing';
 import { removeAudio } from '@app/features/memos/audioFiles';
@@ -31,7 +30,10 @@ async function receiveFrom(sender) {
     offline: true,
     entitlement: 'expired',
   });
-  for (const file of sender.sentFiles) await restoreFile(receiver, file);
+  for (const file of sender.sentFiles) {
+    await restore(receiver, file);
+    await leaveSettings();
+  }
   return receiver;
 }
 
@@ -46,17 +48,13 @@ test('a sent memo’s tag plays on the other phone, offline and free', async () 
 });
 
 describe('the file', () => {
-  function indexOf({ bytes }) {
-    return strFromU8(unzipSync(bytes)['memos.json']);
-  }
-
   test('holds no share key and no share id', async () => {
     const { server, phone } = await shareMemo();
     const [upload] = requestsTo(phone, 'POST /shares');
 
     await sendMemo();
 
-    const index = indexOf(phone.sentFiles[0]);
+    const index = JSON.stringify(indexIn(phone.sentFiles[0]));
     expect(index).not.toContain(upload.headers['Share-Key']);
     expect(index).not.toContain(server.liveShares()[0].shareId);
   });
@@ -66,14 +64,14 @@ describe('the file', () => {
     await restart(phone);
     await labelTag(phone, 'Eye drops');
     await labelTag(phone, 'Diary');
-    await openMemo();
+    await openOnePill();
     await press('Share');
     await press(/^Send to a nearby phone/);
 
     await press('Eye drops', 'checkbox');
     await press('Send 2 memos');
 
-    const { memos } = JSON.parse(indexOf(phone.sentFiles[0]));
+    const { memos } = indexIn(phone.sentFiles[0]);
     expect(memos.map(memo => memo.title)).toEqual(['One pill', 'Eye drops']);
   });
 });

@@ -1,20 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { blankTag, linkTag } from '@dev/standIns/tags';
+import { makeBackup, reinstallWith } from '@dev/testing/backup';
+import { happen, hold, press, restart } from '@dev/testing/driveApp';
+import { heard, scan } from '@dev/testing/journeys';
 import {
-  happen,
-  hold,
-  kill,
-  launch,
-  openTab,
-  press,
-  restart,
-} from '@dev/testing/driveApp';
-import { finishOnboarding, heard, scan } from '@dev/testing/journeys';
-import {
-  openMemo,
+  openOnePill,
   openShareScreen,
-  restoreFile,
   setOffline,
   shareMemo,
 } from '@dev/testing/sharing';
@@ -126,15 +118,8 @@ describe('Stop sharing', () => {
   test('works after a reinstall and a restore', async () => {
     const { server, phone } = await shareMemo();
     await restart(phone);
-    await openTab('Settings');
-    await press(/^Backup/);
-    await press('Make a backup');
-    kill(phone);
-    await phone.reinstall();
-    await launch(phone);
-    await finishOnboarding();
-    await restoreFile(phone, phone.savedFiles[0]);
-    await openMemo();
+    await reinstallWith(phone, await makeBackup(phone));
+    await openOnePill();
     await press('Share');
 
     await press('Stop sharing');

@@ -2,12 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { unformattedTag } from '@dev/standIns/tags';
 import { hold, openTab, press } from '@dev/testing/driveApp';
-import { labelTag, openApp } from '@dev/testing/journeys';
+import { labelTag, openApp, saveTo } from '@dev/testing/journeys';
 import {
   contentOf,
   openRecordWithTake,
   rescan,
-  saveTo,
   WRITE_FAILED,
 } from '@dev/testing/recording';
 

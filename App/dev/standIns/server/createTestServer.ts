@@ -70,7 +70,7 @@ export function createTestServer(): TestServer {
       case 'PUT /shares':
         return shares.update(id, request);
       case 'DELETE /shares':
-        return id ? shares.revoke(id, request) : shares.revokeByKey(request);
+        return shares.revokeByKey(request);
       case 'GET /s':
         return shares.get(id);
       case 'GET /plans':

@@ -24,7 +24,6 @@ type Share = LiveShare & {
 export type ShareStore = {
   create(request: HttpRequest): Promise<HttpResponse>;
   update(shareId: string, request: HttpRequest): Promise<HttpResponse>;
-  revoke(shareId: string, request: HttpRequest): HttpResponse;
   revokeByKey(request: HttpRequest): HttpResponse;
   get(shareId: string): HttpResponse;
   live(): LiveShare[];
@@ -111,13 +110,6 @@ export function createShareStore(origin: string): ShareStore {
       if (!share) return problem(404);
       if (!owns(share, request)) return problem(403);
       return save(request.body, () => share, 200);
-    },
-    revoke(shareId, request) {
-      const share = find(shareId);
-      if (!share) return problem(404);
-      if (!owns(share, request)) return problem(403);
-      share.revoked = true;
-      return NO_CONTENT;
     },
     revokeByKey(request) {
       if (!request.headers[SHARE_KEY_HEADER]) return problem(400);

@@ -191,5 +191,3 @@ export const ACTIONS = {
     run(box: Box, world: World): Promise<unknown>;
   }
 >;
-
-export type ActionName = keyof typeof ACTIONS;

@@ -1,3 +1,5 @@
+import { memoIdOf } from '@tapeko/data/memos/draft';
+
 import { createTestServer } from '@dev/standIns/server/createTestServer';
 import type { SimulatedTag } from '@dev/standIns/tags';
 import { selectMemo } from '@app/features/memos/slice';
@@ -34,7 +36,7 @@ export function memoOf(box: Box) {
 
 export function draftOf(box: Box) {
   return selectUnsavedDrafts(box.owner.state()).find(
-    draft => (draft.replaces ?? draft.id) === box.memoId,
+    draft => memoIdOf(draft) === box.memoId,
   );
 }
 

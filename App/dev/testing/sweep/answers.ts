@@ -1,3 +1,4 @@
+import { json, problem } from '@dev/standIns/server/answers';
 import type { HttpResponse } from '@app/services/network';
 
 const LENS = {
@@ -23,29 +24,22 @@ const MENU = {
   languages: ['de'],
 };
 
-const ok = (json: unknown) => ({ status: 200, body: JSON.stringify(json) });
-
-function refusal(status: number) {
-  const problem = { status, title: 'Refused', detail: 'Refused' };
-  return { status, body: JSON.stringify(problem) };
-}
-
 /** Fixed answers that hold a screen in one state. Ids called `slow` get none. */
 export async function answerTo(url: string): Promise<HttpResponse> {
   const { origin, pathname: path } = new URL(url);
   if (path.endsWith('/slow')) return new Promise(() => {});
 
   const answers: Record<string, HttpResponse> = {
-    '/devices': ok({ token: 'token' }),
-    '/plans': ok([
+    '/devices': json({ token: 'token' }),
+    '/plans': json([
       { plan: 'yearly', amount: 19.99, currency: 'EUR' },
       { plan: 'lifetime', amount: 59.99, currency: 'EUR' },
     ]),
-    '/places/lens': ok(LENS),
-    '/places/menu': ok(MENU),
-    '/shares': ok({ shareId: 'mine', url: `${origin}/s/mine` }),
-    '/s/soup': ok({ title: 'Lentil soup', mediaUrl: `${origin}/soup.m4a` }),
-    '/s/revoked': refusal(410),
+    '/places/lens': json(LENS),
+    '/places/menu': json(MENU),
+    '/shares': json({ shareId: 'mine', url: `${origin}/s/mine` }),
+    '/s/soup': json({ title: 'Lentil soup', mediaUrl: `${origin}/soup.m4a` }),
+    '/s/revoked': problem(410),
   };
-  return answers[path] ?? refusal(404);
+  return answers[path] ?? problem(404);
 }

@@ -1,6 +1,6 @@
+import { zipFile } from '@dev/standIns/fileDialogs';
 import { blankTag } from '@dev/standIns/tags';
 
-import { zipFile } from './library';
 import { hold, inTurn, press, restore, set, skipOnboarding } from './steps';
 import type { Stop } from './tour';
 

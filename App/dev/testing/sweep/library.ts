@@ -10,6 +10,8 @@ import {
 } from '@tapeko/data/backup/backupFile';
 import { type Memo, NO_CONTENT } from '@tapeko/data/memos/memo';
 
+import { zipFile } from '@dev/standIns/fileDialogs';
+
 export const RECORDING = path.join(__dirname, '../../samples/lentil-soup.m4a');
 
 const LONG_LABEL = 'Badezimmerspiegelschrank, oberstes Fach';
@@ -38,10 +40,6 @@ const guid = (number: number) => `00000000-0000-4000-8000-00000000000${number}`;
 /** The token on the tag of `MEMOS.plain`. */
 export const PLAIN_TOKEN = guid(0);
 export const STRANGERS_TOKEN = guid(9);
-
-export function zipFile(bytes: Uint8Array<ArrayBuffer>) {
-  return { name: 'backup.zip', mimeType: 'application/zip', bytes };
-}
 
 export function backupOfMemos() {
   const memos = Object.values(MEMOS).map((fields, index) => ({

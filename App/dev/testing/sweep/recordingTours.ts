@@ -1,4 +1,4 @@
-import { blankTag, linkTag } from '@dev/standIns/tags';
+import { blankTag, linkTag, textTag } from '@dev/standIns/tags';
 
 import { MEMOS } from './library';
 import { hold, inTurn, press, set, skipOnboarding, speak, type } from './steps';
@@ -101,6 +101,12 @@ export const LABELLING_SEVERAL: Stop[] = [
       press('record.record'),
       speak,
     ),
+  },
+  {
+    screen: 'LabelSeveral',
+    state: 'used tag skipped',
+    shows: 'several.skipped.used',
+    reach: hold(textTag('Spare keys')),
   },
   {
     screen: 'LabelSeveral',

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { happen, press } from '@dev/testing/driveApp';
+import { button, happen, press } from '@dev/testing/driveApp';
 import { heard, openApp } from '@dev/testing/journeys';
-import { button, memoRows, openAppWith, PILLS, SOUP } from '@dev/testing/memos';
+import { memoRows, openAppWith, PILLS, SOUP } from '@dev/testing/memos';
 
 test('an empty library says how to begin', async () => {
   await openApp();

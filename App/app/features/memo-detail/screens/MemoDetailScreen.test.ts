@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { happen, press } from '@dev/testing/driveApp';
-import { goHome, heard, recordTake, scan } from '@dev/testing/journeys';
+import { button, happen, press } from '@dev/testing/driveApp';
 import {
-  button,
+  goHome,
+  heard,
   lastAnnouncement,
-  openAppWith,
-  openMemo,
-  PILLS,
-  tagOf,
-} from '@dev/testing/memos';
+  recordTake,
+  scan,
+} from '@dev/testing/journeys';
+import { openAppWith, openMemo, PILLS, tagOf } from '@dev/testing/memos';
 
 describe('the player', () => {
   /** On the screen of a memo that lasts a minute, 25 seconds into it. */

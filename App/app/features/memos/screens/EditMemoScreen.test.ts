@@ -1,14 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { hold, press, restart, type } from '@dev/testing/driveApp';
-import {
-  lastAnnouncement,
-  memoRows,
-  openAppWith,
-  PILLS,
-  SOUP,
-  tagOf,
-} from '@dev/testing/memos';
+import { lastAnnouncement } from '@dev/testing/journeys';
+import { memoRows, openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
 async function typeNewTitle() {
   const phone = await openAppWith([PILLS, SOUP]);

@@ -1,14 +1,8 @@
 import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
 
-import { press, type, wait } from '@dev/testing/driveApp';
-import {
-  button,
-  lastAnnouncement,
-  memoRows,
-  openAppWith,
-  PILLS,
-  SOUP,
-} from '@dev/testing/memos';
+import { button, press, type, wait } from '@dev/testing/driveApp';
+import { lastAnnouncement } from '@dev/testing/journeys';
+import { memoRows, openAppWith, PILLS, SOUP } from '@dev/testing/memos';
 
 const FIELD = 'Search titles, tag labels and text';
 const PEAS = sampleMemo(3, { title: 'Purée of peas', label: 'Freezer' });

@@ -1,16 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { happen, hold, press } from '@dev/testing/driveApp';
+import { button, happen, heading, hold, press } from '@dev/testing/driveApp';
 import { goHome, heard, scan } from '@dev/testing/journeys';
-import {
-  button,
-  heading,
-  openAppWith,
-  openMemo,
-  PILLS,
-  SOUP,
-  tagOf,
-} from '@dev/testing/memos';
+import { openAppWith, openMemo, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
 const OLD_SOUP = { ...SOUP, useBy: '2027-01-05' };
 const PASSED = 'The use-by date has passed. It was 5 January.';

@@ -2,8 +2,15 @@ import { screen } from '@testing-library/react-native';
 
 import { blankTag, textTag } from '@dev/standIns/tags';
 import { happen, hold, press, type } from '@dev/testing/driveApp';
-import { goHome, heard, recordTake, scan } from '@dev/testing/journeys';
-import { openLabelSeveral, saveTo, say } from '@dev/testing/recording';
+import {
+  goHome,
+  heard,
+  recordTake,
+  saveTo,
+  say,
+  scan,
+} from '@dev/testing/journeys';
+import { openLabelSeveral } from '@dev/testing/recording';
 
 const CUPBOARD = ['Rice', 'Flour', 'Sugar'];
 

@@ -1,12 +1,13 @@
-import { press, restart, type } from '@dev/testing/driveApp';
+import { button, press, restart, type } from '@dev/testing/driveApp';
 import {
   heard,
   labelTag,
   openApp,
   recordTake,
+  saveTo,
   scan,
 } from '@dev/testing/journeys';
-import { button, openRecord, rescan, saveTo } from '@dev/testing/recording';
+import { openRecord, rescan } from '@dev/testing/recording';
 
 const MEMO_ROW = /^One a day.*10 seconds/;
 

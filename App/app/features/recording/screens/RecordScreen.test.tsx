@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { linkTag, textTag } from '@dev/standIns/tags';
-import { happen, hold, press, type } from '@dev/testing/driveApp';
-import { goHome, heard, recordTake } from '@dev/testing/journeys';
-import {
-  button,
-  openRecord,
-  openRecordWithTake,
-  rescan,
-  saveTo,
-} from '@dev/testing/recording';
+import { button, happen, hold, press, type } from '@dev/testing/driveApp';
+import { goHome, heard, recordTake, saveTo } from '@dev/testing/journeys';
+import { openRecord, openRecordWithTake, rescan } from '@dev/testing/recording';
 
 describe('a spoken memo', () => {
   test('saving opens the memo and announces it', async () => {

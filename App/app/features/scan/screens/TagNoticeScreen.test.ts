@@ -1,22 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import { lockedTag } from '@dev/standIns/tags';
-import { press } from '@dev/testing/driveApp';
+import { button, heading, press } from '@dev/testing/driveApp';
 import {
   goHome,
   heard,
+  lastAnnouncement,
   openApp,
   recordTake,
   scan,
 } from '@dev/testing/journeys';
-import {
-  button,
-  heading,
-  lastAnnouncement,
-  openAppWith,
-  PILLS,
-  tagOf,
-} from '@dev/testing/memos';
+import { openAppWith, PILLS, tagOf } from '@dev/testing/memos';
 
 describe('another phone’s tag', () => {
   test('it is announced, and suggests restoring a backup', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  heading,
   launch,
   newPhone,
   openTab,
@@ -15,10 +16,6 @@ async function openSettings() {
   const phone = await openApp();
   await openTab('Settings');
   return phone;
-}
-
-function heading(name: string) {
-  return screen.getByRole('heading', { name });
 }
 
 test('Settings shows the version', async () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, wait } from '@dev/testing/driveApp';
-import { button, openRecordWithTake } from '@dev/testing/recording';
+import { button, press, wait } from '@dev/testing/driveApp';
+import { openRecordWithTake } from '@dev/testing/recording';
 
 const PROMPT = 'Hold your phone near the tag again to save.';
 

@@ -6,9 +6,8 @@ import {
   lockedTag,
   textTag,
 } from '@dev/standIns/tags';
-import { happen, press } from '@dev/testing/driveApp';
+import { button, happen, heading, press } from '@dev/testing/driveApp';
 import { heard, openApp, scan } from '@dev/testing/journeys';
-import { button, heading } from '@dev/testing/memos';
 
 async function scanText(tag, options) {
   const phone = await openApp(options);

@@ -31,22 +31,36 @@ async function openRecentlyDeleted() {
   return phone;
 }
 
-test('Delete asks by name, and declining keeps the memo', async () => {
+test('Delete asks by name', async () => {
+  const phone = await openMemo(PILLS);
+
+  await press('Delete');
+
+  expect(phone.alerts).toMatchObject([{ title: 'Delete “Pills”?' }]);
+});
+
+test('declining to delete keeps the memo', async () => {
   const phone = await openMemo(PILLS);
   phone.answerAlerts(false);
 
   await press('Delete');
 
-  expect(phone.alerts).toMatchObject([{ title: 'Delete “Pills”?' }]);
   expect(heading('Pills')).toBeOnTheScreen();
 });
 
 test('a deleted memo leaves the list', async () => {
-  const phone = await openMemo(PILLS);
+  await openMemo(PILLS);
 
   await press('Delete');
 
   expect(screen.getByText(/^No tags yet/)).toBeOnTheScreen();
+});
+
+test('a deletion is announced', async () => {
+  const phone = await openMemo(PILLS);
+
+  await press('Delete');
+
   expect(lastAnnouncement(phone)).toBe('Deleted: Pills');
 });
 

@@ -21,10 +21,15 @@ describe('an unreadable record', () => {
     return phone;
   }
 
-  test('it is reported, and hides no other memo', async () => {
+  test('it is reported', async () => {
     const phone = await openWithDamagedPills();
 
     expect(lastAnnouncement(phone)).toMatch(/^1 memo can’t be read/);
+  });
+
+  test('it hides no other memo', async () => {
+    await openWithDamagedPills();
+
     expect(button(/^Soup/)).toBeOnTheScreen();
   });
 

@@ -4,7 +4,7 @@ import { hold, press } from '@dev/testing/driveApp';
 import { goHome, lastAnnouncement, scan } from '@dev/testing/journeys';
 import { openMemo, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
-test('a confirmed lock makes the tag read-only and shows the badge', async () => {
+test('a confirmed lock makes the tag read-only', async () => {
   const phone = await openMemo(PILLS);
   const tag = tagOf(PILLS);
 
@@ -12,8 +12,25 @@ test('a confirmed lock makes the tag read-only and shows the badge', async () =>
   await hold(phone, tag);
 
   expect(tag.locked).toBe(true);
+});
+
+test('a lock is announced and shown', async () => {
+  const phone = await openMemo(PILLS);
+  const tag = tagOf(PILLS);
+
+  await press('Lock tag');
+  await hold(phone, tag);
+
   expect(lastAnnouncement(phone)).toBe('Tag locked. It is now read-only.');
   expect(screen.getByText('Locked')).toBeOnTheScreen();
+});
+
+test('the warning says that a lock cannot be undone', async () => {
+  const phone = await openMemo(PILLS);
+
+  await press('Lock tag');
+
+  expect(phone.alerts[0].message).toMatch(/can’t be undone/);
 });
 
 test('declining the warning asks for no tag', async () => {
@@ -22,7 +39,6 @@ test('declining the warning asks for no tag', async () => {
 
   await press('Lock tag');
 
-  expect(phone.alerts[0].message).toMatch(/can’t be undone/);
   expect(phone.isWaitingForTag()).toBe(false);
 });
 
@@ -32,6 +48,11 @@ test.each([
     'a tag that has lost its link',
     { ...tagOf(PILLS), bytes: [] },
     /no longer holds the memo’s link/,
+  ],
+  [
+    'a tag whose chip has no lock',
+    { ...tagOf(PILLS), lockable: false },
+    /^This kind of tag can’t be locked/,
   ],
 ])('%s is not locked, and the user hears why', async (_name, tag, words) => {
   const phone = await openMemo(PILLS);

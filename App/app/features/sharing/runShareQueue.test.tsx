@@ -68,13 +68,28 @@ test('a lost answer leaves one share, not two', async () => {
   expect(server.liveShares()).toHaveLength(1);
 });
 
-test('time offline uses no try', async () => {
+test('offline, an upload says that it waits for the network', async () => {
   await openShareScreen({ offline: true });
   await press(/^Share online/);
 
   await wait(A_MINUTE);
 
   expect(screen.getByText(/when you are back online/)).toBeOnTheScreen();
+});
+
+test('an upload that going offline cuts short uses no try', async () => {
+  const { server, phone } = await openShareScreen();
+  server.failNext(503, UPLOAD);
+  server.failNext(503, UPLOAD);
+  const finishThirdTry = server.hangNext(UPLOAD);
+  await press(/^Share online/);
+  await wait(A_MINUTE);
+
+  await setOffline(phone, true);
+  await happen(finishThirdTry);
+  await setOffline(phone, false);
+
+  expect(phone.output).toContain('Announced: Shared online: One pill');
 });
 
 test('an upload outlives a restart and starts when the network returns', async () => {

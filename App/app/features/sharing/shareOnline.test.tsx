@@ -49,18 +49,30 @@ describe('Share online', () => {
 
     expect(tag.bytes).toEqual(linkTag(server.liveShares()[0].url).bytes);
   });
+});
 
-  test('gives a locked tag a link to send, and does not ask for the tag', async () => {
+describe('sharing a memo whose tag is locked', () => {
+  async function shareLockedMemo() {
     const { server, phone, tag } = await openShareScreen();
     await press('Back');
     await press('Lock tag');
     await hold(phone, tag);
     await press('Share');
-
     await press(/^Share online/);
+    return { server, phone };
+  }
+
+  test('gives a link to send', async () => {
+    const { server, phone } = await shareLockedMemo();
+
     await press('Send link');
 
     expect(phone.sentLinks).toEqual([server.liveShares()[0].url]);
+  });
+
+  test('does not ask for the tag', async () => {
+    const { phone } = await shareLockedMemo();
+
     expect(phone.isWaitingForTag()).toBe(false);
   });
 });

@@ -10,6 +10,11 @@ test.each([
   await launch(newPhone({ reading }));
 
   expect(screen.getByText(place)).toBeOnTheScreen();
+});
+
+test('the first page warns of metal', async () => {
+  await launch(newPhone());
+
   expect(screen.getByText(/Plain tags fail on metal/)).toBeOnTheScreen();
 });
 

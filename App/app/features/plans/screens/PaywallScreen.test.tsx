@@ -11,10 +11,15 @@ async function manageSubscription(options: TestPhoneOptions = {}) {
   return phone;
 }
 
-test('the Paywall shows the trial’s terms and both prices', async () => {
+test('the Paywall shows the trial’s terms', async () => {
   await manageSubscription();
 
   expect(screen.getByText(/free for 14 days/)).toBeOnTheScreen();
+});
+
+test('the Paywall offers both plans, with the yearly one chosen', async () => {
+  await manageSubscription();
+
   expect(
     screen.getByRole('radio', { name: 'Yearly, €19.99 per year' }),
   ).toBeChecked();

@@ -13,7 +13,7 @@ import {
 import { openAppWith, PILLS, tagOf } from '@dev/testing/memos';
 
 describe('another phone’s tag', () => {
-  test('it is announced, and suggests restoring a backup', async () => {
+  test('it is announced', async () => {
     const phone = await openApp();
 
     await scan(phone, tagOf(PILLS));
@@ -21,6 +21,13 @@ describe('another phone’s tag', () => {
     expect(lastAnnouncement(phone)).toMatch(
       /^This tag belongs to another phone/,
     );
+  });
+
+  test('it suggests restoring a backup', async () => {
+    const phone = await openApp();
+
+    await scan(phone, tagOf(PILLS));
+
     expect(button('Restore a backup')).toBeOnTheScreen();
   });
 
@@ -49,13 +56,20 @@ describe('another phone’s tag', () => {
 describe('a deleted memo’s tag', () => {
   const DELETED = { ...PILLS, deletedAt: '2027-01-05T09:00:00.000Z' };
 
-  test('it says so, and offers a new recording', async () => {
+  test('it says so instead of playing', async () => {
     const phone = await openAppWith([DELETED]);
 
     await scan(phone, tagOf(DELETED));
 
     expect(heard(phone)).toEqual([]);
     expect(lastAnnouncement(phone)).toMatch(/^This tag’s memo was deleted/);
+  });
+
+  test('it offers a new recording', async () => {
+    const phone = await openAppWith([DELETED]);
+
+    await scan(phone, tagOf(DELETED));
+
     expect(button('Record a new memo')).toBeOnTheScreen();
   });
 

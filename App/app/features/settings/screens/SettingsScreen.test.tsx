@@ -61,6 +61,14 @@ test('choosing a speech rate speaks a sample at that rate', async () => {
     lang: 'en',
     rate: 1.5,
   });
+});
+
+test('the chosen speech rate is marked', async () => {
+  await openSettings();
+  await press('Speech rate, Normal');
+
+  await press('Very fast', 'radio');
+
   expect(screen.getByRole('radio', { name: 'Very fast' })).toBeChecked();
 });
 

@@ -68,7 +68,7 @@ export type Screens = {
   open(...destination: Destination): void;
   /** Opens in place of an earlier scan's screen, so scans do not pile up. */
   showScanResult(...destination: Destination): void;
-  /** Goes back if this screen is on top. */
+  /** Closes the topmost screen of this name, even if another covers it. */
   close(name: RouteName): void;
   whenClosed(name: RouteName): Promise<void>;
 };

@@ -27,7 +27,7 @@ import type { OnProgress, UploadPart } from '@app/services/files';
 import { createDevice } from './device';
 import { type ApiServices, type Call, request } from './request';
 
-export type ShareUpload = {
+type ShareUpload = {
   key: string;
   title: string;
   audio: UploadPart | null;

@@ -55,7 +55,9 @@ export async function request<Answer>(
     },
     ...options,
   });
-  if (status >= 300)
-    throw new ApiError(parseJson(problemSchema, body) && status);
+  if (status >= 300) {
+    const isFromOurServer = parseJson(problemSchema, body) !== null;
+    throw new ApiError(isFromOurServer ? status : null);
+  }
   return schema.parse(status === 204 ? null : JSON.parse(body));
 }

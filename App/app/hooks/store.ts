@@ -15,7 +15,7 @@ export interface AppState {
   settings: Settings & { isLoaded: boolean };
 }
 
-export type AppDispatch = ThunkDispatch<AppState, Tools, UnknownAction>;
+type AppDispatch = ThunkDispatch<AppState, Tools, UnknownAction>;
 
 export type AppThunk<Result = Promise<void>> = ThunkAction<
   Result,

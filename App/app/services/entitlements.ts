@@ -2,7 +2,7 @@ import type { Entitlement, Plan } from '@tapeko/data/entitlement';
 
 import type { Subscribe } from './subscription';
 
-export type PurchaseResult = 'purchased' | 'pending' | 'cancelled';
+type PurchaseResult = 'purchased' | 'pending' | 'cancelled';
 
 /** What the Paywall shows. No prices means that nothing is on sale. */
 export type Offer = {

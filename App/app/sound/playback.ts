@@ -24,7 +24,10 @@ export type Playback = {
   pause(): void;
   resume(): void;
   stop(): void;
-  /** The result tells whether nothing has been played or stopped since. */
+  /**
+   * Call it before waiting for something to play. The function it returns is
+   * true until any sound is played or stopped, as by a newer scan.
+   */
   reserve(): () => boolean;
   /** False if the sound was stopped or replaced before its end. */
   whenOver(): Promise<boolean>;
@@ -57,8 +60,8 @@ export function createPlayback({
     if (sound) void (sound.isAudio ? player : speech).stop();
   }
 
-  function failIf(isCurrent: boolean): void {
-    if (isCurrent && sound) setSound({ ...sound, status: 'failed' });
+  function markFailed(): void {
+    if (sound) setSound({ ...sound, status: 'failed' });
   }
 
   function playToEnd(source: string): Promise<void> {
@@ -94,7 +97,7 @@ export function createPlayback({
       }
       setSound(null);
     } catch {
-      failIf(isCurrent());
+      if (isCurrent()) markFailed();
     }
     return isCurrent();
   }
@@ -119,13 +122,17 @@ export function createPlayback({
       if (sound?.status !== 'playing') return;
       if (!sound.isAudio) return stop();
       const isCurrent = reserve();
-      player.pause().catch(() => isCurrent() && stop());
+      player.pause().catch(() => {
+        if (isCurrent()) stop();
+      });
       setSound({ ...sound, status: 'paused' });
     },
     resume() {
       if (sound?.status !== 'paused') return;
       const isCurrent = reserve();
-      player.resume().catch(() => failIf(isCurrent()));
+      player.resume().catch(() => {
+        if (isCurrent()) markFailed();
+      });
       setSound({ ...sound, status: 'playing' });
     },
   };

@@ -12,7 +12,7 @@ export type Playback = Sound & {
 };
 
 /** A player in which time passes only when a test says so. */
-export type SilentPlayer = {
+type SilentPlayer = {
   service: PlayerService;
   /** Null while nothing is loaded. */
   playback(): Playback | null;

@@ -9,7 +9,7 @@ export const USUAL_DURATION_MS = 10_000;
 const SILENCE_MS = 1000;
 
 /** A microphone whose recordings are text: the words that were spoken. */
-export type SpokenWords = SoundInput & {
+type SpokenWords = SoundInput & {
   isOpen(): boolean;
   /** Words spoken while the microphone is closed are lost. */
   speak(words: string, ms?: number): void;

@@ -4,7 +4,7 @@ import type { NfcAvailability, NfcService } from '@app/services/nfc';
 import { createEmitter, type Subscribe } from '@app/services/subscription';
 
 /** What becomes of a tag that slips away. Each kind is reported as a failure. */
-export type Slip = 'unchanged' | 'erased' | 'written';
+type Slip = 'unchanged' | 'erased' | 'written';
 
 /** The conditions that a test or the dev panel can put a phone in. */
 export type PhoneSwitches = {

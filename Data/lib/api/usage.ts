@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_EVENTS_PER_REPORT = 500;
+const MAX_EVENTS_PER_REPORT = 500;
 
 /** A closed list, so that an event can carry no token, id or text. */
 export const usageEventSchema = z.enum([
@@ -25,4 +25,3 @@ export type UsageEvent = z.infer<typeof usageEventSchema>;
 export const usageReportSchema = z.strictObject({
   events: z.array(usageEventSchema).max(MAX_EVENTS_PER_REPORT),
 });
-export type UsageReport = z.infer<typeof usageReportSchema>;

@@ -16,7 +16,7 @@ export type Backup = {
   orderKeys: string[];
 };
 
-export type BackupFault =
+type BackupFault =
   | 'backupDamaged'
   | 'notABackup'
   | 'severalBackups'
@@ -57,28 +57,18 @@ export function forRevoking(memo: Memo, now: Date): Memo | null {
 
 /** Lists what goes to another person, so that no key or share id can slip in. */
 export function forNearby(memo: Memo): Memo {
-  const {
-    id,
-    tagToken,
-    tagUid,
-    title,
-    label,
-    useBy,
-    createdAt,
-    updatedAt,
-    locked,
-  } = memo;
   return memoSchema.parse({
-    id,
-    tagToken,
-    tagUid,
-    title,
-    label,
-    useBy,
-    createdAt,
-    updatedAt,
-    locked,
+    id: memo.id,
+    tagToken: memo.tagToken,
+    tagUid: memo.tagUid,
+    title: memo.title,
+    label: memo.label,
+    useBy: memo.useBy,
+    createdAt: memo.createdAt,
+    updatedAt: memo.updatedAt,
+    locked: memo.locked,
     ...contentOf(memo),
+    // Tokens only: a retired share link holds a share id.
     retiredLinks: memo.retiredLinks.filter(link =>
       link.startsWith(tokenLink('')),
     ),

@@ -6,7 +6,7 @@ import { incomingWins, mergeMemo } from './mergeMemo';
 export type RestoreCounts = { added: number; updated: number; kept: number };
 
 /** `memos` has the merged form of each memo in the backup. */
-export type MergedBackup = { memos: Memo[]; counts: RestoreCounts };
+type MergedBackup = { memos: Memo[]; counts: RestoreCounts };
 
 function effectOf(
   local: Memo | undefined,

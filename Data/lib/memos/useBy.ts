@@ -4,9 +4,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
-export const NEAR_DAYS = 7;
+const NEAR_DAYS = 7;
 
-export type UseByWarning =
+type UseByWarning =
   { kind: 'passed' } | { kind: 'today' } | { kind: 'near'; days: number };
 
 /** A use-by date is a day in the phone's own calendar, not an instant. */

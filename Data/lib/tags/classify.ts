@@ -22,7 +22,7 @@ export type ScanOutcome =
   /** Blank, or content such as a web link. Its `TagTarget` tells which. */
   | { kind: 'nothingToPlay' };
 
-export type ScanContext = {
+type ScanContext = {
   origin: string;
   appLanguage: string;
   findMemo(path: string): Memo | undefined;

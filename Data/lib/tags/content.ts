@@ -17,7 +17,7 @@ export const CONTENT_KINDS = [
   'other',
 ] as const;
 
-export type ContentKind = (typeof CONTENT_KINDS)[number];
+type ContentKind = (typeof CONTENT_KINDS)[number];
 
 /** `lang` is as written on the tag, so it may be empty or meaningless. */
 export type TagText = { lang: string; text: string };

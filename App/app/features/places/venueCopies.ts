@@ -16,7 +16,7 @@ const venueSchema = z.object({
   placeIds: z.array(z.string()),
 });
 
-export type KeptVenue = z.infer<typeof venueSchema>;
+type KeptVenue = z.infer<typeof venueSchema>;
 
 function copyKey({ venueId, lang }: KeptVenue, placeId: string): string {
   return `venue/${venueId}/${lang}/${placeId}`;

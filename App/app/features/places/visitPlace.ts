@@ -8,7 +8,7 @@ import keepVenueOffline from './keepVenueOffline';
 import { placeVisited, placeWithdrawn, selectVisits } from './slice';
 import { readVenueCopies, removeVenueCopies } from './venueCopies';
 
-export type PlaceAnswer = { visit: PlaceVisit; isSavedCopy: boolean };
+type PlaceAnswer = { visit: PlaceVisit; isSavedCopy: boolean };
 
 /** Venue copies are an extra, so trouble with them never hides a place. */
 function findPlace(

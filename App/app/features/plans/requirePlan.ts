@@ -36,6 +36,8 @@ export function requirePlan(): AppThunk<Promise<boolean>> {
 
     speaker.stop();
     if (await dispatch(checkPlan())) return isWanted();
-    return isWanted() && (await dispatch(offerPlans())) && isWanted();
+    if (!isWanted()) return false;
+    const hasPlan = await dispatch(offerPlans());
+    return hasPlan && isWanted();
   };
 }

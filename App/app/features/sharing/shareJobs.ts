@@ -105,7 +105,14 @@ function revoke({ memoId, key }: ShareJob): AppThunk {
 }
 
 export function doShareJob(job: ShareJob): AppThunk {
-  return { upload, update, revoke }[job.kind](job);
+  switch (job.kind) {
+    case 'upload':
+      return upload(job);
+    case 'update':
+      return update(job);
+    case 'revoke':
+      return revoke(job);
+  }
 }
 
 /** Resolves true if it dropped the job. A revocation is never dropped. */

@@ -6,7 +6,7 @@ import type { HttpResponse } from '@app/services/network';
 
 import { json, problem } from './answers';
 
-export type PlaceStore = {
+type PlaceStore = {
   put(item: PlaceItem): void;
   get(id: string, query: URLSearchParams): HttpResponse;
   listVenue(venueId: string, query: URLSearchParams): HttpResponse;

@@ -21,7 +21,7 @@ type Share = LiveShare & {
   revoked: boolean;
 };
 
-export type ShareStore = {
+type ShareStore = {
   create(request: HttpRequest): Promise<HttpResponse>;
   update(shareId: string, request: HttpRequest): Promise<HttpResponse>;
   revokeByKey(request: HttpRequest): HttpResponse;

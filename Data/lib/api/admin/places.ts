@@ -23,7 +23,7 @@ export const placeTitleSchema = proseSchema.max(300);
 export const placeTextSchema = proseSchema.max(20_000);
 
 /** An item in all its languages. */
-export const placeItemSchema = z.object({
+const placeItemSchema = z.object({
   id: idSchema,
   venueId: idSchema,
   venueName: venueNameSchema,

@@ -19,6 +19,7 @@ type Transfer = {
 export default function useTransfer(job: TransferJob): Transfer {
   const { speaker } = useTools();
   const action = useAction();
+  // In whole percent, so that a large job draws the screen at most 100 times.
   const [percent, setPercent] = useState<number | null>(null);
   const [summary, setSummary] = useState<string | null>(null);
 

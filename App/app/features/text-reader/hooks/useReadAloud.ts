@@ -7,7 +7,7 @@ import useSound from '@app/hooks/useSound';
 
 import speakText, { type Reading } from '../speakText';
 
-export type ReadAloud = {
+type ReadAloud = {
   hasParagraphs: boolean;
   replay(): void;
   skip(paragraphs: number): void;
@@ -24,6 +24,7 @@ export default function useReadAloud(
   const heardIndex = useRef(0);
 
   useEffect(() => {
+    // The preface has no number, and comes before paragraph 0.
     if (sound) heardIndex.current = sound.paragraph ?? -1;
   }, [sound]);
 

@@ -87,3 +87,14 @@ test('unmuting announces what happened meanwhile', async () => {
 
   expect(phone.output.at(-1)).toBe('Announced: Upload failed');
 });
+
+test('the screen stays awake only while a memo sounds', async () => {
+  const { phone, speaker } = setUp();
+  speaker.play('memo', MEMO);
+  const wasAwake = phone.isKeptAwake();
+
+  phone.finishSpeaking();
+  await speaker.whenQuiet();
+
+  expect([wasAwake, phone.isKeptAwake()]).toEqual([true, false]);
+});

@@ -22,7 +22,7 @@ export type Speaker = Playback & {
 };
 
 export function createSpeaker(services: Services): Speaker {
-  const { cueSounds, haptics, screenReader } = services;
+  const { cueSounds, haptics, keepAwake, screenReader } = services;
   const playback = createPlayback(services);
   let isMuted = false;
   let waiting: string[] = [];
@@ -30,6 +30,11 @@ export function createSpeaker(services: Services): Speaker {
 
   function isBusy(): boolean {
     return isMuted || playback.getSound()?.status === 'playing';
+  }
+
+  /** A screen that locks itself would cut a memo or a take short. */
+  function stayAwakeWhileBusy(): void {
+    keepAwake.set(isBusy());
   }
 
   function announceWaiting(): void {
@@ -54,6 +59,7 @@ export function createSpeaker(services: Services): Speaker {
     playback.stop();
   }
 
+  playback.onChange(stayAwakeWhileBusy);
   playback.onChange(announceWaiting);
 
   return {
@@ -76,12 +82,14 @@ export function createSpeaker(services: Services): Speaker {
     async muteAfter(message) {
       silence();
       isMuted = true;
+      stayAwakeWhileBusy();
       await screenReader.announce(message);
       haptics.trigger('started');
       await cueSounds.play('started');
     },
     unmute() {
       isMuted = false;
+      stayAwakeWhileBusy();
       announceWaiting();
     },
     async whenQuiet() {

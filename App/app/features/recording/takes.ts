@@ -32,24 +32,18 @@ async function checkRoom(files: FileService): Promise<void> {
 }
 
 function releaseMicrophone(): AppThunk<void> {
-  return (dispatch, _getState, { keepAwake, speaker }) => {
-    keepAwake.set(false);
+  return (dispatch, _getState, { speaker }) => {
     speaker.unmute();
     dispatch(microphoneChanged({ phase: 'closed', draftId: null }));
   };
 }
 
 function openMicrophone(draftId: string): AppThunk {
-  return async (
-    dispatch,
-    getState,
-    { files, i18n, keepAwake, recorder, speaker },
-  ) => {
+  return async (dispatch, getState, { files, i18n, recorder, speaker }) => {
     await checkRoom(files);
     const openTake = `${uuid()}.m4a`;
     await files.makeFolder(audioFolder(files));
     await dispatch(storeDraft(draftId, { openTake }));
-    keepAwake.set(true);
     await speaker.muteAfter(i18n.t('record.starting'));
     // Going on would put a moment of silence in place of an earlier take.
     if (selectMicrophone(getState(), draftId) === 'calledOff')

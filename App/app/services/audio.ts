@@ -33,6 +33,8 @@ export type PlayerService = {
   setSpeed(speed: number): Promise<void>;
   onProgress: Subscribe<{ positionMs: number; durationMs: number }>;
   onEnd: Subscribe;
+  /** A stream broke off after it had begun to sound. */
+  onBreak: Subscribe;
 };
 
 export type SpeechService = {

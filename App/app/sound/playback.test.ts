@@ -1,4 +1,5 @@
 import { createTestPhone } from '@dev/standIns/createTestPhone';
+import { createEmitter } from '@app/services/subscription';
 
 import { createPlayback } from './playback';
 
@@ -56,6 +57,19 @@ test('a recording that cannot be played is marked as failed', async () => {
   const { playback } = await setUp();
 
   playback.play('memo', [MISSING]);
+  await settle();
+
+  expect(playback.getSound()).toMatchObject({ id: 'memo', status: 'failed' });
+});
+
+test('a recording that breaks off halfway is marked as failed', async () => {
+  const { phone, playback } = await setUp();
+  const breaks = createEmitter();
+  phone.services.player.onBreak = breaks.subscribe;
+  playback.play('memo', [ASPIRIN]);
+  await settle();
+
+  breaks.emit();
   await settle();
 
   expect(playback.getSound()).toMatchObject({ id: 'memo', status: 'failed' });

@@ -1,5 +1,9 @@
 import type { Services } from '@app/services';
-import { createEmitter, type Subscribe } from '@app/services/subscription';
+import {
+  createEmitter,
+  type Subscribe,
+  together,
+} from '@app/services/subscription';
 
 type SpokenPart = { text: string; lang: string; rate: number };
 export type SoundPart = (SpokenPart | { audio: string }) & {
@@ -66,7 +70,10 @@ export function createPlayback({
 
   function playToEnd(source: string): Promise<void> {
     return new Promise((resolve, reject) => {
-      const unsubscribe = player.onEnd(() => endAudio?.());
+      const unsubscribe = together(
+        player.onEnd(() => endAudio?.()),
+        player.onBreak(() => reject(new Error('The stream broke off'))),
+      );
       endAudio = () => {
         unsubscribe();
         resolve();

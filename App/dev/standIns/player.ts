@@ -74,6 +74,8 @@ export function createSilentPlayer(
       },
       onProgress: progressed.subscribe,
       onEnd: ended.subscribe,
+      // It loads each source whole, so none can break off.
+      onBreak: createEmitter().subscribe,
     },
     playback: () => sound && { ...sound, positionMs, paused, speed },
     playFor(ms) {

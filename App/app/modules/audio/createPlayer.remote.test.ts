@@ -56,6 +56,36 @@ onlyOn('android', () => {
 
     expect(playing.state).toBe('rejected');
   });
+
+  describe('a stream whose progress ceases', () => {
+    let onBreak;
+
+    beforeEach(async () => {
+      onBreak = jest.fn();
+      player.onBreak(onBreak);
+      sound.stream.connect();
+      await settle();
+      sound.onProgress({ currentPosition: 1000, duration: 8000 });
+    });
+
+    test('has broken off', () => {
+      jest.runAllTimers();
+
+      expect(onBreak).toHaveBeenCalledTimes(1);
+    });
+
+    test.each([
+      ['paused', () => player.pause()],
+      ['stopped', () => player.stop()],
+      ['over', () => sound.reachEnd()],
+    ])('has not broken off if it is %s', async (_state, halt) => {
+      await halt();
+
+      jest.runAllTimers();
+
+      expect(onBreak).not.toHaveBeenCalled();
+    });
+  });
 });
 
 onlyOn('ios', () => {

@@ -12,6 +12,8 @@ const REMOTE_SOURCE = /^https?:/;
 const PROGRESS_SECONDS = 0.25;
 /** A connection that drops halfway can leave either library waiting forever. */
 const REMOTE_DEADLINE_MS = 45_000;
+/** When a stream fails on Android, its progress ceases and nothing else tells. */
+const STALL_MS = 3000;
 
 type Track = {
   /** Over once a later `play` or `stop` is called. */
@@ -28,17 +30,27 @@ export default function createPlayer(): PlayerService {
   const download = createDownloader();
   const progress = createEmitter<{ positionMs: number; durationMs: number }>();
   const ends = createEmitter();
+  const breaks = createEmitter();
   const inOrder = pLimit(1);
   let latestTurn: Turn | undefined;
   let loaded: Track | null = null;
   let speed = 1;
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
   sound.setSubscriptionDuration(PROGRESS_SECONDS);
 
+  function expectProgress(track: Track): void {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(() => {
+      if (track.isPlaying && !track.turn.isOver) breaks.emit();
+    }, STALL_MS);
+  }
+
   /** Each track gets its own listeners, so a late event finds its turn over. */
-  function listenTo(track: Track): void {
+  function listenTo(track: Track, isStream: boolean): void {
     sound.addPlayBackListener(({ currentPosition, duration }) => {
       if (track.turn.isOver) return;
+      if (isStream) expectProgress(track);
       track.durationMs = duration;
       progress.emit({ positionMs: currentPosition, durationMs: duration });
     });
@@ -66,7 +78,7 @@ export default function createPlayer(): PlayerService {
   async function start(track: Track, source: string): Promise<void> {
     if (track.turn.isOver) return;
     loaded = track;
-    listenTo(track);
+    listenTo(track, REMOTE_SOURCE.test(source));
     await sound.startPlayer(source);
   }
 
@@ -147,5 +159,6 @@ export default function createPlayer(): PlayerService {
     seekTo: positionMs => inOrder(seekTo, positionMs),
     onProgress: progress.subscribe,
     onEnd: ends.subscribe,
+    onBreak: breaks.subscribe,
   };
 }

@@ -12,6 +12,7 @@ export function createPlayer(disk: Disk): PlayerService {
     durationMs: number;
   }>();
   const ended = createEmitter();
+  const brokeOff = createEmitter();
   // Each source gets its own element, so a late event is known to be stale.
   let current: HTMLAudioElement | null = null;
   let paused = false;
@@ -46,6 +47,9 @@ export function createPlayer(disk: Disk): PlayerService {
       if (audio !== current) return;
       unload();
       ended.emit();
+    });
+    audio.addEventListener('error', () => {
+      if (audio === current) brokeOff.emit();
     });
   }
 
@@ -96,5 +100,6 @@ export function createPlayer(disk: Disk): PlayerService {
     },
     onProgress: progressed.subscribe,
     onEnd: ended.subscribe,
+    onBreak: brokeOff.subscribe,
   };
 }

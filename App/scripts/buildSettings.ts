@@ -1,7 +1,7 @@
 import { copyFileSync, existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 const SETTINGS_FILE = path.join(__dirname, '../build-settings.json');
 const SAMPLE_FILE = path.join(__dirname, '../build-settings.sample.json');

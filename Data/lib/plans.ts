@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Order } from './api/orders';
 import { type Entitlement, TRIAL_DAYS } from './entitlement';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** `POST /devices`: the anonymous token for `Authorization: Bearer`. */
 export const deviceSchema = z.object({ token: z.string().min(1) });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { orderKeySchema } from '../api/orders';
 import { hasContent, memoSchema } from '../memos/memo';

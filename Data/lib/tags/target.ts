@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { linkPath } from '../links';
 import { appLinkIn, CONTENT_KINDS, kindsIn, readContent } from './content';

@@ -3,7 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { selectMemos } from '@app/features/memos/slice';
 

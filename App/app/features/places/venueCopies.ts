@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { parseJson } from '@tapeko/data/parseJson';
 import { type PlaceVisit, placeVisitSchema } from '@tapeko/data/placeVisit';

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { v5 as hashedUuid } from 'uuid';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { parseJson } from '@tapeko/data/parseJson';
 

@@ -28,6 +28,8 @@ export type World = Awaited<ReturnType<typeof createWorld>>;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  // redux-persist logs every write that a fault strikes.
+  jest.spyOn(console, 'error').mockImplementation(() => {});
 });
 
 export function memoOf(box: Box) {

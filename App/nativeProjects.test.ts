@@ -34,6 +34,16 @@ describe('the iOS project', () => {
     expect(project).toContain(`/* ${name} in Resources */,`);
   });
 
+  test('bundles a release as npm run bundle does', () => {
+    const releaseSettings = project
+      .split('buildSettings')
+      .find(settings => settings.includes('ENTRY_FILE = index.js;'));
+
+    expect(releaseSettings).toContain(
+      'BUNDLE_CONFIG = metro.release.config.js;',
+    );
+  });
+
   test('loads the text fonts and the icon font', () => {
     expect(info.UIAppFonts).toEqual([...fonts, 'MaterialDesignIcons.ttf']);
   });
@@ -68,6 +78,12 @@ describe('the Android project', () => {
   );
   const permissions = manifest['uses-permission'];
   const shortName = ({ name }) => name.replace('android.permission.', '');
+
+  test('bundles a release as npm run bundle does', () => {
+    expect(read('android/app/build.gradle')).toContain(
+      'bundleConfig = file("../../metro.release.config.js")',
+    );
+  });
 
   test('packs the folder of fonts and sounds', () => {
     expect(read('android/app/build.gradle')).toContain(

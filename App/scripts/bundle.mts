@@ -33,6 +33,7 @@ function bundle(platform: string): string {
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
+    '--config=metro.release.config.js',
     '--dev=false',
     '--minify=false',
     `--bundle-output=${script}`,

@@ -34,6 +34,7 @@ export default function launchBundle(
   const sound = nativeObject({ startPlayer: async file => played.push(file) });
   const globals = {
     ...timers,
+    HermesInternal: { hasPromise: () => true },
     Intl: { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales },
     RN$Bridgeless: true,
     RN$registerCallableModule() {},

@@ -28,6 +28,7 @@ export default function createNativeModules({ launchUrl, stored, onRequest }) {
     NativeMicrotasksCxx: { queueMicrotask },
     NativePerformanceCxx: { now: () => performance.now() },
     Networking: { sendRequest: (...parts) => onRequest(JSON.stringify(parts)) },
+    NfcManager: { getLaunchTagEvent: answer => answer(null, null) },
     PlatformConstants: {
       Version: 36,
       osVersion: '18.0',

@@ -1,5 +1,6 @@
 export const MAX_FILE_BYTES = 24 * 1024 * 1024;
-export const MAX_UNPACKED_BYTES = 32 * 1024 * 1024;
+/** More would take the server and its workbook reader past 512 MB together. */
+export const MAX_UNPACKED_BYTES = 24 * 1024 * 1024;
 export const MAX_ITEMS = 30_000;
 export const MAX_COLUMNS = 256;
 /** Separators, line breaks and quotation marks in a CSV file. */

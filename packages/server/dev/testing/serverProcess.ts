@@ -3,10 +3,14 @@ import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import { scripts } from '../../package.json';
 import { TEST_SETTINGS } from '../settings';
 import { Client } from './client';
 
 export const PRODUCTION_ENTRY = new URL('../../lib/main.ts', import.meta.url);
+
+/** What stands between `node` and the entry point in `npm start`. */
+const NODE_FLAGS = scripts.start.split(' ').slice(1, -1);
 
 export type ServerProcess = {
   api: Client;
@@ -29,19 +33,15 @@ export async function spawnServer(
   entry: URL = PRODUCTION_ENTRY,
   variables: NodeJS.ProcessEnv = {},
 ): Promise<ServerProcess> {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', fileURLToPath(entry)],
-    {
-      env: {
-        ...TEST_SETTINGS,
-        DATABASE_URL: databaseUrl,
-        TMPDIR: process.env.TMPDIR,
-        ...variables,
-      },
-      stdio: ['ignore', 'pipe', 'inherit'],
+  const child = spawn(process.execPath, [...NODE_FLAGS, fileURLToPath(entry)], {
+    env: {
+      ...TEST_SETTINGS,
+      DATABASE_URL: databaseUrl,
+      TMPDIR: process.env.TMPDIR,
+      ...variables,
     },
-  );
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exit = once(child, 'exit');
   const kill = (): boolean => child.kill('SIGKILL');
   process.once('exit', kill);

@@ -1,6 +1,6 @@
 import type { Memo } from './memo';
 
-export type SearchIndex = { memo: Memo; words: string; label: string }[];
+type SearchIndex = { memo: Memo; words: string; label: string }[];
 
 /** Letters that people type plainly but Unicode does not take apart. */
 const PLAIN_LETTERS: Record<string, string> = {
@@ -19,7 +19,7 @@ const SPECIAL_LETTER = new RegExp(
 const ACCENT = /[\u0300-\u036f]/g;
 
 /** Removes differences of case, accent and kana width. */
-export function fold(text: string): string {
+function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

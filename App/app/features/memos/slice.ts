@@ -34,10 +34,10 @@ const initialState: MemosState = {
 };
 
 function newestFirst(memos: Memo[], timeOf: (memo: Memo) => string): Memo[] {
-  return memos.sort((one, other) => {
-    if (timeOf(one) === timeOf(other)) return 0;
-    return timeOf(one) < timeOf(other) ? 1 : -1;
-  });
+  return memos
+    .map(memo => ({ memo, time: Date.parse(timeOf(memo)) }))
+    .sort((one, other) => other.time - one.time)
+    .map(({ memo }) => memo);
 }
 
 const selectAll = createSelector([(state: MemosState) => state.byId], byId =>

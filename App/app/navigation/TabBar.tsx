@@ -106,7 +106,8 @@ const styles = StyleSheet.create({
     padding: 8,
   },
   cell: { borderTopWidth: 4, borderRightWidth: 1, paddingHorizontal: 6 },
-  equalShare: { flexBasis: 0, paddingHorizontal: 0 },
+  // Equal widths, until a long word needs more than its share.
+  equalShare: { minWidth: '23%', paddingHorizontal: 0 },
 });
 
 export default TabBar;

@@ -86,7 +86,12 @@ function ListPage<Item>({
 const styles = StyleSheet.create({
   header: { gap: GAP, paddingBottom: 8 },
   row: { overflow: 'hidden' },
-  first: { borderTopLeftRadius: RADIUS, borderTopRightRadius: RADIUS },
+  first: {
+    // As tall as a row with a separator: FlashList can miss so small a change.
+    paddingTop: 1,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+  },
   last: { borderBottomLeftRadius: RADIUS, borderBottomRightRadius: RADIUS },
 });
 

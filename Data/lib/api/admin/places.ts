@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { normalizeLanguage } from '../../languages';
 import { idSchema, textSchema } from '../fields';

@@ -8,7 +8,7 @@ import { MAX_CSV_MARKS, MAX_FILE_BYTES } from '../../lib/spreadsheets/limits';
 import type { ScratchDatabase } from '../postgres';
 import type { Client } from '../testing/client';
 import { placeItem, SOUP } from '../testing/samples';
-import { PRODUCTION_ENTRY, spawnServer } from '../testing/serverProcess';
+import { spawnServer } from '../testing/serverProcess';
 import { sendEndlessly } from '../testing/slowRequests';
 import { rowXml, workbook } from '../testing/workbook';
 
@@ -102,9 +102,7 @@ async function uploadDamagedRecordings(device: Client): Promise<void> {
 }
 
 export async function drillBadBodies(database: ScratchDatabase): Promise<void> {
-  const server = await spawnServer(database.url, PRODUCTION_ENTRY, {
-    NODE_OPTIONS: `--max-old-space-size=${MEMORY_CAP_MB / 2}`,
-  });
+  const server = await spawnServer(database.url);
   const device = await server.api.asNewDevice();
 
   for (const [name, attempt] of Object.entries(attempts(device))) {

@@ -7,7 +7,7 @@ import { scripts } from '../../package.json';
 import { TEST_SETTINGS } from '../settings';
 import { Client } from './client';
 
-export const PRODUCTION_ENTRY = new URL('../../lib/main.ts', import.meta.url);
+const PRODUCTION_ENTRY = new URL('../../lib/main.ts', import.meta.url);
 
 /** What stands between `node` and the entry point in `npm start`. */
 const NODE_FLAGS = scripts.start.split(' ').slice(1, -1);

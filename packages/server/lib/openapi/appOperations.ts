@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { deviceSchema } from '@tapeko/data/api/devices';
 import {

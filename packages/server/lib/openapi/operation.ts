@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A body's schema for each content type. */
 export type Content = Record<string, z.ZodType>;

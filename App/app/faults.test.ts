@@ -8,7 +8,18 @@ const [FIRST, SECOND, THIRD] = [1, 2, 3].map(take => `Aspirin, take ${take}`);
 /** The last action of each is struck. Then: what the owner and a listener hear. */
 const SCENARIOS = [
   [['save'], FIRST, null],
+  [['scanAndSave'], FIRST, null],
+  [['scanUnformattedAndSave'], FIRST, null],
+  [['touchWhileSpeaking'], FIRST, null],
+  [['touchUnformattedWhileSpeaking'], FIRST, null],
+  [['typeAndSave'], FIRST, null],
+  [['scanAndRecord', 'saveToWrongTag'], null, null],
+  [['letTagSlip', 'scanAndSave', 'saveToScannedTag'], FIRST, null],
+  [['letTagSlipOnceWritten', 'scanAndSave', 'saveToScannedTag'], FIRST, null],
+  [['letTagSlipOnceWritten', 'scanAndSave', 'save'], FIRST, null],
+  [['letTagSlipOnceWritten', 'scanAndSave', 'recordAgain'], SECOND, null],
   [['save', 'replace'], SECOND, null],
+  [['save', 'share', 'typeAndSave'], SECOND, null],
   [['save', 'replace', 'share', 'replace'], THIRD, THIRD],
   [['save', 'sendNearby', 'replace'], SECOND, null],
   [['save', 'share', 'replace', 'undo'], FIRST, FIRST],

@@ -1,7 +1,6 @@
-import { audioFilesOf } from '@tapeko/data/memos/memo';
-
 import { ACTIONS } from './actions';
-import { type Box, draftOf, memoOf, type World } from './world';
+import { type Box, draftOf, isLive, memoOf } from './box';
+import type { World } from './world';
 
 export async function scanAll(box: Box, user, { server }: World) {
   const heard = [];
@@ -19,8 +18,7 @@ async function wrongMemos(box: Box, world: World) {
   const byOwner = await scanAll(box, box.owner, world);
   const byListener = await scanAll(box, box.listener, world);
   const memo = memoOf(box);
-  const shown =
-    memo?.deletedAt === null ? await box.owner.wordsIn(memo.audioPath) : null;
+  const shown = isLive(box) ? await box.owner.wordsOf(memo) : null;
 
   const broken = [];
   if (!box.mayShow.includes(shown)) broken.push(`its memo says "${shown}"`);
@@ -41,13 +39,19 @@ async function wrongMemos(box: Box, world: World) {
 
 async function lostRecordings(box: Box) {
   const memo = memoOf(box);
-  const files = [
-    draftOf(box)?.audioPath,
-    ...(memo ? audioFilesOf(memo) : []),
-  ].filter(Boolean);
-  const kept = await Promise.all(files.map(box.owner.wordsIn));
+  const contents = [draftOf(box), memo, memo?.previous].filter(Boolean);
+  const kept = await Promise.all(contents.map(box.owner.wordsOf));
   return box.lastFinishedTake && !kept.includes(box.lastFinishedTake)
     ? [`"${box.lastFinishedTake}" is lost`]
+    : [];
+}
+
+/** A tag that passes for another phone's is cut off from its recording. */
+async function disownedTags({ justWritten, owner }: Box) {
+  if (!justWritten) return [];
+  const { notice } = await owner.scan(justWritten);
+  return notice?.kind === 'otherPhone'
+    ? ['the phone does not know the tag that it wrote']
     : [];
 }
 
@@ -71,6 +75,7 @@ export async function brokenPromises(world: World) {
     const faults = [
       ...(await wrongMemos(box, world)),
       ...(await lostRecordings(box)),
+      ...(await disownedTags(box)),
     ];
     broken.push(...faults.map(fault => `${box.name}: ${fault}`));
   }

@@ -1,3 +1,5 @@
+import type { MemoContent } from '@tapeko/data/memos/memo';
+
 import startHeadless from '@dev/headless/startHeadless';
 import {
   createTestPhone,
@@ -12,6 +14,8 @@ import type { AppThunk } from '@app/hooks/store';
 import { createFaultInjector, type Fault } from './injectFault';
 
 export type User = Awaited<ReturnType<typeof createUser>>;
+
+const SOUND = /^(Played|Spoke \[.+?\]): /;
 
 /** The stand-ins use no timers, so one turn of the event loop finishes all work. */
 function settle() {
@@ -77,7 +81,9 @@ export async function createUser(options: TestPhoneOptions) {
     phone,
     attempt,
     state: () => app.store.getState(),
-    wordsIn,
+    dispatch: action => app.store.dispatch(action),
+    wordsOf: async ({ audioPath, text }: MemoContent) =>
+      audioPath ? wordsIn(audioPath).catch(() => 'a missing file') : text,
     async hasFileWith(words: string) {
       const names = await phone.services.files.list(
         audioFolder(phone.services.files),
@@ -101,16 +107,13 @@ export async function createUser(options: TestPhoneOptions) {
       await phone.reinstall();
       await open();
     },
-    /** Resolves what the tag played, or which share it opened. */
+    /** Resolves what the tag played, and what its screen was opened with. */
     async scan(tag: SimulatedTag) {
       phone.output.length = 0;
       shown = null;
       await attempt(scanTag(), tag);
-      const played = phone.output.find(line => line.startsWith('Played: '));
-      return {
-        played: played?.replace('Played: ', ''),
-        shareId: shown?.shareId,
-      };
+      const played = phone.output.find(line => SOUND.test(line));
+      return { ...shown, played: played?.replace(SOUND, '') };
     },
   };
 }

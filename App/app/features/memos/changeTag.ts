@@ -13,6 +13,7 @@ import ask from '@app/i18n/ask';
 import { Failure } from '@app/i18n/failure';
 import type { HeldTag } from '@app/services/nfc';
 
+import { copiesWarning } from './describeMemo';
 import { changeMemo, getMemo } from './library';
 
 /** The token is stored first, so that a scan can finish the change after a crash. */
@@ -39,9 +40,10 @@ function writeFreshToken(
 }
 
 export function moveToNewTag(id: string): AppThunk {
-  return async (dispatch, _getState, { i18n, speaker }) => {
+  return async (dispatch, getState, { i18n, speaker }) => {
     if (!(await dispatch(requirePlan()))) return;
-    if (!(await dispatch(ask('move')))) return;
+    const warning = copiesWarning(getMemo(getState(), id), i18n);
+    if (!(await dispatch(ask('move', { warning })))) return;
 
     await dispatch(
       holdTagToWrite('blank', held =>

@@ -31,6 +31,14 @@ async function openRecentlyDeleted() {
   return phone;
 }
 
+test('Delete warns that the tag may still play on phones that were sent the memo', async () => {
+  const phone = await openMemo({ ...PILLS, nearby: 'sent' });
+
+  await press('Delete');
+
+  expect(phone.alerts[0].message).toContain('may still play their copy');
+});
+
 test('Delete asks by name', async () => {
   const phone = await openMemo(PILLS);
 

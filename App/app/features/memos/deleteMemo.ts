@@ -6,7 +6,7 @@ import { hasContent } from '@tapeko/data/memos/memo';
 import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
 
-import { memoName } from './describeMemo';
+import { copiesWarning, memoName } from './describeMemo';
 import { changeMemo, commitMemos, getMemo } from './library';
 import { memoDeleted, selectRecentlyDeleted } from './slice';
 
@@ -16,8 +16,9 @@ export function deleteMemo(id: string): AppThunk {
   return async (dispatch, getState, { i18n, speaker }) => {
     const memo = getMemo(getState(), id);
     const name = memoName(memo, i18n);
-    if (!(await dispatch(ask(memo.shareKey ? 'deleteShared' : 'delete', name))))
-      return;
+    const warning = copiesWarning(memo, i18n);
+    const question = memo.shareKey ? 'deleteShared' : 'delete';
+    if (!(await dispatch(ask(question, { name, warning })))) return;
 
     await dispatch(changeMemo(id, deleted));
     dispatch(memoDeleted(id));

@@ -54,12 +54,18 @@ export function sendNearby(memoIds: string[]): AppThunk<Promise<Memo[]>> {
   };
 }
 
+export function offerToSendAgain(memoId: string): AppThunk {
+  return async dispatch => {
+    if (await dispatch(ask('sendAgain'))) await dispatch(sendNearby([memoId]));
+  };
+}
+
 /** After a change, keeps the copies on other phones from saying the old dose. */
 export function silenceOldCopies(memoId: string): AppThunk {
   return async (dispatch, getState) => {
     const { nearby, locked } = getMemo(getState(), memoId);
     if (nearby !== 'outdated') return;
     if (!locked) await dispatch(renewTag(memoId));
-    if (await dispatch(ask('sendAgain'))) await dispatch(sendNearby([memoId]));
+    await dispatch(offerToSendAgain(memoId));
   };
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 
-import { moveToNewTag } from '@app/features/memos/changeTag';
 import lockTag from '@app/features/memos/lockTag';
 import { replaceContent } from '@app/features/recording/openRecord';
 import Card from '@app/components/Card';
@@ -11,6 +10,7 @@ import Row from '@app/components/Row';
 import type { Action } from '@app/hooks/useAction';
 import useTools from '@app/hooks/useTools';
 
+import moveMemo from '../moveMemo';
 import undoReplace from '../undoReplace';
 
 type Props = { memo: Memo; run: Action['run'] };
@@ -58,7 +58,7 @@ function MemoActions({ memo, run }: Props): ReactElement {
         opens
         icon="move"
         label={t('memo.move')}
-        onPress={() => run(moveToNewTag(memoId))}
+        onPress={() => run(moveMemo(memoId))}
       />
       {!memo.locked && (
         <Row

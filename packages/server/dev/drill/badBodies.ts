@@ -11,6 +11,7 @@ import { placeItem, SOUP } from '../testing/samples';
 import { spawnServer } from '../testing/serverProcess';
 import { sendEndlessly } from '../testing/slowRequests';
 import { rowXml, workbook } from '../testing/workbook';
+import { watchMemory } from './watchMemory';
 
 const MEMORY_CAP_MB = 512;
 const DAMAGED_RECORDINGS = 300;
@@ -103,6 +104,7 @@ async function uploadDamagedRecordings(device: Client): Promise<void> {
 
 export async function drillBadBodies(database: ScratchDatabase): Promise<void> {
   const server = await spawnServer(database.url);
+  const memory = watchMemory(server.pid);
   const device = await server.api.asNewDevice();
 
   for (const [name, attempt] of Object.entries(attempts(device))) {
@@ -111,16 +113,17 @@ export async function drillBadBodies(database: ScratchDatabase): Promise<void> {
     const status = typeof answer === 'number' ? answer : answer.status;
     const ms = Math.round(performance.now() - start);
     console.log(
-      `${name.padEnd(30)} ${status} in ${ms} ms, peak so far ${server.peakMemoryMb()} MB`,
+      `${name.padEnd(30)} ${status} in ${ms} ms, peak so far ${memory.peakMb()} MB`,
     );
     assert.ok(status >= 400 && status < 500);
   }
   await uploadDamagedRecordings(device);
   console.log(
-    `${DAMAGED_RECORDINGS} damaged recordings, peak ${server.peakMemoryMb()} MB`,
+    `${DAMAGED_RECORDINGS} damaged recordings, peak ${memory.peakMb()} MB`,
   );
 
   assert.equal(await server.api.status('/healthz'), 200);
-  assert.ok(!(server.peakMemoryMb() > MEMORY_CAP_MB), 'Too much memory');
+  assert.ok(memory.peakMb() <= MEMORY_CAP_MB, 'Too much memory');
+  memory.stop();
   await server.stop();
 }

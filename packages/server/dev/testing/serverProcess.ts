@@ -14,6 +14,7 @@ const NODE_FLAGS = scripts.start.split(' ').slice(1, -1);
 
 export type ServerProcess = {
   api: Client;
+  pid: number;
   /** The most memory it has held so far. Only Linux tells; elsewhere NaN. */
   peakMemoryMb: () => number;
   closeLog: () => void;
@@ -21,7 +22,7 @@ export type ServerProcess = {
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 };
 
-function peakMemoryMb(pid?: number): number {
+function peakMemoryMb(pid: number): number {
   if (process.platform !== 'linux') return NaN;
   const status = readFileSync(`/proc/${pid}/status`, 'utf8');
   return Math.round(Number(/VmHWM:\s*(\d+)/.exec(status)?.[1]) / 1024);
@@ -48,12 +49,15 @@ export async function spawnServer(
   child.once('exit', () => process.off('exit', kill));
 
   const [firstLine] = await Promise.race([once(child.stdout, 'data'), exit]);
-  if (!Buffer.isBuffer(firstLine)) throw new Error('The server did not start');
+  const { pid } = child;
+  if (!pid || !Buffer.isBuffer(firstLine))
+    throw new Error('The server did not start');
   const { port } = JSON.parse(firstLine.toString());
 
   return {
     api: new Client(`http://127.0.0.1:${port}`),
-    peakMemoryMb: () => peakMemoryMb(child.pid),
+    pid,
+    peakMemoryMb: () => peakMemoryMb(pid),
     closeLog: () => child.stdout.destroy(),
     async stop(signal = 'SIGTERM') {
       child.kill(signal);

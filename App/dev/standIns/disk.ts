@@ -39,6 +39,7 @@ export function createDisk(
   switches: Switchboard,
 ): Disk {
   async function find(path: string): Promise<DiskEntry | undefined> {
+    if (nameOf(path) === switches.get().lostFile) return undefined;
     const isRoot = path === DOCUMENTS_FOLDER || path === CACHE_FOLDER;
     return isRoot ? 'folder' : table.get(path);
   }

@@ -21,12 +21,22 @@ const DAYS_LEFT = {
   expired: -1,
 };
 
-const OFFER: Offer = {
-  prices: [
-    { plan: 'yearly', amount: 19.99, currency: 'EUR' },
-    { plan: 'lifetime', amount: 59.99, currency: 'EUR' },
-  ],
-  pendingOrder: null,
+const PRICES: Offer['prices'] = [
+  { plan: 'yearly', amount: 19.99, currency: 'EUR' },
+  { plan: 'lifetime', amount: 59.99, currency: 'EUR' },
+];
+
+const OFFERS: Record<PhoneSwitches['offer'], Offer> = {
+  usual: { prices: PRICES, pendingOrder: null },
+  orderPending: {
+    prices: PRICES,
+    pendingOrder: { plan: 'lifetime', reference: 'K7QM-4WXD' },
+  },
+  nothingOnSale: { prices: [], pendingOrder: null },
+  garbled: {
+    prices: [{ plan: 'yearly', amount: 19.99, currency: 'no currency' }],
+    pendingOrder: null,
+  },
 };
 
 export type FakeEntitlements = EntitlementService & {
@@ -52,7 +62,11 @@ export function createFakeEntitlements(
 
   return {
     getEntitlement: async () => current(),
-    getOffer: async () => OFFER,
+    async getOffer() {
+      const { offer, offline } = switches.get();
+      if (offline) throw new Error('The phone is offline');
+      return OFFERS[offer];
+    },
     async purchase(plan) {
       const { nextPurchase } = switches.get();
       switches.set({ nextPurchase: 'succeeds' });

@@ -108,7 +108,7 @@ export function prepareLaunch(hardware: Hardware): Launch {
     shareSheet: own(dialogs.shareSheet),
     speech: own(speech),
     storage: own(createStorage(tables.storage, switches)),
-    zip: own(createZip(disk)),
+    zip: own(createZip(disk, switches)),
   };
 
   function kill(): void {

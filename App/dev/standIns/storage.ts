@@ -8,15 +8,23 @@ export function createStorage(
   table: Table<string>,
   switches: Switchboard,
 ): StorageService {
+  function asRead(key: string, value: string | undefined): string | null {
+    if (switches.get().damagedKeys.includes(key)) return '{damaged';
+    return value ?? null;
+  }
+
   return {
-    get: async key => (await table.get(key)) ?? null,
+    get: async key => asRead(key, await table.get(key)),
     async getMany(keys) {
       const values = await table.getMany(keys);
       return Object.fromEntries(
-        keys.map((key, index) => [key, values[index] ?? null]),
+        keys.map((key, index) => [key, asRead(key, values[index])]),
       );
     },
-    keys: table.keys,
+    async keys() {
+      if (switches.get().listingFails) throw new Error('Disk I/O error');
+      return table.keys();
+    },
     async set(entries) {
       requireSpace(switches);
       await table.setMany(Object.entries(entries));

@@ -19,6 +19,16 @@ export type PhoneSwitches = {
   offline: boolean;
   microphoneDenied: boolean;
   diskFull: boolean;
+  /** The name of a file that the disk no longer finds. */
+  lostFile: string | null;
+  /** Keys whose stored values read as nonsense. */
+  damagedKeys: string[];
+  /** Storage cannot list its keys, so no library loads. */
+  listingFails: boolean;
+  /** Packing and unpacking wait until this is off. */
+  zipStalls: boolean;
+  /** What the Paywall is given. A garbled offer crashes it. */
+  offer: 'usual' | 'orderPending' | 'nothingOnSale' | 'garbled';
   entitlement: Entitlement['state'];
   /** Resets after one purchase. */
   nextPurchase: 'succeeds' | 'fails' | 'cancelled';
@@ -35,6 +45,11 @@ export const DEFAULT_SWITCHES: PhoneSwitches = {
   offline: false,
   microphoneDenied: false,
   diskFull: false,
+  lostFile: null,
+  damagedKeys: [],
+  listingFails: false,
+  zipStalls: false,
+  offer: 'usual',
   entitlement: 'trial',
   nextPurchase: 'succeeds',
   ownedPlan: 'none',

@@ -3,11 +3,24 @@ import { unzipSync, type Zippable, zipSync } from 'fflate';
 import type { ZipEntry, ZipService } from '@app/services/files';
 
 import { type Disk, parentOf } from './disk';
+import type { Switchboard } from './switches';
 import { checksumOf, listedChecksums } from './zipChecksums';
 
-export function createZip(disk: Disk): ZipService {
+async function waitWhileStalled(switches: Switchboard): Promise<void> {
+  if (!switches.get().zipStalls) return;
+  await new Promise<void>(resolve => {
+    const unsubscribe = switches.subscribe(() => {
+      if (switches.get().zipStalls) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+export function createZip(disk: Disk, switches: Switchboard): ZipService {
   return {
     async pack(folder, zipPath, onProgress) {
+      await waitWhileStalled(switches);
       if (!(await disk.isFolder(folder))) {
         throw new Error(`ENOENT: No such folder: ${folder}`);
       }
@@ -35,6 +48,7 @@ export function createZip(disk: Disk): ZipService {
     },
 
     async unpack(zipPath, folder, onProgress) {
+      await waitWhileStalled(switches);
       const zip = await disk.read(zipPath);
       const files = Object.entries(
         unzipSync(zip, { filter: ({ name }) => !name.endsWith('/') }),

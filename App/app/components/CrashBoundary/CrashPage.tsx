@@ -7,9 +7,10 @@ import useTools from '@app/hooks/useTools';
 import { MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 
-import AppText from '../AppText';
+import usePageMargin from '../Page/usePageMargin';
 import Pill from '../Pill';
 import Placeholder from '../Placeholder';
+import Title from '../Title';
 
 type Props = { onRestart: () => void };
 
@@ -18,6 +19,7 @@ function CrashPage({ onRestart }: Props): ReactElement {
   const { t } = useTranslation();
   const { speaker } = useTools();
   const palette = usePalette();
+  const margin = usePageMargin();
 
   useEffect(() => {
     speaker.silence();
@@ -26,10 +28,10 @@ function CrashPage({ onRestart }: Props): ReactElement {
 
   return (
     <SafeAreaView style={[styles.page, { backgroundColor: palette.page }]}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <AppText role="heading" variant="title">
-          {t('crash.title')}
-        </AppText>
+      <ScrollView
+        contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
+      >
+        <Title>{t('crash.title')}</Title>
         <Placeholder icon="warning" message={t('crash.message')} />
         <Pill icon="replay" label={t('crash.restart')} onPress={onRestart} />
       </ScrollView>
@@ -39,7 +41,7 @@ function CrashPage({ onRestart }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  content: { flexGrow: 1, padding: MARGIN },
+  content: { flexGrow: 1, paddingVertical: MARGIN },
 });
 
 export default CrashPage;

@@ -55,7 +55,7 @@ function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement {
           />
         ))}
       </Card>
-      <Notice tone="info" message={status} />
+      <Notice tone={reload ? 'warning' : 'info'} message={status} />
       <AppText variant="detail" ink="secondary">
         {t('plans.alwaysFree')}
       </AppText>

@@ -11,12 +11,18 @@ import { textsIn } from '@dev/testing/sweep/texts';
 import { nameOf } from '@dev/testing/sweep/tour';
 import { TOURS } from '@dev/testing/sweep/tours';
 import RootNavigator from '@app/navigation/RootNavigator';
+import CrashPage from '@app/components/CrashBoundary/CrashPage';
 
 const texts = textsIn('en');
 
 function navigator() {
   return screen.UNSAFE_getByType(RootNavigator).props.screens.containerRef
     .current;
+}
+
+function currentScreen() {
+  if (screen.UNSAFE_queryByType(CrashPage)) return 'CrashPage';
+  return navigator().getCurrentRoute().name;
 }
 
 /** Found by what they do, so that one without a role is found too. */
@@ -49,7 +55,7 @@ async function controlsAlong(tour) {
   for (const stop of tour) {
     await stop.reach(jestTourist(phone));
     expect(screen.getAllByText(texts.text(stop.shows))[0]).toBeOnTheScreen();
-    expect(navigator().getCurrentRoute().name).toBe(stop.screen);
+    expect(currentScreen()).toBe(stop.screen);
     expect(controlsOnScreen()).not.toHaveLength(0);
     for (const control of controlsOnScreen())
       controls.push({ at: nameOf(stop), ...describeControl(control) });
@@ -57,14 +63,29 @@ async function controlsAlong(tour) {
   return controls;
 }
 
-test.each(Object.entries(TOURS))(
+function lacksRoleOrLabel({ role, label }) {
+  return !role || !label;
+}
+
+const { crashing, ...otherTours } = TOURS;
+
+test.each(Object.entries(otherTours))(
   'every control has a role and a label: %s',
   async (_name, tour) => {
     const controls = await controlsAlong(tour);
 
-    expect(controls.filter(({ role, label }) => !role || !label)).toEqual([]);
+    expect(controls.filter(lacksRoleOrLabel)).toEqual([]);
   },
 );
+
+test('every control has a role and a label: crashing', async () => {
+  // React logs every error that a boundary catches.
+  const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+  const controls = await controlsAlong(crashing).finally(log.mockRestore);
+
+  expect(controls.filter(lacksRoleOrLabel)).toEqual([]);
+});
 
 test('the tours leave no screen out', async () => {
   await openApp();

@@ -63,6 +63,10 @@ function browserTourist(phone: Phone, language: UiLanguage): Tourist {
         .filter({ visible: true })
         .waitFor(),
     set: switches => changeSaved(page, 'phone-1/switches', switches),
+    async restart() {
+      await phone.closeApp();
+      await phone.openApp();
+    },
     pickNext({ name, mimeType, bytes }) {
       page.once('filechooser', chooser =>
         chooser.setFiles({ name, mimeType, buffer: Buffer.from(bytes) }),

@@ -1,4 +1,5 @@
 import { zipFile } from '@dev/standIns/fileDialogs';
+import type { PhoneSwitches } from '@dev/standIns/switches';
 import { blankTag } from '@dev/standIns/tags';
 
 import { hold, inTurn, press, restore, set, skipOnboarding } from './steps';
@@ -100,6 +101,10 @@ export const SETTINGS: Stop[] = [
   },
 ];
 
+function reopenPaywall(switches: Partial<PhoneSwitches>) {
+  return inTurn(press('plans.notNow'), set(switches), hold(blankTag()));
+}
+
 export const PAYING: Stop[] = [
   {
     screen: 'Paywall',
@@ -115,11 +120,7 @@ export const PAYING: Stop[] = [
     screen: 'Paywall',
     state: 'after the trial',
     shows: 'plans.lifetime.name',
-    reach: inTurn(
-      press('plans.notNow'),
-      set({ entitlement: 'expired' }),
-      hold(blankTag()),
-    ),
+    reach: reopenPaywall({ entitlement: 'expired' }),
   },
   {
     screen: 'Paywall',
@@ -132,5 +133,23 @@ export const PAYING: Stop[] = [
     state: 'purchase failed',
     shows: 'failures.purchaseFailed',
     reach: inTurn(set({ nextPurchase: 'fails' }), press('plans.continue')),
+  },
+  {
+    screen: 'Paywall',
+    state: 'order pending',
+    shows: 'plans.pending',
+    reach: reopenPaywall({ offer: 'orderPending' }),
+  },
+  {
+    screen: 'Paywall',
+    state: 'nothing on sale',
+    shows: 'plans.nothingOnSale',
+    reach: reopenPaywall({ offer: 'nothingOnSale' }),
+  },
+  {
+    screen: 'Paywall',
+    state: 'offline',
+    shows: 'failures.pricesOutOfReach',
+    reach: reopenPaywall({ offline: true }),
   },
 ];

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_ORIGIN, type TestPhone } from '@dev/standIns/createTestPhone';
 
-import { happen, hold, wait } from '../driveApp';
+import { happen, hold, restart, wait } from '../driveApp';
 import { labelled, textsIn } from './texts';
 import type { Tourist } from './tour';
 
@@ -26,6 +26,7 @@ export function jestTourist(phone: TestPhone): Tourist {
     hold: tag => hold(phone, tag),
     speak: () => happen(() => phone.speakIntoMicrophone('Lentil soup')),
     set: switches => happen(() => phone.set(switches)),
+    restart: () => restart(phone),
     pickNext: phone.pickNext,
   };
 }

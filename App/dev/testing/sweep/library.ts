@@ -9,6 +9,7 @@ import {
   SCHEMA_VERSION,
 } from '@tapeko/data/backup/backupFile';
 import { type Memo, NO_CONTENT } from '@tapeko/data/memos/memo';
+import { tokenLink } from '@tapeko/data/memos/memoLinks';
 
 import { zipFile } from '@dev/standIns/fileDialogs';
 
@@ -16,9 +17,18 @@ export const RECORDING = path.join(__dirname, '../../samples/lentil-soup.m4a');
 
 const LONG_LABEL = 'Badezimmerspiegelschrank, oberstes Fach';
 
+const guid = (number: number) => `00000000-0000-4000-8000-00000000000${number}`;
+
+/** The token on a tag that `MEMOS.plain` has moved away from. */
+export const FORMER_TOKEN = guid(8);
+
 /** One memo of each kind, with titles as long and as hard to wrap as they get. */
 export const MEMOS = {
-  plain: { title: 'Blood pressure pills', label: 'Bathroom' },
+  plain: {
+    title: 'Blood pressure pills',
+    label: 'Bathroom',
+    retiredLinks: [tokenLink(FORMER_TOKEN)],
+  },
   locked: {
     title: 'Hydrochlorothiazidfilmtabletten, morgens eine halbe Tablette',
     label: LONG_LABEL,
@@ -35,14 +45,22 @@ export const MEMOS = {
   received: { title: 'Ασφαλιστήριο συμβόλαιο κατοικίας', received: true },
 } satisfies Record<string, Partial<Memo>>;
 
-const guid = (number: number) => `00000000-0000-4000-8000-00000000000${number}`;
-
 /** The token on the tag of `MEMOS.plain`. */
 export const PLAIN_TOKEN = guid(0);
 export const STRANGERS_TOKEN = guid(9);
 
-export function backupOfMemos() {
-  const memos = Object.values(MEMOS).map((fields, index) => ({
+/** Where the phone keeps what it has restored. */
+export const PLAIN_KEY = `memo/${guid(0)}`;
+export const LOCKED_KEY = `memo/${guid(1)}`;
+export const PLAIN_AUDIO = `${guid(0)}.m4a`;
+
+/** Enough for Home to ask for a backup. */
+export const MANY_MEMOS = Array.from({ length: 10 }, (_, index) => ({
+  title: `Jam jar ${index + 1}`,
+}));
+
+export function backupOfMemos(chosen: Partial<Memo>[] = Object.values(MEMOS)) {
+  const memos = chosen.map((fields, index) => ({
     id: guid(index),
     tagToken: guid(index),
     tagUid: null,

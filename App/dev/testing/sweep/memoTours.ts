@@ -1,24 +1,23 @@
-import { MEMOS, PLAIN_TOKEN } from './library';
+import { FORMER_TOKEN, MEMOS, PLAIN_TOKEN } from './library';
 import {
   holdLink,
   inTurn,
   open,
   press,
   restore,
-  set,
   skipOnboarding,
   type,
 } from './steps';
 import type { Stop } from './tour';
 
-const RESTORED: Stop = {
+export const RESTORED: Stop = {
   screen: 'Restore',
   state: 'done',
   shows: 'restore.done',
   reach: inTurn(press('restore.offer'), restore()),
 };
 
-const goHome = inTurn(press('common.back'), skipOnboarding);
+export const goHome = inTurn(press('common.back'), skipOnboarding);
 
 export const BROWSING: Stop[] = [
   RESTORED,
@@ -72,6 +71,18 @@ export const BROWSING: Stop[] = [
     shows: 'share.fileFootnote',
     reach: press('share.title'),
   },
+  {
+    screen: 'Record',
+    state: 'editing a text',
+    shows: 'common.save',
+    reach: press('common.back', 'memo.editText'),
+  },
+  {
+    screen: 'TagNotice',
+    state: 'former tag',
+    shows: 'notice.formerTag.title',
+    reach: inTurn(press('common.cancel'), holdLink(`/m/${FORMER_TOKEN}`)),
+  },
 ];
 
 export const EDITING: Stop[] = [
@@ -123,55 +134,5 @@ export const EDITING: Stop[] = [
     state: 'made',
     shows: 'backup.lastMade',
     reach: press('common.backTo', 'backup.title', 'backup.start'),
-  },
-];
-
-export const SHARING: Stop[] = [
-  RESTORED,
-  {
-    screen: 'Share',
-    state: 'not shared',
-    shows: 'share.onlineDetail',
-    reach: inTurn(goHome, open(MEMOS.plain.title), press('share.title')),
-  },
-  {
-    screen: 'Share',
-    state: 'offline',
-    shows: 'share.waitsForNetwork',
-    reach: inTurn(set({ offline: true }), press('share.online')),
-  },
-  {
-    screen: 'ScanSheet',
-    state: 'sharing',
-    shows: 'hold.share',
-    reach: set({ offline: false }),
-  },
-  {
-    screen: 'Share',
-    state: 'shared',
-    shows: 'share.sendLink',
-    reach: press('hold.cancel'),
-  },
-  {
-    screen: 'SendNearby',
-    state: 'one chosen',
-    shows: 'nearby.explanation',
-    reach: press('nearby.title'),
-  },
-  {
-    screen: 'MemoDetail',
-    state: 'shared',
-    shows: 'memo.shared',
-    reach: press('common.back', 'common.back'),
-  },
-  {
-    screen: 'Share',
-    state: 'locked',
-    shows: 'share.lockedTag',
-    reach: inTurn(
-      press('common.backTo'),
-      open(MEMOS.locked.title),
-      press('share.title'),
-    ),
   },
 ];

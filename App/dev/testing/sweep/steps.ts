@@ -50,6 +50,14 @@ export function restore(file = backupOfMemos()): Step {
 
 export const speak: Step = user => user.speak();
 
+export const restart: Step = user => user.restart();
+
+export const recordAndSave = inTurn(
+  press('record.record'),
+  speak,
+  press('common.stop', 'common.save'),
+);
+
 export const skipOnboarding = press(
   'onboarding.next',
   'onboarding.next',

@@ -20,12 +20,14 @@ export type Tourist = {
   hold(tag: SimulatedTag): Promise<void>;
   speak(): Promise<void>;
   set(switches: Partial<PhoneSwitches>): Promise<void>;
+  /** Kills the app and opens it again. */
+  restart(): Promise<void>;
   pickNext(file: OutsideFile): void;
 };
 
 /** One state of one screen, and the way to it from the stop before. */
 export type Stop = {
-  screen: RouteName | keyof TabRoutes;
+  screen: RouteName | keyof TabRoutes | 'CrashPage';
   state: string;
   /** A text that proves the state was reached. */
   shows: ParseKeys;

@@ -1,7 +1,10 @@
+import { BACKING_UP } from './backupTours';
 import { FIRST_STEPS, PAYING, SETTINGS } from './everydayTours';
 import { OTHERS_TAGS, VISITING } from './listeningTours';
-import { BROWSING, EDITING, SHARING } from './memoTours';
+import { BROWSING, EDITING } from './memoTours';
 import { LABELLING_SEVERAL, RECORDING, TYPING } from './recordingTours';
+import { CHANGING_A_SHARE, SHARING } from './sharingTours';
+import { CRASHING, DAMAGED_MEMOS } from './troubleTours';
 
 /**
  * Together they pass every screen in each of its states. Each starts on a fresh
@@ -17,6 +20,10 @@ export const TOURS = {
   browsing: BROWSING,
   editing: EDITING,
   sharing: SHARING,
+  'changing a share': CHANGING_A_SHARE,
+  'backing up': BACKING_UP,
   places: VISITING,
   'other people’s tags': OTHERS_TAGS,
+  'damaged memos': DAMAGED_MEMOS,
+  crashing: CRASHING,
 };

@@ -14,6 +14,7 @@ const SCENARIOS = [
   [['touchUnformattedWhileSpeaking'], FIRST, null],
   [['typeAndSave'], FIRST, null],
   [['scanAndRecord', 'saveToWrongTag'], null, null],
+  [['scanAndRecord', 'takeUsedTagForBlank'], null, null],
   [['letTagSlip', 'scanAndSave', 'saveToScannedTag'], FIRST, null],
   [['letTagSlipOnceWritten', 'scanAndSave', 'saveToScannedTag'], FIRST, null],
   [['letTagSlipOnceWritten', 'scanAndSave', 'save'], FIRST, null],

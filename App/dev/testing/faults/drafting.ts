@@ -6,10 +6,10 @@ import {
   getDraft,
   storeDraft,
 } from '@app/features/recording/drafts';
-import { draftEdited } from '@app/features/recording/slice';
+import { draftEdited, selectDraft } from '@app/features/recording/slice';
 import { startTake, stopTake } from '@app/features/recording/takes';
 
-import { type Box, memoOf, nextWords } from './box';
+import { type Box, draftOf, memoOf, nextWords } from './box';
 
 function giveTitle(box: Box, draftId: string) {
   box.owner.dispatch(draftEdited({ id: draftId, title: box.name }));
@@ -44,13 +44,14 @@ export async function record(box: Box, draftId = openDraft(box)) {
 
 export async function scanAndRecord(box: Box, tag: SimulatedTag) {
   const { draftId } = await box.owner.scan(tag);
-  if (!draftId) return;
+  // An empty draft does not outlive the app.
+  if (!selectDraft(box.owner.state(), draftId)) return;
   giveTitle(box, draftId);
   await record(box, draftId);
 }
 
 export async function typeWords(box: Box) {
   const text = nextWords(box);
-  if (await box.owner.attempt(storeDraft(openDraft(box), { text })))
-    box.lastFinishedTake = text;
+  await box.owner.attempt(storeDraft(openDraft(box), { text }));
+  if (draftOf(box)) box.lastFinishedTake = text;
 }

@@ -1,5 +1,6 @@
 import { ACTIONS } from './actions';
 import { type Box, draftOf, isLive, memoOf } from './box';
+import { MISSING_FILE } from './user';
 import type { World } from './world';
 
 export async function scanAll(box: Box, user, { server }: World) {
@@ -41,6 +42,7 @@ async function lostRecordings(box: Box) {
   const memo = memoOf(box);
   const contents = [draftOf(box), memo, memo?.previous].filter(Boolean);
   const kept = await Promise.all(contents.map(box.owner.wordsOf));
+  if (kept.includes(MISSING_FILE)) return ['a recording has lost its file'];
   return box.lastFinishedTake && !kept.includes(box.lastFinishedTake)
     ? [`"${box.lastFinishedTake}" is lost`]
     : [];

@@ -125,9 +125,18 @@ export const SAVING_ACTIONS = {
   saveToWrongTag: {
     isOffered: waitsForTag,
     run(box, world) {
-      const neighbour = world.boxesOf(box.owner).find(other => other !== box);
+      const neighbour = world.neighbourOf(box);
       const tag = currentTag(neighbour) ?? stickTagOn(neighbour);
       return box.owner.attempt(saveDraft(draftOf(box)), tag);
+    },
+  },
+  takeUsedTagForBlank: {
+    isOffered: box => !memoOf(box) && draftOf(box),
+    async run(box, world) {
+      const neighbour = world.neighbourOf(box);
+      if (!memoOf(neighbour)) await recordAndSave(neighbour);
+      if (neighbour.sureTag)
+        await box.owner.attempt(saveToBlankTag(box.memoId), neighbour.sureTag);
     },
   },
 } satisfies Record<string, Action>;

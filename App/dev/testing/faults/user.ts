@@ -15,6 +15,8 @@ import { createFaultInjector, type Fault } from './injectFault';
 
 export type User = Awaited<ReturnType<typeof createUser>>;
 
+export const MISSING_FILE = 'a missing file';
+
 const SOUND = /^(Played|Spoke \[.+?\]): /;
 
 /** The stand-ins use no timers, so one turn of the event loop finishes all work. */
@@ -83,7 +85,7 @@ export async function createUser(options: TestPhoneOptions) {
     state: () => app.store.getState(),
     dispatch: action => app.store.dispatch(action),
     wordsOf: async ({ audioPath, text }: MemoContent) =>
-      audioPath ? wordsIn(audioPath).catch(() => 'a missing file') : text,
+      audioPath ? wordsIn(audioPath).catch(() => MISSING_FILE) : text,
     async hasFileWith(words: string) {
       const names = await phone.services.files.list(
         audioFolder(phone.services.files),

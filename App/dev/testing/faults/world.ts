@@ -33,6 +33,8 @@ export async function createWorld() {
     server,
     users: [android, iphone],
     boxes,
+    neighbourOf: (box: Box) =>
+      boxes.find(other => other !== box && other.owner === box.owner),
     boxesOf: (user: User) => boxes.filter(box => box.owner === user),
   };
 }

@@ -16,7 +16,7 @@ export type TagNotice =
         'otherPhone' | 'formerTag' | 'unsupported' | 'readOnly' | 'tooSmall';
     }
   | { kind: 'deletedMemo'; memoId: string }
-  | { kind: 'failed'; message: string };
+  | { kind: 'failed'; message: string; backupMayHelp: boolean };
 
 export type TabRoutes = {
   Home: undefined;

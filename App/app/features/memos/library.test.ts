@@ -27,6 +27,20 @@ describe('an unreadable record', () => {
     expect(lastAnnouncement(phone)).toMatch(/^1 memo can’t be read/);
   });
 
+  test('Home offers Restore', async () => {
+    await openWithDamagedPills();
+
+    expect(button('Restore a backup')).toBeOnTheScreen();
+  });
+
+  test('its tag offers Restore', async () => {
+    const phone = await openWithDamagedPills();
+
+    await scan(phone, tagOf(PILLS));
+
+    expect(button('Restore a backup')).toBeOnTheScreen();
+  });
+
   test('it hides no other memo', async () => {
     await openWithDamagedPills();
 

@@ -62,10 +62,13 @@ function showNotice(
     screens.showScanResult('TagNotice', { scanId: uuid(), target, notice });
 }
 
-export function showFailure(message: string): AppThunk<void> {
+export function showFailure(
+  message: string,
+  { backupMayHelp = false } = {},
+): AppThunk<void> {
   return (dispatch, _getState, { speaker }) => {
     speaker.cue('failed');
-    dispatch(showNotice({ kind: 'failed', message }, null));
+    dispatch(showNotice({ kind: 'failed', message, backupMayHelp }, null));
   };
 }
 
@@ -78,7 +81,8 @@ function explainUnknownToken(
     const isCurrent = speaker.reserve();
     const isOwn = await dispatch(isMemoUnreadable(tokenLink(tagToken)));
     if (!isCurrent()) return;
-    if (isOwn) dispatch(showFailure(i18n.t('home.unreadable', { count: 1 })));
+    const damage = i18n.t('home.unreadable', { count: 1 });
+    if (isOwn) dispatch(showFailure(damage, { backupMayHelp: true }));
     else dispatch(showNotice({ kind: 'otherPhone' }, target));
   };
 }

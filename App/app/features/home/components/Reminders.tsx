@@ -40,6 +40,14 @@ function Reminders(): ReactElement {
     <>
       <Notice message={action.error ?? unreadable} />
       <Card>
+        {unreadable && (
+          <Row
+            opens
+            icon="restore"
+            label={t('restore.offer')}
+            onPress={() => screens.open('Restore')}
+          />
+        )}
         {drafts.map(draft => (
           <Row
             key={draft.id}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import MemoListPage from '@app/features/memos/components/MemoListPage';
-import { selectMemos } from '@app/features/memos/slice';
+import { selectLibraryStatus, selectMemos } from '@app/features/memos/slice';
 import usePlanStatus from '@app/features/plans/hooks/usePlanStatus';
 import { labelSeveral } from '@app/features/recording/openRecord';
 import ScanButton from '@app/features/scan/components/ScanButton';
@@ -23,6 +23,7 @@ function HomeScreen(): ReactElement {
   const action = useAction();
   const memos = useAppSelector(selectMemos);
   const canScan = useAppSelector(selectNfcAvailability) === 'on';
+  const hasFailed = useAppSelector(selectLibraryStatus) === 'failed';
   const planStatus = usePlanStatus();
 
   return (
@@ -33,7 +34,7 @@ function HomeScreen(): ReactElement {
       </AppText>
       <Reminders />
       <SideBySide>
-        {canScan && (
+        {canScan && !hasFailed && (
           <OutlineButton
             icon="several"
             label={t('several.title')}

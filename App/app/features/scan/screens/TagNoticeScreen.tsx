@@ -18,7 +18,10 @@ function TagNoticeScreen({
   const { t } = useTranslation();
   const action = useAction();
   const { title, message, record, bringBack } = useTagNotice(route.params);
-  const isOtherPhones = route.params.notice.kind === 'otherPhone';
+  const { notice } = route.params;
+  const isOtherPhones = notice.kind === 'otherPhone';
+  const backupMayHelp =
+    notice.kind === 'failed' ? notice.backupMayHelp : isOtherPhones;
 
   const actions = (
     <>
@@ -38,7 +41,7 @@ function TagNoticeScreen({
           onPress={() => action.run(bringBack)}
         />
       )}
-      {isOtherPhones && (
+      {backupMayHelp && (
         <OutlineButton
           label={t('restore.offer')}
           onPress={() => navigation.navigate('Restore')}

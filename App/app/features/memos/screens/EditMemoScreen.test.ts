@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { hold, press, restart, type } from '@dev/testing/driveApp';
+import { hold, openTab, press, restart, type } from '@dev/testing/driveApp';
 import { lastAnnouncement } from '@dev/testing/journeys';
 import { memoRows, openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
@@ -61,4 +61,16 @@ test('Save keeps a use-by date that was set while the form was open', async () =
   await press('Save');
 
   expect(screen.getByText('Use by 7 January 2028')).toBeOnTheScreen();
+});
+
+test('with titles on tags, Edit title says that the tag keeps the old one', async () => {
+  await openAppWith([PILLS]);
+  await openTab('Settings');
+  await press(/^Write titles on tags/, 'switch');
+  await openTab('My tags');
+  await press(/^Pills/);
+
+  await press('Edit title');
+
+  expect(screen.getByText(/written on the tag stays there/)).toBeOnTheScreen();
 });

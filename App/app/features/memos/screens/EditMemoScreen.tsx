@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { selectSettings } from '@app/features/settings/slice';
+import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
+import { useAppSelector } from '@app/hooks/store';
 import type { ScreenProps } from '@app/routes';
 
 import NameFields from '../components/NameFields';
@@ -11,6 +14,7 @@ import useEditDetails from '../hooks/useEditDetails';
 function EditMemoScreen({ route }: ScreenProps<'EditMemo'>): ReactElement {
   const { t } = useTranslation();
   const { details, error, change, save } = useEditDetails(route.params.memoId);
+  const { titlesOnTags } = useAppSelector(selectSettings);
 
   return (
     <Page
@@ -21,6 +25,9 @@ function EditMemoScreen({ route }: ScreenProps<'EditMemo'>): ReactElement {
         <Pill icon="done" label={t('common.save')} onPress={() => save()} />
       }
     >
+      {titlesOnTags && (
+        <Notice tone="info" message={t('memo.titleStaysOnTag')} />
+      )}
       <NameFields
         title={details.title}
         label={details.label}

@@ -69,3 +69,16 @@ test('Remove date ends the warning', async () => {
   expect(heading('Soup')).toBeOnTheScreen();
   expect(screen.queryByText(PASSED)).toBeNull();
 });
+
+test('a memo shared online says that others do not hear its date', async () => {
+  await openMemo({
+    ...SOUP,
+    shareState: 'shared',
+    shareId: 'soup',
+    shareKey: SOUP.id,
+  });
+
+  await press('Use-by date');
+
+  expect(screen.getByText(/do not hear the use-by date/)).toBeOnTheScreen();
+});

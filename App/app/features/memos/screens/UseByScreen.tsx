@@ -6,17 +6,20 @@ import { shiftedDay } from '@tapeko/data/memos/useBy';
 
 import AppText from '@app/components/AppText';
 import Card from '@app/components/Card';
+import Notice from '@app/components/Notice';
 import OutlineButton from '@app/components/OutlineButton';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
 import Row from '@app/components/Row';
 import SideBySide from '@app/components/SideBySide';
+import { useAppSelector } from '@app/hooks/store';
 import useTools from '@app/hooks/useTools';
 import { formatFullDate } from '@app/i18n/formats';
 import type { ScreenProps } from '@app/routes';
 
 import DateStepper from '../components/DateStepper';
 import useEditDetails from '../hooks/useEditDetails';
+import { getMemo } from '../library';
 
 const SHORTCUTS = [
   { name: 'threeDays', shift: { days: 3 } },
@@ -31,7 +34,9 @@ const UNITS = ['days', 'months', 'years'] as const;
 function UseByScreen({ route }: ScreenProps<'UseBy'>): ReactElement {
   const { t, i18n } = useTranslation();
   const { speaker } = useTools();
-  const { details, error, change, save } = useEditDetails(route.params.memoId);
+  const { memoId } = route.params;
+  const { details, error, change, save } = useEditDetails(memoId);
+  const { shareKey } = useAppSelector(state => getMemo(state, memoId));
 
   function setDay(from: string | null, shift: Duration): void {
     const useBy = shiftedDay(from, shift, new Date());
@@ -48,6 +53,7 @@ function UseByScreen({ route }: ScreenProps<'UseBy'>): ReactElement {
         <Pill icon="done" label={t('common.save')} onPress={() => save()} />
       }
     >
+      {shareKey && <Notice tone="info" message={t('share.withoutDate')} />}
       <AppText variant="pill" centered>
         {details.useBy ? formatFullDate(details.useBy, i18n) : t('useBy.none')}
       </AppText>

@@ -4,6 +4,7 @@ import { strFromU8 } from 'fflate';
 import { blankTag } from '@dev/standIns/tags';
 import { hold, press, type } from '@dev/testing/driveApp';
 import { openApp, scan } from '@dev/testing/journeys';
+import { openMemo, SOUP } from '@dev/testing/memos';
 import {
   openOtherPhone,
   openShareScreen,
@@ -57,4 +58,12 @@ test('a typed memo offers only to be sent nearby', async () => {
   expect(screen.getByText('Send to a nearby phone')).toBeOnTheScreen();
   expect(screen.queryByText('Share online')).toBeNull();
   expect(screen.queryByText('Send audio file')).toBeNull();
+});
+
+test('a memo with a use-by date says that an online share lacks it', async () => {
+  await openMemo({ ...SOUP, useBy: '2027-03-01' });
+
+  await press('Share');
+
+  expect(screen.getByText(/do not hear the use-by date/)).toBeOnTheScreen();
 });

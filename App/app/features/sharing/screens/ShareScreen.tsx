@@ -5,6 +5,7 @@ import { renewTag } from '@app/features/memos/changeTag';
 import { memoName } from '@app/features/memos/describeMemo';
 import { getMemo } from '@app/features/memos/library';
 import Card from '@app/components/Card';
+import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import { useAppSelector } from '@app/hooks/store';
@@ -74,6 +75,9 @@ function ShareScreen({
           />
         )}
       </Card>
+      {audioPath && memo.useBy && (
+        <Notice tone="info" message={t('share.withoutDate')} />
+      )}
       <Card heading={t('share.fileHeading')} footnote={t('share.fileFootnote')}>
         {audioPath && (
           <Row

@@ -70,5 +70,6 @@ export type Screens = {
   showScanResult(...destination: Destination): void;
   /** Closes the topmost screen of this name, even if another covers it. */
   close(name: RouteName): void;
+  isOnTop(name: RouteName): boolean;
   whenClosed(name: RouteName): Promise<void>;
 };

@@ -13,9 +13,9 @@ import {
 import { SERVER_URL } from '../support/addresses';
 import type { Phone } from '../support/Phone';
 
-/** The big button takes a second press within half a second for a tremor. */
+/** These buttons take a second press within half a second for a tremor. */
 const STEADY_PRESS_MS = 600;
-const BIG_BUTTON = ['record.record', 'common.stop', 'common.save'];
+const STEADIED = ['record.record', 'common.stop', 'common.save', 'hold.cancel'];
 
 /** Changes what the dev panel has saved, as another of the browser's tabs would. */
 function changeSaved(page: Page, key: string, changes: object) {
@@ -41,7 +41,7 @@ function browserTourist(phone: Phone, language: UiLanguage): Tourist {
   return {
     origin: SERVER_URL,
     async press(key) {
-      if (BIG_BUTTON.includes(key)) await page.waitForTimeout(STEADY_PRESS_MS);
+      if (STEADIED.includes(key)) await page.waitForTimeout(STEADY_PRESS_MS);
       await control(texts.label(key)).click();
     },
     async open(name) {

@@ -79,6 +79,7 @@ export default function createScreens(): StackScreens {
         const route = topmost(name);
         if (route) remove(route);
       }),
+    isOnTop: name => containerRef.isReady() && stack().at(-1)?.name === name,
     whenClosed: name =>
       new Promise(resolve =>
         whenReady(() => {

@@ -14,6 +14,7 @@ export default function startHeadless(
     showScanResult,
     open() {},
     close() {},
+    isOnTop: () => false,
     async whenClosed() {},
   });
   return { store, tools, stop: start() };

@@ -19,6 +19,9 @@ export function recordForTag(target: TagTarget): AppThunk {
   }
 
   return async (dispatch, getState, { i18n: { t }, screens, speaker }) => {
+    // There the words come before the tag.
+    if (screens.isOnTop('LabelSeveral'))
+      return speaker.announce(t('several.steps.always'));
     if (!(await dispatch(requirePlan()))) return;
 
     const waiting = selectUnsavedDrafts(getState()).find(waitsForTag);
@@ -27,10 +30,9 @@ export function recordForTag(target: TagTarget): AppThunk {
     screens.showScanResult('Record', { draftId });
 
     const content = describeHeld(target, t);
-    speaker.announce(
-      content ? t('record.willErase', { content }) : t('scan.blank'),
-    );
+    if (content) speaker.announce(t('record.willErase', { content }));
     if (waiting) speaker.announce(t('record.takeWaits'));
+    if (!content && !waiting) speaker.announce(t('scan.blank'));
   };
 }
 

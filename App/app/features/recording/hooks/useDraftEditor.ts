@@ -14,6 +14,7 @@ import { discardDraft, storeDraft } from '../drafts';
 import { draftEdited } from '../slice';
 import useDraft from './useDraft';
 import useKeepDraft from './useKeepDraft';
+import useSaveReminder from './useSaveReminder';
 import useTake, { type Take } from './useTake';
 
 export type DraftEditor = {
@@ -52,6 +53,7 @@ export default function useDraftEditor(
 
   const isReadyToSave = hasNewContent(draft, memo) && !take.isUnderWay;
   const [heldUpId, setHeldUpId] = useState(isReadyToSave ? id : null);
+  useSaveReminder(isReadyToSave);
 
   const hasUnsavedWork = take.isUnderWay || isWorthAsking(draft, memo);
   const leave = useLeaveGuard(hasUnsavedWork, async () => {

@@ -4,6 +4,7 @@ import { hasContent } from '@tapeko/data/memos/memo';
 
 import { getMemo } from '@app/features/memos/library';
 import { type AppThunk, useAppDispatch } from '@app/hooks/store';
+import useSteadyPress from '@app/hooks/useSteadyPress';
 import useTools from '@app/hooks/useTools';
 import { Failure } from '@app/i18n/failure';
 
@@ -13,7 +14,6 @@ import { saveToBlankTag } from '../saveDraft';
 import { stopTake } from '../takes';
 import useDraftEditor, { type DraftEditor } from './useDraftEditor';
 import useIgnoreTags from './useIgnoreTags';
-import useSteadyPress from './useSteadyPress';
 
 type LabelSeveral = {
   editor: DraftEditor;

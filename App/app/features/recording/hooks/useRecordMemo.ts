@@ -4,11 +4,11 @@ import { memoName } from '@app/features/memos/describeMemo';
 import { getMemo } from '@app/features/memos/library';
 import { silenceOldCopies } from '@app/features/sharing/sendNearby';
 import { type AppThunk, useAppDispatch } from '@app/hooks/store';
+import useSteadyPress from '@app/hooks/useSteadyPress';
 
 import { saveDraft, saveToBlankTag } from '../saveDraft';
 import useDraftEditor, { type DraftEditor } from './useDraftEditor';
 import useIgnoreTags from './useIgnoreTags';
-import useSteadyPress from './useSteadyPress';
 
 type RecordMemo = {
   editor: DraftEditor;

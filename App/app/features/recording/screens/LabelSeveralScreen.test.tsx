@@ -118,10 +118,20 @@ test('a take cut short by a call can be recorded again', async () => {
 
 test('Record opened over Label several ignores tags after its take', async () => {
   const phone = await openLabelSeveral();
+  await hold(phone, textTag('Tea'));
   await hold(phone, blankTag());
   await recordTake(phone, 'Rice');
 
   await hold(phone, textTag('Spare keys'));
 
-  expect(heard(phone)).toEqual([]);
+  expect(heard(phone)).toEqual(['Spoke [en]: Tea']);
+});
+
+test('a blank tag touched before Record gets the steps again, and no new screen', async () => {
+  const phone = await openLabelSeveral();
+
+  await hold(phone, blankTag());
+
+  expect(phone.output.at(-1)).toMatch(/^Announced: Press Record, say what/);
+  expect(screen.queryByRole('heading', { name: 'New memo' })).toBeNull();
 });

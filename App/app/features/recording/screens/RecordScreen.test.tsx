@@ -124,3 +124,13 @@ describe('with the microphone denied', () => {
     expect(button('Record')).toBeOnTheScreen();
   });
 });
+
+test('a tag touched before Save gets a reminder to press Save', async () => {
+  const { phone, tag } = await openRecordWithTake('Aspirin', {
+    reading: 'always',
+  });
+
+  await hold(phone, tag);
+
+  expect(phone.output.at(-1)).toMatch(/^Announced: Press Save first/);
+});

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { button, press, wait } from '@dev/testing/driveApp';
+import { button, happen, press, wait } from '@dev/testing/driveApp';
 import { openRecordWithTake } from '@dev/testing/recording';
 
 const PROMPT = 'Hold your phone near the tag again to save.';
@@ -32,6 +32,22 @@ test('Cancel ends the wait without a failure', async () => {
 
   expect(phone.isWaitingForTag()).toBe(false);
   expect(phone.cues).not.toContain('failed');
+});
+
+test('Cancel is announced', async () => {
+  const phone = await pressSave('always');
+
+  await press('Cancel scan');
+
+  expect(phone.output.at(-1)).toBe('Announced: Cancelled.');
+});
+
+test('a tremor’s second press of Save does not cancel', async () => {
+  const phone = await pressSave('always');
+
+  await happen(() => fireEvent.press(button('Cancel scan')));
+
+  expect(phone.isWaitingForTag()).toBe(true);
 });
 
 test('after a minute without a tag the sheet closes and says so', async () => {

@@ -7,6 +7,7 @@ import AppText from '@app/components/AppText';
 import Emblem from '@app/components/Emblem';
 import OutlineButton from '@app/components/OutlineButton';
 import usePageFocus from '@app/components/Page/usePageFocus';
+import useSteadyPress from '@app/hooks/useSteadyPress';
 import useTools from '@app/hooks/useTools';
 import { MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
@@ -17,15 +18,22 @@ function ScanSheetScreen({
   route,
 }: ScreenProps<'ScanSheet'>): ReactElement {
   const { t } = useTranslation();
-  const { nfc } = useTools();
+  const { nfc, speaker } = useTools();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { titleRef } = usePageFocus(t('hold.title'));
+  // Cancel appears right under the finger that pressed Save.
+  const steadied = useSteadyPress({ isOpenedByPress: true });
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => nfc.cancel()),
     [navigation, nfc],
   );
+
+  function cancel(): void {
+    navigation.goBack();
+    speaker.announce(t('failures.cancelled'));
+  }
 
   return (
     <View
@@ -59,7 +67,7 @@ function ScanSheetScreen({
           <OutlineButton
             label={t('common.cancel')}
             spokenLabel={t('hold.cancel')}
-            onPress={navigation.goBack}
+            onPress={steadied(cancel)}
           />
         </ScrollView>
       </View>

@@ -7,9 +7,12 @@ const TREMOR_MS = 500;
 /**
  * The big button changes its job with every press, so a tremor's second press
  * would undo the first. Handlers wrapped by the result ignore such a press.
+ * With `isOpenedByPress`, the press that opened the screen counts as the first.
  */
-export default function useSteadyPress(): Steadied {
-  const lastPressAt = useRef(0);
+export default function useSteadyPress({
+  isOpenedByPress = false,
+} = {}): Steadied {
+  const lastPressAt = useRef(isOpenedByPress ? Date.now() : 0);
 
   return onPress => () => {
     if (Math.abs(Date.now() - lastPressAt.current) < TREMOR_MS) return;

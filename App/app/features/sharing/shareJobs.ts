@@ -56,17 +56,19 @@ function upload(job: ShareJob): AppThunk {
       audio: await audioPartOf(sent, files),
       onProgress: fraction => dispatch(uploadProgressed({ key, fraction })),
     });
-    const shared = await dispatch(
+    const current = getMemo(getState(), job.memoId);
+    if (current.shareKey !== key) return;
+    // Said first, because the Share screen answers the change by asking for the tag.
+    speaker.announce(
+      i18n.t('share.nowShared', { name: memoName(current, i18n) }),
+    );
+    await dispatch(
       changeIfStillShared(job, memo => ({
         ...withSentConfirmed(memo, sent),
         shareState: 'shared',
         shareId,
         shareUrl: url,
       })),
-    );
-    if (shared.shareKey !== key) return;
-    speaker.announce(
-      i18n.t('share.nowShared', { name: memoName(shared, i18n) }),
     );
     dispatch(countUsage('share_created'));
   };

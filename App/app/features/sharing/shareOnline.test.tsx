@@ -26,6 +26,17 @@ describe('Share online', () => {
     expect(tag.bytes).toEqual(linkTag(server.liveShares()[0].url).bytes);
   });
 
+  test('asks for the tag last, after saying that the memo is shared', async () => {
+    const { phone } = await openShareScreen();
+
+    await press(/^Share online/);
+
+    expect(phone.output.slice(-2)).toEqual([
+      'Announced: Shared online: One pill',
+      expect.stringContaining('Hold your phone near this memo’s tag'),
+    ]);
+  });
+
   test('writes nothing to a different tag', async () => {
     const { phone } = await openShareScreen();
     const other = blankTag();

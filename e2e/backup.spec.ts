@@ -30,7 +30,6 @@ async function restoreOnFirstLaunch(phone: Phone, file: string) {
   await phone.pickFile(file, () => phone.press('Choose a file'));
   await expect(phone.app.getByText(/^Restore finished/)).toBeVisible();
   await phone.press('Back');
-  await finishOnboarding(phone);
 }
 
 test('three memos play again after backup, reinstall and restore', async ({

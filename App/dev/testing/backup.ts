@@ -13,7 +13,6 @@ import {
 import { type OutsideFile, zipFile } from '@dev/standIns/fileDialogs';
 
 import { happen, kill, launch, newPhone, openTab, press } from './driveApp';
-import { finishOnboarding } from './journeys';
 
 export function fixture(name: string) {
   return zipFile(readFileSync(path.join(__dirname, '../fixtures', name)));
@@ -76,7 +75,6 @@ async function launchAndRestore(phone: TestPhone, file: OutsideFile) {
   await press('Restore a backup');
   await chooseFile(phone, file);
   await press('Back');
-  await finishOnboarding();
 }
 
 /** A fresh install that has restored this file, on Home. */

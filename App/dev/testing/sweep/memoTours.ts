@@ -1,13 +1,5 @@
 import { FORMER_TOKEN, MEMOS, PLAIN_TOKEN } from './library';
-import {
-  holdLink,
-  inTurn,
-  open,
-  press,
-  restore,
-  skipOnboarding,
-  type,
-} from './steps';
+import { holdLink, inTurn, open, press, restore, type } from './steps';
 import type { Stop } from './tour';
 
 export const RESTORED: Stop = {
@@ -17,7 +9,7 @@ export const RESTORED: Stop = {
   reach: inTurn(press('restore.offer'), restore()),
 };
 
-export const goHome = inTurn(press('common.back'), skipOnboarding);
+export const goHome = press('common.back');
 
 export const BROWSING: Stop[] = [
   RESTORED,

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { backupOf, openAppRestoredFrom } from '@dev/testing/backup';
 import { launch, newPhone, press, restart, wait } from '@dev/testing/driveApp';
 import { openApp } from '@dev/testing/journeys';
+import { PILLS } from '@dev/testing/memos';
 
 test.each([
   ['systemSheet', /the top of your phone/],
@@ -53,4 +55,19 @@ test('the introduction is shown only once', async () => {
   await restart(phone);
 
   expect(screen.getByRole('heading', { name: 'My tags' })).toBeOnTheScreen();
+});
+
+test('restoring memos leads to them, past the introduction', async () => {
+  await openAppRestoredFrom(backupOf([PILLS]));
+
+  expect(screen.getByRole('button', { name: /^Pills/ })).toBeOnTheScreen();
+});
+
+test('leaving Restore with nothing restored returns to the introduction', async () => {
+  await launch(newPhone());
+  await press('Restore a backup');
+
+  await press('Back');
+
+  expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
 });

@@ -5,10 +5,11 @@ import AppText from '@app/components/AppText';
 import OutlineButton from '@app/components/OutlineButton';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
+import { useAppDispatch } from '@app/hooks/store';
 import useTools from '@app/hooks/useTools';
-import type { ScreenProps } from '@app/routes';
 
 import useOnboarding, { STEPS } from '../hooks/useOnboarding';
+import restoreInstead from '../restoreInstead';
 
 const EMBLEMS = {
   scan: 'phone',
@@ -16,10 +17,9 @@ const EMBLEMS = {
   places: 'place',
 } as const;
 
-function OnboardingScreen({
-  navigation,
-}: ScreenProps<'Onboarding'>): ReactElement {
+function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const { nfc } = useTools();
   const { step, goOn } = useOnboarding();
 
@@ -38,7 +38,7 @@ function OnboardingScreen({
       />
       <OutlineButton
         label={t('restore.offer')}
-        onPress={() => navigation.navigate('Restore')}
+        onPress={() => dispatch(restoreInstead())}
       />
     </>
   );

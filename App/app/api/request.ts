@@ -41,8 +41,6 @@ export async function request<Answer>(
   { path, json, headers, ...options }: Call,
   schema: z.ZodType<Answer>,
 ): Promise<Answer> {
-  if (!network.isOnline()) throw new ApiError(null);
-
   const { status, body } = await network.send({
     method: 'GET',
     url: build.serverUrl + path,

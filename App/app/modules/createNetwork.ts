@@ -22,6 +22,11 @@ export default function createNetwork(): NetworkService {
   return {
     isOnline: () => isOnline,
     onOnlineChange: changes.subscribe,
-    send: sendRequest,
+    async send(request) {
+      // An app in the background can miss the news that the network is back.
+      if (!isOnline) await NetInfo.refresh();
+      if (!isOnline) throw new Error('The phone is offline');
+      return sendRequest(request);
+    },
   };
 }

@@ -4,14 +4,21 @@ function stateOf(type: string): { type: string; isConnected: boolean } {
   return { type, isConnected: type !== 'none' && type !== 'unknown' };
 }
 
+let connection = 'unknown';
+
 NativeModules.RNCNetInfo = {
   addListener() {},
   removeListeners() {},
   configure() {},
-  getCurrentState: async () => stateOf('unknown'),
+  getCurrentState: async () => stateOf(connection),
 };
+
+export function connectUnreported(type: string): void {
+  connection = type;
+}
 
 /** Replaces only the native half of NetInfo, and reports from it. */
 export default function reportConnection(type: string): void {
+  connection = type;
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', stateOf(type));
 }

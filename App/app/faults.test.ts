@@ -31,6 +31,18 @@ const SCENARIOS = [
   [['save', 'share', 'revoke'], FIRST, null],
   [['save', 'sendNearby'], FIRST, FIRST],
   [['save', 'backUp', 'replace', 'share', 'restoreOldest'], SECOND, SECOND],
+  [
+    [
+      'save',
+      'backUp',
+      'letTagSlipOnceWritten',
+      'move',
+      'delete',
+      'restoreOldest',
+    ],
+    FIRST,
+    null,
+  ],
   [['save', 'share', 'reinstallAndRestore'], FIRST, FIRST],
 ];
 

@@ -50,7 +50,7 @@ function withMergedTag(merged: Memo, winner: Memo, loser: Memo): Memo {
   const hasLoserMovedOn =
     hasRetiredTagOf(loser, winner) && !hasRetiredTagOf(winner, loser);
   const kept = hasLoserMovedOn ? loser : winner;
-  const { tagToken, tagUid, tagShareId, nextTag } = kept;
+  const { tagToken, tagUid, tagShareId } = kept;
   const onThisTag = [winner, loser].filter(copy => copy.tagToken === tagToken);
   const sent = onThisTag.filter(copy => copy.nearby !== 'none');
   const isOutdated =
@@ -65,7 +65,7 @@ function withMergedTag(merged: Memo, winner: Memo, loser: Memo): Memo {
     tagToken,
     tagUid,
     tagShareId,
-    nextTag,
+    nextTag: onThisTag.find(copy => copy.nextTag)?.nextTag ?? null,
     locked: onThisTag.some(copy => copy.locked),
     nearby: sent.length > 0 ? nearby : 'none',
     retiredLinks: union(

@@ -109,10 +109,6 @@ export const ACTIONS = {
   restoreOldest: {
     isOffered: box => box.owner.phone.savedFiles.length > 0,
     async run({ owner }, world) {
-      // A restore that brings a memo back forgets its unconfirmed tag.
-      for (const box of world.boxesOf(owner)) {
-        if (memoOf(box)?.deletedAt) box.justWritten = null;
-      }
       await restore(owner, owner.phone.savedFiles[0]);
       for (const box of world.boxesOf(owner)) {
         if (box.mayShow.includes(null)) box.mayShow.push(box.deletedWords);

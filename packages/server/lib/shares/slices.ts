@@ -6,6 +6,8 @@ import { KB } from '../http/body';
 
 /** A listener holds one slice in memory, however long the recording is. */
 export const SLICE_BYTES = 256 * KB;
+/** A slice comes in rows this small, because Node is slow to make and free large strings. */
+const PIECE_BYTES = 32 * KB;
 
 export type RecordingAddress = { shareId: string; recordingId: string };
 
@@ -20,32 +22,32 @@ export type SliceReader = (
 ) => Promise<Slice | undefined>;
 
 export function createSliceReader(database: Queries): SliceReader {
-  const from = sql.placeholder('from');
-  const length = sql.placeholder('length');
+  const first = sql`${sql.placeholder('first')}::int`;
+  const last = sql`least(${sql.placeholder('last')}, ${recordings.size})`;
   const query = database
     .select({
       // Node decodes base64 twice as fast as the hex that `bytea` is sent in.
-      bytes:
-        sql`encode(substr(${recordings.audio}, ${from}, ${length}), 'base64')`.mapWith(
-          text => Buffer.from(text, 'base64'),
-        ),
+      base64: sql<string>`encode(substr(${recordings.audio}, piece, least(${PIECE_BYTES}, ${last} - piece + 1)), 'base64')`,
       size: recordings.size,
     })
     .from(recordings)
+    .crossJoin(sql`generate_series(${first}, ${last}, ${PIECE_BYTES}) as piece`)
     .where(
       and(
         eq(recordings.id, sql.placeholder('recordingId')),
         eq(recordings.shareId, sql.placeholder('shareId')),
       ),
     )
+    .orderBy(sql`piece`)
     .prepare('recording_slice');
 
   return async (address, start, length) => {
-    const [slice] = await query.execute({
+    const rows = await query.execute({
       ...address,
-      from: start + 1,
-      length,
+      first: start + 1,
+      last: start + length,
     });
-    return slice;
+    const pieces = rows.map(row => Buffer.from(row.base64, 'base64'));
+    return rows[0] && { bytes: Buffer.concat(pieces), size: rows[0].size };
   };
 }

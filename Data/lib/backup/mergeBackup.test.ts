@@ -141,3 +141,13 @@ describe('sharing', () => {
     expect(merge(sent, replaced).nearby).toBe('outdated');
   });
 });
+
+test('on a tie, the phone’s unconfirmed move outranks one in the backup', () => {
+  const nextTag = { tagToken: NEW_TOKEN, tagUid: 'AB', reason: 'move' };
+  const abandoned = { ...nextTag, tagToken: numberedId(2, 8) };
+  const local = deleted(sampleMemo(1, { nextTag }), NOW);
+
+  const merged = merge(local, sampleMemo(1, { nextTag: abandoned }));
+
+  expect(merged.nextTag).toEqual(nextTag);
+});

@@ -45,13 +45,17 @@ function linksLeftBehind(copy: Memo, kept: Memo): string[] {
     : [tokenLink(tagToken)];
 }
 
-/** A tag that either copy has given up stays given up, and a lock stays a lock. */
-function withMergedTag(merged: Memo, winner: Memo, loser: Memo): Memo {
+/** A tag that either copy has given up stays given up. */
+function copyOnLatestTag(winner: Memo, loser: Memo): Memo {
   const hasLoserMovedOn =
     hasRetiredTagOf(loser, winner) && !hasRetiredTagOf(winner, loser);
-  const kept = hasLoserMovedOn ? loser : winner;
+  return hasLoserMovedOn ? loser : winner;
+}
+
+/** Puts the memo on `kept`'s tag. Of two unconfirmed writes, the first copy's counts. */
+function withMergedTag(merged: Memo, kept: Memo, copies: Memo[]): Memo {
   const { tagToken, tagUid, tagShareId } = kept;
-  const onThisTag = [winner, loser].filter(copy => copy.tagToken === tagToken);
+  const onThisTag = copies.filter(copy => copy.tagToken === tagToken);
   const sent = onThisTag.filter(copy => copy.nearby !== 'none');
   const isOutdated =
     merged.deletedAt !== null ||
@@ -69,10 +73,8 @@ function withMergedTag(merged: Memo, winner: Memo, loser: Memo): Memo {
     locked: onThisTag.some(copy => copy.locked),
     nearby: sent.length > 0 ? nearby : 'none',
     retiredLinks: union(
-      winner.retiredLinks,
-      loser.retiredLinks,
-      linksLeftBehind(winner, kept),
-      linksLeftBehind(loser, kept),
+      copies.flatMap(copy => copy.retiredLinks),
+      copies.flatMap(copy => linksLeftBehind(copy, kept)),
     ).filter(link => link !== tokenLink(tagToken)),
   };
 }
@@ -131,5 +133,9 @@ export function mergeMemo(local: Memo, incoming: Memo, now: Date): Memo {
     ...(winner === local ? local : displace(local, incoming, now)),
     received: local.received && incoming.received,
   };
-  return withMergedShare(withMergedTag(merged, winner, loser), [winner, loser]);
+  const kept = copyOnLatestTag(winner, loser);
+  const isTie = local.updatedAt === incoming.updatedAt;
+  const latestFirst = isTie ? [local, incoming] : [winner, loser];
+  const tagged = withMergedTag(merged, kept, latestFirst);
+  return withMergedShare(tagged, [winner, loser]);
 }

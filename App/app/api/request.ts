@@ -16,12 +16,10 @@ export type Call = Partial<Omit<HttpRequest, 'url'>> & {
 const USUAL_TIMEOUT_MS = 8000;
 
 class ApiError extends Error {
-  readonly status: number | null;
+  readonly status: number;
 
-  constructor(status: number | null) {
-    super(
-      status ? `The server answered ${status}` : 'The server is out of reach',
-    );
+  constructor(status: number) {
+    super(`The server answered ${status}`);
     this.name = 'ApiError';
     this.status = status;
   }
@@ -55,7 +53,8 @@ export async function request<Answer>(
   });
   if (status >= 300) {
     const isFromOurServer = parseJson(problemSchema, body) !== null;
-    throw new ApiError(isFromOurServer ? status : null);
+    if (isFromOurServer) throw new ApiError(status);
+    throw new Error('The server is out of reach');
   }
   return schema.parse(status === 204 ? null : JSON.parse(body));
 }

@@ -11,10 +11,9 @@ import {
   type Tourist,
 } from '../../App/dev/testing/sweep/tour';
 import { SERVER_URL } from '../support/addresses';
+import { STEADY_PRESS_MS } from '../support/journeys';
 import type { Phone } from '../support/Phone';
 
-/** These buttons take a second press within half a second for a tremor. */
-const STEADY_PRESS_MS = 600;
 const STEADIED = ['record.record', 'common.stop', 'common.save', 'hold.cancel'];
 
 /** Changes what the dev panel has saved, as another of the browser's tabs would. */

@@ -2,8 +2,8 @@ import { expect } from '@playwright/test';
 
 import type { Phone } from './Phone';
 
-/** The big button takes a second press within half a second for a tremor. */
-const STEADY_PRESS_MS = 600;
+/** Some buttons take a second press within half a second for a tremor. */
+export const STEADY_PRESS_MS = 600;
 
 export async function finishOnboarding(phone: Phone) {
   await phone.press('Next');

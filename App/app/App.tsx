@@ -16,9 +16,9 @@ import CrashBoundary from '@app/components/CrashBoundary';
 import createQueryClient from '@app/api/createQueryClient';
 import { ToolsContext } from '@app/hooks/useTools';
 import { DARK_THEME, LIGHT_THEME } from '@app/theme/themes';
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 
-type Props = { services: Services };
+type Props = { services: DeviceServices };
 
 function App({ services }: Props): ReactElement {
   const isDark = useColorScheme() === 'dark';

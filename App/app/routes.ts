@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { TagTarget } from '@tapeko/data/tags/target';
 
 /** Why the user is asked to hold a tag. It chooses the scan sheet's words. */
-export type HoldPurpose =
+export type ScanPurpose =
   'scan' | 'save' | 'blank' | 'confirm' | 'lock' | 'share' | 'renew';
 
 /** `target` is null when only the tag's link arrived, as from a notification. */
@@ -27,7 +27,7 @@ export type TabRoutes = {
 export type Routes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  ScanSheet: { purpose: HoldPurpose };
+  ScanSheet: { purpose: ScanPurpose };
   TagNotice: Scan & { notice: TagNotice };
   TextReader: Scan & { text: string; lang: string };
   SharedPlayer: Scan & { shareId: string };

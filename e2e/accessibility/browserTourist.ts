@@ -14,7 +14,12 @@ import { SERVER_URL } from '../support/addresses';
 import { STEADY_PRESS_MS } from '../support/journeys';
 import type { Phone } from '../support/Phone';
 
-const STEADIED = ['record.record', 'common.stop', 'common.save', 'hold.cancel'];
+const STEADIED = [
+  'record.record',
+  'common.stop',
+  'common.save',
+  'scanSheet.cancel',
+];
 
 /** Changes what the dev panel has saved, as another of the browser's tabs would. */
 function changeSaved(page: Page, key: string, changes: object) {

@@ -3,10 +3,10 @@ import type { z } from 'zod';
 import { problemSchema } from '@tapeko/data/api/problem';
 import { parseJson } from '@tapeko/data/parseJson';
 
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 import type { HttpRequest } from '@app/services/network';
 
-export type ApiServices = Pick<Services, 'build' | 'network' | 'secrets'>;
+export type ApiServices = Pick<DeviceServices, 'build' | 'network' | 'secrets'>;
 
 export type Call = Partial<Omit<HttpRequest, 'url'>> & {
   path: string;

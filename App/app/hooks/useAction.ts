@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { describeError, reasonOf } from '@app/i18n/failure';
+import { describeError, getErrorCode } from '@app/errors';
 
 import { type AppThunk, useAppDispatch } from './store';
 import useTools from './useTools';
@@ -25,7 +25,7 @@ export default function useAction(): Action {
 
   const fail = useCallback(
     (cause: unknown) => {
-      if (reasonOf(cause) === 'cancelled') return;
+      if (getErrorCode(cause) === 'cancelled') return;
       const message = describeError(cause, i18n);
       setError(message);
       speaker.warn(message);

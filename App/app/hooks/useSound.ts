@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { useFocusEffect } from '@react-navigation/native';
 
-import { Failure } from '@app/i18n/failure';
+import { AppError } from '@app/errors';
 import type { Sound } from '@app/sound/playback';
 
 import useTools from './useTools';
@@ -25,7 +25,7 @@ export default function useSound(
   );
 
   useEffect(() => {
-    if (sound?.status === 'failed') onFailure?.(new Failure('playFailed'));
+    if (sound?.status === 'failed') onFailure?.(new AppError('playFailed'));
   }, [onFailure, sound]);
 
   return sound;

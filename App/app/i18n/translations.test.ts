@@ -16,7 +16,7 @@ const NAMED_BUTTONS = [
   ['several.steps.systemSheet', 'several.stop'],
   ['nearby.explanation', 'restore.title'],
   ['plans.pending', 'plans.continue'],
-  ['failures.linkMissing', 'memo.move'],
+  ['errors.linkMissing', 'memo.move'],
 ];
 
 /** Turns `{ a: { b: 'text' } }` into `[['a.b', 'text']]`. */

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import type { BuildSettings, Services } from '@app/services';
+import type { BuildSettings, DeviceServices } from '@app/services';
 
 import createCueSounds from './audio/createCueSounds';
 import createPlayer from './audio/createPlayer';
@@ -24,6 +24,7 @@ import haptics from './system/haptics';
 import keepAwake from './system/keepAwake';
 import lifecycle from './system/lifecycle';
 import locale from './system/locale';
+import logger from './system/logger';
 
 /** An empty `sentryDsn` turns crash reports off. */
 type PhoneSettings = BuildSettings & { sentryDsn: string };
@@ -31,7 +32,7 @@ type PhoneSettings = BuildSettings & { sentryDsn: string };
 export default function createPhoneServices({
   sentryDsn,
   ...build
-}: PhoneSettings): Omit<Services, 'entitlements'> {
+}: PhoneSettings): Omit<DeviceServices, 'entitlements'> {
   // The names are those of database files on users' phones.
   const database = createStorage('storage');
   const cache = createStorage('cache');
@@ -49,6 +50,7 @@ export default function createPhoneServices({
     lifecycle,
     links: createLinks(),
     locale,
+    logger,
     microphone,
     network: createNetwork(),
     nfc: createNfc(),

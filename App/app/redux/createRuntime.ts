@@ -17,8 +17,11 @@ import type { Tools } from '@app/hooks/useTools';
 import { createI18n, systemLanguage } from '@app/i18n/createI18n';
 import { createSpeaker } from '@app/sound/speaker';
 import type { Screens } from '@app/routes';
-import type { Services } from '@app/services';
-import { together, type Unsubscribe } from '@app/services/subscription';
+import type { DeviceServices } from '@app/services';
+import {
+  combineUnsubscribes,
+  type Unsubscribe,
+} from '@app/services/subscription';
 
 import createStore from './createStore';
 
@@ -30,8 +33,8 @@ function pauseInBackground(
   _store: AppStore,
   { lifecycle, speaker }: Tools,
 ): Unsubscribe {
-  return lifecycle.onChange(presence => {
-    if (presence !== 'background') return;
+  return lifecycle.onChange(appState => {
+    if (appState !== 'background') return;
     // Stopping also keeps an answer that is still on its way from sounding.
     if (speaker.getSound()) speaker.pause();
     else speaker.stop();
@@ -63,7 +66,7 @@ function launch(): AppThunk {
 }
 
 export default function createRuntime(
-  services: Services,
+  services: DeviceServices,
   screens: Screens,
 ): Runtime {
   const tools: Tools = {
@@ -77,9 +80,11 @@ export default function createRuntime(
   const { store, rehydrated } = createStore(tools);
 
   function start(): Unsubscribe {
-    const stop = together(...BACKGROUND_WORK.map(work => work(store, tools)));
+    const stop = combineUnsubscribes(
+      ...BACKGROUND_WORK.map(work => work(store, tools)),
+    );
     void rehydrated.then(() => store.dispatch(launch()));
-    return together(stop, tools.speaker.silence);
+    return combineUnsubscribes(stop, tools.speaker.silence);
   }
 
   return { store, tools, start };

@@ -27,7 +27,7 @@ export default function createStore(tools: Tools): {
       key: 'settings',
       storage,
       schema: settingsSchema,
-      onWriteFailure: () => speaker.announce(i18n.t('failures.notStored')),
+      onWriteFailure: () => speaker.announce(i18n.t('errors.notStored')),
     }),
     backup: persisted(backupSlice.reducer, {
       key: 'backup',

@@ -13,6 +13,7 @@ import type {
   ShareSheetService,
   ZipService,
 } from './files';
+import type { LoggerService } from './logger';
 import type { NetworkService } from './network';
 import type { NfcService } from './nfc';
 import type { SecretsService, StorageService } from './storage';
@@ -34,7 +35,7 @@ export type BuildSettings = {
 };
 
 /** Everything outside JavaScript. An entry point builds it and hands it to the app. */
-export type Services = {
+export type DeviceServices = {
   build: BuildSettings;
   alerts: AlertService;
   /** For what can be fetched again. It is in no backup. */
@@ -49,6 +50,7 @@ export type Services = {
   lifecycle: LifecycleService;
   links: LinkService;
   locale: LocaleService;
+  logger: LoggerService;
   microphone: MicrophoneService;
   network: NetworkService;
   nfc: NfcService;

@@ -4,7 +4,8 @@ import type { Subscribe } from './subscription';
 
 export type NfcAvailability = 'on' | 'off' | 'absent';
 
-export type NfcFailure =
+/** The codes of the `AppError`s that this service rejects with. */
+export type NfcErrorCode =
   | 'cancelled'
   | 'timeout'
   | 'off'
@@ -19,20 +20,8 @@ export type NfcFailure =
   /** This kind of tag cannot be locked. */
   | 'notLockable';
 
-/** Carries no library text, which can hold tag identifiers. */
-export class NfcError extends Error {
-  readonly failure: NfcFailure;
-
-  constructor(failure: NfcFailure) {
-    super(failure);
-    this.name = 'NfcError';
-    this.failure = failure;
-  }
-}
-
-/** A tag while the user holds it. Its methods reject with `NfcError`. */
-export type HeldTag = {
-  tag: Tag;
+/** A tag while the user holds it. Its methods reject with `AppError`. */
+export type HeldTag = Tag & {
   /**
    * Writes, then resolves what the tag reads back. Resolves null after
    * formatting a tag, which can only be read on another touch.
@@ -58,19 +47,19 @@ export type NfcService = {
   openSettings(): Promise<void>;
   /** Starts the reader. Call it each time the app mounts. Never rejects. */
   start(): Promise<void>;
-  /** The tag that launched the app, once. Call it before any `withTag`. */
+  /** The tag that launched the app, once. Call it before any `runSession`. */
   takeLaunchTag(): Promise<Tag | null>;
-  /** Every tag touched outside `withTag`, repeats and bank cards included. */
+  /** Every tag touched outside `runSession`, repeats and bank cards included. */
   onTag: Subscribe<Tag>;
   /**
    * Waits up to a minute for a tag, runs `work` while it is held, and settles
    * once the session has closed and sound can be heard. A new call cancels one
-   * that is still waiting. Rejects with `NfcError` or with what `work` threw.
+   * that is still waiting. Rejects with `AppError` or with what `work` threw.
    */
-  withTag<Result>(
+  runSession<Result>(
     texts: SheetTexts,
     work: (held: HeldTag) => Promise<Result>,
   ): Promise<Result>;
-  /** Rejects a waiting `withTag` as `cancelled`. Work on a held tag goes on. */
+  /** Rejects a waiting `runSession` as `cancelled`. Work on a held tag goes on. */
   cancel(): void;
 };

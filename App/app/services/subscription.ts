@@ -24,6 +24,8 @@ export function createEmitter<Event = void>(): Emitter<Event> {
 }
 
 /** Ends several subscriptions as one. */
-export function together(...subscriptions: Unsubscribe[]): Unsubscribe {
+export function combineUnsubscribes(
+  ...subscriptions: Unsubscribe[]
+): Unsubscribe {
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

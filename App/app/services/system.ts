@@ -34,9 +34,9 @@ export type LinkService = {
 };
 
 /** `inactive` is iOS under a system sheet or an incoming call. */
-export type AppPresence = 'active' | 'inactive' | 'background';
+export type AppStateStatus = 'active' | 'inactive' | 'background';
 
-export type LifecycleService = { onChange: Subscribe<AppPresence> };
+export type LifecycleService = { onChange: Subscribe<AppStateStatus> };
 
 export type KeepAwakeService = { set(awake: boolean): void };
 

@@ -1,8 +1,8 @@
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 import {
+  combineUnsubscribes,
   createEmitter,
   type Subscribe,
-  together,
 } from '@app/services/subscription';
 
 type SpokenPart = { text: string; lang: string; rate: number };
@@ -41,7 +41,7 @@ export function createPlayback({
   player,
   speech,
   screenReader,
-}: Services): Playback {
+}: DeviceServices): Playback {
   const changes = createEmitter();
   let sound: Sound | null = null;
   let turn = 0;
@@ -70,7 +70,7 @@ export function createPlayback({
 
   function playToEnd(source: string): Promise<void> {
     return new Promise((resolve, reject) => {
-      const unsubscribe = together(
+      const unsubscribe = combineUnsubscribes(
         player.onEnd(() => endAudio?.()),
         player.onBreak(() => reject(new Error('The stream broke off'))),
       );

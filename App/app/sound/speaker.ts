@@ -1,4 +1,4 @@
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 import type { Cue } from '@app/services/audio';
 
 import { createPlayback, type Playback } from './playback';
@@ -21,7 +21,7 @@ export type Speaker = Playback & {
   whenQuiet(): Promise<boolean>;
 };
 
-export function createSpeaker(services: Services): Speaker {
+export function createSpeaker(services: DeviceServices): Speaker {
   const { cueSounds, haptics, keepAwake, screenReader } = services;
   const playback = createPlayback(services);
   let isMuted = false;

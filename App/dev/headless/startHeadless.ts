@@ -1,13 +1,13 @@
 import createRuntime, { type Runtime } from '@app/redux/createRuntime';
 import type { Screens } from '@app/routes';
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 import type { Unsubscribe } from '@app/services/subscription';
 
 export type HeadlessApp = Omit<Runtime, 'start'> & { stop: Unsubscribe };
 
 /** Starts the whole app but for its screens, for fault tests and benchmarks. */
 export default function startHeadless(
-  services: Services,
+  services: DeviceServices,
   showScanResult: Screens['showScanResult'] = () => {},
 ): HeadlessApp {
   const { store, tools, start } = createRuntime(services, {

@@ -1,3 +1,4 @@
+import consoleLogger from '@dev/consoleLogger';
 import { createDisk, type DiskEntry } from '@dev/standIns/disk';
 import { createFakeEntitlements } from '@dev/standIns/entitlements';
 import { createSimulatedPhone } from '@dev/standIns/simulatedPhone';
@@ -34,6 +35,7 @@ export const phone = createSimulatedPhone({
   haptics: { trigger() {} },
   keepAwake: { set() {} },
   locale,
+  logger: consoleLogger,
   player: createPlayer(createDisk(tables.disk, switches)),
   screenReader,
   server: sendRequest,
@@ -43,7 +45,7 @@ export const phone = createSimulatedPhone({
 });
 
 document.addEventListener('visibilitychange', () =>
-  phone.setPresence(document.hidden ? 'background' : 'active'),
+  phone.setAppState(document.hidden ? 'background' : 'active'),
 );
 
 export function openApp(): void {

@@ -1,4 +1,4 @@
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 
 import { type Bytes, CACHE_FOLDER, type Disk, nameOf } from './disk';
 import type { Print } from './output';
@@ -26,7 +26,7 @@ export function createFileDialogs(
   disk: Disk,
   user: DialogUser,
   print: Print,
-): Pick<Services, 'documents' | 'shareSheet'> {
+): Pick<DeviceServices, 'documents' | 'shareSheet'> {
   async function copyOut(path: string, mimeType: string): Promise<OutsideFile> {
     return { name: nameOf(path), mimeType, bytes: await disk.read(path) };
   }

@@ -32,7 +32,9 @@ test.each([
   ['readOnly', lockedTag()],
   ['tooSmall', tooSmallTag()],
 ])('a tag that is %s refuses a write', async (failure, tag) => {
-  await expect(hold(tag).write({ url })).rejects.toMatchObject({ failure });
+  await expect(hold(tag).write({ url })).rejects.toMatchObject({
+    code: failure,
+  });
 
   expect(tag.bytes).toEqual([]);
 });
@@ -73,5 +75,5 @@ test('formatting writes the link alone and reads nothing back', async () => {
 test('an iPhone cannot use an unformatted tag', () => {
   const held = hold(unformattedTag(), { reading: 'systemSheet' });
 
-  expect(held.tag.access).toBe('unsupported');
+  expect(held.access).toBe('unsupported');
 });

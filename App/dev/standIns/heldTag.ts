@@ -1,4 +1,5 @@
-import { type HeldTag, NfcError } from '@app/services/nfc';
+import { AppError } from '@app/errors';
+import { type HeldTag } from '@app/services/nfc';
 
 import type { PhoneSwitches, Switchboard } from './switches';
 import { encodeMessage, readTag, type SimulatedTag } from './tags';
@@ -16,33 +17,33 @@ export function createHeldTag(
   }
 
   return {
-    tag: found,
+    ...found,
 
     async write(message) {
-      if (found.access === 'unsupported') throw new NfcError('writeFailed');
-      if (tag.locked) throw new NfcError('readOnly');
+      if (found.access === 'unsupported') throw new AppError('writeFailed');
+      if (tag.locked) throw new AppError('readOnly');
       // The capacity is unknown while formatting, so the title is left out.
       const formats = found.access === 'unformatted';
       const bytes = encodeMessage(formats ? { url: message.url } : message);
-      if (bytes.length > tag.capacity) throw new NfcError('tooSmall');
+      if (bytes.length > tag.capacity) throw new AppError('tooSmall');
 
       const slip = takeSlip();
       if (slip !== 'unchanged') {
         tag.format = 'ndef';
         tag.bytes = slip === 'erased' ? [] : bytes;
       }
-      if (slip !== 'none') throw new NfcError('writeFailed');
+      if (slip !== 'none') throw new AppError('writeFailed');
       return formats ? null : readTag(tag).records;
     },
 
     async lock() {
       if (tag.locked) return;
       if (found.access !== 'writable' || !tag.lockable) {
-        throw new NfcError('notLockable');
+        throw new AppError('notLockable');
       }
       const slip = takeSlip();
       tag.locked = slip === 'none' || slip === 'written';
-      if (slip !== 'none') throw new NfcError('lockFailed');
+      if (slip !== 'none') throw new AppError('lockFailed');
     },
   };
 }

@@ -1,6 +1,6 @@
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 import { createEmitter, type Emitter } from '@app/services/subscription';
-import type { AppPresence } from '@app/services/system';
+import type { AppStateStatus } from '@app/services/system';
 
 import { type AppProcess, createAppProcess } from './appProcess';
 import { createDisk, type DiskEntry } from './disk';
@@ -34,7 +34,7 @@ export type Hardware = {
   synthesizer: Synthesizer;
   systemSheet: SystemSheet;
 } & Pick<
-  Services,
+  DeviceServices,
   | 'alerts'
   | 'build'
   | 'crashReports'
@@ -43,17 +43,18 @@ export type Hardware = {
   | 'haptics'
   | 'keepAwake'
   | 'locale'
+  | 'logger'
   | 'player'
   | 'screenReader'
 >;
 
 export type Launch = {
-  services: Services;
+  services: DeviceServices;
   appProcess: AppProcess;
   reader: NfcReader;
   links: Links;
   recorder: Recorder;
-  presence: Emitter<AppPresence>;
+  appState: Emitter<AppStateStatus>;
   kill(): void;
 };
 
@@ -63,16 +64,16 @@ export function prepareLaunch(hardware: Hardware): Launch {
   const appProcess = createAppProcess();
   const { own } = appProcess;
 
-  const presence = createEmitter<AppPresence>();
+  const appState = createEmitter<AppStateStatus>();
   // An iPhone's app is inactive under the system's scan sheet.
   const sheet: SystemSheet = {
     show(prompt) {
       hardware.systemSheet.show(prompt);
-      presence.emit('inactive');
+      appState.emit('inactive');
     },
     hide(error) {
       hardware.systemSheet.hide(error);
-      presence.emit('active');
+      appState.emit('active');
     },
   };
 
@@ -84,7 +85,7 @@ export function prepareLaunch(hardware: Hardware): Launch {
   const recorder = createRecorder(hardware.soundInput, disk, switches);
   const speech = createSpeech(hardware.synthesizer, switches, print);
 
-  const services: Services = {
+  const services: DeviceServices = {
     build: hardware.build,
     alerts: own(hardware.alerts),
     cache: own(createStorage(tables.cache, switches)),
@@ -95,9 +96,10 @@ export function prepareLaunch(hardware: Hardware): Launch {
     files: own(createFiles(disk, switches)),
     haptics: own(hardware.haptics),
     keepAwake: own(hardware.keepAwake),
-    lifecycle: own({ onChange: presence.subscribe }),
+    lifecycle: own({ onChange: appState.subscribe }),
     links: own(links.service),
     locale: hardware.locale,
+    logger: hardware.logger,
     microphone: own(createMicrophone(switches, print)),
     network: own(createNetwork(hardware.server, switches)),
     nfc: own(reader.service),
@@ -121,5 +123,5 @@ export function prepareLaunch(hardware: Hardware): Launch {
     hardware.crashReports.setEnabled(false);
   }
 
-  return { services, appProcess, reader, links, recorder, presence, kill };
+  return { services, appProcess, reader, links, recorder, appState, kill };
 }

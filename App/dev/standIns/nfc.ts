@@ -1,9 +1,9 @@
 import type { Tag } from '@tapeko/data/tags/tag';
 
+import { AppError } from '@app/errors';
 import {
   type HeldTag,
-  NfcError,
-  type NfcFailure,
+  type NfcErrorCode,
   type NfcService,
 } from '@app/services/nfc';
 import { createEmitter } from '@app/services/subscription';
@@ -24,15 +24,15 @@ export type NfcReader = {
   /** False until the app has started the reader. */
   isStarted(): boolean;
   isWaiting(): boolean;
-  /** Hands the tag to the waiting `withTag`. */
+  /** Hands the tag to the waiting `runSession`. */
   answer(held: HeldTag): void;
-  /** Rejects the waiting `withTag`, if there is one. */
-  fail(failure: NfcFailure): void;
+  /** Rejects the waiting `runSession`, if there is one. */
+  fail(failure: NfcErrorCode): void;
   /** Delivers a tag that nobody asked for, as Android does. */
   discover(tag: Tag): void;
 };
 
-type Request = { resolve(held: HeldTag): void; reject(error: NfcError): void };
+type Request = { resolve(held: HeldTag): void; reject(error: AppError): void };
 
 export function createNfcReader(
   switches: Switchboard,
@@ -52,8 +52,8 @@ export function createNfcReader(
     return request;
   }
 
-  function fail(failure: NfcFailure): void {
-    takeRequest()?.reject(new NfcError(failure));
+  function fail(failure: NfcErrorCode): void {
+    takeRequest()?.reject(new AppError(failure));
   }
 
   function waitForTag(): Promise<HeldTag> {
@@ -84,10 +84,10 @@ export function createNfcReader(
       return tag;
     },
     onTag: discovered.subscribe,
-    async withTag(texts, work) {
+    async runSession(texts, work) {
       fail('cancelled');
       const { nfc, reading } = switches.get();
-      if (nfc !== 'on') throw new NfcError(nfc);
+      if (nfc !== 'on') throw new AppError(nfc);
       if (reading === 'always') return work(await waitForTag());
 
       sheet.show(texts.prompt);

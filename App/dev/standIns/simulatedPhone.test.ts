@@ -3,7 +3,7 @@ import { blankTag, linkTag } from './tags';
 
 const url = 'https://tapeko.test/p/harbour-lens';
 const texts = { prompt: 'Hold a tag', describeError: String };
-const readUid = async held => held.tag.uid;
+const readUid = async held => held.uid;
 
 jest.useFakeTimers();
 
@@ -20,7 +20,7 @@ describe('a held tag', () => {
   test('goes to the waiting scan alone', async () => {
     const { phone, heard } = await openPhone();
     const tag = blankTag();
-    const scan = phone.services.nfc.withTag(texts, readUid);
+    const scan = phone.services.nfc.runSession(texts, readUid);
 
     phone.hold(tag);
 
@@ -67,15 +67,15 @@ describe('a held tag', () => {
 describe('a waiting scan', () => {
   test('is cancelled by the next one', async () => {
     const { nfc } = createTestPhone().services;
-    const first = nfc.withTag(texts, readUid);
+    const first = nfc.runSession(texts, readUid);
 
-    nfc.withTag(texts, readUid).catch(() => {});
+    nfc.runSession(texts, readUid).catch(() => {});
 
     await expect(first).rejects.toThrow('cancelled');
   });
 
   test('times out after a minute', async () => {
-    const scan = createTestPhone().services.nfc.withTag(texts, readUid);
+    const scan = createTestPhone().services.nfc.runSession(texts, readUid);
 
     jest.advanceTimersByTime(60_000);
 
@@ -106,7 +106,7 @@ describe('a killed app', () => {
   test('gets no answer to a call under way', async () => {
     const phone = createTestPhone();
     const settled = jest.fn();
-    phone.services.nfc.withTag(texts, readUid).then(settled, settled);
+    phone.services.nfc.runSession(texts, readUid).then(settled, settled);
 
     phone.close();
     await jest.runAllTimersAsync();

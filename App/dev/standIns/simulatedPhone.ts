@@ -1,8 +1,8 @@
 import { readContent } from '@tapeko/data/tags/content';
 
-import type { Services } from '@app/services';
-import type { NfcFailure } from '@app/services/nfc';
-import type { AppPresence } from '@app/services/system';
+import type { DeviceServices } from '@app/services';
+import type { NfcErrorCode } from '@app/services/nfc';
+import type { AppStateStatus } from '@app/services/system';
 
 import { createHeldTag } from './heldTag';
 import { type Hardware, prepareLaunch } from './launch';
@@ -12,16 +12,16 @@ import type { SimulatedTag } from './tags';
 /** To a tag, the app counts as closed until it calls `nfc.start()`. */
 export type SimulatedPhone = {
   /** For the current run of the app. `close` replaces them. */
-  readonly services: Services;
+  readonly services: DeviceServices;
   /** Returns whether the tag, or its link, reached the app. */
   hold(tag: SimulatedTag): boolean;
   /** As when the user taps a link in another app. */
   openLink(url: string): void;
   isWaitingForTag(): boolean;
   /** Ends the wait for a tag, as lost contact or the iPhone's Cancel does. */
-  failScan(failure: NfcFailure): void;
+  failScan(failure: NfcErrorCode): void;
   interruptRecording(): void;
-  setPresence(presence: AppPresence): void;
+  setAppState(appState: AppStateStatus): void;
   /** Kills the app. Its storage and files stay. */
   close(): void;
   /** Kills the app and erases all that it stored. */
@@ -57,21 +57,21 @@ export function createSimulatedPhone(hardware: Hardware): SimulatedPhone {
         return true;
       }
 
-      const [url] = readContent(held.tag.records).uris;
+      const [url] = readContent(held.records).uris;
       if (switches.get().reading === 'systemSheet') {
         if (url) links.deliver(url);
         return Boolean(url);
       }
       // Android reports a link that launches the app both as a link and as a tag.
       if (url && !reader.isStarted()) links.deliver(url);
-      reader.discover(held.tag);
+      reader.discover(held);
       return true;
     },
     openLink: url => launch.links.deliver(url),
     isWaitingForTag: () => launch.reader.isWaiting(),
     failScan: failure => launch.reader.fail(failure),
     interruptRecording: () => launch.recorder.interrupt(),
-    setPresence: presence => launch.presence.emit(presence),
+    setAppState: appState => launch.appState.emit(appState),
     close,
     async reinstall() {
       close();

@@ -1,19 +1,28 @@
 import type { HostInstance } from 'react-native';
 
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 import type { Cue } from '@app/services/audio';
+import type { Logger } from '@app/services/logger';
 
 import type { Print } from './output';
 
 type SystemServices = Pick<
-  Services,
+  DeviceServices,
   | 'crashReports'
   | 'cueSounds'
   | 'haptics'
   | 'keepAwake'
   | 'locale'
+  | 'logger'
   | 'screenReader'
 >;
+
+type LogEntry = {
+  level: keyof Logger;
+  scope: string;
+  message: string;
+  error: unknown;
+};
 
 export type SystemControls = {
   cues: Cue[];
@@ -22,6 +31,7 @@ export type SystemControls = {
   focused: HostInstance[];
   /** The errors that were reported while reporting was on. */
   crashes: unknown[];
+  logs: LogEntry[];
   isKeptAwake(): boolean;
   setLanguages(languages: string[]): void;
 };
@@ -40,6 +50,7 @@ export function createSystem(print: Print): {
     vibrations: [],
     focused: [],
     crashes: [],
+    logs: [],
     isKeptAwake: () => keptAwake,
     setLanguages(languages) {
       preferredLanguages = languages;
@@ -63,6 +74,12 @@ export function createSystem(print: Print): {
       },
     },
     locale: { preferredLanguages: () => preferredLanguages },
+    logger: scope => ({
+      warn: (message, error) =>
+        void controls.logs.push({ level: 'warn', scope, message, error }),
+      error: (message, error) =>
+        void controls.logs.push({ level: 'error', scope, message, error }),
+    }),
     screenReader: {
       announce: async message => print(`Announced: ${message}`),
       focus: view => void controls.focused.push(view),

@@ -2,8 +2,8 @@ import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { describeError } from '@app/errors';
 import useTools from '@app/hooks/useTools';
-import { describeError } from '@app/i18n/failure';
 import type { IconName } from '@app/theme/icons';
 
 import Page from '../Page';

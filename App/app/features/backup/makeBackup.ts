@@ -6,8 +6,8 @@ import { selectMemos, selectRecords } from '@app/features/memos/slice';
 import { readOrderKeys } from '@app/features/plans/heldOrders';
 import loadLibrary from '@app/features/recording/loadLibrary';
 import { countUsage } from '@app/features/usage/slice';
+import { AppError, failAs } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { failAs, Failure } from '@app/i18n/failure';
 import type { OnProgress } from '@app/services/files';
 
 import packMemos, { describeLeftOut } from './packMemos';
@@ -35,7 +35,7 @@ export function makeBackup(onProgress: OnProgress): AppThunk<Promise<string>> {
         ),
       );
       const count = selectMemos(getState()).length - leftOut.length;
-      if (!(await documents.saveZip(zipPath))) throw new Failure('cancelled');
+      if (!(await documents.saveZip(zipPath))) throw new AppError('cancelled');
 
       dispatch(backupMade(now.toISOString()));
       dispatch(countUsage('backup_made'));

@@ -12,8 +12,8 @@ import type { Memo } from '@tapeko/data/memos/memo';
 
 import { audioFile } from '@app/features/memos/audioFiles';
 import { memoName } from '@app/features/memos/describeMemo';
-import { Failure } from '@app/i18n/failure';
-import type { Services } from '@app/services';
+import { AppError } from '@app/errors';
+import type { DeviceServices } from '@app/services';
 import type { OnProgress } from '@app/services/files';
 
 import { inWorkFolder } from './workFolders';
@@ -25,7 +25,7 @@ type Contents = Omit<Backup, 'schemaVersion'>;
  * enters JavaScript. Resolves the memos left out because their audio is gone.
  */
 export default function packMemos(
-  { files, zip }: Services,
+  { files, zip }: DeviceServices,
   { memos, orderKeys }: Contents,
   zipPath: string,
   onProgress: OnProgress,
@@ -59,7 +59,7 @@ export default function packMemos(
     const indexPath = `${folder}/${INDEX_FILE}`;
     await files.writeText(indexPath, JSON.stringify(backup));
     if ((await files.size(indexPath)) > MAX_INDEX_BYTES)
-      throw new Failure('libraryTooLarge');
+      throw new AppError('libraryTooLarge');
     await zip.pack(folder, zipPath, fraction => onProgress((1 + fraction) / 2));
     return leftOut;
   });

@@ -5,8 +5,8 @@ import { selectMemos } from '@app/features/memos/slice';
 import { addOrderKeys } from '@app/features/plans/heldOrders';
 import loadLibrary from '@app/features/recording/loadLibrary';
 import { countUsage } from '@app/features/usage/slice';
+import { AppError, failAs } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { failAs, Failure } from '@app/i18n/failure';
 import type { OnProgress } from '@app/services/files';
 
 import commitBackup from './commitBackup';
@@ -29,7 +29,7 @@ function restoreIn(
   return async (dispatch, getState, tools) => {
     const { documents, i18n } = tools;
     const zipPath = `${folder}/picked.zip`;
-    if (!(await documents.pickZip(zipPath))) throw new Failure('cancelled');
+    if (!(await documents.pickZip(zipPath))) throw new AppError('cancelled');
 
     onProgress(0);
     await dispatch(loadLibrary());
@@ -55,9 +55,9 @@ export default function restoreBackup(
     ).catch(error => {
       if (!(error instanceof BackupError))
         return failAs('restoreFailed')(error);
-      throw new Failure(
-        error.fault,
-        error.memo ? memoName(error.memo, i18n) : '',
-      );
+      throw new AppError(error.fault, {
+        cause: error,
+        memoName: error.memo ? memoName(error.memo, i18n) : '',
+      });
     });
 }

@@ -8,7 +8,7 @@ import {
   type ZippedFile,
 } from '@tapeko/data/backup/inspectBackup';
 
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 import type { OnProgress } from '@app/services/files';
 
 /** `audioById` leads from a memo's id to its unpacked recording. */
@@ -23,7 +23,7 @@ function damaged(): never {
 
 /** Unpacks and checks a whole backup in `folder`, touching nothing outside it. */
 export default async function stageBackup(
-  { files, zip }: Services,
+  { files, zip }: DeviceServices,
   zipPath: string,
   folder: string,
   onProgress: OnProgress,

@@ -8,9 +8,9 @@ import {
   holdTagToWrite,
   writeLink,
 } from '@app/features/tags/writeLink';
+import { AppError } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
-import { Failure } from '@app/i18n/failure';
 import type { HeldTag } from '@app/services/nfc';
 
 import { copiesWarning } from './describeMemo';
@@ -24,11 +24,11 @@ function writeFreshToken(
 ): AppThunk {
   return async (dispatch, getState, { build }) => {
     const memo = getMemo(getState(), id);
-    const target = checkWritable(held.tag, build.linkOrigin);
+    const target = checkWritable(held, build.linkOrigin);
     if (reason === 'move' && !isFreeTag(target, memo.nextTag))
-      throw new Failure('notBlank');
+      throw new AppError('notBlank');
     if (reason === 'renew' && !isTagOfMemo(target, memo))
-      throw new Failure('differentTag');
+      throw new AppError('differentTag');
 
     const nextTag = { ...claimFor(target, memo.nextTag), reason };
     await dispatch(changeMemo(id, current => ({ ...current, nextTag })));

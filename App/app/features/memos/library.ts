@@ -4,8 +4,8 @@ import {
   type Memo,
 } from '@tapeko/data/memos/memo';
 
+import { failAs } from '@app/errors';
 import type { AppState, AppThunk } from '@app/hooks/store';
-import { failAs } from '@app/i18n/failure';
 
 import { removeAudio } from './audioFiles';
 import { readIdByLink, readMemoByLink, writeMemos } from './memoStorage';

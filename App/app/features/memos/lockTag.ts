@@ -6,9 +6,9 @@ import { requirePlan } from '@app/features/plans/requirePlan';
 import { holdTag } from '@app/features/tags/holdTag';
 import { checkWritable } from '@app/features/tags/writeLink';
 import { countUsage } from '@app/features/usage/slice';
+import { AppError } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
-import { Failure } from '@app/i18n/failure';
 import type { HeldTag } from '@app/services/nfc';
 
 import { changeMemo, getMemo } from './library';
@@ -16,14 +16,14 @@ import { changeMemo, getMemo } from './library';
 function lockHeldTag(id: string, held: HeldTag): AppThunk {
   return async (_dispatch, getState, { build }) => {
     const memo = getMemo(getState(), id);
-    const target = targetOf(held.tag, build.linkOrigin);
+    const target = targetOf(held, build.linkOrigin);
     const playsMemo = playingLinks(memo).some(link => link === target.link);
     // An earlier try may have locked the tag without reporting it.
     if (playsMemo && target.obstacle === 'readOnly') return;
 
-    checkWritable(held.tag, build.linkOrigin);
-    if (!isTagOfMemo(target, memo)) throw new Failure('differentTag');
-    if (!playsMemo) throw new Failure('linkMissing');
+    checkWritable(held, build.linkOrigin);
+    if (!isTagOfMemo(target, memo)) throw new AppError('differentTag');
+    if (!playsMemo) throw new AppError('linkMissing');
     await held.lock();
   };
 }

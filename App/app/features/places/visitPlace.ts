@@ -1,8 +1,8 @@
 import { bestCopy, copyOf, type PlaceVisit } from '@tapeko/data/placeVisit';
 
 import { statusOf } from '@app/api/request';
+import { AppError } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { Failure } from '@app/i18n/failure';
 
 import keepVenueOffline from './keepVenueOffline';
 import { placeVisited, placeWithdrawn, selectVisits } from './slice';
@@ -24,7 +24,7 @@ function findPlace(
       if (statusOf(error) === 404) {
         dispatch(placeWithdrawn(placeId));
         await removeVenueCopies(tools.cache, placeId).catch(() => {});
-        throw new Failure('placeGone');
+        throw new AppError('placeGone');
       }
     }
 
@@ -35,7 +35,7 @@ function findPlace(
       () => [],
     );
     const visit = bestCopy([...visits, ...venueCopies], lang);
-    if (!visit) throw new Failure('placeOffline');
+    if (!visit) throw new AppError('placeOffline');
     return { visit, isSavedCopy: true };
   };
 }

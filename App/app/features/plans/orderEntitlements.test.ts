@@ -135,8 +135,8 @@ describe('a paid plan', () => {
     await jest.advanceTimersByTimeAsync(0);
     const earlier = phone.requests.length;
 
-    phone.setPresence('inactive');
-    phone.setPresence('active');
+    phone.setAppState('inactive');
+    phone.setAppState('active');
     await jest.advanceTimersByTimeAsync(0);
 
     expect(phone.requests).toHaveLength(earlier);

@@ -8,11 +8,11 @@ import { advanceTrial, entitlementOf, trialSchema } from '@tapeko/data/plans';
 
 import { createApi } from '@app/api/createApi';
 import { type ApiServices, statusOf } from '@app/api/request';
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 import type { EntitlementService } from '@app/services/entitlements';
 import {
+  combineUnsubscribes,
   createEmitter,
-  together,
   type Unsubscribe,
 } from '@app/services/subscription';
 
@@ -24,20 +24,21 @@ import {
   readOrders,
 } from './heldOrders';
 
-type Needs = ApiServices & Pick<Services, 'lifecycle' | 'links' | 'storage'>;
+type Needs = ApiServices &
+  Pick<DeviceServices, 'lifecycle' | 'links' | 'storage'>;
 
 const TRIAL_KEY = 'trial';
 
 /** An iPhone's app turns active after each scan too, which the server must not learn. */
 function onReturnToApp(
-  lifecycle: Services['lifecycle'],
+  lifecycle: DeviceServices['lifecycle'],
   listener: () => void,
 ): Unsubscribe {
   let wasAway = false;
-  return lifecycle.onChange(presence => {
-    if (presence === 'inactive') return;
-    if (presence === 'active' && wasAway) listener();
-    wasAway = presence === 'background';
+  return lifecycle.onChange(appState => {
+    if (appState === 'inactive') return;
+    if (appState === 'active' && wasAway) listener();
+    wasAway = appState === 'background';
   });
 }
 
@@ -128,7 +129,7 @@ export default function createOrderEntitlements(
     },
     onChange(listener) {
       checkInBackground();
-      return together(
+      return combineUnsubscribes(
         changes.subscribe(listener),
         onReturnToApp(lifecycle, checkInBackground),
       );

@@ -31,8 +31,8 @@ async function meetPaywall(phone: TestPhone) {
 }
 
 async function leaveAndReturn(phone: TestPhone) {
-  await happen(() => phone.setPresence('background'));
-  await happen(() => phone.setPresence('active'));
+  await happen(() => phone.setAppState('background'));
+  await happen(() => phone.setAppState('active'));
 }
 
 async function openAppWithYearlyPlan() {

@@ -1,6 +1,9 @@
 import type { AppStore } from '@app/hooks/store';
 import type { Tools } from '@app/hooks/useTools';
-import { together, type Unsubscribe } from '@app/services/subscription';
+import {
+  combineUnsubscribes,
+  type Unsubscribe,
+} from '@app/services/subscription';
 
 import { checkPlan } from './requirePlan';
 import { entitlementChanged } from './slice';
@@ -10,13 +13,13 @@ export default function watchPlan(
   { entitlements, lifecycle }: Tools,
 ): Unsubscribe {
   void dispatch(checkPlan());
-  return together(
+  return combineUnsubscribes(
     entitlements.onChange(entitlement =>
       dispatch(entitlementChanged(entitlement)),
     ),
     // A trial can end while the app is in the background.
     lifecycle.onChange(
-      presence => presence === 'active' && dispatch(checkPlan()),
+      appState => appState === 'active' && dispatch(checkPlan()),
     ),
   );
 }

@@ -5,8 +5,8 @@ import { NO_CONTENT } from '@tapeko/data/memos/memo';
 
 import { removeAudio } from '@app/features/memos/audioFiles';
 import { selectMemo } from '@app/features/memos/slice';
+import { failAs } from '@app/errors';
 import type { AppState, AppThunk } from '@app/hooks/store';
-import { failAs } from '@app/i18n/failure';
 
 import { draftAdded, draftEdited, draftRemoved, selectDraft } from './slice';
 

@@ -3,8 +3,8 @@ import { type TagTarget, targetOf } from '@tapeko/data/tags/target';
 
 import { awaitTag } from '@app/features/tags/holdTag';
 import { withSecondHold } from '@app/features/tags/writeLink';
+import { AppError, type ErrorCode, getErrorCode } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { Failure, type FailureReason, reasonOf } from '@app/i18n/failure';
 import type { HeldTag } from '@app/services/nfc';
 
 import { writeIfBlank } from './saveDraft';
@@ -14,7 +14,7 @@ import { stopTake } from './takes';
 /** Gets the words for why a touched tag was not written. */
 type OnSkip = (explanation: string) => void;
 
-const WORTH_WAITING_ON: FailureReason[] = ['timeout', 'readFailed', 'notBlank'];
+const WORTH_WAITING_ON: ErrorCode[] = ['timeout', 'readFailed', 'notBlank'];
 
 function reasonToSkip(target: TagTarget): 'used' | 'unusable' | null {
   if (!isFreeTag(target, null)) return 'used';
@@ -23,12 +23,12 @@ function reasonToSkip(target: TagTarget): 'used' | 'unusable' | null {
 
 function stopAndSave(draftId: string, held: HeldTag, onSkip: OnSkip): AppThunk {
   return async (dispatch, _getState, { build, i18n, speaker }) => {
-    const reason = reasonToSkip(targetOf(held.tag, build.linkOrigin));
+    const reason = reasonToSkip(targetOf(held, build.linkOrigin));
     if (reason) {
       // The microphone is open, so this cue is only felt.
       speaker.cue('failed');
       onSkip(i18n.t(`several.skipped.${reason}`));
-      throw new Failure('notBlank');
+      throw new AppError('notBlank');
     }
     // No cue yet: it would make the user lift the phone before the write.
     await dispatch(stopTake(draftId));
@@ -49,11 +49,11 @@ function saveToFirstBlankTag(draftId: string, onSkip: OnSkip): AppThunk {
           ),
         );
       } catch (error) {
-        if (!isRecording() || !WORTH_WAITING_ON.includes(reasonOf(error)))
+        if (!isRecording() || !WORTH_WAITING_ON.includes(getErrorCode(error)))
           throw error;
       }
     }
-    throw new Failure('cancelled');
+    throw new AppError('cancelled');
   };
 }
 

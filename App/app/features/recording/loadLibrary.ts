@@ -5,8 +5,8 @@ import {
   memosStored,
   selectLibraryStatus,
 } from '@app/features/memos/slice';
+import { AppError } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { Failure } from '@app/i18n/failure';
 
 import loadDrafts from './loadDrafts';
 
@@ -26,7 +26,7 @@ export default function loadLibrary(): AppThunk {
         );
       } catch {
         dispatch(libraryFailed());
-        throw new Failure('libraryUnreadable');
+        throw new AppError('libraryUnreadable');
       }
     });
 }

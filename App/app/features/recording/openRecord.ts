@@ -5,9 +5,9 @@ import type { TagTarget } from '@tapeko/data/tags/target';
 import { getMemo } from '@app/features/memos/library';
 import { requirePlan } from '@app/features/plans/requirePlan';
 import describeHeld from '@app/features/tags/describeHeld';
+import { AppError } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
 import ask, { type QuestionName } from '@app/i18n/ask';
-import { Failure } from '@app/i18n/failure';
 
 import { beginDraft } from './drafts';
 import { draftEdited, selectUnsavedDrafts } from './slice';
@@ -42,7 +42,7 @@ export function recordOverTag(
   question: QuestionName,
 ): AppThunk {
   return async dispatch => {
-    if (target.obstacle) throw new Failure(target.obstacle);
+    if (target.obstacle) throw new AppError(target.obstacle);
     if (!(await dispatch(requirePlan()))) return;
     if (await dispatch(ask(question))) await dispatch(recordForTag(target));
   };

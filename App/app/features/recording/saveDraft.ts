@@ -15,8 +15,8 @@ import {
   writeLink,
 } from '@app/features/tags/writeLink';
 import { countUsage } from '@app/features/usage/slice';
+import { AppError } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { Failure } from '@app/i18n/failure';
 import type { HeldTag } from '@app/services/nfc';
 
 import { forgetDraft, getDraft, storeDraft } from './drafts';
@@ -62,8 +62,8 @@ function writeDraft(draft: Draft, held: HeldTag, target: TagTarget): AppThunk {
 function writeIfIntended(draftId: string, held: HeldTag): AppThunk {
   return async (dispatch, getState, { build }) => {
     const draft = getDraft(getState(), draftId);
-    const target = checkWritable(held.tag, build.linkOrigin);
-    if (!isTagOfDraft(target, draft)) throw new Failure('differentTag');
+    const target = checkWritable(held, build.linkOrigin);
+    if (!isTagOfDraft(target, draft)) throw new AppError('differentTag');
     await dispatch(writeDraft(draft, held, target));
   };
 }
@@ -71,8 +71,8 @@ function writeIfIntended(draftId: string, held: HeldTag): AppThunk {
 export function writeIfBlank(draftId: string, held: HeldTag): AppThunk {
   return async (dispatch, getState, { build }) => {
     const draft = getDraft(getState(), draftId);
-    const target = checkWritable(held.tag, build.linkOrigin);
-    if (!isFreeTag(target, draft.claim)) throw new Failure('notBlank');
+    const target = checkWritable(held, build.linkOrigin);
+    if (!isFreeTag(target, draft.claim)) throw new AppError('notBlank');
     await dispatch(writeDraft(draft, held, target));
   };
 }

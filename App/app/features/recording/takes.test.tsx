@@ -82,7 +82,7 @@ test('a take stops by itself at five minutes, ready to save', async () => {
 
 test.each([
   ['a call', phone => phone.interruptRecording()],
-  ['leaving the app', phone => phone.setPresence('background')],
+  ['leaving the app', phone => phone.setAppState('background')],
 ])('%s stops the take and keeps it', async (_cause, interrupt) => {
   const phone = await startSpeaking('Aspirin');
 
@@ -134,7 +134,7 @@ test('a call that comes before the tone leaves the earlier take', async () => {
   slowScreenReaderDown(phone);
   await press('Record again');
 
-  await happen(() => phone.setPresence('inactive'));
+  await happen(() => phone.setAppState('inactive'));
   await wait(ANNOUNCEMENT_MS);
   await press('Listen');
 

@@ -7,8 +7,8 @@ import {
   audioFolder,
   removeAudio,
 } from '@app/features/memos/audioFiles';
+import { AppError, failAs } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { failAs, Failure } from '@app/i18n/failure';
 import { formatDuration } from '@app/i18n/formats';
 import type { FileService } from '@app/services/files';
 
@@ -28,7 +28,7 @@ const ROOM_FOR_A_TAKE = MAX_UPLOAD_BYTES;
 
 async function checkRoom(files: FileService): Promise<void> {
   if ((await files.freeBytes()) < ROOM_FOR_A_TAKE)
-    throw new Failure('diskFull');
+    throw new AppError('diskFull');
 }
 
 function releaseMicrophone(): AppThunk<void> {
@@ -47,7 +47,7 @@ function openMicrophone(draftId: string): AppThunk {
     await speaker.muteAfter(i18n.t('record.starting'));
     // Going on would put a moment of silence in place of an earlier take.
     if (selectMicrophone(getState(), draftId) === 'calledOff')
-      throw new Failure('recordingFailed');
+      throw new AppError('recordingFailed');
     await recorder.start(audioFile(files, openTake));
   };
 }
@@ -81,7 +81,7 @@ function closeMicrophone(draftId: string, take: string): AppThunk {
         .catch(() => recorder.measure(audioFile(files, take)));
       if (!durationMs) {
         await checkRoom(files);
-        throw new Failure('recordingFailed');
+        throw new AppError('recordingFailed');
       }
       dispatch(
         draftEdited({

@@ -2,7 +2,10 @@ import { sightingOfTag, sightingOfUrl } from '@app/features/tags/sighting';
 import { launchEnded, selectEarlySighting } from '@app/features/tags/slice';
 import type { AppStore, AppThunk } from '@app/hooks/store';
 import type { Tools } from '@app/hooks/useTools';
-import { together, type Unsubscribe } from '@app/services/subscription';
+import {
+  combineUnsubscribes,
+  type Unsubscribe,
+} from '@app/services/subscription';
 
 import { receiveSighting } from './scanTag';
 
@@ -10,7 +13,7 @@ export function listenForTags(
   { dispatch }: AppStore,
   { links, nfc }: Tools,
 ): Unsubscribe {
-  return together(
+  return combineUnsubscribes(
     nfc.onTag(tag => dispatch(receiveSighting(sightingOfTag(tag)))),
     links.onUrl(url => dispatch(receiveSighting(sightingOfUrl(url)))),
   );

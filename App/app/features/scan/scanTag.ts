@@ -25,8 +25,8 @@ import {
   sightedEarly,
   type Sighting,
 } from '@app/features/tags/slice';
+import { describeError } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { describeError } from '@app/i18n/failure';
 
 import { openOutcome, showFailure } from './openOutcome';
 
@@ -82,7 +82,7 @@ export function scanTag(): AppThunk {
   return dispatch =>
     dispatch(
       underScanSheet('scan', async () => {
-        const tag = await dispatch(awaitTag('scan', async held => held.tag));
+        const tag = await dispatch(awaitTag('scan', async held => held));
         void dispatch(openSighting(sightingOfTag(tag)));
       }),
     );

@@ -2,7 +2,10 @@ import type { ShareJob } from '@tapeko/data/memos/shareJobs';
 
 import type { AppState, AppStore } from '@app/hooks/store';
 import type { Tools } from '@app/hooks/useTools';
-import { together, type Unsubscribe } from '@app/services/subscription';
+import {
+  combineUnsubscribes,
+  type Unsubscribe,
+} from '@app/services/subscription';
 
 import { doShareJob, giveUpIfHopeless } from './shareJobs';
 import { selectRevocations, selectTransfers } from './slice';
@@ -76,10 +79,10 @@ function runJobs(
     void work();
   }
 
-  return together(
+  return combineUnsubscribes(
     store.subscribe(work),
     network.onOnlineChange(endPauses),
-    lifecycle.onChange(presence => presence === 'active' && endPauses()),
+    lifecycle.onChange(appState => appState === 'active' && endPauses()),
     () => {
       isStopped = true;
       endPauses();
@@ -95,7 +98,7 @@ export default function runShareQueue(
   store: AppStore,
   tools: Tools,
 ): Unsubscribe {
-  return together(
+  return combineUnsubscribes(
     runJobs(selectRevocations, store, tools),
     runJobs(selectTransfers, store, tools),
   );

@@ -3,8 +3,8 @@ import type { Memo } from '@tapeko/data/memos/memo';
 import { makeWorkFolder } from '@app/features/backup/workFolders';
 import { audioFile } from '@app/features/memos/audioFiles';
 import { memoName } from '@app/features/memos/describeMemo';
+import { failAs } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { failAs } from '@app/i18n/failure';
 
 /** Separators, what Windows forbids, control characters and leading dots. */
 const NOT_FOR_FILE_NAMES = /[/\\:*?"<>|\p{Cc}]|^[.\s]+/gu;

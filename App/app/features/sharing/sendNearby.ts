@@ -6,9 +6,9 @@ import { makeWorkFolder } from '@app/features/backup/workFolders';
 import { renewTag } from '@app/features/memos/changeTag';
 import { commitMemos, getMemo } from '@app/features/memos/library';
 import { countUsage } from '@app/features/usage/slice';
+import { AppError, failAs } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
-import { failAs, Failure } from '@app/i18n/failure';
 
 type Packed = { zipPath: string; leftOut: Memo[] };
 
@@ -26,7 +26,7 @@ function packForNearby(memoIds: string[]): AppThunk<Promise<Packed>> {
         zipPath,
         () => {},
       );
-      if (leftOut.length === memos.length) throw new Failure('notSendable');
+      if (leftOut.length === memos.length) throw new AppError('notSendable');
 
       const leftOutIds = new Set(leftOut.map(memo => memo.id));
       const neverSent = memos.filter(
@@ -42,7 +42,7 @@ function packForNearby(memoIds: string[]): AppThunk<Promise<Packed>> {
 /** Resolves the memos left out because their audio is gone. */
 export function sendNearby(memoIds: string[]): AppThunk<Promise<Memo[]>> {
   return async (dispatch, _getState, { i18n, shareSheet, speaker }) => {
-    if (memoIds.length === 0) throw new Failure('nothingChosen');
+    if (memoIds.length === 0) throw new AppError('nothingChosen');
     speaker.announce(i18n.t('nearby.preparing'));
     const { zipPath, leftOut } = await dispatch(packForNearby(memoIds)).catch(
       failAs('fileNotMade'),

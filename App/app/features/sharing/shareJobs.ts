@@ -8,8 +8,8 @@ import { memoName } from '@app/features/memos/describeMemo';
 import { changeMemo, getMemo } from '@app/features/memos/library';
 import { countUsage } from '@app/features/usage/slice';
 import { statusOf } from '@app/api/request';
+import { AppError, getErrorCode } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { Failure, reasonOf } from '@app/i18n/failure';
 import type { FileService, UploadPart } from '@app/services/files';
 
 import { uploadProgressed } from './slice';
@@ -32,7 +32,7 @@ async function audioPartOf(
     !(await files.exists(path)) ||
     (await files.size(path)) > MAX_UPLOAD_BYTES
   )
-    throw new Failure('notSendable');
+    throw new AppError('notSendable');
   return files.audioUploadPart(path);
 }
 
@@ -126,7 +126,7 @@ export function giveUpIfHopeless(
   const isGone = isShareGone(error);
   const isRefused =
     AUDIO_REFUSED.includes(statusOf(error) ?? 0) ||
-    reasonOf(error) === 'notSendable';
+    getErrorCode(error) === 'notSendable';
   const isOutOfTries = job.kind === 'upload' && tries >= FIRST_UPLOAD_TRIES;
 
   function givenUp(memo: Memo): Memo {

@@ -9,9 +9,9 @@ import {
   holdTagToWrite,
   writeLink,
 } from '@app/features/tags/writeLink';
+import { AppError } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
-import { Failure } from '@app/i18n/failure';
 import type { HeldTag } from '@app/services/nfc';
 
 /** Stores the key, from which the queue takes over. Try again keeps the same key. */
@@ -42,9 +42,9 @@ function writeToHeldTag(memoId: string, held: HeldTag): AppThunk {
   return async (dispatch, getState, { build }) => {
     const memo = getMemo(getState(), memoId);
     const { shareId } = memo;
-    if (!isTagOfMemo(checkWritable(held.tag, build.linkOrigin), memo))
-      throw new Failure('differentTag');
-    if (!shareId) throw new Failure('shareGone');
+    if (!isTagOfMemo(checkWritable(held, build.linkOrigin), memo))
+      throw new AppError('differentTag');
+    if (!shareId) throw new AppError('shareGone');
 
     await dispatch(writeLink(held, { kind: 'share', id: shareId }, memo.title));
     await dispatch(

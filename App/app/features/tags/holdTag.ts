@@ -1,6 +1,6 @@
+import { AppError, describeError, getErrorCode } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { describeError, Failure, reasonOf } from '@app/i18n/failure';
-import type { HoldPurpose } from '@app/routes';
+import type { ScanPurpose } from '@app/routes';
 import type { HeldTag } from '@app/services/nfc';
 
 import { noteTouch, sightingOfTag } from './sighting';
@@ -9,24 +9,24 @@ export type TagWork<Result> = (held: HeldTag) => Promise<Result>;
 
 /** Waits for a tag and works on it in one NFC session, with no sheet of ours. */
 export function awaitTag<Result>(
-  purpose: HoldPurpose,
+  purpose: ScanPurpose,
   work: TagWork<Result>,
 ): AppThunk<Promise<Result>> {
   // To someone who is saving, a tag that slips while being read is a failed write.
   function forPurpose(error: unknown): unknown {
     const isFailedWrite =
-      purpose !== 'scan' && reasonOf(error) === 'readFailed';
-    return isFailedWrite ? new Failure('writeFailed') : error;
+      purpose !== 'scan' && getErrorCode(error) === 'readFailed';
+    return isFailedWrite ? new AppError('writeFailed') : error;
   }
 
   return async (dispatch, _getState, { i18n, nfc }) => {
     const texts = {
-      prompt: i18n.t(`hold.${purpose}`),
+      prompt: i18n.t(`scanSheet.${purpose}`),
       describeError: (error: unknown) => describeError(forPurpose(error), i18n),
     };
     try {
-      return await nfc.withTag(texts, held =>
-        work(held).finally(() => dispatch(noteTouch(sightingOfTag(held.tag)))),
+      return await nfc.runSession(texts, held =>
+        work(held).finally(() => dispatch(noteTouch(sightingOfTag(held)))),
       );
     } catch (error) {
       throw forPurpose(error);
@@ -36,7 +36,7 @@ export function awaitTag<Result>(
 
 /** Silences the app and, where the system brings none, shows the scan sheet. */
 export function underScanSheet<Result>(
-  purpose: HoldPurpose,
+  purpose: ScanPurpose,
   task: () => Promise<Result>,
 ): AppThunk<Promise<Result>> {
   return async (_dispatch, _getState, { i18n, nfc, screens, speaker }) => {
@@ -44,7 +44,7 @@ export function underScanSheet<Result>(
     if (nfc.reading === 'systemSheet') return task();
 
     screens.open('ScanSheet', { purpose });
-    speaker.announce(i18n.t(`hold.${purpose}`));
+    speaker.announce(i18n.t(`scanSheet.${purpose}`));
     try {
       return await task();
     } finally {
@@ -55,7 +55,7 @@ export function underScanSheet<Result>(
 
 /** Asks the user to hold a tag, and works on it. */
 export function holdTag<Result>(
-  purpose: HoldPurpose,
+  purpose: ScanPurpose,
   work: TagWork<Result>,
 ): AppThunk<Promise<Result>> {
   return dispatch =>

@@ -1,7 +1,10 @@
 import type { AppStore } from '@app/hooks/store';
 import type { Tools } from '@app/hooks/useTools';
 import type { NfcAvailability } from '@app/services/nfc';
-import { together, type Unsubscribe } from '@app/services/subscription';
+import {
+  combineUnsubscribes,
+  type Unsubscribe,
+} from '@app/services/subscription';
 
 import { availabilityChanged } from './slice';
 
@@ -19,8 +22,8 @@ export default function watchNfc(
   }
 
   check();
-  return together(
+  return combineUnsubscribes(
     nfc.onAvailabilityChange(note),
-    lifecycle.onChange(presence => presence === 'active' && check()),
+    lifecycle.onChange(appState => appState === 'active' && check()),
   );
 }

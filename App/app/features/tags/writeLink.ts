@@ -9,15 +9,15 @@ import type { Tag } from '@tapeko/data/tags/tag';
 import { type TagTarget, targetOf } from '@tapeko/data/tags/target';
 
 import { selectSettings } from '@app/features/settings/slice';
+import { AppError } from '@app/errors';
 import type { AppThunk } from '@app/hooks/store';
-import { Failure } from '@app/i18n/failure';
-import type { HoldPurpose } from '@app/routes';
+import type { ScanPurpose } from '@app/routes';
 import type { HeldTag } from '@app/services/nfc';
 
 import { holdTag, type TagWork } from './holdTag';
 
 /** The write formatted a tag, which can be read back only on another hold. */
-class UnconfirmedWrite extends Failure {
+class UnconfirmedWrite extends AppError {
   readonly tag: Tag;
 
   constructor(tag: Tag) {
@@ -29,7 +29,7 @@ class UnconfirmedWrite extends Failure {
 /** Describes a tag that is about to be written, or says why it cannot be. */
 export function checkWritable(tag: Tag, origin: string): TagTarget {
   const target = targetOf(tag, origin);
-  if (target.obstacle) throw new Failure(target.obstacle);
+  if (target.obstacle) throw new AppError(target.obstacle);
   return target;
 }
 
@@ -53,7 +53,7 @@ export function writeLink(
   title: string,
 ): AppThunk {
   return async (_dispatch, getState, { build, i18n }) => {
-    const { capacity } = held.tag;
+    const { capacity } = held;
     const url = linkUrl(link, build.linkOrigin);
     const message = selectSettings(getState()).titlesOnTags
       ? fitMessage(
@@ -62,11 +62,12 @@ export function writeLink(
         )
       : { url };
     if (capacity !== null && messageSize(message) > capacity)
-      throw new Failure('tooSmall');
+      throw new AppError('tooSmall');
 
     const readBack = await held.write(message);
-    if (readBack === null) throw new UnconfirmedWrite(held.tag);
-    if (readContent(readBack).uris[0] !== url) throw new Failure('writeFailed');
+    if (readBack === null) throw new UnconfirmedWrite(held);
+    if (readContent(readBack).uris[0] !== url)
+      throw new AppError('writeFailed');
   };
 }
 
@@ -83,7 +84,7 @@ export function withSecondHold(
       const { uid } = error.tag;
       await dispatch(
         holdTag('confirm', async held => {
-          if (held.tag.uid !== uid) throw new Failure('differentTag');
+          if (held.uid !== uid) throw new AppError('differentTag');
           await work(held);
         }),
       );
@@ -93,7 +94,7 @@ export function withSecondHold(
 
 /** Like `holdTag`, with a second hold for a tag that the first one formatted. */
 export function holdTagToWrite(
-  purpose: HoldPurpose,
+  purpose: ScanPurpose,
   work: TagWork<void>,
 ): AppThunk {
   return withSecondHold(holdTag(purpose, work), work);

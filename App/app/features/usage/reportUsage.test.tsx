@@ -20,7 +20,7 @@ test('leaving the app reports the names of events and nothing more', async () =>
   const phone = await openApp({ server: createTestServer() });
   await labelTag(phone, 'Eye drops');
 
-  await happen(() => phone.setPresence('background'));
+  await happen(() => phone.setAppState('background'));
 
   const [{ headers }] = requestsTo(phone, 'POST /events');
   expect(reports(phone)).toEqual([{ events: ['app_opened', 'memo_recorded'] }]);

@@ -21,7 +21,7 @@ export default function reportUsage(
 
   const timer = setInterval(report, REPORT_EVERY_MS);
   const unsubscribe = lifecycle.onChange(
-    presence => presence === 'background' && report(),
+    appState => appState === 'background' && report(),
   );
   return () => {
     clearInterval(timer);

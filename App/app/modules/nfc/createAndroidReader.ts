@@ -1,6 +1,6 @@
 import NfcManager, { NfcAdapter, NfcTech } from 'react-native-nfc-manager';
 
-import { NfcError } from '@app/services/nfc';
+import { AppError } from '@app/errors';
 
 import holdTag from './holdTag';
 import type { Reader } from './reader';
@@ -38,11 +38,11 @@ export default function createAndroidReader(): Reader {
       const connected = await whileWaiting(request());
       // Only the snapshot: a live read of an empty tag can break the next write.
       const snapshot = await whileWaiting(NfcManager.getTag());
-      if (!snapshot) throw new NfcError('readFailed');
+      if (!snapshot) throw new AppError('readFailed');
 
       const tag = fromAndroidTag(snapshot);
       if (!connected && tag.access !== 'unsupported') {
-        throw new NfcError('readFailed');
+        throw new AppError('readFailed');
       }
       return holdTag(tag, { isLockable: snapshot.canMakeReadOnly !== false });
     },

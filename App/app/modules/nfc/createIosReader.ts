@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 import NfcManager, {
   NdefStatus,
-  NfcError as LibraryError,
+  NfcError,
   NfcTech,
 } from 'react-native-nfc-manager';
 
@@ -22,7 +22,7 @@ async function readRecords(): Promise<NdefRecord[]> {
   try {
     return recordsOf(await NfcManager.ndefHandler.getNdefMessage());
   } catch (error) {
-    if (error instanceof LibraryError.ZeroLengthMessage) return [];
+    if (error instanceof NfcError.ZeroLengthMessage) return [];
     throw error;
   }
 }
@@ -71,7 +71,7 @@ export default function createIosReader(): Reader {
       try {
         await openSheetAfter(cooldown);
       } catch (error) {
-        if (!(error instanceof LibraryError.SystemBusy)) throw error;
+        if (!(error instanceof NfcError.SystemBusy)) throw error;
         await openSheetAfter(delay(COOLDOWN_MS));
       }
       // Core NFC cannot tell beforehand whether a tag will accept a lock.

@@ -22,7 +22,7 @@ beforeEach(() => {
 });
 
 const scan = () =>
-  nfc.withTag({ prompt: '', describeError: String }, async held => held.tag);
+  nfc.runSession({ prompt: '', describeError: String }, async held => held);
 const settle = () => jest.advanceTimersByTimeAsync(0);
 
 test.each(['on', 'absent'])('a phone whose NFC is %s says so', async state => {
@@ -147,7 +147,7 @@ onlyOn('android', () => {
     chip.switchTo('off');
     await settle();
 
-    expect(session.value.failure).toBe('off');
+    expect(session.value.code).toBe('off');
   });
 
   test('having no activity is not taken for having no NFC', async () => {

@@ -4,10 +4,10 @@ import pLimit from 'p-limit';
 
 import type { Tag } from '@tapeko/data/tags/tag';
 
+import { AppError } from '@app/errors';
 import {
   type NfcAvailability,
-  NfcError,
-  type NfcFailure,
+  type NfcErrorCode,
   type NfcService,
 } from '@app/services/nfc';
 import { createEmitter } from '@app/services/subscription';
@@ -38,7 +38,7 @@ export default function createNfc(): NfcService {
   // Starting and reading the launch tag queue too: both would hand the tag that
   // once launched the app to a waiting request.
   const inOrder = pLimit(1);
-  let latestWait: Turn<NfcFailure> | undefined;
+  let latestWait: Turn<NfcErrorCode> | undefined;
   let isInSession = false;
 
   function cancel(): void {
@@ -98,15 +98,15 @@ export default function createNfc(): NfcService {
       await inOrder(startReading).catch(() => {});
     },
 
-    withTag(texts, work) {
+    runSession(texts, work) {
       cancel();
-      const wait = createTurn<NfcFailure>();
+      const wait = createTurn<NfcErrorCode>();
       latestWait = wait;
 
       return inOrder(async () => {
         const state = await getAvailability();
-        if (wait.isOver) throw new NfcError(await wait.over);
-        if (state !== 'on') throw new NfcError(state);
+        if (wait.isOver) throw new AppError(await wait.over);
+        if (state !== 'on') throw new AppError(state);
         isInSession = true;
         try {
           return await runSession(reader, wait, texts, work);

@@ -26,7 +26,7 @@ beforeEach(async () => {
 });
 
 async function hold(tag, work) {
-  const session = nfc.withTag(
+  const session = nfc.runSession(
     { prompt: 'Hold still', describeError: String },
     work,
   );
@@ -35,7 +35,7 @@ async function hold(tag, work) {
   return session;
 }
 
-const read = tag => hold(tag, async held => held.tag);
+const read = tag => hold(tag, async ({ write, lock, ...found }) => found);
 const write = (tag, message = { url }) =>
   hold(tag, held => held.write(message));
 const lock = tag => hold(tag, held => held.lock());

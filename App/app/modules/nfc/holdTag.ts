@@ -2,7 +2,8 @@ import NfcManager, { Ndef } from 'react-native-nfc-manager';
 
 import type { NdefRecord, Tag, TagMessage } from '@tapeko/data/tags/tag';
 
-import { type HeldTag, NfcError } from '@app/services/nfc';
+import { AppError } from '@app/errors';
+import { type HeldTag } from '@app/services/nfc';
 
 import { writeFailureOf } from './failures';
 import { recordsOf } from './tagEvents';
@@ -18,12 +19,12 @@ async function write(
   tag: Tag,
   message: TagMessage,
 ): Promise<NdefRecord[] | null> {
-  if (tag.access === 'readOnly') throw new NfcError('readOnly');
-  if (tag.access === 'unsupported') throw new NfcError('writeFailed');
+  if (tag.access === 'readOnly') throw new AppError('readOnly');
+  if (tag.access === 'unsupported') throw new AppError('writeFailed');
   // Android checks no size, and a write that fails can erase the tag.
   const bytes = encode(message);
   if (tag.capacity !== null && bytes.length > tag.capacity) {
-    throw new NfcError('tooSmall');
+    throw new AppError('tooSmall');
   }
 
   try {
@@ -36,20 +37,20 @@ async function write(
     await NfcManager.ndefHandler.writeNdefMessage(bytes);
     return recordsOf(await NfcManager.ndefHandler.getNdefMessage());
   } catch (error) {
-    throw new NfcError(writeFailureOf(error));
+    throw new AppError(writeFailureOf(error), { cause: error });
   }
 }
 
 async function lock(tag: Tag, isLockable: boolean): Promise<void> {
-  if (tag.access === 'readOnly') throw new NfcError('readOnly');
+  if (tag.access === 'readOnly') throw new AppError('readOnly');
   if (tag.access !== 'writable' || !isLockable)
-    throw new NfcError('notLockable');
+    throw new AppError('notLockable');
 
   // Typed as void, but Android resolves false when the tag refuses.
   const answer: unknown = await NfcManager.ndefHandler
     .makeReadOnly()
     .catch(() => false);
-  if (answer === false) throw new NfcError('lockFailed');
+  if (answer === false) throw new AppError('lockFailed');
 }
 
 export default function holdTag(
@@ -57,7 +58,7 @@ export default function holdTag(
   { isLockable }: { isLockable: boolean },
 ): HeldTag {
   return {
-    tag,
+    ...tag,
     write: message => write(tag, message),
     lock: () => lock(tag, isLockable),
   };

@@ -24,8 +24,8 @@ beforeEach(async () => {
 
 const pass = ms => jest.advanceTimersByTimeAsync(ms);
 
-async function begin(work = async held => held.tag.access) {
-  const session = watch(nfc.withTag(texts, work));
+async function begin(work = async held => held.access) {
+  const session = watch(nfc.runSession(texts, work));
   await pass(0);
   return session;
 }
@@ -58,7 +58,7 @@ test('a minute without a tag is a timeout, not a cancel', async () => {
 
   await pass(60_000);
 
-  expect(session.value.failure).toBe('timeout');
+  expect(session.value.code).toBe('timeout');
 });
 
 test.each([5, 15, 25, 35])(
@@ -71,7 +71,7 @@ test.each([5, 15, 25, 35])(
     nfc.cancel();
     await pass(100);
 
-    expect(session.value.failure).toBe('cancelled');
+    expect(session.value.code).toBe('cancelled');
     expect(chip.isInSession).toBe(false);
   },
 );
@@ -83,10 +83,7 @@ test('a new wait replaces one that is still waiting', async () => {
   await pass(1000);
   await touch();
 
-  expect([first.value.failure, second.value]).toEqual([
-    'cancelled',
-    'writable',
-  ]);
+  expect([first.value.code, second.value]).toEqual(['cancelled', 'writable']);
 });
 
 test('neither the cancel nor the deadline of an earlier wait ends a later one', async () => {
@@ -160,7 +157,7 @@ onlyOn('ios', () => {
     chip.endSheet(coreNfcError(error));
     await pass(0);
 
-    expect(session.value.failure).toBe(failure);
+    expect(session.value.code).toBe(failure);
   });
 
   test('the result waits until the sheet no longer covers the app', async () => {
@@ -213,6 +210,6 @@ onlyOn('ios', () => {
     const session = await begin();
     await pass(1000);
 
-    expect(session.value.failure).toBe('readFailed');
+    expect(session.value.code).toBe('readFailed');
   });
 });

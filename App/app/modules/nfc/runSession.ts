@@ -1,7 +1,7 @@
+import { AppError } from '@app/errors';
 import {
   type HeldTag,
-  NfcError,
-  type NfcFailure,
+  type NfcErrorCode,
   type SheetTexts,
 } from '@app/services/nfc';
 
@@ -14,18 +14,19 @@ const WAIT_MS = 60_000;
 
 async function waitForTag(
   reader: Reader,
-  wait: Turn<NfcFailure>,
+  wait: Turn<NfcErrorCode>,
   prompt: string,
 ): Promise<HeldTag> {
   const calledOff = wait.over.then(failure =>
-    Promise.reject(new NfcError(failure)),
+    Promise.reject(new AppError(failure)),
   );
   const whileWaiting: WhileWaiting = step => Promise.race([calledOff, step]);
   const deadline = setTimeout(() => wait.end('timeout'), WAIT_MS);
   try {
     return await reader.waitForTag(whileWaiting, prompt);
   } catch (error) {
-    throw new NfcError(readFailureOf(error));
+    if (error instanceof AppError) throw error;
+    throw new AppError(readFailureOf(error), { cause: error });
   } finally {
     clearTimeout(deadline);
   }
@@ -34,7 +35,7 @@ async function waitForTag(
 /** Ending `wait` stops the session only until a tag is handed to `work`. */
 export default async function runSession<Result>(
   reader: Reader,
-  wait: Turn<NfcFailure>,
+  wait: Turn<NfcErrorCode>,
   texts: SheetTexts,
   work: (held: HeldTag) => Promise<Result>,
 ): Promise<Result> {
@@ -42,7 +43,7 @@ export default async function runSession<Result>(
   try {
     return await work(await waitForTag(reader, wait, texts.prompt));
   } catch (error) {
-    const isCancel = error instanceof NfcError && error.failure === 'cancelled';
+    const isCancel = error instanceof AppError && error.code === 'cancelled';
     if (!isCancel) errorText = texts.describeError(error);
     throw error;
   } finally {

@@ -1,4 +1,4 @@
-import type { Services } from '@app/services';
+import type { DeviceServices } from '@app/services';
 
 export const FAULT_KINDS = [
   'call fails',
@@ -55,7 +55,7 @@ export function createFaultInjector(kill: () => void) {
       steps = 0;
     },
     stepsTaken: () => steps,
-    wrap: (services: Services): Services => ({
+    wrap: (services: DeviceServices): DeviceServices => ({
       ...services,
       ...Object.fromEntries(
         FALLIBLE.map(name => [name, fallible(services[name])]),
@@ -63,8 +63,8 @@ export function createFaultInjector(kill: () => void) {
       network: fallible(services.network, true),
       nfc: {
         ...services.nfc,
-        withTag: (texts, work) =>
-          services.nfc.withTag(texts, held =>
+        runSession: (texts, work) =>
+          services.nfc.runSession(texts, held =>
             step(async () => held, false).then(() =>
               work(fallible(held, true)),
             ),

@@ -19,7 +19,7 @@ export const BACKING_UP: Stop[] = [
   {
     screen: 'ScanSheet',
     state: 'saving',
-    shows: 'hold.save',
+    shows: 'scanSheet.save',
     reach: inTurn(skipOnboarding, hold(TAG), recordAndSave),
   },
   {

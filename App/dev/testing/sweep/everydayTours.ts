@@ -33,19 +33,19 @@ export const FIRST_STEPS: Stop[] = [
   {
     screen: 'ScanSheet',
     state: 'waiting',
-    shows: 'hold.scan',
+    shows: 'scanSheet.scan',
     reach: press('scan.button'),
   },
   {
     screen: 'Home',
     state: 'NFC off',
-    shows: 'failures.off',
-    reach: inTurn(press('hold.cancel'), set({ nfc: 'off' })),
+    shows: 'errors.off',
+    reach: inTurn(press('scanSheet.cancel'), set({ nfc: 'off' })),
   },
   {
     screen: 'Home',
     state: 'no NFC',
-    shows: 'failures.absent',
+    shows: 'errors.absent',
     reach: set({ nfc: 'absent' }),
   },
 ];
@@ -96,7 +96,7 @@ export const SETTINGS: Stop[] = [
   {
     screen: 'Restore',
     state: 'damaged file',
-    shows: 'failures.backupDamaged',
+    shows: 'errors.backupDamaged',
     reach: restore(zipFile(new Uint8Array(100))),
   },
 ];
@@ -125,13 +125,13 @@ export const PAYING: Stop[] = [
   {
     screen: 'Paywall',
     state: 'nothing to restore',
-    shows: 'failures.nothingToRestore',
+    shows: 'errors.nothingToRestore',
     reach: press('plans.restore'),
   },
   {
     screen: 'Paywall',
     state: 'purchase failed',
-    shows: 'failures.purchaseFailed',
+    shows: 'errors.purchaseFailed',
     reach: inTurn(set({ nextPurchase: 'fails' }), press('plans.continue')),
   },
   {
@@ -149,7 +149,7 @@ export const PAYING: Stop[] = [
   {
     screen: 'Paywall',
     state: 'offline',
-    shows: 'failures.pricesOutOfReach',
+    shows: 'errors.pricesOutOfReach',
     reach: reopenPaywall({ offline: true }),
   },
 ];

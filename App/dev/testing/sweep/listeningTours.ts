@@ -25,7 +25,7 @@ export const VISITING: Stop[] = [
   {
     screen: 'PlacePlayer',
     state: 'gone',
-    shows: 'failures.placeGone',
+    shows: 'errors.placeGone',
     reach: holdLink('/p/gone'),
   },
   {
@@ -49,7 +49,7 @@ export const VISITING: Stop[] = [
   {
     screen: 'PlacePlayer',
     state: 'offline',
-    shows: 'failures.placeOffline',
+    shows: 'errors.placeOffline',
     reach: inTurn(set({ offline: true }), holdLink('/p/cellar')),
   },
   {
@@ -121,13 +121,13 @@ export const OTHERS_TAGS: Stop[] = [
   {
     screen: 'SharedPlayer',
     state: 'revoked',
-    shows: 'failures.shareGone',
+    shows: 'errors.shareGone',
     reach: holdLink('/s/revoked'),
   },
   {
     screen: 'SharedPlayer',
     state: 'offline',
-    shows: 'failures.shareOffline',
+    shows: 'errors.shareOffline',
     reach: inTurn(set({ offline: true }), holdLink('/s/soup')),
   },
 ];

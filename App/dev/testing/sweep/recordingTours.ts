@@ -33,13 +33,13 @@ export const RECORDING: Stop[] = [
   {
     screen: 'ScanSheet',
     state: 'saving',
-    shows: 'hold.save',
+    shows: 'scanSheet.save',
     reach: inTurn(set({ slip: 'unchanged' }), press('common.save')),
   },
   {
     screen: 'Record',
     state: 'write failed',
-    shows: 'failures.writeFailed',
+    shows: 'errors.writeFailed',
     reach: hold(TAG),
   },
   {
@@ -117,7 +117,7 @@ export const LABELLING_SEVERAL: Stop[] = [
   {
     screen: 'LabelSeveral',
     state: 'write failed',
-    shows: 'failures.writeFailed',
+    shows: 'errors.writeFailed',
     reach: inTurn(
       press('record.record'),
       speak,

@@ -20,14 +20,14 @@ export const SHARING: Stop[] = [
   {
     screen: 'ScanSheet',
     state: 'sharing',
-    shows: 'hold.share',
+    shows: 'scanSheet.share',
     reach: set({ offline: false }),
   },
   {
     screen: 'Share',
     state: 'shared',
     shows: 'share.sendLink',
-    reach: press('hold.cancel'),
+    reach: press('scanSheet.cancel'),
   },
   {
     screen: 'SendNearby',
@@ -62,7 +62,7 @@ export const CHANGING_A_SHARE: Stop[] = [
     reach: inTurn(
       goHome,
       open(MEMOS.plain.title),
-      press('share.title', 'share.online', 'hold.cancel', 'common.back'),
+      press('share.title', 'share.online', 'scanSheet.cancel', 'common.back'),
       set({ offline: true }),
       press('memo.editTitle'),
       type('memo.titleField', 'Evening pills'),

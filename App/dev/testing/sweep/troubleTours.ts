@@ -44,7 +44,7 @@ export const DAMAGED_MEMOS: Stop[] = [
   {
     screen: 'Home',
     state: 'not loaded',
-    shows: 'failures.libraryUnreadable',
+    shows: 'errors.libraryUnreadable',
     reach: inTurn(set({ listingFails: true }), restart),
   },
   {

@@ -18,7 +18,7 @@ function LibrarySummary({ count }: Props): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
   const status = useAppSelector(selectLibraryStatus);
-  const failure = status === 'failed' ? t('failures.libraryUnreadable') : null;
+  const failure = status === 'failed' ? t('errors.libraryUnreadable') : null;
   useAnnouncement(failure);
 
   if (failure) {

@@ -33,10 +33,10 @@ test('Home marks a memo whose new date is near', async () => {
 
 test('Home marks a date that passed while the app was in the background', async () => {
   const phone = await openAppWith([{ ...SOUP, useBy: '2027-01-16' }]);
-  await happen(() => phone.setPresence('background'));
+  await happen(() => phone.setAppState('background'));
   jest.setSystemTime(new Date(2027, 0, 17));
 
-  await happen(() => phone.setPresence('active'));
+  await happen(() => phone.setAppState('active'));
 
   expect(button(/^Soup, The use-by date has passed/)).toBeOnTheScreen();
 });

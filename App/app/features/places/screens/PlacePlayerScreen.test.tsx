@@ -158,7 +158,7 @@ describe('a slow server', () => {
 
   test('a late answer does not speak once the app is in the background', async () => {
     const { phone, answer } = await awaitPlace();
-    await happen(() => phone.setPresence('background'));
+    await happen(() => phone.setAppState('background'));
 
     await happen(answer);
 

@@ -5,7 +5,7 @@ import ScanButton from '@app/features/scan/components/ScanButton';
 import ReadingPage from '@app/features/text-reader/components/ReadingPage';
 import Pill from '@app/components/Pill';
 import WaitingPage from '@app/components/WaitingPage';
-import { reasonOf } from '@app/i18n/failure';
+import { getErrorCode } from '@app/errors';
 import type { ScreenProps } from '@app/routes';
 
 import PlaceLanguagePicker from '../components/PlaceLanguagePicker';
@@ -19,7 +19,7 @@ function PlacePlayerScreen({
   const { place, error, retry, chooseLanguage } = useHearPlace(placeId, scanId);
 
   if (!place) {
-    const reason = reasonOf(error);
+    const reason = getErrorCode(error);
     return (
       <WaitingPage
         title={t('places.place')}

@@ -4,11 +4,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { isPaid, type Plan } from '@tapeko/data/entitlement';
 
+import { AppError, failAs } from '@app/errors';
 import { useAppSelector } from '@app/hooks/store';
 import useAction from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 import useTools from '@app/hooks/useTools';
-import { failAs, Failure } from '@app/i18n/failure';
 import type { Offer } from '@app/services/entitlements';
 
 import { checkPlan } from '../requirePlan';
@@ -47,7 +47,7 @@ export default function useChoosePlan(): ChoosePlan {
   }, [hasPaid, screens, speaker, t]);
 
   function describeOffer(): string | null {
-    if (offer.isError) return t('failures.pricesOutOfReach');
+    if (offer.isError) return t('errors.pricesOutOfReach');
     if (!offer.data) return null;
     if (offer.data.pendingOrder)
       return t('plans.pending', {
@@ -80,7 +80,7 @@ export default function useChoosePlan(): ChoosePlan {
         const restored = await entitlements
           .restore()
           .catch(failAs('purchasesOutOfReach'));
-        if (!isPaid(restored)) throw new Failure('nothingToRestore');
+        if (!isPaid(restored)) throw new AppError('nothingToRestore');
         await dispatch(checkPlan());
       }),
   };

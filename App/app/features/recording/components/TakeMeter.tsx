@@ -29,7 +29,7 @@ function TakeMeter({ stage, durationMs }: Props): ReactElement {
 
   if (stage === 'denied')
     return (
-      <Placeholder icon="microphone" message={t('failures.microphoneDenied')} />
+      <Placeholder icon="microphone" message={t('errors.microphoneDenied')} />
     );
 
   return (

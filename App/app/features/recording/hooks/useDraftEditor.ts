@@ -4,11 +4,11 @@ import { type Draft, hasNewContent, memoIdOf } from '@tapeko/data/memos/draft';
 import type { Memo } from '@tapeko/data/memos/memo';
 
 import { selectMemo } from '@app/features/memos/slice';
+import { AppError } from '@app/errors';
 import { useAppDispatch, useAppSelector } from '@app/hooks/store';
 import useAction, { type Action } from '@app/hooks/useAction';
 import useLeaveGuard from '@app/hooks/useLeaveGuard';
 import ask from '@app/i18n/ask';
-import { Failure } from '@app/i18n/failure';
 
 import { discardDraft, storeDraft } from '../drafts';
 import { draftEdited } from '../slice';
@@ -74,12 +74,12 @@ export default function useDraftEditor(
       action.run(async () => {
         const isLong = draft.durationMs > LONG_TAKE_MS;
         if (isLong && !(await dispatch(ask('recordAgain'))))
-          throw new Failure('cancelled');
+          throw new AppError('cancelled');
         await take.start();
       }),
     async saveBy(save) {
       const isSaved = await action.run(async () => {
-        if (draft.text?.trim() === '') throw new Failure('nothingTyped');
+        if (draft.text?.trim() === '') throw new AppError('nothingTyped');
         await save();
       });
       if (!isSaved) setHeldUpId(id);

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { hasContent } from '@tapeko/data/memos/memo';
 
 import { getMemo } from '@app/features/memos/library';
+import { AppError } from '@app/errors';
 import { type AppThunk, useAppDispatch } from '@app/hooks/store';
 import useSteadyPress from '@app/hooks/useSteadyPress';
 import useTools from '@app/hooks/useTools';
-import { Failure } from '@app/i18n/failure';
 
 import { beginDraft } from '../drafts';
 import labelOnTouch from '../labelOnTouch';
@@ -37,7 +37,7 @@ function stopAndAskForTag(draftId: string): AppThunk {
   return async (dispatch, _getState, { nfc, speaker }) => {
     nfc.cancel();
     // A touch or a call may have ended the take just before the press.
-    if (!(await dispatch(stopTake(draftId)))) throw new Failure('cancelled');
+    if (!(await dispatch(stopTake(draftId)))) throw new AppError('cancelled');
     speaker.cue('stopped');
     await dispatch(saveToBlankTag(draftId));
   };

@@ -27,13 +27,13 @@ export default function useMicrophoneAccess(
 
   useEffect(() => {
     if (!isDenied) return;
-    return lifecycle.onChange(presence => {
-      if (presence === 'active')
+    return lifecycle.onChange(appState => {
+      if (appState === 'active')
         microphone.isAllowed().then(setIsAllowed, () => setIsAllowed(false));
     });
   }, [isDenied, lifecycle, microphone]);
 
-  useAnnouncement(isDenied ? t('failures.microphoneDenied') : null);
+  useAnnouncement(isDenied ? t('errors.microphoneDenied') : null);
 
   return { isDenied, request };
 }

@@ -3,10 +3,10 @@ import { useCallback, useEffect } from 'react';
 import { MAX_RECORDING_MS } from '@tapeko/data/limits';
 import type { Draft } from '@tapeko/data/memos/draft';
 
+import { AppError } from '@app/errors';
 import { useAppDispatch, useAppSelector } from '@app/hooks/store';
 import useTools from '@app/hooks/useTools';
-import { Failure } from '@app/i18n/failure';
-import { together } from '@app/services/subscription';
+import { combineUnsubscribes } from '@app/services/subscription';
 
 import { selectMicrophone } from '../slice';
 import { type Ending, endTake, startTake } from '../takes';
@@ -44,13 +44,13 @@ export default function useTake(
 
   useEffect(() => {
     if (!isUnderWay) return;
-    return together(
+    return combineUnsubscribes(
       recorder.onTick(({ elapsedMs }) => {
         if (elapsedMs >= MAX_RECORDING_MS) void end('limitReached');
       }),
       recorder.onInterruption(() => end('interrupted')),
-      lifecycle.onChange(presence => {
-        if (presence !== 'active') void end('interrupted');
+      lifecycle.onChange(appState => {
+        if (appState !== 'active') void end('interrupted');
       }),
     );
   }, [end, isUnderWay, lifecycle, recorder]);
@@ -68,7 +68,7 @@ export default function useTake(
     stage: currentStage(),
     isUnderWay,
     async start() {
-      if (!(await access.request())) throw new Failure('microphoneDenied');
+      if (!(await access.request())) throw new AppError('microphoneDenied');
       await dispatch(startTake(id));
     },
     stop: () => end('stopped'),

@@ -119,7 +119,7 @@ describe('with the microphone denied', () => {
     const { phone } = await openRecord({ microphoneDenied: true });
     phone.set({ microphoneDenied: false });
 
-    await happen(() => phone.setPresence('active'));
+    await happen(() => phone.setAppState('active'));
 
     expect(button('Record')).toBeOnTheScreen();
   });

@@ -13,7 +13,7 @@ function NfcExplanation({ availability }: Props): ReactElement {
   const { t } = useTranslation();
   const { nfc } = useTools();
   const action = useAction();
-  const explanation = t(`failures.${availability}`);
+  const explanation = t(`errors.${availability}`);
   useAnnouncement(explanation);
 
   return (

@@ -4,9 +4,9 @@ import { useQuery } from '@tanstack/react-query';
 
 import { selectSettings } from '@app/features/settings/slice';
 import { countUsage } from '@app/features/usage/slice';
+import { AppError } from '@app/errors';
 import { useAppDispatch, useAppSelector } from '@app/hooks/store';
 import useTools from '@app/hooks/useTools';
-import { Failure } from '@app/i18n/failure';
 
 import { isShareGone } from '../shareJobs';
 
@@ -29,7 +29,7 @@ export default function useHearShare(
   async function fetchAndPlay(): Promise<string> {
     const isCurrent = speaker.reserve();
     const shared = await api.getSharedMemo(shareId).catch(error => {
-      throw new Failure(isShareGone(error) ? 'shareGone' : 'shareOffline');
+      throw new AppError(isShareGone(error) ? 'shareGone' : 'shareOffline');
     });
     const title = shared.title || i18n.t('share.sharedMemo');
     // A late answer must not play over a newer scan or another screen.

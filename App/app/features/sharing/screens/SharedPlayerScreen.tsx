@@ -7,9 +7,9 @@ import ScanButton from '@app/features/scan/components/ScanButton';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
 import WaitingPage from '@app/components/WaitingPage';
+import { getErrorCode } from '@app/errors';
 import useAction from '@app/hooks/useAction';
 import useSound from '@app/hooks/useSound';
-import { reasonOf } from '@app/i18n/failure';
 import type { ScreenProps } from '@app/routes';
 
 import useHearShare from '../hooks/useHearShare';
@@ -24,7 +24,7 @@ function SharedPlayerScreen({
   const sound = useSound(scanId, action.fail);
 
   function remedy(): ReactElement {
-    if (reasonOf(error) !== 'shareGone')
+    if (getErrorCode(error) !== 'shareGone')
       return <Pill icon="replay" label={t('common.tryAgain')} onPress={play} />;
     if (!target || target.obstacle) return <ScanButton />;
     return (
@@ -40,7 +40,7 @@ function SharedPlayerScreen({
     return (
       <WaitingPage
         title={t('share.sharedMemo')}
-        icon={reasonOf(error) === 'shareOffline' ? 'offline' : 'link'}
+        icon={getErrorCode(error) === 'shareOffline' ? 'offline' : 'link'}
         error={error}
       >
         {remedy()}

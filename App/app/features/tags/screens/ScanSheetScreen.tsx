@@ -21,7 +21,7 @@ function ScanSheetScreen({
   const { nfc, speaker } = useTools();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { titleRef } = usePageFocus(t('hold.title'));
+  const { titleRef } = usePageFocus(t('scanSheet.title'));
   // Cancel appears right under the finger that pressed Save.
   const steadied = useSteadyPress({ isOpenedByPress: true });
 
@@ -32,7 +32,7 @@ function ScanSheetScreen({
 
   function cancel(): void {
     navigation.goBack();
-    speaker.announce(t('failures.cancelled'));
+    speaker.announce(t('errors.cancelled'));
   }
 
   return (
@@ -44,7 +44,7 @@ function ScanSheetScreen({
     >
       <View
         role="dialog"
-        aria-label={t('hold.title')}
+        aria-label={t('scanSheet.title')}
         style={[styles.sheet, { backgroundColor: palette.card }]}
       >
         <ScrollView
@@ -60,13 +60,13 @@ function ScanSheetScreen({
             variant="title"
             centered
           >
-            {t('hold.title')}
+            {t('scanSheet.title')}
           </AppText>
           <Emblem icon="phone" />
-          <AppText centered>{t(`hold.${route.params.purpose}`)}</AppText>
+          <AppText centered>{t(`scanSheet.${route.params.purpose}`)}</AppText>
           <OutlineButton
             label={t('common.cancel')}
-            spokenLabel={t('hold.cancel')}
+            spokenLabel={t('scanSheet.cancel')}
             onPress={steadied(cancel)}
           />
         </ScrollView>

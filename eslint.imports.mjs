@@ -6,9 +6,10 @@ import simpleImportSort from 'eslint-plugin-simple-import-sort';
 const LAYERS = [
   ['App.tsx'],
   ['navigation', 'redux'],
+  ['screens'],
   ['features'],
   ['components'],
-  ['hooks', 'sound', 'theme', 'i18n', 'modules', 'api'],
+  ['api', 'errors', 'hooks', 'i18n', 'modules', 'sound', 'theme', 'utils'],
   ['services', 'routes.ts'],
 ].map(layer => layer.map(name => `App/app/${name}`));
 
@@ -30,12 +31,22 @@ const DEVICE_LIBRARIES = [
   'react-native-zip-archive',
 ];
 
+const STORE = 'App/app/redux';
+
 const zones = [
   ...LAYERS.slice(1).map((layer, index) => ({
     target: layer,
-    from: LAYERS.slice(0, index + 1).flat(),
+    from: LAYERS.slice(0, index + 1)
+      .flat()
+      .filter(path => path !== STORE),
     message: 'Imports point down the layers.',
   })),
+  {
+    target: LAYERS.slice(2).flat(),
+    from: STORE,
+    except: ['./hooks.ts', './store.ts'],
+    message: 'Below the store, import only its types and the typed hooks.',
+  },
   {
     target: LAYERS.flat().filter(path => path !== 'App/app/modules'),
     from: 'App/app/modules',

@@ -14,7 +14,7 @@ import type { Phone } from './support/Phone';
 const TITLE = 'Blood pressure pills';
 const ROW = /^Blood pressure pills/;
 
-/** Screens show only the day of a change, so this reads the phone's storage. */
+/** Router show only the day of a change, so this reads the phone's storage. */
 function storedMemo(phone: Phone): Promise<{ updatedAt: string }> {
   return phone.page.evaluate(async () => {
     const answerTo = request =>

@@ -9,31 +9,31 @@ import {
 import { Provider as StoreProvider } from 'react-redux';
 import { QueryClientProvider } from '@tanstack/react-query';
 
-import createScreens from '@app/navigation/createScreens';
+import createRouter from '@app/navigation/createRouter';
 import RootNavigator from '@app/navigation/RootNavigator';
 import createRuntime from '@app/redux/createRuntime';
 import CrashBoundary from '@app/components/CrashBoundary';
 import createQueryClient from '@app/api/createQueryClient';
-import { ToolsContext } from '@app/hooks/useTools';
 import { DARK_THEME, LIGHT_THEME } from '@app/theme/themes';
 import type { DeviceServices } from '@app/services';
+import { ServicesContext } from '@app/services/context';
 
 type Props = { services: DeviceServices };
 
-function App({ services }: Props): ReactElement {
+function App({ services: device }: Props): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const [screens] = useState(createScreens);
+  const [router] = useState(createRouter);
   const [queryClient] = useState(createQueryClient);
-  const [{ store, tools, start }] = useState(() =>
-    createRuntime(services, screens),
+  const [{ store, services, start }] = useState(() =>
+    createRuntime(device, router),
   );
 
   useEffect(start, [start]);
 
   return (
     <StoreProvider store={store}>
-      <ToolsContext value={tools}>
-        <I18nextProvider i18n={tools.i18n}>
+      <ServicesContext value={services}>
+        <I18nextProvider i18n={services.i18n}>
           <QueryClientProvider client={queryClient}>
             <SafeAreaProvider initialMetrics={initialWindowMetrics}>
               <PaperProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
@@ -41,13 +41,13 @@ function App({ services }: Props): ReactElement {
                   barStyle={isDark ? 'light-content' : 'dark-content'}
                 />
                 <CrashBoundary onCrash={services.crashReports.report}>
-                  <RootNavigator screens={screens} />
+                  <RootNavigator router={router} />
                 </CrashBoundary>
               </PaperProvider>
             </SafeAreaProvider>
           </QueryClientProvider>
         </I18nextProvider>
-      </ToolsContext>
+      </ServicesContext>
     </StoreProvider>
   );
 }

@@ -16,7 +16,7 @@ import CrashPage from '@app/components/CrashBoundary/CrashPage';
 const texts = textsIn('en');
 
 function navigator() {
-  return screen.UNSAFE_getByType(RootNavigator).props.screens.containerRef
+  return screen.UNSAFE_getByType(RootNavigator).props.router.containerRef
     .current;
 }
 

@@ -64,7 +64,7 @@ export type Destination = {
 }[RouteName];
 
 /** Opens screens from anywhere, even before the first one is drawn. */
-export type Screens = {
+export type Router = {
   open(...destination: Destination): void;
   /** Opens in place of an earlier scan's screen, so scans do not pile up. */
   showScanResult(...destination: Destination): void;

@@ -1,9 +1,9 @@
 import { useCallback, useRef, useState } from 'react';
 
+import { useAppDispatch } from '@app/redux/hooks';
+import type { AppThunk } from '@app/redux/store';
 import { describeError, getErrorCode } from '@app/errors';
-
-import { type AppThunk, useAppDispatch } from './store';
-import useTools from './useTools';
+import { useServices } from '@app/services/context';
 
 export type Action = {
   /** Resolves true on success. A second press while it runs is ignored. */
@@ -17,7 +17,7 @@ export type Action = {
 /** Runs what the user asked for, and tells them if it failed. */
 export default function useAction(): Action {
   const dispatch = useAppDispatch();
-  const { i18n, speaker } = useTools();
+  const { i18n, speaker } = useServices();
   const [error, setError] = useState<string | null>(null);
   const [isRunning, setIsRunning] = useState(false);
   // Two presses can land before the state above has been drawn.
@@ -28,7 +28,7 @@ export default function useAction(): Action {
       if (getErrorCode(cause) === 'cancelled') return;
       const message = describeError(cause, i18n);
       setError(message);
-      speaker.warn(message);
+      speaker.announceError(message);
     },
     [i18n, speaker],
   );

@@ -3,15 +3,14 @@ import { useFocusEffect } from '@react-navigation/native';
 
 import { AppError } from '@app/errors';
 import type { Sound } from '@app/sound/playback';
-
-import useTools from './useTools';
+import { useServices } from '@app/services/context';
 
 /** The screen's own sound, if it is the current one. Leaving the screen stops it. */
 export default function useSound(
   id: string,
   onFailure?: (error: unknown) => void,
 ): Sound | null {
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const current = useSyncExternalStore(speaker.onChange, speaker.getSound);
   const sound = current?.id === id ? current : null;
 

@@ -1,4 +1,4 @@
-import type { AppThunk } from '@app/hooks/store';
+import type { AppThunk } from '@app/redux/store';
 
 import type en from './locales/en.json';
 

@@ -2,20 +2,19 @@ import type { ReactElement } from 'react';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useAppSelector } from '@app/redux/hooks';
 import BackupScreen from '@app/features/backup/screens/BackupScreen';
 import RestoreScreen from '@app/features/backup/screens/RestoreScreen';
-import MemoDetailScreen from '@app/features/memo-detail/screens/MemoDetailScreen';
 import EditMemoScreen from '@app/features/memos/screens/EditMemoScreen';
 import FindScreen from '@app/features/memos/screens/FindScreen';
 import RecentlyDeletedScreen from '@app/features/memos/screens/RecentlyDeletedScreen';
 import UseByScreen from '@app/features/memos/screens/UseByScreen';
-import FeaturesScreen from '@app/features/onboarding/screens/FeaturesScreen';
-import OnboardingScreen from '@app/features/onboarding/screens/OnboardingScreen';
 import PlacePlayerScreen from '@app/features/places/screens/PlacePlayerScreen';
 import PaywallScreen from '@app/features/plans/screens/PaywallScreen';
 import LabelSeveralScreen from '@app/features/recording/screens/LabelSeveralScreen';
 import RecordScreen from '@app/features/recording/screens/RecordScreen';
 import TagNoticeScreen from '@app/features/scan/screens/TagNoticeScreen';
+import TextReaderScreen from '@app/features/scan/screens/TextReaderScreen';
 import LanguageScreen from '@app/features/settings/screens/LanguageScreen';
 import SpeechRateScreen from '@app/features/settings/screens/SpeechRateScreen';
 import { selectSettings } from '@app/features/settings/slice';
@@ -23,20 +22,21 @@ import SendNearbyScreen from '@app/features/sharing/screens/SendNearbyScreen';
 import SharedPlayerScreen from '@app/features/sharing/screens/SharedPlayerScreen';
 import ShareScreen from '@app/features/sharing/screens/ShareScreen';
 import ScanSheetScreen from '@app/features/tags/screens/ScanSheetScreen';
-import TextReaderScreen from '@app/features/text-reader/screens/TextReaderScreen';
-import { useAppSelector } from '@app/hooks/store';
 import useReducedMotion from '@app/hooks/useReducedMotion';
+import MemoDetailScreen from '@app/screens/memo/MemoDetailScreen';
+import FeaturesScreen from '@app/screens/onboarding/FeaturesScreen';
+import OnboardingScreen from '@app/screens/onboarding/OnboardingScreen';
 import { usePalette } from '@app/theme/themes';
 import type { Routes } from '@app/routes';
 
-import type { StackScreens } from './createScreens';
+import type { StackRouter } from './createRouter';
 import TabNavigator from './TabNavigator';
 
-type Props = { screens: StackScreens };
+type Props = { router: StackRouter };
 
 const Stack = createNativeStackNavigator<Routes>();
 
-function RootNavigator({ screens }: Props): ReactElement | null {
+function RootNavigator({ router }: Props): ReactElement | null {
   const palette = usePalette();
   const isStill = useReducedMotion();
   const { isLoaded, onboardingDone } = useAppSelector(selectSettings);
@@ -44,8 +44,8 @@ function RootNavigator({ screens }: Props): ReactElement | null {
 
   return (
     <NavigationContainer
-      ref={screens.containerRef}
-      onReady={screens.onReady}
+      ref={router.containerRef}
+      onReady={router.onReady}
       documentTitle={{ enabled: false }}
       theme={{
         ...DefaultTheme,

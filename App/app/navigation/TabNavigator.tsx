@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
-import HomeScreen from '@app/features/home/screens/HomeScreen';
 import PlacesScreen from '@app/features/places/screens/PlacesScreen';
-import SettingsScreen from '@app/features/settings/screens/SettingsScreen';
+import HomeScreen from '@app/screens/home/HomeScreen';
+import SettingsScreen from '@app/screens/settings/SettingsScreen';
 import type { TabRoutes } from '@app/routes';
 
 import TabBar from './TabBar';

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import type { AppStore, AppThunk } from '@app/redux/store';
 import { clearWorkFolders } from '@app/features/backup/workFolders';
 import { eraseLongDeleted } from '@app/features/memos/deleteMemo';
 import watchPlan from '@app/features/plans/watchPlan';
@@ -12,26 +13,29 @@ import watchNfc from '@app/features/tags/watchNfc';
 import reportUsage from '@app/features/usage/reportUsage';
 import { countUsage } from '@app/features/usage/slice';
 import { createApi } from '@app/api/createApi';
-import type { AppStore, AppThunk } from '@app/hooks/store';
-import type { Tools } from '@app/hooks/useTools';
 import { createI18n, systemLanguage } from '@app/i18n/createI18n';
 import { createSpeaker } from '@app/sound/speaker';
-import type { Screens } from '@app/routes';
+import type { Router } from '@app/routes';
+import type { Services } from '@app/services';
 import type { DeviceServices } from '@app/services';
 import {
   combineUnsubscribes,
   type Unsubscribe,
 } from '@app/services/subscription';
 
-import createStore from './createStore';
+import createStore from './store';
 
 /** The whole app but for its screens. */
-export type Runtime = { store: AppStore; tools: Tools; start(): Unsubscribe };
+export type Runtime = {
+  store: AppStore;
+  services: Services;
+  start(): Unsubscribe;
+};
 
 /** Android takes no audio focus, so a memo would play on over a call. */
 function pauseInBackground(
   _store: AppStore,
-  { lifecycle, speaker }: Tools,
+  { lifecycle, speaker }: Services,
 ): Unsubscribe {
   return lifecycle.onChange(appState => {
     if (appState !== 'background') return;
@@ -66,26 +70,26 @@ function launch(): AppThunk {
 }
 
 export default function createRuntime(
-  services: DeviceServices,
-  screens: Screens,
+  device: DeviceServices,
+  router: Router,
 ): Runtime {
-  const tools: Tools = {
-    ...services,
-    screens,
-    api: createApi(services),
-    i18n: createI18n(systemLanguage(services.locale.preferredLanguages())),
-    speaker: createSpeaker(services),
+  const services: Services = {
+    ...device,
+    router,
+    api: createApi(device),
+    i18n: createI18n(systemLanguage(device.locale.preferredLanguages())),
+    speaker: createSpeaker(device),
     queues: { memos: pLimit(1), microphone: pLimit(1), venues: pLimit(1) },
   };
-  const { store, rehydrated } = createStore(tools);
+  const { store, rehydrated } = createStore(services);
 
   function start(): Unsubscribe {
     const stop = combineUnsubscribes(
-      ...BACKGROUND_WORK.map(work => work(store, tools)),
+      ...BACKGROUND_WORK.map(work => work(store, services)),
     );
     void rehydrated.then(() => store.dispatch(launch()));
-    return combineUnsubscribes(stop, tools.speaker.silence);
+    return combineUnsubscribes(stop, services.speaker.silence);
   }
 
-  return { store, tools, start };
+  return { store, services, start };
 }

@@ -1,3 +1,9 @@
+import type { i18n as I18n } from 'i18next';
+
+import type { Api } from '@app/api/createApi';
+import type { Speaker } from '@app/sound/speaker';
+import type { Router } from '@app/routes';
+
 import type {
   CueSoundService,
   HapticsService,
@@ -63,4 +69,15 @@ export type DeviceServices = {
   /** For the user's own data. It comes back with an iPhone's own backup. */
   storage: StorageService;
   zip: ZipService;
+};
+
+type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/** What screens and thunks get: the device's services, and those built on them. */
+export type Services = DeviceServices & {
+  api: Api;
+  i18n: I18n;
+  router: Router;
+  speaker: Speaker;
+  queues: { memos: Queue; microphone: Queue; venues: Queue };
 };

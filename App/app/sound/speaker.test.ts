@@ -62,7 +62,7 @@ test('while muted, a warning is only felt', async () => {
   const { phone, speaker } = setUp();
   await speaker.muteAfter('Speak');
 
-  speaker.warn('Upload failed');
+  speaker.announceError('Upload failed');
 
   expect(phone.vibrations).toEqual(['started', 'failed']);
   expect(phone.cues).toEqual(['started']);
@@ -81,7 +81,7 @@ test('while muted, nothing can be played', async () => {
 test('unmuting announces what happened meanwhile', async () => {
   const { phone, speaker } = setUp();
   await speaker.muteAfter('Speak');
-  speaker.warn('Upload failed');
+  speaker.announceError('Upload failed');
 
   speaker.unmute();
 

@@ -9,9 +9,9 @@ export type Speaker = Playback & {
   announce(message: string): void;
   cue(cue: Cue): void;
   /** The cue for success, then the message. */
-  confirm(message: string): void;
+  announceSuccess(message: string): void;
   /** The cue for failure, then the message. */
-  warn(message: string): void;
+  announceError(message: string): void;
   /** Stops what sounds, and drops what was waiting to be announced. */
   silence(): void;
   /** Announces, cues, then stays silent until `unmute`. */
@@ -71,11 +71,11 @@ export function createSpeaker(services: DeviceServices): Speaker {
       // It would be in the take, and on iOS it would cut the microphone off.
       if (!isMuted) playback.play(id, parts);
     },
-    confirm(message) {
+    announceSuccess(message) {
       cue('saved');
       announce(message);
     },
-    warn(message) {
+    announceError(message) {
       cue('failed');
       announce(message);
     },

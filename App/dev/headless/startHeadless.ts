@@ -1,5 +1,5 @@
 import createRuntime, { type Runtime } from '@app/redux/createRuntime';
-import type { Screens } from '@app/routes';
+import type { Router } from '@app/routes';
 import type { DeviceServices } from '@app/services';
 import type { Unsubscribe } from '@app/services/subscription';
 
@@ -7,15 +7,15 @@ export type HeadlessApp = Omit<Runtime, 'start'> & { stop: Unsubscribe };
 
 /** Starts the whole app but for its screens, for fault tests and benchmarks. */
 export default function startHeadless(
-  services: DeviceServices,
-  showScanResult: Screens['showScanResult'] = () => {},
+  device: DeviceServices,
+  showScanResult: Router['showScanResult'] = () => {},
 ): HeadlessApp {
-  const { store, tools, start } = createRuntime(services, {
+  const { store, services, start } = createRuntime(device, {
     showScanResult,
     open() {},
     close() {},
     isOnTop: () => false,
     async whenClosed() {},
   });
-  return { store, tools, stop: start() };
+  return { store, services, stop: start() };
 }

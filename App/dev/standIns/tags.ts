@@ -53,7 +53,7 @@ export function linkTag(url: string): SimulatedTag {
   return tagHolding(encodeMessage({ url }));
 }
 
-/** Takes bytes as tools print them: `D1 01`, `d1:01` or `0xD1, 0x01`. */
+/** Takes bytes as services print them: `D1 01`, `d1:01` or `0xD1, 0x01`. */
 export function tagFromHex(hex: string): SimulatedTag {
   const digits = hex.replace(/\b0x|[\s:,-]/gi, '');
   if (/[^0-9a-f]/i.test(digits) || digits.length % 2 !== 0) {

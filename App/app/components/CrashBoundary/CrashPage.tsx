@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import useTools from '@app/hooks/useTools';
 import { MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
+import { useServices } from '@app/services/context';
 
 import usePageMargin from '../Page/usePageMargin';
 import Pill from '../Pill';
@@ -17,13 +17,13 @@ type Props = { onRestart: () => void };
 /** Needs no navigator, which may be what crashed. */
 function CrashPage({ onRestart }: Props): ReactElement {
   const { t } = useTranslation();
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const palette = usePalette();
   const margin = usePageMargin();
 
   useEffect(() => {
     speaker.silence();
-    speaker.warn(`${t('crash.title')}. ${t('crash.message')}`);
+    speaker.announceError(`${t('crash.title')}. ${t('crash.message')}`);
   }, [speaker, t]);
 
   return (

@@ -2,7 +2,7 @@ import { type RefObject, useCallback, useRef } from 'react';
 import type { HostInstance, View } from 'react-native';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 import type { RememberPress } from '../Control/LastPressedContext';
 
@@ -19,7 +19,7 @@ const TRANSITION_MS = 550;
  * led away. It waits for a memo to end, so as not to talk over it.
  */
 export default function usePageFocus(title: string): PageFocus {
-  const { screenReader, speaker } = useTools();
+  const { screenReader, speaker } = useServices();
   const navigation = useNavigation();
   const titleRef = useRef<View>(null);
   const lastPress = useRef<{

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@app/errors';
-import useTools from '@app/hooks/useTools';
 import type { IconName } from '@app/theme/icons';
+import { useServices } from '@app/services/context';
 
 import Page from '../Page';
 import Placeholder from '../Placeholder';
@@ -25,12 +25,12 @@ const NOTICEABLE_WAIT_MS = 1500;
 function WaitingPage({ title, icon, error, children }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const message = error ? describeError(error, i18n) : t('common.loading');
 
   // Once a newer scan's screen covers this one, it says nothing more.
   useEffect(() => {
-    if (error && navigation.isFocused()) speaker.warn(message);
+    if (error && navigation.isFocused()) speaker.announceError(message);
   }, [error, message, navigation, speaker]);
 
   useEffect(() => {

@@ -7,6 +7,7 @@ import {
 import { incomingWins } from '@tapeko/data/backup/mergeMemo';
 import { audioFilesOf, type Memo } from '@tapeko/data/memos/memo';
 
+import type { AppThunk } from '@app/redux/store';
 import {
   audioFile,
   audioFolder,
@@ -14,7 +15,6 @@ import {
 } from '@app/features/memos/audioFiles';
 import { commitMemos } from '@app/features/memos/library';
 import { selectMemo, selectRecords } from '@app/features/memos/slice';
-import type { AppThunk } from '@app/hooks/store';
 
 import type { StagedBackup } from './stageBackup';
 

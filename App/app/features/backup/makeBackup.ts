@@ -2,12 +2,12 @@ import { lightFormat } from 'date-fns/lightFormat';
 
 import { forBackup } from '@tapeko/data/backup/backupFile';
 
+import type { AppThunk } from '@app/redux/store';
 import { selectMemos, selectRecords } from '@app/features/memos/slice';
 import { readOrderKeys } from '@app/features/plans/heldOrders';
 import loadLibrary from '@app/features/recording/loadLibrary';
 import { countUsage } from '@app/features/usage/slice';
 import { AppError, failAs } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import type { OnProgress } from '@app/services/files';
 
 import packMemos, { describeLeftOut } from './packMemos';
@@ -16,9 +16,9 @@ import { inWorkFolder } from './workFolders';
 
 /** Saves a zip where the user chooses, and resolves a summary for them. */
 export function makeBackup(onProgress: OnProgress): AppThunk<Promise<string>> {
-  return (dispatch, getState, tools) =>
-    inWorkFolder(tools.files, async folder => {
-      const { documents, i18n, queues, storage } = tools;
+  return (dispatch, getState, services) =>
+    inWorkFolder(services.files, async folder => {
+      const { documents, i18n, queues, storage } = services;
       onProgress(0);
       await dispatch(loadLibrary());
       const now = new Date();
@@ -28,7 +28,7 @@ export function makeBackup(onProgress: OnProgress): AppThunk<Promise<string>> {
       // In the queue, so that no recording is removed while it is being copied.
       const leftOut = await queues.memos(() =>
         packMemos(
-          tools,
+          services,
           { memos: selectRecords(getState()).map(forBackup), orderKeys },
           zipPath,
           onProgress,

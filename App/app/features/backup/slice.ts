@@ -13,14 +13,6 @@ export const backupStateSchema = z.object({
   coveredUntil: z.string().catch(''),
 });
 
-type BackupState = z.infer<typeof backupStateSchema>;
-
-declare module '@app/hooks/store' {
-  interface AppState {
-    backup: BackupState;
-  }
-}
-
 export const backupSlice = createSlice({
   name: 'backup',
   initialState: backupStateSchema.parse({}),

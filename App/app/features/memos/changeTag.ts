@@ -1,6 +1,7 @@
 import { withNextTag } from '@tapeko/data/memos/changes';
 import { isFreeTag, isTagOfMemo } from '@tapeko/data/tags/intendedTag';
 
+import type { AppThunk } from '@app/redux/store';
 import { requirePlan } from '@app/features/plans/requirePlan';
 import {
   checkWritable,
@@ -9,7 +10,6 @@ import {
   writeLink,
 } from '@app/features/tags/writeLink';
 import { AppError } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
 import type { HeldTag } from '@app/services/nfc';
 
@@ -50,7 +50,7 @@ export function moveToNewTag(id: string): AppThunk {
         dispatch(writeFreshToken(id, 'move', held)),
       ),
     );
-    speaker.confirm(i18n.t('memo.moved'));
+    speaker.announceSuccess(i18n.t('memo.moved'));
   };
 }
 
@@ -62,6 +62,6 @@ export function renewTag(id: string): AppThunk {
         dispatch(writeFreshToken(id, 'renew', held)),
       ),
     );
-    speaker.confirm(i18n.t('memo.tagRenewed'));
+    speaker.announceSuccess(i18n.t('memo.tagRenewed'));
   };
 }

@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { deleted, erased, undeleted } from '@tapeko/data/memos/changes';
 import { hasContent } from '@tapeko/data/memos/memo';
 
-import type { AppThunk } from '@app/hooks/store';
+import type { AppThunk } from '@app/redux/store';
 import ask from '@app/i18n/ask';
 
 import { copiesWarning, memoName } from './describeMemo';
@@ -33,7 +33,7 @@ export function undeleteMemo(id: string): AppThunk {
         hasContent(current) ? undeleted(current) : current,
       ),
     );
-    speaker.confirm(
+    speaker.announceSuccess(
       i18n.t('deleted.broughtBack', { name: memoName(memo, i18n) }),
     );
   };

@@ -1,6 +1,6 @@
 import { type MemoDetails, withDetails } from '@tapeko/data/memos/changes';
 
-import type { AppThunk } from '@app/hooks/store';
+import type { AppThunk } from '@app/redux/store';
 
 import { changeMemo } from './library';
 
@@ -12,6 +12,6 @@ export default function editDetails(
     await dispatch(
       changeMemo(id, (memo, now) => withDetails(memo, details, now)),
     );
-    speaker.confirm(i18n.t('common.saved'));
+    speaker.announceSuccess(i18n.t('common.saved'));
   };
 }

@@ -4,15 +4,15 @@ import {
   type Memo,
 } from '@tapeko/data/memos/memo';
 
+import type { AppThunk, RootState } from '@app/redux/store';
 import { failAs } from '@app/errors';
-import type { AppState, AppThunk } from '@app/hooks/store';
 
 import { removeAudio } from './audioFiles';
 import { readIdByLink, readMemoByLink, writeMemos } from './memoStorage';
 import { memosStored, selectMemo } from './slice';
 
 /** A memo's record outlives even its deletion, so a known id always has one. */
-export function getMemo(state: AppState, id: string): Memo {
+export function getMemo(state: RootState, id: string): Memo {
   const memo = selectMemo(state, id);
   if (!memo) throw new Error('No memo has this id');
   return memo;

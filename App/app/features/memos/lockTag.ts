@@ -2,12 +2,12 @@ import { playingLinks } from '@tapeko/data/memos/memoLinks';
 import { isTagOfMemo } from '@tapeko/data/tags/intendedTag';
 import { targetOf } from '@tapeko/data/tags/target';
 
+import type { AppThunk } from '@app/redux/store';
 import { requirePlan } from '@app/features/plans/requirePlan';
 import { holdTag } from '@app/features/tags/holdTag';
 import { checkWritable } from '@app/features/tags/writeLink';
 import { countUsage } from '@app/features/usage/slice';
 import { AppError } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
 import type { HeldTag } from '@app/services/nfc';
 
@@ -35,7 +35,7 @@ export default function lockTag(id: string): AppThunk {
 
     await dispatch(holdTag('lock', held => dispatch(lockHeldTag(id, held))));
     await dispatch(changeMemo(id, memo => ({ ...memo, locked: true })));
-    speaker.confirm(i18n.t('memo.lockDone'));
+    speaker.announceSuccess(i18n.t('memo.lockDone'));
     dispatch(countUsage('tag_locked'));
   };
 }

@@ -1,8 +1,8 @@
 import type { Memo } from '@tapeko/data/memos/memo';
 
+import type { AppThunk } from '@app/redux/store';
 import { selectSettings } from '@app/features/settings/slice';
 import { countUsage } from '@app/features/usage/slice';
-import type { AppThunk } from '@app/hooks/store';
 import type { SoundPart } from '@app/sound/playback';
 
 import { audioFile } from './audioFiles';

@@ -18,12 +18,6 @@ type MemosState = {
   speed: number;
 };
 
-declare module '@app/hooks/store' {
-  interface AppState {
-    memos: MemosState;
-  }
-}
-
 const initialState: MemosState = {
   status: 'loading',
   byId: {},

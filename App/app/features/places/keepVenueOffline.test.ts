@@ -12,12 +12,12 @@ function setUp(items) {
   const server = serverWith(items);
   const phone = createTestPhone({ server });
   const { cache } = phone.services;
-  const tools = {
+  const services = {
     cache,
     api: createApi(phone.services),
     queues: { venues: pLimit(1) },
   };
-  return { server, phone, cache, tools };
+  return { server, phone, cache, services };
 }
 
 function exhibits(count, text = 'An exhibit.') {
@@ -37,18 +37,18 @@ test.each([
     100,
   ],
 ])('%s', async (_name, items, count) => {
-  const { cache, tools } = setUp(items);
+  const { cache, services } = setUp(items);
 
-  await keepVenueOffline(tools, 'museum', 'en');
+  await keepVenueOffline(services, 'museum', 'en');
 
   const [venue] = await readVenues(cache);
   expect(venue.placeIds).toHaveLength(count);
 });
 
 test('a venue is kept in the visitor’s language', async () => {
-  const { cache, tools } = setUp([BELL]);
+  const { cache, services } = setUp([BELL]);
 
-  await keepVenueOffline(tools, 'museum', 'de');
+  await keepVenueOffline(services, 'museum', 'de');
 
   expect(await readVenueCopies(cache, 'bell')).toMatchObject([
     { lang: 'de', text: BELL.text.de },
@@ -56,43 +56,44 @@ test('a venue is kept in the visitor’s language', async () => {
 });
 
 test('two scans in a row fetch the venue once', async () => {
-  const { phone, tools } = setUp([BELL]);
+  const { phone, services } = setUp([BELL]);
 
   await Promise.all([
-    keepVenueOffline(tools, 'museum', 'en'),
-    keepVenueOffline(tools, 'museum', 'en'),
+    keepVenueOffline(services, 'museum', 'en'),
+    keepVenueOffline(services, 'museum', 'en'),
   ]);
 
   expect(phone.requests).toHaveLength(1);
 });
 
 test('a visit six hours later drops what the venue has withdrawn', async () => {
-  const { server, cache, tools } = setUp([BELL, MENU]);
-  await keepVenueOffline(tools, 'museum', 'en');
+  const { server, cache, services } = setUp([BELL, MENU]);
+  await keepVenueOffline(services, 'museum', 'en');
   server.putPlace({ ...MENU, active: false });
   jest.advanceTimersByTime(6 * millisecondsInHour);
 
-  await keepVenueOffline(tools, 'museum', 'en');
+  await keepVenueOffline(services, 'museum', 'en');
 
   expect(await readVenueCopies(cache, 'menu')).toEqual([]);
 });
 
 test('a failed refresh leaves the earlier copies', async () => {
-  const { server, cache, tools } = setUp([BELL]);
-  await keepVenueOffline(tools, 'museum', 'en');
+  const { server, cache, services } = setUp([BELL]);
+  await keepVenueOffline(services, 'museum', 'en');
   jest.advanceTimersByTime(6 * millisecondsInHour);
   server.failNext(503);
 
-  await expect(keepVenueOffline(tools, 'museum', 'en')).rejects.toThrow();
+  await expect(keepVenueOffline(services, 'museum', 'en')).rejects.toThrow();
 
   expect(await readVenueCopies(cache, 'bell')).toHaveLength(1);
 });
 
 test('a sixth venue frees the storage of the first', async () => {
   const items = exhibits(6).map(item => ({ ...item, venueId: item.id }));
-  const { cache, tools } = setUp(items);
+  const { cache, services } = setUp(items);
 
-  for (const { venueId } of items) await keepVenueOffline(tools, venueId, 'en');
+  for (const { venueId } of items)
+    await keepVenueOffline(services, venueId, 'en');
 
   const keys = (await cache.keys()).join();
   expect(keys).not.toContain('item-0');

@@ -3,7 +3,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { copyOf, type PlaceVisit } from '@tapeko/data/placeVisit';
 
 import type { Api } from '@app/api/createApi';
-import type { Tools } from '@app/hooks/useTools';
+import type { Services } from '@app/services';
 
 import { readVenues, storeVenue } from './venueCopies';
 
@@ -36,7 +36,7 @@ async function fetchWithinLimits(
 
 /** Copies a venue's items to the phone, for the rooms that have no signal. */
 export default function keepVenueOffline(
-  { api, cache, queues }: Tools,
+  { api, cache, queues }: Services,
   venueId: string,
   lang: string,
 ): Promise<void> {

@@ -16,14 +16,6 @@ export const placesStateSchema = z.object({
   visits: z.array(placeVisitSchema).catch([]),
 });
 
-type PlacesState = z.infer<typeof placesStateSchema>;
-
-declare module '@app/hooks/store' {
-  interface AppState {
-    places: PlacesState;
-  }
-}
-
 export const placesSlice = createSlice({
   name: 'places',
   initialState: placesStateSchema.parse({}),

@@ -1,13 +1,13 @@
-import type { AppThunk } from '@app/hooks/store';
+import type { AppThunk } from '@app/redux/store';
 
 import { checkPlan } from './requirePlan';
 import { selectHasPaid } from './slice';
 
 /** Opens the paid plan's own page or, without one, the Paywall. */
 export default function managePlan(): AppThunk {
-  return async (dispatch, getState, { entitlements, screens }) => {
+  return async (dispatch, getState, { entitlements, router }) => {
     await dispatch(checkPlan());
     if (selectHasPaid(getState())) await entitlements.openManagement();
-    else screens.open('Paywall');
+    else router.open('Paywall');
   };
 }

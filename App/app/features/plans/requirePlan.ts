@@ -1,8 +1,8 @@
 import { isActive } from '@tapeko/data/entitlement';
 
+import type { AppThunk } from '@app/redux/store';
 import { selectScanCount } from '@app/features/tags/slice';
 import { countUsage } from '@app/features/usage/slice';
-import type { AppThunk } from '@app/hooks/store';
 
 import { entitlementChanged } from './slice';
 
@@ -16,11 +16,11 @@ export function checkPlan(): AppThunk<Promise<boolean>> {
 }
 
 function offerPlans(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { screens }) => {
+  return async (dispatch, _getState, { router }) => {
     dispatch(countUsage('paywall_shown'));
-    screens.close('Paywall');
-    screens.open('Paywall');
-    await screens.whenClosed('Paywall');
+    router.close('Paywall');
+    router.open('Paywall');
+    await router.whenClosed('Paywall');
     return dispatch(checkPlan());
   };
 }

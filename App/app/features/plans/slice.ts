@@ -4,12 +4,6 @@ import { type Entitlement, isPaid } from '@tapeko/data/entitlement';
 
 type PlansState = { entitlement: Entitlement | null };
 
-declare module '@app/hooks/store' {
-  interface AppState {
-    plans: PlansState;
-  }
-}
-
 const initialState: PlansState = { entitlement: null };
 
 export const plansSlice = createSlice({

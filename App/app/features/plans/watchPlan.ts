@@ -1,5 +1,5 @@
-import type { AppStore } from '@app/hooks/store';
-import type { Tools } from '@app/hooks/useTools';
+import type { AppStore } from '@app/redux/store';
+import type { Services } from '@app/services';
 import {
   combineUnsubscribes,
   type Unsubscribe,
@@ -10,7 +10,7 @@ import { entitlementChanged } from './slice';
 
 export default function watchPlan(
   { dispatch }: AppStore,
-  { entitlements, lifecycle }: Tools,
+  { entitlements, lifecycle }: Services,
 ): Unsubscribe {
   void dispatch(checkPlan());
   return combineUnsubscribes(

@@ -3,16 +3,16 @@ import { v4 as uuid } from 'uuid';
 import { type Draft, hasNewContent, memoIdOf } from '@tapeko/data/memos/draft';
 import { NO_CONTENT } from '@tapeko/data/memos/memo';
 
+import type { AppThunk, RootState } from '@app/redux/store';
 import { removeAudio } from '@app/features/memos/audioFiles';
 import { selectMemo } from '@app/features/memos/slice';
 import { failAs } from '@app/errors';
-import type { AppState, AppThunk } from '@app/hooks/store';
 
 import { draftAdded, draftEdited, draftRemoved, selectDraft } from './slice';
 
 export const DRAFT_KEY_PREFIX = 'draft/';
 
-export function getDraft(state: AppState, id: string): Draft {
+export function getDraft(state: RootState, id: string): Draft {
   const draft = selectDraft(state, id);
   if (!draft) throw new Error('No draft has this id');
   return draft;

@@ -1,10 +1,10 @@
 import { isFreeTag } from '@tapeko/data/tags/intendedTag';
 import { type TagTarget, targetOf } from '@tapeko/data/tags/target';
 
+import type { AppThunk } from '@app/redux/store';
 import { awaitTag } from '@app/features/tags/holdTag';
 import { withSecondHold } from '@app/features/tags/writeLink';
 import { AppError, type ErrorCode, getErrorCode } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import type { HeldTag } from '@app/services/nfc';
 
 import { writeIfBlank } from './saveDraft';

@@ -1,3 +1,4 @@
+import type { AppThunk } from '@app/redux/store';
 import { readMemos } from '@app/features/memos/memoStorage';
 import {
   libraryFailed,
@@ -6,7 +7,6 @@ import {
   selectLibraryStatus,
 } from '@app/features/memos/slice';
 import { AppError } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 
 import loadDrafts from './loadDrafts';
 

@@ -2,11 +2,11 @@ import type { Draft } from '@tapeko/data/memos/draft';
 import { isSameUid } from '@tapeko/data/tags/intendedTag';
 import type { TagTarget } from '@tapeko/data/tags/target';
 
+import type { AppThunk } from '@app/redux/store';
 import { getMemo } from '@app/features/memos/library';
 import { requirePlan } from '@app/features/plans/requirePlan';
 import describeHeld from '@app/features/tags/describeHeld';
 import { AppError } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import ask, { type QuestionName } from '@app/i18n/ask';
 
 import { beginDraft } from './drafts';
@@ -18,16 +18,16 @@ export function recordForTag(target: TagTarget): AppThunk {
     return isSameUid(draft.target?.uid ?? null, target.uid);
   }
 
-  return async (dispatch, getState, { i18n: { t }, screens, speaker }) => {
+  return async (dispatch, getState, { i18n: { t }, router, speaker }) => {
     // There the words come before the tag.
-    if (screens.isOnTop('LabelSeveral'))
+    if (router.isOnTop('LabelSeveral'))
       return speaker.announce(t('several.steps.always'));
     if (!(await dispatch(requirePlan()))) return;
 
     const waiting = selectUnsavedDrafts(getState()).find(waitsForTag);
     const draftId = waiting?.id ?? dispatch(beginDraft({}));
     dispatch(draftEdited({ id: draftId, target }));
-    screens.showScanResult('Record', { draftId });
+    router.showScanResult('Record', { draftId });
 
     const content = describeHeld(target, t);
     if (content) speaker.announce(t('record.willErase', { content }));
@@ -49,7 +49,7 @@ export function recordOverTag(
 }
 
 export function replaceContent(memoId: string): AppThunk {
-  return async (dispatch, getState, { i18n, screens, speaker }) => {
+  return async (dispatch, getState, { i18n, router, speaker }) => {
     if (!(await dispatch(requirePlan()))) return;
 
     const { deletedAt, title, label, text } = getMemo(getState(), memoId);
@@ -59,14 +59,14 @@ export function replaceContent(memoId: string): AppThunk {
     const kept = deletedAt ? {} : { title, label, text };
     const draftId =
       waiting?.id ?? dispatch(beginDraft({ ...kept, replaces: memoId }));
-    screens.open('Record', { draftId });
+    router.open('Record', { draftId });
     if (waiting) speaker.announce(i18n.t('record.takeWaits'));
   };
 }
 
 export function labelSeveral(): AppThunk {
-  return async (dispatch, _getState, { screens }) => {
+  return async (dispatch, _getState, { router }) => {
     if (await dispatch(requirePlan()))
-      screens.open('LabelSeveral', { draftId: dispatch(beginDraft({})) });
+      router.open('LabelSeveral', { draftId: dispatch(beginDraft({})) });
   };
 }

@@ -7,6 +7,7 @@ import type { Memo } from '@tapeko/data/memos/memo';
 import { isFreeTag, isTagOfDraft } from '@tapeko/data/tags/intendedTag';
 import type { TagTarget } from '@tapeko/data/tags/target';
 
+import type { AppThunk } from '@app/redux/store';
 import { commitMemos, getMemo } from '@app/features/memos/library';
 import {
   checkWritable,
@@ -16,7 +17,6 @@ import {
 } from '@app/features/tags/writeLink';
 import { countUsage } from '@app/features/usage/slice';
 import { AppError } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import type { HeldTag } from '@app/services/nfc';
 
 import { forgetDraft, getDraft, storeDraft } from './drafts';

@@ -18,12 +18,6 @@ type RecordingState = {
   isDraftOnScreen: boolean;
 };
 
-declare module '@app/hooks/store' {
-  interface AppState {
-    recording: RecordingState;
-  }
-}
-
 const initialState: RecordingState = {
   drafts: {},
   microphone: { phase: 'closed', draftId: null },

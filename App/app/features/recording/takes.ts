@@ -2,13 +2,13 @@ import { v4 as uuid } from 'uuid';
 
 import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
 
+import type { AppThunk } from '@app/redux/store';
 import {
   audioFile,
   audioFolder,
   removeAudio,
 } from '@app/features/memos/audioFiles';
 import { AppError, failAs } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import { formatDuration } from '@app/i18n/formats';
 import type { FileService } from '@app/services/files';
 

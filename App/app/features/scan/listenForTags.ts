@@ -1,7 +1,7 @@
+import type { AppStore, AppThunk } from '@app/redux/store';
 import { sightingOfTag, sightingOfUrl } from '@app/features/tags/sighting';
 import { launchEnded, selectEarlySighting } from '@app/features/tags/slice';
-import type { AppStore, AppThunk } from '@app/hooks/store';
-import type { Tools } from '@app/hooks/useTools';
+import type { Services } from '@app/services';
 import {
   combineUnsubscribes,
   type Unsubscribe,
@@ -11,7 +11,7 @@ import { receiveSighting } from './scanTag';
 
 export function listenForTags(
   { dispatch }: AppStore,
-  { links, nfc }: Tools,
+  { links, nfc }: Services,
 ): Unsubscribe {
   return combineUnsubscribes(
     nfc.onTag(tag => dispatch(receiveSighting(sightingOfTag(tag)))),

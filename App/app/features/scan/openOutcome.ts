@@ -6,6 +6,7 @@ import { tokenLink } from '@tapeko/data/memos/memoLinks';
 import type { ScanOutcome } from '@tapeko/data/tags/classify';
 import type { TagTarget } from '@tapeko/data/tags/target';
 
+import type { AppThunk } from '@app/redux/store';
 import { dateWarning, memoName } from '@app/features/memos/describeMemo';
 import {
   changeMemo,
@@ -18,12 +19,11 @@ import { completeSave } from '@app/features/recording/saveDraft';
 import { selectSettings } from '@app/features/settings/slice';
 import speakText from '@app/features/text-reader/speakText';
 import { countUsage } from '@app/features/usage/slice';
-import type { AppThunk } from '@app/hooks/store';
 import type { TagNotice } from '@app/routes';
 
 /** The sound starts first. It waits for no screen and no storage. */
 function openMemo(memo: Memo, target: TagTarget | null): AppThunk<void> {
-  return (dispatch, getState, { i18n, screens, speaker }) => {
+  return (dispatch, getState, { i18n, router, speaker }) => {
     const warning = dateWarning(memo, i18n);
     if (selectSettings(getState()).autoPlay) dispatch(playMemo(memo, warning));
     else
@@ -31,7 +31,7 @@ function openMemo(memo: Memo, target: TagTarget | null): AppThunk<void> {
         [warning, memoName(memo, i18n)].filter(Boolean).join('. '),
       );
 
-    screens.showScanResult('MemoDetail', { memoId: memo.id });
+    router.showScanResult('MemoDetail', { memoId: memo.id });
     // If this is not stored now, the next scan finds the same.
     if (target)
       dispatch(
@@ -58,8 +58,8 @@ function showNotice(
   notice: TagNotice,
   target: TagTarget | null,
 ): AppThunk<void> {
-  return (_dispatch, _getState, { screens }) =>
-    screens.showScanResult('TagNotice', { scanId: uuid(), target, notice });
+  return (_dispatch, _getState, { router }) =>
+    router.showScanResult('TagNotice', { scanId: uuid(), target, notice });
 }
 
 export function showFailure(
@@ -91,7 +91,7 @@ export function openOutcome(
   outcome: ScanOutcome,
   target: TagTarget | null,
 ): AppThunk {
-  return async (dispatch, _getState, { screens }) => {
+  return async (dispatch, _getState, { router }) => {
     switch (outcome.kind) {
       case 'memo':
         return dispatch(openMemo(outcome.memo, target));
@@ -115,13 +115,13 @@ export function openOutcome(
       case 'otherPhone':
         return dispatch(explainUnknownToken(outcome.tagToken, target));
       case 'share':
-        return screens.showScanResult('SharedPlayer', {
+        return router.showScanResult('SharedPlayer', {
           scanId: uuid(),
           target,
           shareId: outcome.shareId,
         });
       case 'place':
-        return screens.showScanResult('PlacePlayer', {
+        return router.showScanResult('PlacePlayer', {
           scanId: uuid(),
           placeId: outcome.placeId,
         });
@@ -134,7 +134,7 @@ export function openOutcome(
         };
         dispatch(speakText(reading.scanId, reading));
         dispatch(countUsage('text_tag_read'));
-        return screens.showScanResult('TextReader', reading);
+        return router.showScanResult('TextReader', reading);
       }
       case 'nothingToPlay':
         if (target && !target.obstacle) return dispatch(recordForTag(target));

@@ -3,6 +3,7 @@ import { classify, type ScanOutcome } from '@tapeko/data/tags/classify';
 import { appLinkIn, type TagContent } from '@tapeko/data/tags/content';
 import { targetOf } from '@tapeko/data/tags/target';
 
+import type { AppThunk } from '@app/redux/store';
 import { loadMemoFor } from '@app/features/memos/library';
 import {
   selectLibraryStatus,
@@ -26,7 +27,6 @@ import {
   type Sighting,
 } from '@app/features/tags/slice';
 import { describeError } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 
 import { openOutcome, showFailure } from './openOutcome';
 

@@ -1,8 +1,8 @@
 import type { Settings } from '@tapeko/data/settings';
 
-import type { AppStore } from '@app/hooks/store';
-import type { Tools } from '@app/hooks/useTools';
+import type { AppStore } from '@app/redux/store';
 import { systemLanguage } from '@app/i18n/createI18n';
+import type { Services } from '@app/services';
 import type { Unsubscribe } from '@app/services/subscription';
 
 import { selectSettings } from './slice';
@@ -10,7 +10,7 @@ import { selectSettings } from './slice';
 /** Keeps the language and crash reports in step with the settings, once loaded. */
 export default function applySettings(
   store: AppStore,
-  { crashReports, i18n, locale }: Tools,
+  { crashReports, i18n, locale }: Services,
 ): Unsubscribe {
   let applied: Pick<Settings, 'analyticsOn' | 'uiLang'> = {
     analyticsOn: false,

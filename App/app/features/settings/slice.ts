@@ -2,9 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type Settings, settingsSchema } from '@tapeko/data/settings';
 
-import type { AppState } from '@app/hooks/store';
-
-const initialState: AppState['settings'] = {
+const initialState = {
   ...settingsSchema.parse({}),
   // Stays off if the stored choice cannot be read.
   analyticsOn: false,

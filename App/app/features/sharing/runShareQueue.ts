@@ -1,7 +1,7 @@
 import type { ShareJob } from '@tapeko/data/memos/shareJobs';
 
-import type { AppState, AppStore } from '@app/hooks/store';
-import type { Tools } from '@app/hooks/useTools';
+import type { AppStore, RootState } from '@app/redux/store';
+import type { Services } from '@app/services';
 import {
   combineUnsubscribes,
   type Unsubscribe,
@@ -19,9 +19,9 @@ function nameOf({ kind, key }: ShareJob): string {
 
 /** Does the selected jobs one at a time. One that fails waits, and the rest go on. */
 function runJobs(
-  selectJobs: (state: AppState) => ShareJob[],
+  selectJobs: (state: RootState) => ShareJob[],
   store: AppStore,
-  { lifecycle, network }: Tools,
+  { lifecycle, network }: Services,
 ): Unsubscribe {
   const triesByJob = new Map<string, number>();
   const pausedJobs = new Map<string, ReturnType<typeof setTimeout>>();
@@ -96,10 +96,10 @@ function runJobs(
  */
 export default function runShareQueue(
   store: AppStore,
-  tools: Tools,
+  services: Services,
 ): Unsubscribe {
   return combineUnsubscribes(
-    runJobs(selectRevocations, store, tools),
-    runJobs(selectTransfers, store, tools),
+    runJobs(selectRevocations, store, services),
+    runJobs(selectTransfers, store, services),
   );
 }

@@ -1,10 +1,10 @@
 import type { Memo } from '@tapeko/data/memos/memo';
 
+import type { AppThunk } from '@app/redux/store';
 import { makeWorkFolder } from '@app/features/backup/workFolders';
 import { audioFile } from '@app/features/memos/audioFiles';
 import { memoName } from '@app/features/memos/describeMemo';
 import { failAs } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 
 /** Separators, what Windows forbids, control characters and leading dots. */
 const NOT_FOR_FILE_NAMES = /[/\\:*?"<>|\p{Cc}]|^[.\s]+/gu;

@@ -1,27 +1,27 @@
 import { forNearby } from '@tapeko/data/backup/backupFile';
 import type { Memo } from '@tapeko/data/memos/memo';
 
+import type { AppThunk } from '@app/redux/store';
 import packMemos, { describeLeftOut } from '@app/features/backup/packMemos';
 import { makeWorkFolder } from '@app/features/backup/workFolders';
 import { renewTag } from '@app/features/memos/changeTag';
 import { commitMemos, getMemo } from '@app/features/memos/library';
 import { countUsage } from '@app/features/usage/slice';
 import { AppError, failAs } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
 
 type Packed = { zipPath: string; leftOut: Memo[] };
 
 /** Marks the memos first: the share sheet cannot tell whether the file arrived. */
 function packForNearby(memoIds: string[]): AppThunk<Promise<Packed>> {
-  return (dispatch, getState, tools) =>
-    tools.queues.memos(async () => {
+  return (dispatch, getState, services) =>
+    services.queues.memos(async () => {
       const memos = memoIds
         .map(id => getMemo(getState(), id))
         .filter(memo => !memo.deletedAt);
-      const zipPath = `${await makeWorkFolder(tools.files)}/Tapeko-memos.zip`;
+      const zipPath = `${await makeWorkFolder(services.files)}/Tapeko-memos.zip`;
       const leftOut = await packMemos(
-        tools,
+        services,
         { memos: memos.map(forNearby), orderKeys: [] },
         zipPath,
         () => {},
@@ -47,7 +47,8 @@ export function sendNearby(memoIds: string[]): AppThunk<Promise<Memo[]>> {
     const { zipPath, leftOut } = await dispatch(packForNearby(memoIds)).catch(
       failAs('fileNotMade'),
     );
-    if (leftOut.length > 0) speaker.warn(describeLeftOut(leftOut, i18n));
+    if (leftOut.length > 0)
+      speaker.announceError(describeLeftOut(leftOut, i18n));
     if (await shareSheet.sendFile(zipPath, 'application/zip'))
       dispatch(countUsage('nearby_sent'));
     return leftOut;

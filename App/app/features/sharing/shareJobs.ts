@@ -3,13 +3,13 @@ import { withShareEnded } from '@tapeko/data/memos/changes';
 import type { Memo } from '@tapeko/data/memos/memo';
 import { type ShareJob, withSentConfirmed } from '@tapeko/data/memos/shareJobs';
 
+import type { AppThunk } from '@app/redux/store';
 import { audioFile } from '@app/features/memos/audioFiles';
 import { memoName } from '@app/features/memos/describeMemo';
 import { changeMemo, getMemo } from '@app/features/memos/library';
 import { countUsage } from '@app/features/usage/slice';
 import { statusOf } from '@app/api/request';
 import { AppError, getErrorCode } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import type { FileService, UploadPart } from '@app/services/files';
 
 import { uploadProgressed } from './slice';

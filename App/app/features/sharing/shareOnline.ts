@@ -3,6 +3,7 @@ import { v4 as uuid } from 'uuid';
 import { withShareEnded, withShareLinkOnTag } from '@tapeko/data/memos/changes';
 import { isTagOfMemo } from '@tapeko/data/tags/intendedTag';
 
+import type { AppThunk } from '@app/redux/store';
 import { changeMemo, getMemo } from '@app/features/memos/library';
 import {
   checkWritable,
@@ -10,7 +11,6 @@ import {
   writeLink,
 } from '@app/features/tags/writeLink';
 import { AppError } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
 import type { HeldTag } from '@app/services/nfc';
 
@@ -58,6 +58,6 @@ export function writeShareLink(memoId: string): AppThunk {
     await dispatch(
       holdTagToWrite('share', held => dispatch(writeToHeldTag(memoId, held))),
     );
-    speaker.confirm(i18n.t('share.linkWritten'));
+    speaker.announceSuccess(i18n.t('share.linkWritten'));
   };
 }

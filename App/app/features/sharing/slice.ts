@@ -11,12 +11,6 @@ import { selectRecords } from '@app/features/memos/slice';
 type Upload = { key: string; fraction: number };
 type SharingState = { upload: Upload | null };
 
-declare module '@app/hooks/store' {
-  interface AppState {
-    sharing: SharingState;
-  }
-}
-
 const initialState: SharingState = { upload: null };
 
 export const sharingSlice = createSlice({

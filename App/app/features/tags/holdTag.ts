@@ -1,5 +1,5 @@
+import type { AppThunk } from '@app/redux/store';
 import { AppError, describeError, getErrorCode } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import type { ScanPurpose } from '@app/routes';
 import type { HeldTag } from '@app/services/nfc';
 
@@ -39,16 +39,16 @@ export function underScanSheet<Result>(
   purpose: ScanPurpose,
   task: () => Promise<Result>,
 ): AppThunk<Promise<Result>> {
-  return async (_dispatch, _getState, { i18n, nfc, screens, speaker }) => {
+  return async (_dispatch, _getState, { i18n, nfc, router, speaker }) => {
     speaker.silence();
     if (nfc.reading === 'systemSheet') return task();
 
-    screens.open('ScanSheet', { purpose });
+    router.open('ScanSheet', { purpose });
     speaker.announce(i18n.t(`scanSheet.${purpose}`));
     try {
       return await task();
     } finally {
-      screens.close('ScanSheet');
+      router.close('ScanSheet');
     }
   };
 }

@@ -3,7 +3,7 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 import { readContent } from '@tapeko/data/tags/content';
 import type { Tag } from '@tapeko/data/tags/tag';
 
-import type { AppState } from '@app/hooks/store';
+import type { RootState } from '@app/redux/store';
 
 import {
   selectLastTouch,
@@ -31,7 +31,7 @@ function touchOf({ content, tag }: Sighting): Touch {
   };
 }
 
-export function isWobble(state: AppState, sighting: Sighting): boolean {
+export function isWobble(state: RootState, sighting: Sighting): boolean {
   const last = selectLastTouch(state);
   const touch = touchOf(sighting);
   if (!last || Math.abs(touch.at - last.at) >= WOBBLE_MS) return false;

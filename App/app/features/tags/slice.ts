@@ -20,12 +20,6 @@ type TagsState = {
   scanCount: number;
 };
 
-declare module '@app/hooks/store' {
-  interface AppState {
-    tags: TagsState;
-  }
-}
-
 const initialState: TagsState = {
   availability: 'on',
   isLaunching: true,

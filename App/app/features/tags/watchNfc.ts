@@ -1,5 +1,5 @@
-import type { AppStore } from '@app/hooks/store';
-import type { Tools } from '@app/hooks/useTools';
+import type { AppStore } from '@app/redux/store';
+import type { Services } from '@app/services';
 import type { NfcAvailability } from '@app/services/nfc';
 import {
   combineUnsubscribes,
@@ -10,7 +10,7 @@ import { availabilityChanged } from './slice';
 
 export default function watchNfc(
   { dispatch }: AppStore,
-  { lifecycle, nfc }: Tools,
+  { lifecycle, nfc }: Services,
 ): Unsubscribe {
   function note(availability: NfcAvailability): void {
     dispatch(availabilityChanged(availability));

@@ -8,9 +8,9 @@ import { fitMessage, messageSize } from '@tapeko/data/tags/message';
 import type { Tag } from '@tapeko/data/tags/tag';
 import { type TagTarget, targetOf } from '@tapeko/data/tags/target';
 
+import type { AppThunk } from '@app/redux/store';
 import { selectSettings } from '@app/features/settings/slice';
 import { AppError } from '@app/errors';
-import type { AppThunk } from '@app/hooks/store';
 import type { ScanPurpose } from '@app/routes';
 import type { HeldTag } from '@app/services/nfc';
 

@@ -1,7 +1,7 @@
 import { paragraphsOf } from '@tapeko/data/paragraphs';
 
+import type { AppThunk } from '@app/redux/store';
 import { selectSettings } from '@app/features/settings/slice';
-import type { AppThunk } from '@app/hooks/store';
 
 export type Reading = {
   text: string;

@@ -1,5 +1,5 @@
-import type { AppStore } from '@app/hooks/store';
-import type { Tools } from '@app/hooks/useTools';
+import type { AppStore } from '@app/redux/store';
+import type { Services } from '@app/services';
 import type { Unsubscribe } from '@app/services/subscription';
 
 import { eventsTaken, selectUsageEvents } from './slice';
@@ -9,7 +9,7 @@ const REPORT_EVERY_MS = 60_000;
 
 export default function reportUsage(
   store: AppStore,
-  { api, lifecycle }: Tools,
+  { api, lifecycle }: Services,
 ): Unsubscribe {
   function report(): void {
     const events = selectUsageEvents(store.getState());

@@ -2,14 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { UsageEvent } from '@tapeko/data/api/usage';
 
+import type { AppThunk } from '@app/redux/store';
 import { selectSettings, settingsChanged } from '@app/features/settings/slice';
-import type { AppThunk } from '@app/hooks/store';
-
-declare module '@app/hooks/store' {
-  interface AppState {
-    usage: UsageEvent[];
-  }
-}
 
 /** The events that wait for the next report. */
 export const usageSlice = createSlice({

@@ -2,7 +2,6 @@ import { hasContent } from '@tapeko/data/memos/memo';
 
 import { makeBackup } from '@app/features/backup/makeBackup';
 import restoreBackup from '@app/features/backup/restoreBackup';
-import undoReplace from '@app/features/memo-detail/undoReplace';
 import { moveToNewTag } from '@app/features/memos/changeTag';
 import { deleteMemo, undeleteMemo } from '@app/features/memos/deleteMemo';
 import editDetails from '@app/features/memos/editDetails';
@@ -13,6 +12,7 @@ import {
   stopSharing,
   writeShareLink,
 } from '@app/features/sharing/shareOnline';
+import undoReplace from '@app/screens/memo/undoReplace';
 
 import {
   currentTag,

@@ -6,10 +6,10 @@ import {
   type TestPhoneOptions,
 } from '@dev/standIns/createTestPhone';
 import type { SimulatedTag } from '@dev/standIns/tags';
+import type { AppThunk } from '@app/redux/store';
 import { audioFile, audioFolder } from '@app/features/memos/audioFiles';
 import { selectLibraryStatus } from '@app/features/memos/slice';
 import { scanTag } from '@app/features/scan/scanTag';
-import type { AppThunk } from '@app/hooks/store';
 
 import { createFaultInjector, type Fault } from './injectFault';
 

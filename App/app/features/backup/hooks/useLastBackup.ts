@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '@app/hooks/store';
+import { useAppSelector } from '@app/redux/hooks';
 import { formatDate } from '@app/i18n/formats';
 
 import { selectLastBackupAt } from '../slice';

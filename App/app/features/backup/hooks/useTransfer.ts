@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import type { AppThunk } from '@app/hooks/store';
+import type { AppThunk } from '@app/redux/store';
 import useAction from '@app/hooks/useAction';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 import type { OnProgress } from '@app/services/files';
 
 export type TransferJob = (onProgress: OnProgress) => AppThunk<Promise<string>>;
@@ -17,7 +17,7 @@ type Transfer = {
 
 /** Runs a backup or a restore, and speaks its summary. */
 export default function useTransfer(job: TransferJob): Transfer {
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const action = useAction();
   // In whole percent, so that a large job draws the screen at most 100 times.
   const [percent, setPercent] = useState<number | null>(null);
@@ -35,7 +35,7 @@ export default function useTransfer(job: TransferJob): Transfer {
           job(fraction => setPercent(Math.round(fraction * 100))),
         );
         setSummary(result);
-        speaker.confirm(result);
+        speaker.announceSuccess(result);
       }),
   };
 }

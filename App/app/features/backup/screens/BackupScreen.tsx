@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import { selectMemos } from '@app/features/memos/slice';
 import Card from '@app/components/Card';
 import Row from '@app/components/Row';
-import { useAppSelector } from '@app/hooks/store';
 
 import TransferPage from '../components/TransferPage';
 import useLastBackup from '../hooks/useLastBackup';

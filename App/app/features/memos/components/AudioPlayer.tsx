@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import OutlineButton from '@app/components/OutlineButton';
 import Pill from '@app/components/Pill';
 import SideBySide from '@app/components/SideBySide';
-import useTools from '@app/hooks/useTools';
 import { formatNumber } from '@app/i18n/formats';
 import type { Sound } from '@app/sound/playback';
+import { useServices } from '@app/services/context';
 
 import useAudioControls from '../hooks/useAudioControls';
 import PlaybackProgress from './PlaybackProgress';
@@ -15,7 +15,7 @@ type Props = { sound: Sound | null; onPlay: () => void };
 
 function AudioPlayer({ sound, onPlay }: Props): ReactElement {
   const { t, i18n } = useTranslation();
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const isLoaded = sound !== null && sound.isAudio && sound.status !== 'failed';
   const controls = useAudioControls(isLoaded);
   const speed = formatNumber(controls.speed, i18n);

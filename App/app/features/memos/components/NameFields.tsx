@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_LABEL_LENGTH, MAX_TITLE_LENGTH } from '@tapeko/data/limits';
 
+import { useAppSelector } from '@app/redux/hooks';
 import Card from '@app/components/Card';
 import FieldRow from '@app/components/FieldRow';
 import OutlineButton from '@app/components/OutlineButton';
 import SideBySide from '@app/components/SideBySide';
-import { useAppSelector } from '@app/hooks/store';
 
 import { selectLabels } from '../slice';
 

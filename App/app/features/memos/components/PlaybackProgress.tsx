@@ -2,14 +2,14 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import ProgressTrack from '@app/components/ProgressTrack';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 type Props = { isLoaded: boolean };
 
 /** Follows the player by itself, so that a tick draws nothing else again. */
 function PlaybackProgress({ isLoaded }: Props): ReactElement {
   const { t } = useTranslation();
-  const { player } = useTools();
+  const { player } = useServices();
   const [fraction, setFraction] = useState(0);
 
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 
-import { useAppDispatch, useAppSelector } from '@app/hooks/store';
-import useTools from '@app/hooks/useTools';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { useServices } from '@app/services/context';
 
 import { selectSpeed, speedChosen } from '../slice';
 
@@ -13,7 +13,7 @@ const REWIND_MS = 10_000;
 /** Both controls fail only when the audio has just ended, which needs no message. */
 export default function useAudioControls(isLoaded: boolean): AudioControls {
   const dispatch = useAppDispatch();
-  const { player } = useTools();
+  const { player } = useServices();
   const speed = useAppSelector(selectSpeed);
   const positionMs = useRef(0);
 

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 import { dateWarning } from '../describeMemo';
 
 /** Checks the date again when the app comes back, which may be days later. */
 export default function useDateWarning(memo: Memo): string | null {
   const { i18n } = useTranslation();
-  const { lifecycle } = useTools();
+  const { lifecycle } = useServices();
   return useSyncExternalStore(lifecycle.onChange, () =>
     dateWarning(memo, i18n),
   );

@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 
 import type { MemoDetails } from '@tapeko/data/memos/changes';
 
-import { useAppDispatch, useAppSelector } from '@app/hooks/store';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import useAction from '@app/hooks/useAction';
 import useLeaveGuard from '@app/hooks/useLeaveGuard';
 import ask from '@app/i18n/ask';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Memo } from '@tapeko/data/memos/memo';
 import { indexMemos, labelsOf, searchMemos } from '@tapeko/data/memos/search';
 
-import { useAppSelector } from '@app/hooks/store';
-import useTools from '@app/hooks/useTools';
+import { useAppSelector } from '@app/redux/hooks';
+import { useServices } from '@app/services/context';
 
 import { selectMemos } from '../slice';
 
@@ -28,7 +28,7 @@ const TYPING_PAUSE_MS = 800;
 
 export default function useFindMemos(): FindMemos {
   const { t } = useTranslation();
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const memos = useAppSelector(selectMemos);
   const [query, setQuery] = useState('');
   const [label, setLabel] = useState<string | null>(null);

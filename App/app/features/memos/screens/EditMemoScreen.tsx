@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import { selectSettings } from '@app/features/settings/slice';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
-import { useAppSelector } from '@app/hooks/store';
 import type { ScreenProps } from '@app/routes';
 
 import NameFields from '../components/NameFields';

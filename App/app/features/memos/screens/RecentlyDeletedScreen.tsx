@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import AppText from '@app/components/AppText';
 import Card from '@app/components/Card';
 import ListPage from '@app/components/ListPage';
 import Placeholder from '@app/components/Placeholder';
 import Row from '@app/components/Row';
-import { useAppSelector } from '@app/hooks/store';
 import useAction from '@app/hooks/useAction';
 
 import { eraseAllDeleted, undeleteMemo } from '../deleteMemo';

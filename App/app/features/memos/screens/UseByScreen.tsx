@@ -4,6 +4,7 @@ import type { Duration } from 'date-fns';
 
 import { shiftedDay } from '@tapeko/data/memos/useBy';
 
+import { useAppSelector } from '@app/redux/hooks';
 import AppText from '@app/components/AppText';
 import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
@@ -12,10 +13,9 @@ import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
 import Row from '@app/components/Row';
 import SideBySide from '@app/components/SideBySide';
-import { useAppSelector } from '@app/hooks/store';
-import useTools from '@app/hooks/useTools';
 import { formatFullDate } from '@app/i18n/formats';
 import type { ScreenProps } from '@app/routes';
+import { useServices } from '@app/services/context';
 
 import DateStepper from '../components/DateStepper';
 import useEditDetails from '../hooks/useEditDetails';
@@ -33,7 +33,7 @@ const UNITS = ['days', 'months', 'years'] as const;
 /** Buttons that say the whole date after each press, in place of a calendar grid. */
 function UseByScreen({ route }: ScreenProps<'UseBy'>): ReactElement {
   const { t, i18n } = useTranslation();
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const { memoId } = route.params;
   const { details, error, change, save } = useEditDetails(memoId);
   const { shareKey } = useAppSelector(state => getMemo(state, memoId));

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import Card from '@app/components/Card';
 import ChoiceRow from '@app/components/ChoiceRow';
 import Row from '@app/components/Row';
-import useTools from '@app/hooks/useTools';
 import { languageName } from '@app/i18n/languageNames';
+import { useServices } from '@app/services/context';
 
 type Props = {
   languages: string[];
@@ -19,7 +19,7 @@ function PlaceLanguagePicker({
   onChoose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
   function toggle(): void {

@@ -4,11 +4,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import type { PlaceVisit } from '@tapeko/data/placeVisit';
 
+import { useAppDispatch } from '@app/redux/hooks';
 import speakText, { type Reading } from '@app/features/text-reader/speakText';
 import { countUsage } from '@app/features/usage/slice';
-import { useAppDispatch } from '@app/hooks/store';
-import useTools from '@app/hooks/useTools';
 import { formatDate } from '@app/i18n/formats';
+import { useServices } from '@app/services/context';
 
 import visitPlace from '../visitPlace';
 
@@ -28,7 +28,7 @@ export default function useHearPlace(
 ): HearPlace {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { i18n, speaker } = useTools();
+  const { i18n, speaker } = useServices();
   const [lang, setLang] = useState(i18n.language);
 
   async function fetchAndSpeak(): Promise<HeardPlace> {

@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 
+import { useAppSelector } from '@app/redux/hooks';
 import ScanButton from '@app/features/scan/components/ScanButton';
 import AppText from '@app/components/AppText';
 import Heading from '@app/components/Heading';
 import ListPage from '@app/components/ListPage';
 import Placeholder from '@app/components/Placeholder';
 import Row from '@app/components/Row';
-import { useAppSelector } from '@app/hooks/store';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 import { selectRecentPlaces } from '../slice';
 
 function PlacesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { screens } = useTools();
+  const { router } = useServices();
   const places = useAppSelector(selectRecentPlaces);
 
   return (
@@ -32,7 +32,7 @@ function PlacesScreen(): ReactElement {
           label={place.itemTitle}
           detail={place.venueName}
           onPress={() =>
-            screens.showScanResult('PlacePlayer', {
+            router.showScanResult('PlacePlayer', {
               scanId: uuid(),
               placeId: place.placeTagId,
             })

@@ -4,11 +4,11 @@ import { useQuery } from '@tanstack/react-query';
 
 import { isPaid, type Plan } from '@tapeko/data/entitlement';
 
+import { useAppSelector } from '@app/redux/hooks';
 import { AppError, failAs } from '@app/errors';
-import { useAppSelector } from '@app/hooks/store';
 import useAction from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 import type { Offer } from '@app/services/entitlements';
 
 import { checkPlan } from '../requirePlan';
@@ -30,7 +30,7 @@ type ChoosePlan = {
 
 export default function useChoosePlan(): ChoosePlan {
   const { t } = useTranslation();
-  const { entitlements, screens, speaker } = useTools();
+  const { entitlements, router, speaker } = useServices();
   const action = useAction();
   const offer = useQuery({
     queryKey: ['offer'],
@@ -42,9 +42,9 @@ export default function useChoosePlan(): ChoosePlan {
   // A pending order can be paid at any moment, not only after a press.
   useEffect(() => {
     if (!hasPaid) return;
-    speaker.confirm(t('plans.active'));
-    screens.close('Paywall');
-  }, [hasPaid, screens, speaker, t]);
+    speaker.announceSuccess(t('plans.active'));
+    router.close('Paywall');
+  }, [hasPaid, router, speaker, t]);
 
   function describeOffer(): string | null {
     if (offer.isError) return t('errors.pricesOutOfReach');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { useAppSelector } from '@app/hooks/store';
+import { useAppSelector } from '@app/redux/hooks';
 import { formatFullDate } from '@app/i18n/formats';
 
 import { selectEntitlement } from '../slice';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import AppText from '@app/components/AppText';
 import Card from '@app/components/Card';
 import ChoiceRow from '@app/components/ChoiceRow';
@@ -8,7 +9,6 @@ import Notice from '@app/components/Notice';
 import OutlineButton from '@app/components/OutlineButton';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
-import { useAppSelector } from '@app/hooks/store';
 import { formatPrice } from '@app/i18n/formats';
 import type { ScreenProps } from '@app/routes';
 

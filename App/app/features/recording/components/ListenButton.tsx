@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { audioFile } from '@app/features/memos/audioFiles';
 import OutlineButton from '@app/components/OutlineButton';
 import useSound from '@app/hooks/useSound';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 type Props = { audioPath: string; onFailure: (error: unknown) => void };
 
 function ListenButton({ audioPath, onFailure }: Props): ReactElement {
   const { t } = useTranslation();
-  const { files, speaker } = useTools();
+  const { files, speaker } = useServices();
   const soundId = `take/${audioPath}`;
   const isPlaying = useSound(soundId, onFailure)?.status === 'playing';
 

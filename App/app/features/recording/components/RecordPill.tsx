@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import Pill from '@app/components/Pill';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 import type { DraftEditor } from '../hooks/useDraftEditor';
 import type { RecordStage } from '../hooks/useTake';
@@ -25,7 +25,7 @@ function RecordPill({
   onSave,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { microphone } = useTools();
+  const { microphone } = useServices();
   const stopPill = { icon: 'stop', label: stopLabel, recording: true } as const;
   const pills: Record<RecordStage, ComponentProps<typeof Pill>> = {
     denied: {

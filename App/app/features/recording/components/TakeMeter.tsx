@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '@app/components/AppText';
 import Placeholder from '@app/components/Placeholder';
-import useTools from '@app/hooks/useTools';
 import { formatClock, formatDuration } from '@app/i18n/formats';
 import type { RecorderTick } from '@app/services/audio';
+import { useServices } from '@app/services/context';
 
 import type { RecordStage } from '../hooks/useTake';
 import LevelBars from './LevelBars';
@@ -18,7 +18,7 @@ const SILENCE: RecorderTick = { elapsedMs: 0, level: 0 };
 /** The elapsed time and the level. Only this is drawn again on each tick. */
 function TakeMeter({ stage, durationMs }: Props): ReactElement {
   const { t, i18n } = useTranslation();
-  const { recorder } = useTools();
+  const { recorder } = useServices();
   const [tick, setTick] = useState(SILENCE);
   const isRecording = stage === 'starting' || stage === 'recording';
 

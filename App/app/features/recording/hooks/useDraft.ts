@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Draft } from '@tapeko/data/memos/draft';
 
-import { useAppSelector } from '@app/hooks/store';
+import { useAppSelector } from '@app/redux/hooks';
 
 import { selectDraft } from '../slice';
 

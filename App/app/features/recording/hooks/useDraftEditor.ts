@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { type Draft, hasNewContent, memoIdOf } from '@tapeko/data/memos/draft';
 import type { Memo } from '@tapeko/data/memos/memo';
 
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { selectMemo } from '@app/features/memos/slice';
 import { AppError } from '@app/errors';
-import { useAppDispatch, useAppSelector } from '@app/hooks/store';
 import useAction, { type Action } from '@app/hooks/useAction';
 import useLeaveGuard from '@app/hooks/useLeaveGuard';
 import ask from '@app/i18n/ask';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { useAppDispatch } from '@app/hooks/store';
+import { useAppDispatch } from '@app/redux/hooks';
 
 import { draftShown } from '../slice';
 

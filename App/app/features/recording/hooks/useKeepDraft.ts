@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import type { Draft } from '@tapeko/data/memos/draft';
 
-import { useAppDispatch } from '@app/hooks/store';
+import { useAppDispatch } from '@app/redux/hooks';
 
 import { forgetIfUnused, storeDraft } from '../drafts';
 

@@ -2,11 +2,12 @@ import { useState } from 'react';
 
 import { hasContent } from '@tapeko/data/memos/memo';
 
+import { useAppDispatch } from '@app/redux/hooks';
+import type { AppThunk } from '@app/redux/store';
 import { getMemo } from '@app/features/memos/library';
 import { AppError } from '@app/errors';
-import { type AppThunk, useAppDispatch } from '@app/hooks/store';
 import useSteadyPress from '@app/hooks/useSteadyPress';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 import { beginDraft } from '../drafts';
 import labelOnTouch from '../labelOnTouch';
@@ -45,7 +46,7 @@ function stopAndAskForTag(draftId: string): AppThunk {
 
 export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
   const dispatch = useAppDispatch();
-  const { i18n, nfc, speaker } = useTools();
+  const { i18n, nfc, speaker } = useServices();
   const [draftId, setDraftId] = useState(firstDraftId);
   const [savedCount, setSavedCount] = useState(0);
   const [skipNotice, setSkipNotice] = useState<string | null>(null);
@@ -60,7 +61,9 @@ export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
     nfc.cancel();
     setDraftId(dispatch(beginDraftAfter(draftId)));
     setSavedCount(savedCount + 1);
-    speaker.confirm(i18n.t('several.savedNext', { number: savedCount + 1 }));
+    speaker.announceSuccess(
+      i18n.t('several.savedNext', { number: savedCount + 1 }),
+    );
   }
 
   async function record(): Promise<void> {

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import useAnnouncement from '@app/hooks/useAnnouncement';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 type MicrophoneAccess = { isDenied: boolean; request(): Promise<boolean> };
 
@@ -11,7 +11,7 @@ export default function useMicrophoneAccess(
   isNeeded: boolean,
 ): MicrophoneAccess {
   const { t } = useTranslation();
-  const { lifecycle, microphone } = useTools();
+  const { lifecycle, microphone } = useServices();
   const [isAllowed, setIsAllowed] = useState(true);
   const isDenied = isNeeded && !isAllowed;
 

@@ -1,9 +1,10 @@
 import { hasChanges, memoIdOf } from '@tapeko/data/memos/draft';
 
+import { useAppDispatch } from '@app/redux/hooks';
+import type { AppThunk } from '@app/redux/store';
 import { memoName } from '@app/features/memos/describeMemo';
 import { getMemo } from '@app/features/memos/library';
 import { silenceOldCopies } from '@app/features/sharing/sendNearby';
-import { type AppThunk, useAppDispatch } from '@app/hooks/store';
 import useSteadyPress from '@app/hooks/useSteadyPress';
 
 import { saveDraft, saveToBlankTag } from '../saveDraft';
@@ -19,10 +20,10 @@ type RecordMemo = {
 };
 
 function showSavedMemo(memoId: string): AppThunk {
-  return async (dispatch, getState, { i18n, screens, speaker }) => {
+  return async (dispatch, getState, { i18n, router, speaker }) => {
     const name = memoName(getMemo(getState(), memoId), i18n);
-    screens.showScanResult('MemoDetail', { memoId });
-    speaker.confirm(i18n.t('record.saved', { name }));
+    router.showScanResult('MemoDetail', { memoId });
+    speaker.announceSuccess(i18n.t('record.saved', { name }));
     await dispatch(silenceOldCopies(memoId));
   };
 }

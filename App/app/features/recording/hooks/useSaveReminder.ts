@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 /** A tag touched before Save is ignored, and silence would pass for success. */
 export default function useSaveReminder(isReadyToSave: boolean): void {
-  const { i18n, nfc, speaker } = useTools();
+  const { i18n, nfc, speaker } = useServices();
 
   useEffect(() => {
     if (!isReadyToSave) return;

@@ -3,9 +3,9 @@ import { useCallback, useEffect } from 'react';
 import { MAX_RECORDING_MS } from '@tapeko/data/limits';
 import type { Draft } from '@tapeko/data/memos/draft';
 
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { AppError } from '@app/errors';
-import { useAppDispatch, useAppSelector } from '@app/hooks/store';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 import { combineUnsubscribes } from '@app/services/subscription';
 
 import { selectMicrophone } from '../slice';
@@ -31,7 +31,7 @@ export default function useTake(
   fail: (error: unknown) => void,
 ): Take {
   const dispatch = useAppDispatch();
-  const { lifecycle, recorder } = useTools();
+  const { lifecycle, recorder } = useServices();
   const microphone = useAppSelector(state => selectMicrophone(state, id));
   const isUnderWay = microphone !== 'closed';
   const isEmpty = audioPath === null && text === null;

@@ -5,8 +5,8 @@ import NameFields from '@app/features/memos/components/NameFields';
 import AppText from '@app/components/AppText';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
-import useTools from '@app/hooks/useTools';
 import type { ScreenProps } from '@app/routes';
+import { useServices } from '@app/services/context';
 
 import RecordPill from '../components/RecordPill';
 import TakeControls from '../components/TakeControls';
@@ -18,7 +18,7 @@ function LabelSeveralScreen({
   route,
 }: ScreenProps<'LabelSeveral'>): ReactElement {
   const { t } = useTranslation();
-  const { nfc } = useTools();
+  const { nfc } = useServices();
   const { editor, savedCount, skipNotice, record, stopAndSave, save } =
     useLabelSeveral(route.params.draftId);
   const { action, draft, edit } = editor;

@@ -5,13 +5,13 @@ import Notice from '@app/components/Notice';
 import Pill from '@app/components/Pill';
 import useAction from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 type Props = { availability: 'off' | 'absent' };
 
 function NfcExplanation({ availability }: Props): ReactElement {
   const { t } = useTranslation();
-  const { nfc } = useTools();
+  const { nfc } = useServices();
   const action = useAction();
   const explanation = t(`errors.${availability}`);
   useAnnouncement(explanation);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useAppSelector } from '@app/redux/hooks';
 import { selectNfcAvailability } from '@app/features/tags/slice';
-import { useAppSelector } from '@app/hooks/store';
 
 import NfcExplanation from './NfcExplanation';
 import ScanPill from './ScanPill';

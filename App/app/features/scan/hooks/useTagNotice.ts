@@ -2,6 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { hasContent } from '@tapeko/data/memos/memo';
 
+import { useAppSelector } from '@app/redux/hooks';
+import type { AppThunk } from '@app/redux/store';
 import { undeleteMemo } from '@app/features/memos/deleteMemo';
 import { selectMemo } from '@app/features/memos/slice';
 import {
@@ -10,7 +12,6 @@ import {
   replaceContent,
 } from '@app/features/recording/openRecord';
 import describeHeld from '@app/features/tags/describeHeld';
-import { type AppThunk, useAppSelector } from '@app/hooks/store';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 import type { Routes } from '@app/routes';
 
@@ -23,9 +24,9 @@ type TagNoticeView = {
 };
 
 function bringBackAndOpen(memoId: string): AppThunk {
-  return async (dispatch, _getState, { screens }) => {
+  return async (dispatch, _getState, { router }) => {
     await dispatch(undeleteMemo(memoId));
-    screens.showScanResult('MemoDetail', { memoId });
+    router.showScanResult('MemoDetail', { memoId });
   };
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import SwitchRow from '@app/components/SwitchRow';
-import { useAppDispatch, useAppSelector } from '@app/hooks/store';
 import type { IconName } from '@app/theme/icons';
 
 import { selectSettings, settingsChanged } from '../slice';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { UI_LANGUAGES } from '@tapeko/data/languages';
 
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import Card from '@app/components/Card';
 import ChoiceRow from '@app/components/ChoiceRow';
 import Page from '@app/components/Page';
-import { useAppDispatch, useAppSelector } from '@app/hooks/store';
 import { languageName } from '@app/i18n/languageNames';
 
 import { selectSettings, settingsChanged } from '../slice';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import Card from '@app/components/Card';
 import ChoiceRow from '@app/components/ChoiceRow';
 import Page from '@app/components/Page';
-import { useAppDispatch, useAppSelector } from '@app/hooks/store';
 import useSound from '@app/hooks/useSound';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 import { selectSettings, settingsChanged } from '../slice';
 import { nameOfRate, SPEECH_RATES } from '../speechRates';
@@ -16,7 +16,7 @@ const SOUND_ID = 'speechSample';
 function SpeechRateScreen(): ReactElement {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const { speechRate } = useAppSelector(selectSettings);
   useSound(SOUND_ID);
 

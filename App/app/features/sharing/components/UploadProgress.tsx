@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import ProgressTrack from '@app/components/ProgressTrack';
-import { useAppSelector } from '@app/hooks/store';
 
 import { selectUploadFraction } from '../slice';
 

@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 
+import { useAppSelector } from '@app/redux/hooks';
 import { selectMemos } from '@app/features/memos/slice';
-import { useAppSelector } from '@app/hooks/store';
 
 type ChooseMemos = {
   /** The user's own memos, with the suggested ones first. */

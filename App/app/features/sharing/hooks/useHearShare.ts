@@ -2,11 +2,11 @@ import { useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { selectSettings } from '@app/features/settings/slice';
 import { countUsage } from '@app/features/usage/slice';
 import { AppError } from '@app/errors';
-import { useAppDispatch, useAppSelector } from '@app/hooks/store';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 import { isShareGone } from '../shareJobs';
 
@@ -23,7 +23,7 @@ export default function useHearShare(
 ): HearShare {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { api, i18n, speaker } = useTools();
+  const { api, i18n, speaker } = useServices();
   const wantsSound = useRef(useAppSelector(selectSettings).autoPlay);
 
   async function fetchAndPlay(): Promise<string> {

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 /** What the server has yet to confirm for this memo. Null when all is settled. */
 export default function useShareStatus(memo: Memo): string | null {
   const { t } = useTranslation();
-  const { network } = useTools();
+  const { network } = useServices();
   const isOnline = useSyncExternalStore(
     network.onOnlineChange,
     network.isOnline,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import { renewTag } from '@app/features/memos/changeTag';
 import { memoName } from '@app/features/memos/describeMemo';
 import { getMemo } from '@app/features/memos/library';
@@ -8,10 +9,9 @@ import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
-import { useAppSelector } from '@app/hooks/store';
 import useAction from '@app/hooks/useAction';
-import useTools from '@app/hooks/useTools';
 import type { ScreenProps } from '@app/routes';
+import { useServices } from '@app/services/context';
 
 import SharingNotices from '../components/SharingNotices';
 import useWriteLinkAfterUpload from '../hooks/useWriteLinkAfterUpload';
@@ -23,7 +23,7 @@ function ShareScreen({
   route,
 }: ScreenProps<'Share'>): ReactElement {
   const { t, i18n } = useTranslation();
-  const { shareSheet } = useTools();
+  const { shareSheet } = useServices();
   const { run, error } = useAction();
   const memo = useAppSelector(state => getMemo(state, route.params.memoId));
   const { id, audioPath, locked, shareState, shareUrl, tagShareId } = memo;

@@ -8,17 +8,17 @@ import Emblem from '@app/components/Emblem';
 import OutlineButton from '@app/components/OutlineButton';
 import usePageFocus from '@app/components/Page/usePageFocus';
 import useSteadyPress from '@app/hooks/useSteadyPress';
-import useTools from '@app/hooks/useTools';
 import { MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 import type { ScreenProps } from '@app/routes';
+import { useServices } from '@app/services/context';
 
 function ScanSheetScreen({
   navigation,
   route,
 }: ScreenProps<'ScanSheet'>): ReactElement {
   const { t } = useTranslation();
-  const { nfc, speaker } = useTools();
+  const { nfc, speaker } = useServices();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { titleRef } = usePageFocus(t('scanSheet.title'));

@@ -4,14 +4,14 @@ import { useQuery } from '@tanstack/react-query';
 
 import Notice from '@app/components/Notice';
 import useAnnouncement from '@app/hooks/useAnnouncement';
-import useTools from '@app/hooks/useTools';
 import { languageName } from '@app/i18n/languageNames';
+import { useServices } from '@app/services/context';
 
 type Props = { lang: string };
 
 function NoVoiceNotice({ lang }: Props): ReactElement {
   const { t } = useTranslation();
-  const { speech } = useTools();
+  const { speech } = useServices();
   const hasVoice = useQuery({
     queryKey: ['voice', lang],
     queryFn: () => speech.hasVoice(lang),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import OutlineButton from '@app/components/OutlineButton';
 import Pill from '@app/components/Pill';
 import SideBySide from '@app/components/SideBySide';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 import useReadAloud from '../hooks/useReadAloud';
 import type { Reading } from '../speakText';
@@ -13,7 +13,7 @@ type Props = { soundId: string; reading: Reading };
 
 function ReadingControls({ soundId, reading }: Props): ReactElement {
   const { t } = useTranslation();
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const { hasParagraphs, replay, skip } = useReadAloud(soundId, reading);
 
   return (

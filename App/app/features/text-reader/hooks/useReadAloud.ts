@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 
 import { paragraphsOf } from '@tapeko/data/paragraphs';
 
-import { useAppDispatch } from '@app/hooks/store';
+import { useAppDispatch } from '@app/redux/hooks';
 import useSound from '@app/hooks/useSound';
 
 import speakText, { type Reading } from '../speakText';

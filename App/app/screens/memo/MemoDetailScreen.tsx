@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import AudioPlayer from '@app/features/memos/components/AudioPlayer';
 import { deleteMemo } from '@app/features/memos/deleteMemo';
 import { memoName } from '@app/features/memos/describeMemo';
@@ -14,19 +15,18 @@ import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
 import ReadingCard from '@app/components/ReadingCard';
 import Row from '@app/components/Row';
-import { useAppSelector } from '@app/hooks/store';
 import useAction from '@app/hooks/useAction';
 import useSound from '@app/hooks/useSound';
-import useTools from '@app/hooks/useTools';
 import type { ScreenProps } from '@app/routes';
+import { useServices } from '@app/services/context';
 
-import MemoActions from '../components/MemoActions';
-import MemoFacts from '../components/MemoFacts';
-import useCloseWhenDeleted from '../hooks/useCloseWhenDeleted';
+import MemoActions from './MemoActions';
+import MemoFacts from './MemoFacts';
+import useCloseWhenDeleted from './useCloseWhenDeleted';
 
 function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
   const { t, i18n } = useTranslation();
-  const { speaker } = useTools();
+  const { speaker } = useServices();
   const { run, fail, error } = useAction();
   const memo = useAppSelector(state => getMemo(state, route.params.memoId));
   const warning = useDateWarning(memo);

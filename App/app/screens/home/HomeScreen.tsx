@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import MemoListPage from '@app/features/memos/components/MemoListPage';
 import { selectLibraryStatus, selectMemos } from '@app/features/memos/slice';
 import usePlanStatus from '@app/features/plans/hooks/usePlanStatus';
@@ -10,16 +11,15 @@ import { selectNfcAvailability } from '@app/features/tags/slice';
 import AppText from '@app/components/AppText';
 import OutlineButton from '@app/components/OutlineButton';
 import SideBySide from '@app/components/SideBySide';
-import { useAppSelector } from '@app/hooks/store';
 import useAction from '@app/hooks/useAction';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
-import LibrarySummary from '../components/LibrarySummary';
-import Reminders from '../components/Reminders';
+import LibrarySummary from './LibrarySummary';
+import Reminders from './Reminders';
 
 function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { screens } = useTools();
+  const { router } = useServices();
   const action = useAction();
   const memos = useAppSelector(selectMemos);
   const canScan = useAppSelector(selectNfcAvailability) === 'on';
@@ -45,7 +45,7 @@ function HomeScreen(): ReactElement {
           <OutlineButton
             icon="find"
             label={t('find.title')}
-            onPress={() => screens.open('Find')}
+            onPress={() => router.open('Find')}
           />
         )}
       </SideBySide>

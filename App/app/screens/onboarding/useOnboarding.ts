@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
+import { useAppDispatch } from '@app/redux/hooks';
 import { settingsChanged } from '@app/features/settings/slice';
-import { useAppDispatch } from '@app/hooks/store';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
 export const STEPS = ['scan', 'record', 'places'] as const;
 
@@ -10,7 +10,7 @@ type Step = (typeof STEPS)[number];
 
 export default function useOnboarding(): { step: Step; goOn(): Promise<void> } {
   const dispatch = useAppDispatch();
-  const { microphone } = useTools();
+  const { microphone } = useServices();
   const [step, setStep] = useState<Step>('scan');
 
   async function goOn(): Promise<void> {

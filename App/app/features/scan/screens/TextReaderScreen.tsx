@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { recordOverTag } from '@app/features/recording/openRecord';
 import describeHeld from '@app/features/tags/describeHeld';
+import ReadingPage from '@app/features/text-reader/components/ReadingPage';
 import Notice from '@app/components/Notice';
 import OutlineButton from '@app/components/OutlineButton';
 import useAction from '@app/hooks/useAction';
 import type { ScreenProps } from '@app/routes';
-
-import ReadingPage from '../components/ReadingPage';
 
 function TextReaderScreen({ route }: ScreenProps<'TextReader'>): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
+import type { AppThunk } from '@app/redux/store';
 import { moveToNewTag } from '@app/features/memos/changeTag';
 import { getMemo } from '@app/features/memos/library';
 import { offerToSendAgain } from '@app/features/sharing/sendNearby';
-import type { AppThunk } from '@app/hooks/store';
 
 /** Phones that were sent the memo learn of its new tag only from a new file. */
 export default function moveMemo(id: string): AppThunk {

@@ -6,9 +6,9 @@ import {
 } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
 
-import type { Destination, RouteName, Routes, Screens } from '@app/routes';
+import type { Destination, RouteName, Router, Routes } from '@app/routes';
 
-export type StackScreens = Screens & {
+export type StackRouter = Router & {
   containerRef: NavigationContainerRefWithCurrent<Routes>;
   onReady(): void;
 };
@@ -25,7 +25,7 @@ const PASSING_SCREENS: string[] = [
   'PlacePlayer',
 ] satisfies RouteName[];
 
-export default function createScreens(): StackScreens {
+export default function createRouter(): StackRouter {
   const containerRef = createNavigationContainerRef<Routes>();
   const waitingMoves: (() => void)[] = [];
 

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppDispatch } from '@app/redux/hooks';
 import AppText from '@app/components/AppText';
 import OutlineButton from '@app/components/OutlineButton';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
-import { useAppDispatch } from '@app/hooks/store';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
-import useOnboarding, { STEPS } from '../hooks/useOnboarding';
-import restoreInstead from '../restoreInstead';
+import restoreInstead from './restoreInstead';
+import useOnboarding, { STEPS } from './useOnboarding';
 
 const EMBLEMS = {
   scan: 'phone',
@@ -20,7 +20,7 @@ const EMBLEMS = {
 function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { nfc } = useTools();
+  const { nfc } = useServices();
   const { step, goOn } = useOnboarding();
 
   const footer = (

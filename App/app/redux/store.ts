@@ -1,4 +1,12 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
 import { settingsSchema } from '@tapeko/data/settings';
@@ -12,16 +20,37 @@ import { settingsSlice } from '@app/features/settings/slice';
 import { sharingSlice } from '@app/features/sharing/slice';
 import { tagsSlice } from '@app/features/tags/slice';
 import { usageSlice } from '@app/features/usage/slice';
-import type { AppStore } from '@app/hooks/store';
-import type { Tools } from '@app/hooks/useTools';
+import type { Services } from '@app/services';
 
 import persisted from './persistence';
 
-export default function createStore(tools: Tools): {
+export const rootReducer = combineSlices(
+  backupSlice,
+  memosSlice,
+  placesSlice,
+  plansSlice,
+  recordingSlice,
+  settingsSlice,
+  sharingSlice,
+  tagsSlice,
+  usageSlice,
+);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
+export type AppThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
+
+export default function createStore(services: Services): {
   store: AppStore;
   rehydrated: Promise<void>;
 } {
-  const { cache, i18n, speaker, storage } = tools;
+  const { cache, i18n, speaker, storage } = services;
   const reducer = combineReducers({
     settings: persisted(settingsSlice.reducer, {
       key: 'settings',
@@ -52,7 +81,7 @@ export default function createStore(tools: Tools): {
     devTools: false,
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: tools },
+        thunk: { extraArgument: services },
         // Both walk the whole library on every action.
         immutableCheck: false,
         serializableCheck: false,

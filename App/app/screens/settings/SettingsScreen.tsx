@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import useLastBackup from '@app/features/backup/hooks/useLastBackup';
 import usePlanStatus from '@app/features/plans/hooks/usePlanStatus';
 import managePlan from '@app/features/plans/managePlan';
+import SettingSwitch from '@app/features/settings/components/SettingSwitch';
+import { selectSettings } from '@app/features/settings/slice';
+import { nameOfRate } from '@app/features/settings/speechRates';
 import Card from '@app/components/Card';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
-import { useAppSelector } from '@app/hooks/store';
 import useAction from '@app/hooks/useAction';
-import useTools from '@app/hooks/useTools';
 import { languageName } from '@app/i18n/languageNames';
-
-import SettingSwitch from '../components/SettingSwitch';
-import { selectSettings } from '../slice';
-import { nameOfRate } from '../speechRates';
+import { useServices } from '@app/services/context';
 
 function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { build, screens } = useTools();
+  const { build, router } = useServices();
   const action = useAction();
   const { uiLang, speechRate } = useAppSelector(selectSettings);
   const lastBackup = useLastBackup();
@@ -34,14 +33,14 @@ function SettingsScreen(): ReactElement {
           detail={
             uiLang === 'system' ? t('settings.system') : languageName(uiLang)
           }
-          onPress={() => screens.open('Language')}
+          onPress={() => router.open('Language')}
         />
         <Row
           opens
           icon="speed"
           label={t('settings.speechRate')}
           detail={t(`settings.rates.${nameOfRate(speechRate)}`)}
-          onPress={() => screens.open('SpeechRate')}
+          onPress={() => router.open('SpeechRate')}
         />
         <SettingSwitch
           setting="autoPlay"
@@ -55,19 +54,19 @@ function SettingsScreen(): ReactElement {
           icon="backup"
           label={t('backup.title')}
           detail={lastBackup}
-          onPress={() => screens.open('Backup')}
+          onPress={() => router.open('Backup')}
         />
         <Row
           opens
           icon="restore"
           label={t('restore.title')}
-          onPress={() => screens.open('Restore')}
+          onPress={() => router.open('Restore')}
         />
         <Row
           opens
           icon="delete"
           label={t('deleted.title')}
-          onPress={() => screens.open('RecentlyDeleted')}
+          onPress={() => router.open('RecentlyDeleted')}
         />
       </Card>
       <Card heading={t('settings.privacyHeading')}>
@@ -92,7 +91,7 @@ function SettingsScreen(): ReactElement {
           opens
           icon="features"
           label={t('features.title')}
-          onPress={() => screens.open('Features')}
+          onPress={() => router.open('Features')}
         />
         <Row
           opens

@@ -8,17 +8,17 @@ import { replaceContent } from '@app/features/recording/openRecord';
 import Card from '@app/components/Card';
 import Row from '@app/components/Row';
 import type { Action } from '@app/hooks/useAction';
-import useTools from '@app/hooks/useTools';
+import { useServices } from '@app/services/context';
 
-import moveMemo from '../moveMemo';
-import undoReplace from '../undoReplace';
+import moveMemo from './moveMemo';
+import undoReplace from './undoReplace';
 
 type Props = { memo: Memo; run: Action['run'] };
 
 /** What an owner can do to a memo, short of deleting it. */
 function MemoActions({ memo, run }: Props): ReactElement {
   const { t } = useTranslation();
-  const { screens } = useTools();
+  const { router } = useServices();
   const memoId = memo.id;
 
   return (
@@ -40,19 +40,19 @@ function MemoActions({ memo, run }: Props): ReactElement {
         opens
         icon="edit"
         label={t('memo.editTitle')}
-        onPress={() => screens.open('EditMemo', { memoId })}
+        onPress={() => router.open('EditMemo', { memoId })}
       />
       <Row
         opens
         icon="useBy"
         label={t('useBy.title')}
-        onPress={() => screens.open('UseBy', { memoId })}
+        onPress={() => router.open('UseBy', { memoId })}
       />
       <Row
         opens
         icon="share"
         label={t('share.title')}
-        onPress={() => screens.open('Share', { memoId })}
+        onPress={() => router.open('Share', { memoId })}
       />
       <Row
         opens

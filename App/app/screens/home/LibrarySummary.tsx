@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAppSelector } from '@app/redux/hooks';
 import { selectLibraryStatus } from '@app/features/memos/slice';
 import loadLibrary from '@app/features/recording/loadLibrary';
 import Heading from '@app/components/Heading';
 import Notice from '@app/components/Notice';
 import OutlineButton from '@app/components/OutlineButton';
 import Placeholder from '@app/components/Placeholder';
-import { useAppSelector } from '@app/hooks/store';
 import useAction from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 

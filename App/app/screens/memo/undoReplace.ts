@@ -1,8 +1,8 @@
 import { withContent } from '@tapeko/data/memos/changes';
 
+import type { AppThunk } from '@app/redux/store';
 import { changeMemo } from '@app/features/memos/library';
 import { silenceOldCopies } from '@app/features/sharing/sendNearby';
-import type { AppThunk } from '@app/hooks/store';
 import ask from '@app/i18n/ask';
 
 /** Swaps the memo's content with what it replaced, so Undo can be undone too. */
@@ -14,7 +14,7 @@ export default function undoReplace(id: string): AppThunk {
         memo.previous ? withContent(memo, memo.previous, now) : memo,
       ),
     );
-    speaker.confirm(i18n.t('memo.replaceUndone'));
+    speaker.announceSuccess(i18n.t('memo.replaceUndone'));
     await dispatch(silenceOldCopies(id));
   };
 }

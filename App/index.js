@@ -5,6 +5,7 @@ import { AppRegistry } from 'react-native';
 import App from '@app/App';
 import createOrderEntitlements from '@app/features/plans/orderEntitlements';
 import createPhoneServices from '@app/modules/createPhoneServices';
+import logger from '@app/modules/system/logger';
 
 import { name } from './app.json';
 import { appDomain, sentryDsn, serverUrl } from './build-settings.json';
@@ -15,6 +16,7 @@ const phone = createPhoneServices({
   serverUrl,
   version,
   sentryDsn,
+  logger,
 });
 const services = { ...phone, entitlements: createOrderEntitlements(phone) };
 

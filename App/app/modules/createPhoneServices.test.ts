@@ -48,6 +48,7 @@ const SETTINGS = {
   serverUrl: 'https://api.tapeko.example',
   version: '1.2.3',
   sentryDsn: '',
+  logger: () => ({ warn() {}, error() {} }),
 };
 let app, chip, engine;
 

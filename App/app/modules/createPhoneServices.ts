@@ -24,13 +24,16 @@ import haptics from './system/haptics';
 import keepAwake from './system/keepAwake';
 import lifecycle from './system/lifecycle';
 import locale from './system/locale';
-import logger from './system/logger';
 
-/** An empty `sentryDsn` turns crash reports off. */
-type PhoneSettings = BuildSettings & { sentryDsn: string };
+type PhoneSettings = BuildSettings & {
+  /** An empty string turns crash reports off. */
+  sentryDsn: string;
+  logger: DeviceServices['logger'];
+};
 
 export default function createPhoneServices({
   sentryDsn,
+  logger,
   ...build
 }: PhoneSettings): Omit<DeviceServices, 'entitlements'> {
   // The names are those of database files on users' phones.

@@ -1,8 +1,10 @@
 // Debug builds start here: the phone's real adapters, the dev server and a fake plan.
 import '@app/modules/polyfills';
 
+import { StrictMode } from 'react';
 import { AppRegistry, NativeModules } from 'react-native';
 
+import consoleLogger from '@dev/consoleLogger';
 import { createFakeEntitlements } from '@dev/standIns/entitlements';
 import App from '@app/App';
 import createPhoneServices from '@app/modules/createPhoneServices';
@@ -17,13 +19,18 @@ const phone = createPhoneServices({
   serverUrl: devServerUrl(NativeModules.SourceCode.getConstants().scriptURL),
   version,
   sentryDsn: '',
+  logger: consoleLogger,
 });
 const services = { ...phone, entitlements: createFakeEntitlements() };
 
 addPlanMenuItems(services.entitlements);
 
 function Root() {
-  return <App services={services} />;
+  return (
+    <StrictMode>
+      <App services={services} />
+    </StrictMode>
+  );
 }
 
 AppRegistry.registerComponent(name, () => Root);

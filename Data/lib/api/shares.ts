@@ -14,6 +14,12 @@ export const shareKeySchema = z.uuid();
 /** The `title` part beside `audio` in an upload. It may be empty. */
 export const shareTitleSchema = textSchema.max(MAX_TITLE_LENGTH);
 
+/** The text parts of an upload. A part that is left out keeps its value. */
+export const shareFieldsSchema = z.object({
+  title: shareTitleSchema.optional(),
+});
+export type ShareFields = z.infer<typeof shareFieldsSchema>;
+
 /** The answer to `POST /shares` and `PUT /shares/{shareId}`. */
 export const shareLinkSchema = z.object({ shareId: idSchema, url: z.string() });
 export type ShareLink = z.infer<typeof shareLinkSchema>;

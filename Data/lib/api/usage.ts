@@ -14,6 +14,7 @@ export const usageEventSchema = z.enum([
   'place_heard',
   'share_created',
   'share_played',
+  // Only earlier releases of the app report this one.
   'nearby_sent',
   'backup_made',
   'backup_restored',

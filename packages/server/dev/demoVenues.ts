@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import type { Logger } from 'pino';
+
 import { openDatabase } from '../lib/database/connection';
 import { migrateDatabase } from '../lib/database/migrate';
 import { importSheet } from '../lib/spreadsheets/import';
@@ -10,9 +12,12 @@ const VENUES = [
   { venueId: 'quay-kitchen', venueName: 'Quay Kitchen' },
 ];
 
-export async function seedDemoVenues(databaseUrl: string): Promise<void> {
+export async function seedDemoVenues(
+  databaseUrl: string,
+  log: Logger,
+): Promise<void> {
   await migrateDatabase(databaseUrl);
-  const database = openDatabase(databaseUrl, 1);
+  const database = openDatabase(databaseUrl, log, 1);
   for (const venue of VENUES) {
     const path = new URL(`venues/${venue.venueId}.csv`, import.meta.url);
     const sheet = await readSheet(await readFile(path));

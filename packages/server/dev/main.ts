@@ -21,15 +21,15 @@ await runUntilStopped(async () => {
   const settings = readSettings({
     ...DEV_SETTINGS,
     LOG_LEVEL: 'error',
-    // Anyone knows the admin token, so the network gets in only when asked.
+    // The dev admin token is public, so listen on loopback unless PUBLIC_URL says otherwise.
     HOST: LOCAL_ORIGIN.test(publicUrl) ? '127.0.0.1' : undefined,
     ...process.env,
     PUBLIC_URL: publicUrl,
     DATABASE_URL: await ensureDatabase(DEV_DATABASE || 'tapeko_dev'),
   });
 
-  await seedDemoVenues(settings.DATABASE_URL);
   const log = createLog(settings.LOG_LEVEL);
+  await seedDemoVenues(settings.DATABASE_URL, log);
   const server = await startServer(settings, log, [allowPreview]);
   console.log(`Server: ${settings.PUBLIC_URL}`);
   console.log(`A place's page: ${settings.PUBLIC_URL}/p/harbour-lens`);

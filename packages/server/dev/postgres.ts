@@ -60,7 +60,7 @@ export type ScratchDatabase = {
   drop: () => Promise<void>;
 };
 
-/** An empty database for one test file, drill or benchmark. */
+/** An empty database for one test file, stress test or benchmark. */
 export async function createScratchDatabase(): Promise<ScratchDatabase> {
   const name = `tapeko_scratch_${randomUUID().slice(0, 8)}`;
   return {

@@ -1,6 +1,6 @@
 export const DEV_ADMIN_TOKEN = 'tapeko-dev-admin-token-not-a-secret';
 
-const NEVER_MET = '1000000000';
+const UNLIMITED = '1000000000';
 
 export const DEV_SETTINGS = {
   ADMIN_TOKEN: DEV_ADMIN_TOKEN,
@@ -9,16 +9,16 @@ export const DEV_SETTINGS = {
   CURRENCY: 'EUR',
   PAYMENT_INSTRUCTIONS:
     'This is a development server, so there is nothing to pay.\nMark the order paid with POST /admin/orders/{reference}/paid.',
-  DEVICES_PER_HOUR: NEVER_MET,
-  UPLOADS_PER_HOUR: NEVER_MET,
-  ORDERS_PER_HOUR: NEVER_MET,
-  EVENTS_PER_HOUR: NEVER_MET,
+  DEVICES_PER_HOUR: UNLIMITED,
+  UPLOADS_PER_HOUR: UNLIMITED,
+  ORDERS_PER_HOUR: UNLIMITED,
+  EVENTS_PER_HOUR: UNLIMITED,
 };
 
-/** For tests, the fault drill and benchmarks. */
+/** For tests, the stress test and benchmarks. */
 export const TEST_SETTINGS = {
   ...DEV_SETTINGS,
-  // Not where the server listens, so a link built from `Host` would show.
+  // This differs from the listening address, so tests catch a link built from the Host header.
   PUBLIC_URL: 'https://tapeko.example',
   HOST: '127.0.0.1',
   PORT: '0',

@@ -5,9 +5,9 @@ import type { Logger } from 'pino';
 import type { Context } from './context';
 import { deviceRoutes } from './devices/routes';
 import { requireAdmin } from './http/access';
-import { answerErrors } from './http/errorAnswers';
+import { errorHandler } from './http/errorHandler';
 import { commonHeaders } from './http/headers';
-import { HttpError } from './http/problems';
+import { HttpError } from './http/httpError';
 import { linkRoutes } from './links/routes';
 import { logRequests } from './log';
 import { describeApi } from './openapi/document';
@@ -65,6 +65,6 @@ export function createApp(
   app.use(() => {
     throw new HttpError(404, 'There is no such route.', { notice: 'noPage' });
   });
-  app.use(answerErrors(log, sendPage));
+  app.use(errorHandler(log, sendPage));
   return app;
 }

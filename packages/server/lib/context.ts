@@ -7,8 +7,10 @@ import type { Settings } from './settings';
 export type Context = {
   settings: Settings;
   database: Database;
-  /** Its own connections, so that listeners never hold up anything else. */
+  /** A separate pool for reading audio, so that downloads never block other queries. */
   audioDatabase: Database;
   placeCache: PlaceCache;
   sendPage: PageSender;
+  /** A private temporary folder for uploads that are not stored yet. */
+  uploadFolder: string;
 };

@@ -12,8 +12,8 @@ export function preferredLanguage<Tag extends string>(
     .find(match => match !== undefined);
 }
 
-/** A language link's choice first, then the browser's list. */
-export function readerLanguages(request: Request): string[] {
+/** Returns `?lang=`, followed by the languages of the Accept-Language header. */
+export function requestedLanguages(request: Request): string[] {
   const { lang } = request.query;
   const chosen = typeof lang === 'string' ? [lang] : [];
   return [...chosen, ...request.acceptsLanguages()];

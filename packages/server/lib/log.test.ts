@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { shareForm } from '../dev/testing/client';
+import { runSql } from '../dev/postgres';
 import { PILLS } from '../dev/testing/samples';
-import { stallUpload } from '../dev/testing/slowRequests';
+import { stallUpload } from '../dev/testing/stallUpload';
 import {
   eventually,
   startInstance,
@@ -33,12 +33,7 @@ test('the path of an unknown route is not logged', async () => {
 test('an upload that breaks off is not logged as a failure', async () => {
   const { api, logLines } = await startInstance();
   const owner = await api.asNewDevice();
-  const upload = await stallUpload(
-    owner,
-    'POST',
-    '/shares',
-    shareForm({ audio: PILLS }),
-  );
+  const upload = await stallUpload(owner, { audio: PILLS });
 
   upload.abandon();
   await owner.share();
@@ -55,4 +50,34 @@ test('a failed query is logged without its values', async t => {
 
   assert.match(logLines[0], /DatabaseError/);
   assert.doesNotMatch(logLines.join(), /private-id/);
+});
+
+test('a bug in a query is a 500, logged with its SQL and its cause', async t => {
+  const { api, logLines } = await startInstance();
+  await runSql('alter table places rename to gone', testDatabase.url);
+  t.after(() => runSql('alter table gone rename to places', testDatabase.url));
+
+  const status = await api.status('/places/bell');
+
+  const { query, cause } = JSON.parse(logLines[0]);
+  assert.equal(status, 500);
+  assert.match(query, /from "places"/);
+  assert.equal(cause.code, '42P01');
+});
+
+test('a row that PostgreSQL rejects is not quoted in the log', async t => {
+  const { api, logLines } = await startInstance();
+  const owner = await api.asNewDevice();
+  await runSql(
+    "alter table shares add constraint bug check (title <> 'Insulin')",
+    testDatabase.url,
+  );
+  t.after(() =>
+    runSql('alter table shares drop constraint bug', testDatabase.url),
+  );
+
+  const response = await owner.upload({ title: 'Insulin' });
+
+  assert.equal(response.status, 500);
+  assert.doesNotMatch(logLines.join(), /Insulin/);
 });

@@ -1,20 +1,29 @@
 import type { RunningServer } from './server';
 
 /** Keeps listening for signals, since npm passes on a second copy of each. */
-function stopSignal(): Promise<void> {
+function waitForStopSignal(): Promise<void> {
   return new Promise(resolve => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
 }
 
-/** Runs a server as this process. If it cannot start, prints just the cause. */
+/** The error's message followed by those of its causes, without a stack. */
+function explain(error: unknown): string {
+  const { message, code, cause } = error as NodeJS.ErrnoException;
+  return cause ? `${message} (${explain(cause)})` : message || String(code);
+}
+
+/** Runs a server until SIGINT or SIGTERM. If it cannot start, prints why. */
 export async function runUntilStopped(
   start: () => Promise<RunningServer>,
 ): Promise<void> {
-  const server = await start().catch(error => {
-    console.error(error.cause?.message ?? error.message);
+  let server: RunningServer;
+  try {
+    server = await start();
+  } catch (error) {
+    console.error(explain(error));
     process.exit(1);
-  });
-  await stopSignal();
+  }
+  await waitForStopSignal();
   await server.stop();
 }

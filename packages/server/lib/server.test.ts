@@ -2,10 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { createScratchDatabase } from '../dev/postgres';
-import { shareForm } from '../dev/testing/client';
 import { PILLS } from '../dev/testing/samples';
 import { spawnServer } from '../dev/testing/serverProcess';
-import { stallUpload } from '../dev/testing/slowRequests';
+import { stallUpload } from '../dev/testing/stallUpload';
 import { eventually, testDatabase } from '../dev/testing/testServer';
 import { migrateDatabase } from './database/migrate';
 
@@ -36,12 +35,7 @@ test('shutdown ends even when nobody reads the log any more', async () => {
 test('an upload under way finishes during shutdown', async () => {
   const server = await spawnServer(testDatabase.url);
   const owner = await server.api.asNewDevice();
-  const upload = await stallUpload(
-    owner,
-    'POST',
-    '/shares',
-    shareForm({ audio: PILLS }),
-  );
+  const upload = await stallUpload(owner, { audio: PILLS });
 
   const stopped = server.stop('SIGTERM');
   await eventually(() => assert.rejects(server.api.status('/healthz')));

@@ -35,13 +35,13 @@ export const importReportSchema = z.object({
 export type ImportReport = z.infer<typeof importReportSchema>;
 
 /** Rows are numbered as a spreadsheet program shows them. */
-const faultSchema = z.object({
+const cellErrorSchema = z.object({
   row: z.int(),
   column: z.string(),
   message: z.string(),
 });
-export type Fault = z.infer<typeof faultSchema>;
+export type CellError = z.infer<typeof cellErrorSchema>;
 
 export const importProblemSchema = problemSchema.extend({
-  faults: z.array(faultSchema).optional(),
+  faults: z.array(cellErrorSchema).optional(),
 });

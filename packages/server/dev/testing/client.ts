@@ -12,7 +12,7 @@ import {
 import { DEV_ADMIN_TOKEN, TEST_SETTINGS } from '../settings';
 import { PILLS, placeItem } from './samples';
 
-type Form = { audio?: Buffer; title?: string };
+export type Form = { audio?: Buffer; title?: string };
 
 export function shareForm({ audio, title }: Form): FormData {
   const form = new FormData();

@@ -11,10 +11,9 @@ export const PILLS = read('blood-pressure-pills.m4a');
 export const SOUP = read('lentil-soup.m4a');
 /** An m4a file whose codec is Apple Lossless. */
 export const LOSSLESS = read('lossless.m4a');
-export const MP3_IN_MP4 = read('mp3.m4a');
 export const MUSEUM_CSV = read('../venues/harbour-museum.csv').toString();
 
-/** A playable recording unlike any other, padded to exactly `size` bytes. */
+/** A playable recording, padded with random data to exactly `size` bytes. */
 export function recordingOfSize(size: number): Buffer {
   const padding = randomBytes(size - SOUP.length);
   padding.writeUInt32BE(padding.length);
@@ -36,6 +35,6 @@ export function placeItem(changes: Partial<PlaceItem> = {}): PlaceItem {
   };
 }
 
-export function fingerprint(audio: Buffer): string {
+export function sha256(audio: Buffer): string {
   return createHash('sha256').update(audio).digest('hex');
 }

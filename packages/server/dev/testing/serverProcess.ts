@@ -9,16 +9,16 @@ import { Client } from './client';
 
 const PRODUCTION_ENTRY = new URL('../../lib/main.ts', import.meta.url);
 
-/** What stands between `node` and the entry point in `npm start`. */
+/** The Node flags of `npm start`. */
 const NODE_FLAGS = scripts.start.split(' ').slice(1, -1);
 
 export type ServerProcess = {
   api: Client;
   pid: number;
-  /** The most memory it has held so far. Only Linux tells; elsewhere NaN. */
+  /** Peak resident memory so far, or NaN on a system other than Linux. */
   peakMemoryMb: () => number;
   closeLog: () => void;
-  /** Gives the exit code. */
+  /** Returns the exit code. */
   stop: (signal?: NodeJS.Signals) => Promise<number | null>;
 };
 

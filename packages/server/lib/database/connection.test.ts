@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { sql } from 'drizzle-orm';
+import pino from 'pino';
 
 import { PILLS } from '../../dev/testing/samples';
 import {
@@ -12,6 +13,7 @@ import {
 import { inTransaction, openDatabase } from './connection';
 
 const { api } = await startInstance();
+const silentLog = pino({ level: 'silent' });
 
 async function duringOutage(action) {
   await testDatabase.allowConnections(false);
@@ -59,7 +61,7 @@ test('a place read that failed is not remembered', async () => {
 });
 
 test('a connection lost inside a transaction is replaced', async t => {
-  const database = openDatabase(testDatabase.url, 1);
+  const database = openDatabase(testDatabase.url, silentLog, 1);
   t.after(() => database.$client.end());
 
   await assert.rejects(inTransaction(database, testDatabase.cutConnections));
@@ -68,7 +70,7 @@ test('a connection lost inside a transaction is replaced', async t => {
 });
 
 test('a connection lost before BEGIN does not stay taken', async t => {
-  const database = openDatabase(testDatabase.url, 1);
+  const database = openDatabase(testDatabase.url, silentLog, 1);
   t.after(() => database.$client.end());
   database.$client.once('acquire', client => client.end());
 

@@ -2,31 +2,37 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
+import type { Logger } from 'pino';
+
+import { logError } from '../log';
 
 /** The database, or a transaction in it. */
-export type Queries = PgDatabase<NodePgQueryResultHKT>;
-export type Database = Queries & { $client: pg.Pool };
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+export type Database = Queryable & { $client: pg.Pool };
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
-/**
- * A lost connection fails its query and leaves the pool. It also emits an
- * event, which would end the process if nothing listened.
- */
-function surviveLostConnection(): void {}
-
-export function openDatabase(url: string, maxConnections: number): Database {
+export function openDatabase(
+  url: string,
+  log: Logger,
+  maxConnections: number,
+): Database {
   const pool = new pg.Pool({
     connectionString: url,
     max: maxConnections,
     keepAlive: true,
     connectionTimeoutMillis: 10_000,
     query_timeout: 30_000,
-    // Frees the locks of an instance that vanished in a transaction.
+    // Frees the locks of an instance that crashed during a transaction.
     idle_in_transaction_session_timeout: 30_000,
   });
-  pool.on('error', surviveLostConnection);
-  pool.on('connect', client => client.on('error', surviveLostConnection));
+
+  // A lost connection emits 'error', which would end the process if unhandled.
+  function logLostConnection(error: Error): void {
+    logError(log, error, 'database connection lost');
+  }
+  pool.on('error', logLostConnection);
+  pool.on('connect', client => client.on('error', logLostConnection));
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
@@ -36,23 +42,28 @@ export function openDatabase(url: string, maxConnections: number): Database {
  */
 export async function inTransaction<Result>(
   database: Database,
-  work: (transaction: Queries) => Promise<Result>,
+  work: (transaction: Queryable) => Promise<Result>,
 ): Promise<Result> {
-  const client = await database.$client.connect().catch(error => {
-    throw new DrizzleQueryError('begin', [], error);
-  });
-  let isBroken = false;
+  let client: pg.PoolClient;
+  try {
+    client = await database.$client.connect();
+  } catch (cause) {
+    // Wrap it as Drizzle wraps a failure to connect for any other query.
+    throw new DrizzleQueryError('begin', [], cause as Error);
+  }
+
+  let discardConnection = false;
   try {
     return await drizzle(client, DRIZZLE_OPTIONS).transaction(work);
   } catch (error) {
-    isBroken = error instanceof DrizzleQueryError;
+    discardConnection = error instanceof DrizzleQueryError;
     throw error;
   } finally {
-    client.release(isBroken);
+    client.release(discardConnection);
   }
 }
 
-/** For a query that always gives a row. */
+/** Returns the row of a query that always has exactly one. */
 export function onlyRow<Row>([row]: Row[]): Row {
   if (row === undefined) throw new Error('The query gave no row');
   return row;

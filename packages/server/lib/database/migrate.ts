@@ -8,16 +8,18 @@ const migrationsFolder = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 
-/** Instances that start together take turns. The lock ends with the session. */
+/** Holds a lock until it disconnects, so that only one instance migrates at a time. */
 export async function migrateDatabase(url: string): Promise<void> {
   const client = new pg.Client({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
   });
-  await client.connect().catch(error => {
-    const cause = error.message || error.code;
-    throw new Error(`DATABASE_URL: Cannot connect to PostgreSQL (${cause})`);
-  });
+  try {
+    await client.connect();
+  } catch (cause) {
+    throw new Error('DATABASE_URL: Cannot connect to PostgreSQL', { cause });
+  }
+
   try {
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
     await migrate(drizzle(client), { migrationsFolder });

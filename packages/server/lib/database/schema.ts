@@ -41,7 +41,7 @@ export const devices = pgTable('devices', {
 });
 
 /** Numbers uploads as they begin, across all instances. */
-export const uploadTurns = pgSequence('upload_turns');
+export const uploadNumbers = pgSequence('upload_turns');
 
 export const shares = pgTable(
   'shares',
@@ -52,8 +52,13 @@ export const shares = pgTable(
       .references(() => devices.id),
     keyHash: text().unique('shares_by_key'),
     title: text().notNull().default(''),
-    titleTurn: bigint({ mode: 'number' }).notNull().default(0),
-    audioTurn: bigint({ mode: 'number' }).notNull().default(0),
+    // The numbers of the uploads that last set each part.
+    titleUploadNumber: bigint('title_turn', { mode: 'number' })
+      .notNull()
+      .default(0),
+    audioUploadNumber: bigint('audio_turn', { mode: 'number' })
+      .notNull()
+      .default(0),
     revoked: boolean().notNull().default(false),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },

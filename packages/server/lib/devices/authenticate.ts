@@ -1,14 +1,14 @@
 import { eq } from 'drizzle-orm';
 import type { Request } from 'express';
 
-import type { Queries } from '../database/connection';
+import type { Queryable } from '../database/connection';
 import { devices } from '../database/schema';
 import { bearerTokenHash } from '../http/access';
-import { HttpError } from '../http/problems';
+import { HttpError } from '../http/httpError';
 
 /** Returns the id of the device whose token the request carries. */
 export async function authenticateDevice(
-  database: Queries,
+  database: Queryable,
   request: Request,
 ): Promise<number> {
   const [device] = await database

@@ -2,11 +2,11 @@ import type { Request, RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
 
 import { hashSecret } from '../secrets';
-import { HttpError } from './problems';
+import { HttpError } from './httpError';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-/** Comparing hashes also keeps the time taken from revealing a token. */
+/** Tokens are compared by their hashes, which also prevents timing attacks. */
 export function bearerTokenHash(request: Request): string {
   const token = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
   if (!token) throw new HttpError(401, 'Send "Authorization: Bearer <token>".');

@@ -29,7 +29,7 @@ function androidAssociation({
   }));
 }
 
-/** What makes a tag open the app, and what a personal tag shows without it. */
+/** Serves the files that let links open the app, and a personal tag's web page. */
 export function linkRoutes({ settings, sendPage }: Context): Router {
   const router = Router();
 

@@ -15,19 +15,18 @@ import {
 import {
   SHARE_KEY_HEADER,
   sharedMemoSchema,
+  shareFieldsSchema,
   shareKeySchema,
   shareLinkSchema,
-  shareTitleSchema,
 } from '@tapeko/data/api/shares';
 import { usageReportSchema } from '@tapeko/data/api/usage';
 import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
 
-import { json, type Operation, PAGE } from './operation';
+import { HTML, json, type Operation } from './operation';
 
 const keyHeader = z.object({ [SHARE_KEY_HEADER]: shareKeySchema });
-const upload = z.object({
+const upload = shareFieldsSchema.extend({
   audio: z.file().max(MAX_UPLOAD_BYTES),
-  title: shareTitleSchema.optional(),
 });
 
 export const APP_OPERATIONS: Operation[] = [
@@ -36,23 +35,23 @@ export const APP_OPERATIONS: Operation[] = [
     path: '/places/{id}',
     summary: 'Read a place in the closest language',
     query: placeQuerySchema,
-    answer: json(placeSchema),
-    refusals: [404],
+    response: json(placeSchema),
+    errorStatuses: [404],
   },
   {
     method: 'get',
     path: '/venues/{venueId}/places',
     summary: 'List the active places of a venue',
     query: venuePlacesQuerySchema,
-    answer: json(venuePlacesSchema),
+    response: json(venuePlacesSchema),
   },
   {
     method: 'post',
     path: '/devices',
     summary: 'Get an anonymous device token',
     status: 201,
-    answer: json(deviceSchema),
-    refusals: [429],
+    response: json(deviceSchema),
+    errorStatuses: [429],
   },
   {
     method: 'post',
@@ -62,8 +61,8 @@ export const APP_OPERATIONS: Operation[] = [
     headers: keyHeader.partial(),
     body: { 'multipart/form-data': upload },
     status: 201,
-    answer: json(shareLinkSchema),
-    refusals: [409, 410, 413, 415, 429],
+    response: json(shareLinkSchema),
+    errorStatuses: [409, 410, 413, 415, 429],
   },
   {
     method: 'put',
@@ -72,8 +71,8 @@ export const APP_OPERATIONS: Operation[] = [
     token: 'device',
     headers: keyHeader.partial(),
     body: { 'multipart/form-data': upload.partial() },
-    answer: json(shareLinkSchema),
-    refusals: [403, 404, 409, 410, 413, 415, 429],
+    response: json(shareLinkSchema),
+    errorStatuses: [403, 404, 409, 410, 413, 415, 429],
   },
   {
     method: 'delete',
@@ -82,7 +81,7 @@ export const APP_OPERATIONS: Operation[] = [
     token: 'device',
     headers: keyHeader.partial(),
     status: 204,
-    refusals: [403, 404],
+    errorStatuses: [403, 404],
   },
   {
     method: 'delete',
@@ -91,28 +90,28 @@ export const APP_OPERATIONS: Operation[] = [
     token: 'device',
     headers: keyHeader,
     status: 204,
-    refusals: [429],
+    errorStatuses: [429],
   },
   {
     method: 'get',
     path: '/s/{shareId}',
     summary: 'Read a shared memo',
-    answer: { ...json(sharedMemoSchema), ...PAGE },
-    refusals: [404, 410],
+    response: { ...json(sharedMemoSchema), ...HTML },
+    errorStatuses: [404, 410],
   },
   {
     method: 'get',
     path: '/media/{shareId}/{recordingId}.m4a',
     summary: 'Stream a shared recording. A Range gets 206',
     headers: z.object({ Range: z.string().optional() }),
-    answer: { 'audio/mp4': z.file() },
-    refusals: [404, 410, 416],
+    response: { 'audio/mp4': z.file() },
+    errorStatuses: [404, 410, 416],
   },
   {
     method: 'get',
     path: '/plans',
     summary: 'List the plans for sale',
-    answer: json(pricesSchema),
+    response: json(pricesSchema),
   },
   {
     method: 'post',
@@ -121,15 +120,15 @@ export const APP_OPERATIONS: Operation[] = [
     token: 'device',
     body: json(newOrderSchema),
     status: 201,
-    answer: json(orderSchema),
-    refusals: [409, 429],
+    response: json(orderSchema),
+    errorStatuses: [409, 429],
   },
   {
     method: 'get',
     path: '/orders/{key}',
     summary: 'Read an order',
-    answer: { ...json(orderSchema), ...PAGE },
-    refusals: [404],
+    response: { ...json(orderSchema), ...HTML },
+    errorStatuses: [404],
   },
   {
     method: 'post',
@@ -137,38 +136,38 @@ export const APP_OPERATIONS: Operation[] = [
     summary: 'Add to the daily usage counts',
     body: json(usageReportSchema),
     status: 204,
-    refusals: [429],
+    errorStatuses: [429],
   },
   {
     method: 'get',
     path: '/p/{id}',
     summary: 'Show a place without the app',
     query: placeQuerySchema,
-    answer: PAGE,
+    response: HTML,
   },
   {
     method: 'get',
     path: '/m/{token}',
     summary: 'Explain a personal tag',
-    answer: PAGE,
+    response: HTML,
   },
   {
     method: 'get',
     path: '/.well-known/apple-app-site-association',
     summary: 'Let links open the iOS app',
-    answer: json(z.looseObject({})),
+    response: json(z.looseObject({})),
   },
   {
     method: 'get',
     path: '/.well-known/assetlinks.json',
     summary: 'Let links open the Android app',
-    answer: json(z.array(z.looseObject({}))),
+    response: json(z.array(z.looseObject({}))),
   },
   {
     method: 'get',
     path: '/healthz',
     summary: 'Check the server and its database',
-    answer: json(z.object({ status: z.literal('ok') })),
-    refusals: [503],
+    response: json(z.object({ status: z.literal('ok') })),
+    errorStatuses: [503],
   },
 ];

@@ -21,14 +21,14 @@ function describeContent(content: Content, io: 'input' | 'output'): object {
   );
 }
 
-function describeParameters(place: string, source?: z.ZodObject): object[] {
+function describeParameters(location: string, source?: z.ZodObject): object[] {
   if (!source) return [];
   const { properties = {}, required = [] } = z.toJSONSchema(source, {
     io: 'input',
   });
   return Object.entries(properties).map(([name, schema]) => ({
     name,
-    in: place,
+    in: location,
     required: required.includes(name),
     schema,
   }));
@@ -40,11 +40,10 @@ function pathParameters(path: string): z.ZodObject {
 }
 
 function describeOperation(operation: Operation): object {
-  const { token, body, answer, status = 200, refusals = [] } = operation;
-  const problems = (token ? [401, ...refusals] : refusals).map(code => [
-    code,
-    { ...PROBLEM, description: STATUS_CODES[code] },
-  ]);
+  const { token, body, response, status = 200, errorStatuses = [] } = operation;
+  const problems = (token ? [401, ...errorStatuses] : errorStatuses).map(
+    code => [code, { ...PROBLEM, description: STATUS_CODES[code] }],
+  );
   return {
     summary: operation.summary,
     security: token ? [{ [token]: [] }] : [],
@@ -60,7 +59,7 @@ function describeOperation(operation: Operation): object {
     responses: {
       [status]: {
         description: STATUS_CODES[status],
-        content: answer && describeContent(answer, 'output'),
+        content: response && describeContent(response, 'output'),
       },
       ...Object.fromEntries(problems),
       default: PROBLEM,

@@ -13,12 +13,12 @@ export type Operation = {
   body?: Content;
   /** 200 unless given. */
   status?: number;
-  answer?: Content;
-  /** The refusals that are particular to this operation. */
-  refusals?: number[];
+  response?: Content;
+  /** The error statuses that are particular to this operation. */
+  errorStatuses?: number[];
 };
 
-export const PAGE: Content = { 'text/html': z.string() };
+export const HTML: Content = { 'text/html': z.string() };
 
 export function json(schema: z.ZodType): Content {
   return { 'application/json': schema };

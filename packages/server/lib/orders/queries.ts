@@ -9,28 +9,28 @@ import type {
 import type { Price } from '@tapeko/data/api/orders';
 import type { Page } from '@tapeko/data/api/paging';
 
-import { onlyRow, type Queries } from '../database/connection';
+import { onlyRow, type Queryable } from '../database/connection';
 import { toPage } from '../database/paging';
 import { orders } from '../database/schema';
 import { hashSecret } from '../secrets';
 
-/** Without the letters and digits that are mistaken for each other. */
+/** Leaves out characters that look alike, such as O and 0. */
 const REFERENCE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY34679';
 
 function newReference(): string {
   const characters = Array.from({ length: 8 }, () =>
     REFERENCE_ALPHABET.charAt(randomInt(REFERENCE_ALPHABET.length)),
   );
-  return tidyReference(characters.join(''));
+  return normalizeReference(characters.join(''));
 }
 
-/** Gives `K7QM-3XWA`, also for the `k7qm3xwa` of a bank statement. */
-function tidyReference(text: string): string {
+/** Turns a bank statement's `k7qm3xwa` into `K7QM-3XWA`. */
+function normalizeReference(text: string): string {
   const characters = text.toUpperCase().replace(/[^A-Z\d]/g, '');
   return `${characters.slice(0, 4)}-${characters.slice(4)}`;
 }
 
-function aYearAfter(date: Date): Date {
+function addYear(date: Date): Date {
   const later = new Date(date);
   later.setUTCFullYear(date.getUTCFullYear() + 1);
   return later;
@@ -43,12 +43,12 @@ function toRecord(row: typeof orders.$inferSelect): OrderRecord {
     ...order,
     createdAt: createdAt.toISOString(),
     paidAt: paidAt?.toISOString() ?? null,
-    expiresAt: expires ? aYearAfter(paidAt).toISOString() : null,
+    expiresAt: expires ? addYear(paidAt).toISOString() : null,
   };
 }
 
 export async function findOrder(
-  database: Queries,
+  database: Queryable,
   key: string,
 ): Promise<OrderRecord | undefined> {
   const [row] = await database
@@ -60,7 +60,7 @@ export async function findOrder(
 
 /** If a request with the same key got there first, returns its order. */
 export async function createOrder(
-  database: Queries,
+  database: Queryable,
   key: string,
   price: Price,
 ): Promise<OrderRecord> {
@@ -74,7 +74,7 @@ export async function createOrder(
 }
 
 export async function listOrders(
-  database: Queries,
+  database: Queryable,
   { state, after, limit }: OrderRecordsQuery,
 ): Promise<Page<OrderRecord>> {
   const rows = await database
@@ -93,7 +93,7 @@ export async function listOrders(
 
 /** Marking a paid order paid again keeps its date, and so its expiry. */
 export async function markOrder(
-  database: Queries,
+  database: Queryable,
   reference: string,
   state: 'paid' | 'refunded',
 ): Promise<OrderRecord | undefined> {
@@ -101,7 +101,7 @@ export async function markOrder(
   const [row] = await database
     .update(orders)
     .set(state === 'paid' ? { state, paidAt } : { state })
-    .where(eq(orders.reference, tidyReference(reference)))
+    .where(eq(orders.reference, normalizeReference(reference)))
     .returning();
   return row && toRecord(row);
 }

@@ -14,10 +14,10 @@ import { type Plan, planSchema } from '@tapeko/data/entitlement';
 import type { Context } from '../context';
 import { authenticateDevice } from '../devices/authenticate';
 import { limitPerHour } from '../http/access';
-import { readJson } from '../http/body';
-import { lookupId } from '../http/params';
-import { HttpError, validate } from '../http/problems';
-import { prefersPage } from '../pages/send';
+import { jsonBody } from '../http/body';
+import { HttpError, validate } from '../http/httpError';
+import { idParam } from '../http/params';
+import { prefersHtml } from '../pages/send';
 import type { Settings } from '../settings';
 import { createOrder, findOrder, listOrders, markOrder } from './queries';
 
@@ -53,9 +53,9 @@ export function orderRoutes({ settings, database, sendPage }: Context): Router {
     response.json(prices);
   });
 
-  router.post('/orders', limit, async (request, response) => {
+  router.post('/orders', limit, jsonBody(), async (request, response) => {
     await authenticateDevice(database, request);
-    const { key, plan } = await readJson(request, newOrderSchema);
+    const { key, plan } = validate(newOrderSchema, request.body, 'body');
     const order =
       (await findOrder(database, key)) ??
       (await createOrder(database, key, priceOf(plan)));
@@ -66,12 +66,12 @@ export function orderRoutes({ settings, database, sendPage }: Context): Router {
   });
 
   router.get('/orders/:key', async (request, response) => {
-    const key = lookupId(request, 'key');
+    const key = idParam(request, 'key');
     const order = await findOrder(database, key);
     if (!order) {
       throw new HttpError(404, 'No order has this key.', { notice: 'noOrder' });
     }
-    if (prefersPage(request)) {
+    if (prefersHtml(request)) {
       const instructions = settings.PAYMENT_INSTRUCTIONS ?? '';
       sendPage(response, { template: 'order', order, instructions });
     } else {

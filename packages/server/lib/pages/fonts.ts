@@ -7,7 +7,7 @@ const { resolve } = createRequire(import.meta.url);
 
 const FACES = ['latin-400', 'latin-700', 'latin-ext-400', 'latin-ext-700'];
 
-/** Served from here, so that a visitor's browser contacts nobody else. */
+/** Fonts are self-hosted, so that a visitor's browser contacts no third party. */
 export function fontRoutes(): Router {
   const router = Router();
   for (const face of FACES) {

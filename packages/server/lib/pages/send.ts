@@ -10,7 +10,7 @@ import type { OrderRecord } from '@tapeko/data/api/admin/orders';
 import type { Place } from '@tapeko/data/api/places';
 import { UI_LANGUAGES } from '@tapeko/data/languages';
 
-import { preferredLanguage, readerLanguages } from '../languages';
+import { preferredLanguage, requestedLanguages } from '../languages';
 import type { Settings } from '../settings';
 import * as format from './format';
 import { type Notice, STRINGS } from './strings';
@@ -28,11 +28,11 @@ function readAsset(name: string): string {
   return readFileSync(join(import.meta.dirname, 'assets', name), 'utf8');
 }
 
-function policyHash(source: string): string {
+function cspHash(source: string): string {
   return `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
 }
 
-/** Written into each page, which is then whole after one request. */
+/** Styles and scripts are inlined, so that a page loads in one request. */
 const assets = {
   style: readAsset('page.css'),
   listenScript: readAsset('listen.js'),
@@ -55,13 +55,13 @@ const setPageHeaders = helmet({
       fontSrc: ["'self'"],
       mediaSrc: ["'self'"],
       imgSrc: ['data:'],
-      styleSrc: [policyHash(assets.style)],
-      scriptSrc: [assets.listenScript, assets.playScript].map(policyHash),
+      styleSrc: [cspHash(assets.style)],
+      scriptSrc: [assets.listenScript, assets.playScript].map(cspHash),
     },
   },
 });
 
-export function prefersPage(request: Request): boolean {
+export function prefersHtml(request: Request): boolean {
   return request.accepts('json', 'html') === 'html';
 }
 
@@ -72,7 +72,7 @@ export function createPageSender(settings: Settings): PageSender {
   ].filter(store => store.url);
 
   return (response, page) => {
-    const wanted = readerLanguages(response.req);
+    const wanted = requestedLanguages(response.req);
     const lang = preferredLanguage(wanted, UI_LANGUAGES) ?? 'en';
     const strings = STRINGS[lang];
     const data = { ...page, lang, strings, stores, assets, format };

@@ -56,7 +56,7 @@ test('deleting an unknown item is a 404', async () => {
   assert.equal(response.status, 404);
 });
 
-for (const [fault, changes, cause] of [
+for (const [flaw, changes, cause] of [
   ['no text in its default language', { defaultLang: 'fr' }, /body\.text: /],
   [
     'a key that is no language',
@@ -66,7 +66,7 @@ for (const [fault, changes, cause] of [
   ['a null character', { venueName: 'a\0b' }, /body\.venueName: /],
   ['another id than its address', { id: 'lens' }, /body\.id: /],
 ]) {
-  test(`an item with ${fault} is refused by field`, async () => {
+  test(`an item with ${flaw} is refused by field`, async () => {
     const item = placeItem({ id: 'bell', ...changes });
 
     const response = await admin.sendJson('PUT', '/admin/places/bell', item);

@@ -9,10 +9,11 @@ import {
 import { idSchema } from '@tapeko/data/api/fields';
 import { linkUrl } from '@tapeko/data/links';
 
+import { MB } from '../bytes';
 import type { Context } from '../context';
-import { MB, readJson } from '../http/body';
-import { lookupId } from '../http/params';
-import { HttpError, validate } from '../http/problems';
+import { jsonBody } from '../http/body';
+import { HttpError, validate } from '../http/httpError';
+import { idParam } from '../http/params';
 import { deactivateItem, findItem, listItems, saveItems } from './queries';
 
 const UNKNOWN_ITEM = 'No item has this id.';
@@ -36,14 +37,17 @@ export function adminPlaceRoutes({
   });
 
   router.get('/admin/places/:id', async (request, response) => {
-    const item = await findItem(database, lookupId(request, 'id'));
+    const item = await findItem(database, idParam(request, 'id'));
     if (!item) throw new HttpError(404, UNKNOWN_ITEM);
     response.json(withUrl(item));
   });
 
-  router.put('/admin/places/:id', async (request, response) => {
+  router.put('/admin/places/:id', jsonBody(MB), async (request, response) => {
     const id = validate(idSchema, request.params.id, 'id');
-    const item = { id, ...(await readJson(request, placeItemInputSchema, MB)) };
+    const item = {
+      id,
+      ...validate(placeItemInputSchema, request.body, 'body'),
+    };
     if (item.id !== id) {
       throw new HttpError(400, 'body.id: Differs from the id in the address.');
     }
@@ -53,7 +57,7 @@ export function adminPlaceRoutes({
   });
 
   router.delete('/admin/places/:id', async (request, response) => {
-    const exists = await deactivateItem(database, lookupId(request, 'id'));
+    const exists = await deactivateItem(database, idParam(request, 'id'));
     if (!exists) throw new HttpError(404, UNKNOWN_ITEM);
     placeCache.clear();
     response.status(204).end();

@@ -3,11 +3,11 @@ import { LRUCache } from 'lru-cache';
 
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
 
-import type { Queries } from '../database/connection';
+import type { Queryable } from '../database/connection';
 import { places } from '../database/schema';
 
 /** How long an edit made on another instance can stay unseen here. */
-const FRESH_MS = 1500;
+const TTL_MS = 1500;
 const MAX_ITEMS = 2000;
 
 export type PlaceCache = {
@@ -16,18 +16,18 @@ export type PlaceCache = {
   clear: () => void;
 };
 
-export function createPlaceCache(database: Queries): PlaceCache {
+export function createPlaceCache(database: Queryable): PlaceCache {
   const query = database
     .select()
     .from(places)
     .where(and(eq(places.id, sql.placeholder('id')), eq(places.active, true)))
     .prepare('active_place');
 
-  // It holds promises, so visitors share a query under way, and a query that
-  // began before an edit cannot put the old text back after it.
+  // The cache holds promises, so concurrent reads share one query, and a query
+  // that began before an edit cannot store stale text after it.
   const lookups = new LRUCache<string, Promise<PlaceItem | undefined>>({
     max: MAX_ITEMS,
-    ttl: FRESH_MS,
+    ttl: TTL_MS,
     memoMethod: async id => {
       try {
         const [item] = await query.execute({ id });

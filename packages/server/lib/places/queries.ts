@@ -3,14 +3,14 @@ import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
 import type { Page, PageQuery } from '@tapeko/data/api/paging';
 
-import type { Queries } from '../database/connection';
+import type { Queryable } from '../database/connection';
 import { toPage } from '../database/paging';
 import { places } from '../database/schema';
 
 type ItemFilter = PageQuery & { venueId?: string; onlyActive?: boolean };
 
 export async function findItem(
-  database: Queries,
+  database: Queryable,
   id: string,
 ): Promise<PlaceItem | undefined> {
   const [item] = await database.select().from(places).where(eq(places.id, id));
@@ -18,7 +18,7 @@ export async function findItem(
 }
 
 export async function listItems(
-  database: Queries,
+  database: Queryable,
   { venueId, onlyActive, after, limit }: ItemFilter,
 ): Promise<Page<PlaceItem>> {
   const rows = await database
@@ -36,9 +36,9 @@ export async function listItems(
   return toPage(rows, limit, item => item.id);
 }
 
-/** Returns how many were saved. A stored item that fails `replaceIf` stays. */
+/** Upserts the items and returns how many it saved. `replaceIf` limits which rows it may overwrite. */
 export async function saveItems(
-  database: Queries,
+  database: Queryable,
   items: PlaceItem[],
   replaceIf?: SQL,
 ): Promise<number> {
@@ -62,7 +62,7 @@ export async function saveItems(
 
 /** Returns whether the item exists. */
 export async function deactivateItem(
-  database: Queries,
+  database: Queryable,
   id: string,
 ): Promise<boolean> {
   const { rowCount } = await database

@@ -8,10 +8,10 @@ import {
 } from '@tapeko/data/api/places';
 
 import type { Context } from '../context';
-import { lookupId } from '../http/params';
-import { HttpError, validate } from '../http/problems';
-import { readerLanguages } from '../languages';
-import { inLanguage } from './language';
+import { HttpError, validate } from '../http/httpError';
+import { idParam } from '../http/params';
+import { requestedLanguages } from '../languages';
+import { localizePlace } from './localize';
 import { listItems } from './queries';
 
 /** Never rate-limited: a museum's visitors share one address. */
@@ -24,9 +24,9 @@ export function placeRoutes({
 
   router.get('/places/:id', async (request, response) => {
     const { lang } = validate(placeQuerySchema, request.query, 'query');
-    const item = await placeCache.findActive(lookupId(request, 'id'));
+    const item = await placeCache.findActive(idParam(request, 'id'));
     if (!item) throw new HttpError(404, 'This place is unknown or inactive.');
-    response.json(inLanguage(item, lang ? [lang] : []));
+    response.json(localizePlace(item, lang ? [lang] : []));
   });
 
   router.get('/venues/:venueId/places', async (request, response) => {
@@ -38,15 +38,15 @@ export function placeRoutes({
       onlyActive: true,
     });
     response.json({
-      items: items.map(item => inLanguage(item, wanted)),
+      items: items.map(item => localizePlace(item, wanted)),
       next,
     } satisfies VenuePlaces);
   });
 
   router.get('/p/:id', async (request, response) => {
-    const item = await placeCache.findActive(lookupId(request, 'id'));
+    const item = await placeCache.findActive(idParam(request, 'id'));
     if (item) {
-      const place = inLanguage(item, readerLanguages(request));
+      const place = localizePlace(item, requestedLanguages(request));
       sendPage(response, { template: 'place', place });
     } else {
       sendPage(response.status(404), { template: 'notice', notice: 'noPlace' });

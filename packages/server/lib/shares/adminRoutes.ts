@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 import type { Context } from '../context';
 import { inTransaction } from '../database/connection';
-import { lookupId } from '../http/params';
+import { idParam } from '../http/params';
 import { revokeShare } from './changes';
 import { lockShare } from './ownership';
 
@@ -10,7 +10,7 @@ export function adminShareRoutes({ database }: Context): Router {
   const router = Router();
 
   router.delete('/admin/shares/:shareId', async (request, response) => {
-    const id = lookupId(request, 'shareId');
+    const id = idParam(request, 'shareId');
     await inTransaction(database, async transaction => {
       const share = await lockShare(transaction, id);
       await revokeShare(transaction, share);

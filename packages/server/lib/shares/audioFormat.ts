@@ -1,31 +1,33 @@
-import { parseBuffer } from 'music-metadata';
+import { type IAudioMetadata, parseBuffer } from 'music-metadata';
 
-import { KB } from '../http/body';
+import { KB } from '../bytes';
+import { HttpError } from '../http/httpError';
 
+const BOX_HEADER_BYTES = 8;
 const MAX_BOXES = 1000;
 /** Five minutes need about 60 KB. The parser's work grows with this size. */
 const MAX_METADATA_BYTES = 512 * KB;
-const UNPARSED_BOXES = ['mdat', 'free'];
-const MP3_CODECS = [0x69, 0x6b];
+/** Apple's Voice Memos leaves a few bytes after the last box. */
+const MAX_TRAILING_BYTES = 64;
+const NOT_AAC = 'audio: Not a whole AAC recording in MP4 (m4a).';
 
 type Box = { type: string; size: number };
 
-/** A size of 0 means "to the end", and 1 that a 64-bit size follows the type. */
-function boxSize(file: Buffer, offset: number): number {
-  const size = file.readUInt32BE(offset);
-  if (size === 0) return file.length - offset;
-  if (size === 1) return Number(file.readBigUInt64BE(offset + 8));
-  return size;
-}
-
-/** An MP4 file is a row of boxes. Each begins with its size and its type. */
-function topLevelBoxes(file: Buffer): Box[] {
+/**
+ * An MP4 file is a sequence of boxes, each starting with its size and type.
+ * Returns the boxes before the first incomplete one.
+ */
+function readCompleteBoxes(file: Buffer): Box[] {
   const boxes: Box[] = [];
-  let offset = 0;
-  while (offset < file.length && boxes.length < MAX_BOXES) {
-    const size = boxSize(file, offset);
-    boxes.push({ type: file.toString('latin1', offset + 4, offset + 8), size });
-    offset += size;
+  let rest = file;
+  while (rest.length >= BOX_HEADER_BYTES && boxes.length < MAX_BOXES) {
+    // A size of 0 means "to the end", and 1 that a 64-bit size follows the type.
+    let size = rest.readUInt32BE(0) || rest.length;
+    if (size === 1 && rest.length >= 16) size = Number(rest.readBigUInt64BE(8));
+    if (size < BOX_HEADER_BYTES || size > rest.length) break;
+
+    boxes.push({ type: rest.toString('latin1', 4, 8), size });
+    rest = rest.subarray(size);
   }
   return boxes;
 }
@@ -34,42 +36,29 @@ function totalSize(boxes: Box[]): number {
   return boxes.reduce((sum, box) => sum + box.size, 0);
 }
 
-/** The parser accepts a file cut short, which would say only part of a dose. */
-function isWholeMp4(file: Buffer): boolean {
-  const boxes = topLevelBoxes(file);
-  const metadata = boxes.filter(box => !UNPARSED_BOXES.includes(box.type));
-  return (
+/** Checks the bytes, because phones disagree on an m4a file's content type. */
+export async function assertAacInMp4(file: Buffer): Promise<void> {
+  // music-metadata accepts a truncated file, which could say only half a dose.
+  const boxes = readCompleteBoxes(file);
+  const metadata = boxes.filter(
+    ({ type }) => type !== 'mdat' && type !== 'free',
+  );
+  const isComplete =
     boxes[0]?.type === 'ftyp' &&
     boxes.filter(box => box.type === 'moov').length === 1 &&
     boxes.some(box => box.type === 'mdat') &&
-    totalSize(boxes) === file.length &&
-    totalSize(metadata) <= MAX_METADATA_BYTES
-  );
-}
+    file.length - totalSize(boxes) <= MAX_TRAILING_BYTES;
+  if (!isComplete || totalSize(metadata) > MAX_METADATA_BYTES) {
+    throw new HttpError(415, NOT_AAC);
+  }
 
-/** Skips a descriptor's tag and its length, whose last byte is below 0x80. */
-function descriptorBody(file: Buffer, start: number): number {
-  let at = start + 1;
-  while (file.readUInt8(at) >= 0x80) at += 1;
-  return at + 1;
-}
-
-/**
- * The parser calls MP3 in MP4 "AAC" too. The `esds` box tells them apart: its
- * stream descriptor has three bytes, then a descriptor that names the codec.
- */
-function holdsMp3(file: Buffer): boolean {
-  const stream = descriptorBody(file, file.indexOf('esds\0\0\0\0') + 8);
-  return MP3_CODECS.includes(file.readUInt8(descriptorBody(file, stream + 3)));
-}
-
-/** Goes by the bytes, since phones disagree on the part's content type. */
-export async function isAacInMp4(file: Buffer): Promise<boolean> {
+  let parsed: IAudioMetadata;
   try {
-    if (!isWholeMp4(file)) return false;
-    const { format } = await parseBuffer(file, 'audio/mp4');
-    return format.codec === 'MPEG-4/AAC' && !format.hasVideo && !holdsMp3(file);
-  } catch {
-    return false;
+    parsed = await parseBuffer(file.subarray(0, totalSize(boxes)), 'audio/mp4');
+  } catch (cause) {
+    throw new HttpError(415, NOT_AAC, { cause });
+  }
+  if (parsed.format.codec !== 'MPEG-4/AAC' || parsed.format.hasVideo) {
+    throw new HttpError(415, NOT_AAC);
   }
 }

@@ -3,9 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { runSql } from '../../dev/postgres';
-import { shareForm } from '../../dev/testing/client';
 import { PILLS, recordingOfSize, SOUP } from '../../dev/testing/samples';
-import { stallUpload } from '../../dev/testing/slowRequests';
+import { stallUpload } from '../../dev/testing/stallUpload';
 import {
   eventually,
   startInstance,
@@ -19,13 +18,15 @@ function newOwner() {
   return api.withKey(randomUUID()).asNewDevice();
 }
 
-/** Returns once the server has given the upload its turn. */
+/** Returns once the server has numbered the upload. */
 async function beginSlowUpload(owner, form) {
-  const readTurns = () =>
+  const readSequence = () =>
     runSql('select * from upload_turns', testDatabase.url);
-  const before = await readTurns();
-  const upload = await stallUpload(owner, 'POST', '/shares', shareForm(form));
-  await eventually(async () => assert.notDeepEqual(await readTurns(), before));
+  const before = await readSequence();
+  const upload = await stallUpload(owner, form);
+  await eventually(async () =>
+    assert.notDeepEqual(await readSequence(), before),
+  );
   return upload;
 }
 

@@ -1,30 +1,28 @@
 import { eq, sql, sum } from 'drizzle-orm';
 
-import { onlyRow, type Queries } from '../database/connection';
-import { devices, recordings, shares, uploadTurns } from '../database/schema';
-import { MB } from '../http/body';
-import { HttpError } from '../http/problems';
+import type { ShareFields } from '@tapeko/data/api/shares';
+
+import { MB } from '../bytes';
+import type { Context } from '../context';
+import { onlyRow, type Queryable } from '../database/connection';
+import { devices, recordings, shares, uploadNumbers } from '../database/schema';
+import { HttpError } from '../http/httpError';
 import { randomId } from '../secrets';
-import { revokedShare } from './errors';
+import { revokedShareError } from './errors';
 import type { Share } from './ownership';
-import type { Upload } from './upload';
 
-export type Change = Upload & { turn: number };
+type Upload = ShareFields & { audio?: Buffer; uploadNumber: number };
 
-/**
- * An upload takes its turn before its body arrives. So a slow one that the
- * phone gave up on cannot put an old recording back over a newer one.
- */
-export async function takeTurn(database: Queries): Promise<number> {
-  const { rows } = await database.execute<{ turn: string }>(
-    sql`select nextval(${uploadTurns.seqName}) as turn`,
+export async function nextUploadNumber(database: Queryable): Promise<number> {
+  const { rows } = await database.execute<{ nextval: string }>(
+    sql`select nextval(${uploadNumbers.seqName})`,
   );
-  return Number(onlyRow(rows).turn);
+  return Number(onlyRow(rows).nextval);
 }
 
 /** Locks the device, so that parallel uploads cannot pass its quota together. */
-async function storedBytes(
-  transaction: Queries,
+async function lockDeviceAndCountBytes(
+  transaction: Queryable,
   deviceId: number,
 ): Promise<number> {
   await transaction
@@ -41,13 +39,14 @@ async function storedBytes(
 }
 
 async function replaceRecording(
-  transaction: Queries,
+  { settings }: Context,
+  transaction: Queryable,
   share: Share,
   audio: Buffer,
-  quotaMb: number,
 ): Promise<void> {
   await transaction.delete(recordings).where(eq(recordings.shareId, share.id));
-  const otherBytes = await storedBytes(transaction, share.deviceId);
+  const quotaMb = settings.DEVICE_QUOTA_MB;
+  const otherBytes = await lockDeviceAndCountBytes(transaction, share.deviceId);
   if (otherBytes + audio.length > quotaMb * MB) {
     throw new HttpError(
       409,
@@ -59,29 +58,30 @@ async function replaceRecording(
     .values({ id: randomId(), shareId: share.id, size: audio.length, audio });
 }
 
-export async function changeShare(
-  transaction: Queries,
+/** Applies each part of the upload, unless a later upload has already set it. */
+export async function updateShare(
+  context: Context,
+  transaction: Queryable,
   share: Share,
-  { audio, title, turn }: Change,
-  quotaMb: number,
+  { audio, title, uploadNumber }: Upload,
 ): Promise<void> {
-  if (share.revoked) throw revokedShare();
+  if (share.revoked) throw revokedShareError();
 
   const changed = { ...share };
-  if (audio && turn > share.audioTurn) {
-    await replaceRecording(transaction, share, audio, quotaMb);
-    changed.audioTurn = turn;
+  if (audio && uploadNumber > share.audioUploadNumber) {
+    await replaceRecording(context, transaction, share, audio);
+    changed.audioUploadNumber = uploadNumber;
   }
-  if (title !== undefined && turn > share.titleTurn) {
+  if (title !== undefined && uploadNumber > share.titleUploadNumber) {
     changed.title = title;
-    changed.titleTurn = turn;
+    changed.titleUploadNumber = uploadNumber;
   }
   await transaction.update(shares).set(changed).where(eq(shares.id, share.id));
 }
 
-/** The row stays, so that its link and its key answer 410 from now on. */
+/** The row stays as a tombstone, so that its link and its key answer 410 from now on. */
 export async function revokeShare(
-  transaction: Queries,
+  transaction: Queryable,
   share: Share,
 ): Promise<void> {
   await transaction.delete(recordings).where(eq(recordings.shareId, share.id));

@@ -1,15 +1,15 @@
-import { HttpError } from '../http/problems';
+import { HttpError } from '../http/httpError';
 
-export function unknownShare(): HttpError {
+export function unknownShareError(): HttpError {
   return new HttpError(404, 'No share has this id.', { notice: 'noShare' });
 }
 
-export function revokedShare(): HttpError {
+export function revokedShareError(): HttpError {
   return new HttpError(410, 'This memo is no longer shared.', {
     notice: 'noShare',
   });
 }
 
-export function goneRecording(): HttpError {
+export function recordingGoneError(): HttpError {
   return new HttpError(410, 'This recording was replaced or revoked.');
 }

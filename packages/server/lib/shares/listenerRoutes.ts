@@ -5,11 +5,15 @@ import type { SharedMemo } from '@tapeko/data/api/shares';
 
 import type { Context } from '../context';
 import { recordings, shares } from '../database/schema';
-import { lookupId } from '../http/params';
-import { prefersPage } from '../pages/send';
-import { goneRecording, revokedShare, unknownShare } from './errors';
+import { idParam } from '../http/params';
+import { prefersHtml } from '../pages/send';
+import {
+  recordingGoneError,
+  revokedShareError,
+  unknownShareError,
+} from './errors';
 import { sendRecording } from './media';
-import { createSliceReader, SLICE_BYTES } from './slices';
+import { readSlice } from './slices';
 
 /** Nothing here is cached, so a revoke holds on every instance at once. */
 export function listenerRoutes({
@@ -19,23 +23,25 @@ export function listenerRoutes({
   sendPage,
 }: Context): Router {
   const router = Router();
-  const readSlice = createSliceReader(audioDatabase);
   const findShare = database
-    .select({ title: shares.title, recordingId: recordings.id })
+    .select({
+      title: shares.title,
+      recording: { id: recordings.id, size: recordings.size },
+    })
     .from(shares)
     .leftJoin(recordings, eq(recordings.shareId, shares.id))
     .where(eq(shares.id, sql.placeholder('shareId')))
     .prepare('shared_memo');
 
   router.get('/s/:shareId', async (request, response) => {
-    const shareId = lookupId(request, 'shareId');
+    const shareId = idParam(request, 'shareId');
     const [share] = await findShare.execute({ shareId });
-    if (!share) throw unknownShare();
-    if (!share.recordingId) throw revokedShare();
+    if (!share) throw unknownShareError();
+    if (!share.recording) throw revokedShareError();
 
     const { title } = share;
-    const mediaPath = `/media/${shareId}/${share.recordingId}.m4a`;
-    if (prefersPage(request)) {
+    const mediaPath = `/media/${shareId}/${share.recording.id}.m4a`;
+    if (prefersHtml(request)) {
       sendPage(response, { template: 'share', title, mediaPath });
     } else {
       const mediaUrl = settings.PUBLIC_URL + mediaPath;
@@ -44,16 +50,15 @@ export function listenerRoutes({
   });
 
   router.get('/media/:shareId/:recordingId.m4a', async (request, response) => {
-    const shareId = lookupId(request, 'shareId');
-    const address = { shareId, recordingId: lookupId(request, 'recordingId') };
-    const opening = await readSlice(address, 0, SLICE_BYTES);
-    if (!opening) {
-      const [share] = await findShare.execute({ shareId });
-      throw share ? goneRecording() : unknownShare();
-    }
+    const shareId = idParam(request, 'shareId');
+    const recordingId = idParam(request, 'recordingId');
+    const [share] = await findShare.execute({ shareId });
+    if (!share) throw unknownShareError();
+    if (share.recording?.id !== recordingId) throw recordingGoneError();
+
     await sendRecording(request, response, {
-      opening,
-      read: (start, length) => readSlice(address, start, length),
+      size: share.recording.size,
+      readSlice: offset => readSlice(audioDatabase, recordingId, offset),
     });
   });
 

@@ -2,68 +2,79 @@ import { pipeline } from 'node:stream/promises';
 
 import type { Request, Response } from 'express';
 
-import { HttpError } from '../http/problems';
-import { goneRecording } from './errors';
-import { type Slice, SLICE_BYTES } from './slices';
+import { HttpError } from '../http/httpError';
+import { SLICE_BYTES } from './slices';
 
-/** `end` is not included. */
-type Span = { start: number; end: number };
+/** As in HTTP, the byte at `end` is included. */
+type ByteRange = { start: number; end: number };
 
-export type Recording = {
-  /** The first bytes, which came with the check that it is still shared. */
-  opening: Slice;
-  read: (start: number, length: number) => Promise<Slice | undefined>;
+type Recording = {
+  size: number;
+  /** `offset` is a multiple of SLICE_BYTES. */
+  readSlice: (offset: number) => Promise<Buffer>;
 };
 
-/** Sets the status and range header. Several ranges get the whole recording. */
-function chooseSpan(request: Request, response: Response, size: number): Span {
+/** A malformed Range header, or one with several ranges, is ignored. */
+function requestedRange(request: Request, size: number): ByteRange | undefined {
   const ranges = request.range(size, { combine: true });
   if (ranges === -1) {
-    response.set('Content-Range', `bytes */${size}`);
-    throw new HttpError(416, `The recording has ${size} bytes.`);
+    throw new HttpError(416, `The recording has ${size} bytes.`, {
+      headers: { 'Content-Range': `bytes */${size}` },
+    });
   }
   const isOneRange =
     Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1;
-  const range = isOneRange ? ranges[0] : undefined;
-  if (!range) return { start: 0, end: size };
-
-  response.status(206);
-  response.set('Content-Range', `bytes ${range.start}-${range.end}/${size}`);
-  return { start: range.start, end: range.end + 1 };
+  return isOneRange ? ranges[0] : undefined;
 }
 
-/** Fails if the share is revoked or updated midway, which cuts the download. */
-async function* slicesOf(
-  { opening, read }: Recording,
-  { start, end }: Span,
+/** Reads from `start` to the end of its slice or of the range, whichever is first. */
+async function readChunk(
+  recording: Recording,
+  { start, end }: ByteRange,
+): Promise<Buffer> {
+  const offset = start - (start % SLICE_BYTES);
+  const slice = await recording.readSlice(offset);
+  return slice.subarray(start - offset, end + 1 - offset);
+}
+
+async function* readChunks(
+  recording: Recording,
+  { start, end }: ByteRange,
 ): AsyncGenerator<Buffer> {
-  const known = opening.bytes.subarray(start, end);
-  yield known;
-  for (let at = start + known.length; at < end; at += SLICE_BYTES) {
-    const slice = await read(at, Math.min(SLICE_BYTES, end - at));
-    if (!slice) throw goneRecording();
-    yield slice.bytes;
+  for (let position = start; position <= end; position += SLICE_BYTES) {
+    yield await readChunk(recording, { start: position, end });
   }
 }
 
+/** Sends the recording, or the range of it that the request asks for. */
 export async function sendRecording(
   request: Request,
   response: Response,
   recording: Recording,
 ): Promise<void> {
-  const { bytes, size } = recording.opening;
-  const span = chooseSpan(request, response, size);
+  const range = requestedRange(request, recording.size);
+  const { start, end } = range ?? { start: 0, end: recording.size - 1 };
+  const length = end + 1 - start;
+  // Read before setting headers, so that a failure can still get an error response.
+  const firstChunk = await readChunk(recording, { start, end });
+
+  if (range) {
+    response.status(206);
+    response.set('Content-Range', `bytes ${start}-${end}/${recording.size}`);
+  }
   response.set({
     'Content-Type': 'audio/mp4',
-    'Content-Length': span.end - span.start,
+    'Content-Length': length,
     'Accept-Ranges': 'bytes',
   });
 
   if (request.method === 'HEAD') {
     response.end();
-  } else if (span.end <= bytes.length) {
-    response.end(bytes.subarray(span.start, span.end));
+  } else if (firstChunk.length === length) {
+    response.end(firstChunk);
   } else {
-    await pipeline(slicesOf(recording, span), response);
+    response.write(firstChunk);
+    const rest = { start: start + firstChunk.length, end };
+    await pipeline(readChunks(recording, rest), response);
   }
 }

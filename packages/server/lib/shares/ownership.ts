@@ -1,20 +1,36 @@
 import { eq } from 'drizzle-orm';
+import type { Request } from 'express';
 
-import { onlyRow, type Queries } from '../database/connection';
+import { SHARE_KEY_HEADER, shareKeySchema } from '@tapeko/data/api/shares';
+
+import { onlyRow, type Queryable } from '../database/connection';
 import { shares } from '../database/schema';
-import { HttpError } from '../http/problems';
-import { randomId } from '../secrets';
-import type { Caller } from './caller';
-import { unknownShare } from './errors';
+import { authenticateDevice } from '../devices/authenticate';
+import { HttpError, validate } from '../http/httpError';
+import { hashSecret, randomId } from '../secrets';
+import { unknownShareError } from './errors';
 
 export type Share = typeof shares.$inferSelect;
 
-// Each function here locks the share until the transaction ends, so that
+/** The device behind a request, and the hash of its Share-Key if it sent one. */
+type Caller = { deviceId: number; keyHash?: string };
+
+export async function identifyCaller(
+  database: Queryable,
+  request: Request,
+): Promise<Caller> {
+  const deviceId = await authenticateDevice(database, request);
+  const header = request.get(SHARE_KEY_HEADER);
+  const key = validate(shareKeySchema.optional(), header, SHARE_KEY_HEADER);
+  return { deviceId, keyHash: key && hashSecret(key) };
+}
+
+// Each function below locks the share until the transaction ends, so that
 // uploads and revokes of one share happen one after the other.
 
-/** The share that the caller's key names, or else a new, empty one. */
+/** Returns the share with the caller's key, or else a new, empty one. */
 export async function lockOrCreateShare(
-  transaction: Queries,
+  transaction: Queryable,
   { deviceId, keyHash }: Caller,
 ): Promise<Share> {
   const rows = await transaction
@@ -30,7 +46,7 @@ export async function lockOrCreateShare(
 }
 
 export async function lockShare(
-  transaction: Queries,
+  transaction: Queryable,
   id: string,
 ): Promise<Share> {
   const [share] = await transaction
@@ -38,12 +54,12 @@ export async function lockShare(
     .from(shares)
     .where(eq(shares.id, id))
     .for('update');
-  if (!share) throw unknownShare();
+  if (!share) throw unknownShareError();
   return share;
 }
 
 export async function lockOwnShare(
-  transaction: Queries,
+  transaction: Queryable,
   id: string,
   caller: Caller,
 ): Promise<Share> {

@@ -1,51 +1,65 @@
-import { promisify } from 'node:util';
+import { readFile, rm } from 'node:fs/promises';
 
 import type { Request, Response } from 'express';
-import multer, { MulterError } from 'multer';
+import pLimit from 'p-limit';
 
-import { shareTitleSchema } from '@tapeko/data/api/shares';
-import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
+import { shareFieldsSchema } from '@tapeko/data/api/shares';
 
-import { KB } from '../http/body';
-import { HttpError, validate } from '../http/problems';
-import { isAacInMp4 } from './audioFormat';
+import type { Context } from '../context';
+import { inTransaction } from '../database/connection';
+import { receiveAudioForm } from '../http/audioForm';
+import { HttpError, validate } from '../http/httpError';
+import { assertAacInMp4 } from './audioFormat';
+import { nextUploadNumber, updateShare } from './changes';
+import { identifyCaller, lockOrCreateShare, lockOwnShare } from './ownership';
 
-/** Leaves room for the title and the form's own lines. */
-export const MAX_FORM_BYTES = MAX_UPLOAD_BYTES + 16 * KB;
+/** Uploads wait on disk, so that only three at a time are in memory. */
+const limitConcurrency = pLimit(3);
 
-export type Upload = { audio?: Buffer; title?: string };
-
-/** Checks the multipart `body` that was read from the request. */
-export async function parseUpload(
+/**
+ * Stores the request's form in the share `shareId` or, without one, in the
+ * share of the caller's key, which it creates if needed. Returns the share's id.
+ */
+export async function saveUpload(
+  context: Context,
   request: Request,
   response: Response,
-  body: Buffer,
-): Promise<Upload> {
-  if (!request.is('multipart/form-data')) {
-    throw new HttpError(415, 'Send the body as multipart/form-data.');
-  }
-  const parseForm = multer({
-    limits: { fileSize: MAX_UPLOAD_BYTES, parts: 8, fieldNestingDepth: 0 },
-    streamHandler: (_request, parser) => parser.end(body),
-  }).single('audio');
+  shareId?: string,
+): Promise<string> {
+  const { database, uploadFolder } = context;
+  const caller = await identifyCaller(database, request);
+  // Number the upload before its body arrives, so that a slow upload that the
+  // phone gave up on cannot overwrite a newer one.
+  const uploadNumber = await nextUploadNumber(database);
+  const file = await receiveAudioForm(request, response, uploadFolder);
 
-  await promisify(parseForm)(request, response).catch(error => {
-    throw error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE'
-      ? new HttpError(413, `audio: Larger than ${MAX_UPLOAD_BYTES} bytes.`)
-      : new HttpError(400, `The form is malformed: ${error.message}.`);
-  });
+  try {
+    const fields = validate(shareFieldsSchema, request.body, 'body');
+    if ('audio' in request.body) {
+      throw new HttpError(400, 'audio: Send it as a file, with a file name.');
+    }
+    if (!file && shareId === undefined) {
+      throw new HttpError(400, 'audio: The file is missing.');
+    }
+    if (!file && Object.keys(fields).length === 0) {
+      throw new HttpError(400, 'Send audio, title or both.');
+    }
 
-  if ('audio' in request.body) {
-    throw new HttpError(400, 'audio: Send it as a file, with a file name.');
+    return await limitConcurrency(async () => {
+      const audio = file && (await readFile(file.path));
+      if (audio) await assertAacInMp4(audio);
+
+      return inTransaction(database, async transaction => {
+        const share =
+          shareId === undefined
+            ? await lockOrCreateShare(transaction, caller)
+            : await lockOwnShare(transaction, shareId, caller);
+        const upload = { ...fields, audio, uploadNumber };
+        await updateShare(context, transaction, share, upload);
+        return share.id;
+      });
+    });
+  } finally {
+    if (file) await rm(file.path, { force: true });
   }
-  const audio = request.file?.buffer;
-  if (audio && !(await isAacInMp4(audio))) {
-    throw new HttpError(415, 'audio: Not a whole AAC recording in MP4 (m4a).');
-  }
-  const title = validate(
-    shareTitleSchema.optional(),
-    request.body.title,
-    'title',
-  );
-  return { audio, title };
 }

@@ -4,15 +4,15 @@ import {
   placeTextSchema,
   placeTitleSchema,
 } from '@tapeko/data/api/admin/places';
-import type { Fault } from '@tapeko/data/api/admin/spreadsheets';
+import type { CellError } from '@tapeko/data/api/admin/spreadsheets';
 import { idSchema } from '@tapeko/data/api/fields';
 
 import { FORMULA_ERROR, unescapeFormula } from './formulas';
 import type { Column } from './header';
-import { MAX_FAULTS } from './limits';
+import { MAX_CELL_ERRORS } from './limits';
 import { type Cell, columnLetter, type Row } from './table';
 
-/** What a row says. Empty cells are left out. */
+/** One parsed row, without its empty cells. */
 export type Entry = {
   row: number;
   id: string;
@@ -70,17 +70,21 @@ function readCell(
 export function readRow(
   { number: row, cells }: Row,
   columns: Column[],
-): { entry: Entry; faults: Fault[] } {
+): { entry: Entry; errors: CellError[] } {
   const entry: Entry = { row, id: '', title: {}, text: {} };
-  const faults: Fault[] = [];
+  const errors: CellError[] = [];
   const width = Math.max(cells.length, columns.length);
 
-  for (let index = 0; index < width && faults.length < MAX_FAULTS; index += 1) {
+  for (
+    let index = 0;
+    index < width && errors.length < MAX_CELL_ERRORS;
+    index += 1
+  ) {
     const message = readCell(cells[index] ?? '', columns[index], entry);
     if (message) {
       const column = columns[index]?.name || columnLetter(index);
-      faults.push({ row, column, message });
+      errors.push({ row, column, message });
     }
   }
-  return { entry, faults };
+  return { entry, errors };
 }

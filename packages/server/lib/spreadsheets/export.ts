@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 
 import { linkUrl } from '@tapeko/data/links';
 
-import type { Queries } from '../database/connection';
+import type { Queryable } from '../database/connection';
 import { places } from '../database/schema';
 import { listItems } from '../places/queries';
 import { FORMULA_START } from './formulas';
@@ -22,7 +22,7 @@ function toCsv(rows: string[][]): string {
 
 /** Default languages first, then the others by their tags. */
 export async function venueLanguages(
-  database: Queries,
+  database: Queryable,
   venueId: string,
 ): Promise<string[]> {
   const rows = await database
@@ -44,7 +44,7 @@ export async function venueLanguages(
 
 /** The venue as CSV, a page of items at a time. */
 export async function* exportVenue(
-  database: Queries,
+  database: Queryable,
   venueId: string,
   languages: string[],
   origin: string,

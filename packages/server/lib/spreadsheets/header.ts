@@ -1,9 +1,14 @@
 import { MAX_PLACE_LANGUAGES } from '@tapeko/data/api/admin/places';
-import type { Fault } from '@tapeko/data/api/admin/spreadsheets';
+import type { CellError } from '@tapeko/data/api/admin/spreadsheets';
 import { normalizeLanguage } from '@tapeko/data/languages';
 
 import { MAX_COLUMNS, MAX_HEADER_ROW } from './limits';
-import { type Cell, refuseFaults, type Row, unreadable } from './table';
+import {
+  assertNoCellErrors,
+  type Cell,
+  invalidFileError,
+  type Row,
+} from './table';
 
 export const NO_HEADER = `No header in the first ${MAX_HEADER_ROW} rows. It needs the columns id, title_<lang> and text_<lang>, such as title_en.`;
 
@@ -53,7 +58,10 @@ export function findHeader(rows: Row[]): Row | undefined {
   return rows.find(row => row.number <= MAX_HEADER_ROW && isHeader(row.cells));
 }
 
-function findFault(column: Column, columns: Column[]): string | undefined {
+function findColumnError(
+  column: Column,
+  columns: Column[],
+): string | undefined {
   if (column.field === 'other' || column.field === 'unnamed') return undefined;
   if (column.field === 'badLanguage') {
     return 'End the name with a language tag, as in text_ja or text_pt-BR';
@@ -70,9 +78,9 @@ function findFault(column: Column, columns: Column[]): string | undefined {
 
 export function readHeader(row: Row): Header {
   const columns = row.cells.slice(0, MAX_COLUMNS).map(toColumn);
-  refuseFaults(
-    columns.flatMap((column): Fault[] => {
-      const message = findFault(column, columns);
+  assertNoCellErrors(
+    columns.flatMap((column): CellError[] => {
+      const message = findColumnError(column, columns);
       return message ? [{ row: row.number, column: column.name, message }] : [];
     }),
   );
@@ -81,7 +89,9 @@ export function readHeader(row: Row): Header {
     column.field === 'text' ? [column.lang] : [],
   );
   if (languages.length > MAX_PLACE_LANGUAGES) {
-    throw unreadable(`There are more than ${MAX_PLACE_LANGUAGES} languages.`);
+    throw invalidFileError(
+      `There are more than ${MAX_PLACE_LANGUAGES} languages.`,
+    );
   }
   return { columns, languages };
 }

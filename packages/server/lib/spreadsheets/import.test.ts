@@ -89,7 +89,7 @@ test('a misspelt dry run is refused', async () => {
   assert.match(problem.detail, /dryrun/);
 });
 
-test('a fault in the last of many rows saves none of them', async () => {
+test('an error in the last of many rows saves none of them', async () => {
   const rows = Array.from({ length: 600 }, (_, index) => `item-${index},a,b\n`);
 
   await importMuseum(`${HEADER}${rows.join('')}last,Title,`);
@@ -97,7 +97,7 @@ test('a fault in the last of many rows saves none of them', async () => {
   assert.deepEqual((await admin.json('/admin/places')).items, []);
 });
 
-test('every fault is named by row and column', async () => {
+test('every error is named by row and column', async () => {
   const { faults } = await importMuseum(
     `${HEADER}bell,,b\n\nno id,c,d\nlens,e,`,
   );

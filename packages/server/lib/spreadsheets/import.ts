@@ -6,15 +6,15 @@ import { closestLanguage } from '@tapeko/data/languages';
 import {
   type Database,
   inTransaction,
-  type Queries,
+  type Queryable,
 } from '../database/connection';
 import { places } from '../database/schema';
-import { HttpError } from '../http/problems';
+import { HttpError } from '../http/httpError';
 import { listItems, saveItems } from '../places/queries';
 import type { Entry } from './entry';
 import { checkItem, type ImportOptions, mergeEntry } from './merge';
 import type { Sheet } from './sheet';
-import { refuseFaults } from './table';
+import { assertNoCellErrors } from './table';
 
 const BATCH_SIZE = 500;
 
@@ -26,7 +26,7 @@ export type ImportedItem = {
   languages: string[];
 };
 
-/** One that every row has. English helps the most visitors from abroad. */
+/** Picks a language that every row has, and prefers English for visitors from abroad. */
 function chooseDefaultLanguage({ languages, entries }: Sheet): string {
   const complete = languages.filter(lang =>
     entries.every(entry => entry.text[lang]),
@@ -35,9 +35,9 @@ function chooseDefaultLanguage({ languages, entries }: Sheet): string {
   return closestLanguage('en', candidates) ?? candidates[0] ?? 'en';
 }
 
-/** What a new item starts from: the name and language of the venue's others. */
-async function blankItem(
-  transaction: Queries,
+/** A new item takes its venue name and default language from the venue's other items. */
+async function newItemDefaults(
+  transaction: Queryable,
   sheet: Sheet,
   { venueId, venueName }: ImportOptions,
 ): Promise<PlaceItem> {
@@ -52,7 +52,7 @@ async function blankItem(
 }
 
 async function lockStoredItems(
-  transaction: Queries,
+  transaction: Queryable,
   entries: Entry[],
 ): Promise<Map<string, PlaceItem>> {
   const ids = entries.map(entry => entry.id);
@@ -65,7 +65,7 @@ async function lockStoredItems(
 }
 
 async function saveBatch(
-  transaction: Queries,
+  transaction: Queryable,
   items: PlaceItem[],
 ): Promise<void> {
   const isSameVenue = eq(places.venueId, sql`excluded.venue_id`);
@@ -75,7 +75,7 @@ async function saveBatch(
 }
 
 async function renameVenue(
-  transaction: Queries,
+  transaction: Queryable,
   { venueId, venueName }: ImportOptions,
 ): Promise<void> {
   if (!venueName) return;
@@ -96,8 +96,8 @@ export function importSheet(
     await transaction.execute(
       sql`select pg_advisory_xact_lock(hashtext('import'))`,
     );
-    const blank = await blankItem(transaction, sheet, options);
-    const faults = [...sheet.faults];
+    const defaults = await newItemDefaults(transaction, sheet, options);
+    const errors = [...sheet.errors];
     const imported: ImportedItem[] = [];
 
     for (let start = 0; start < sheet.entries.length; start += BATCH_SIZE) {
@@ -105,24 +105,24 @@ export function importSheet(
       const stored = await lockStoredItems(transaction, entries);
       const batch: PlaceItem[] = [];
       for (const entry of entries) {
-        const before = stored.get(entry.id) ?? blank;
+        const before = stored.get(entry.id) ?? defaults;
         const item = mergeEntry(before, entry, sheet.languages, options);
         batch.push(item);
-        faults.push(...checkItem(item, entry.row, options.venueId));
+        errors.push(...checkItem(item, entry.row, options.venueId));
         imported.push({
           id: item.id,
           defaultLang: item.defaultLang,
           active: item.active,
-          isNew: before === blank,
+          isNew: before === defaults,
           languages: Object.keys(item.text),
         });
       }
-      if (!options.dryRun && faults.length === 0) {
+      if (!options.dryRun && errors.length === 0) {
         await saveBatch(transaction, batch);
       }
     }
 
-    refuseFaults(faults);
+    assertNoCellErrors(errors);
     if (!options.dryRun) await renameVenue(transaction, options);
     return imported;
   });

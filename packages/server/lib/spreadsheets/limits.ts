@@ -4,8 +4,8 @@ export const MAX_UNPACKED_BYTES = 24 * 1024 * 1024;
 export const MAX_ITEMS = 30_000;
 export const MAX_COLUMNS = 256;
 /** Separators, line breaks and quotation marks in a CSV file. */
-export const MAX_CSV_MARKS = 2_000_000;
+export const MAX_CSV_DELIMITERS = 2_000_000;
 /** How far down the header may be. */
 export const MAX_HEADER_ROW = 50;
-/** Reading stops at this many. */
-export const MAX_FAULTS = 1000;
+/** An import stops reading after this many errors. */
+export const MAX_CELL_ERRORS = 1000;

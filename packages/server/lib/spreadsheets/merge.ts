@@ -1,11 +1,14 @@
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
-import type { Fault, ImportQuery } from '@tapeko/data/api/admin/spreadsheets';
+import type {
+  CellError,
+  ImportQuery,
+} from '@tapeko/data/api/admin/spreadsheets';
 
 import type { Entry } from './entry';
 
 export type ImportOptions = ImportQuery & { venueId: string };
 
-function without(
+function omitLanguages(
   languages: string[],
   translations: Record<string, string>,
 ): Record<string, string> {
@@ -28,8 +31,8 @@ export function mergeEntry(
     id: entry.id,
     venueId: item.venueId,
     venueName: options.venueName ?? item.venueName,
-    title: { ...entry.title, ...without(languages, item.title) },
-    text: { ...entry.text, ...without(languages, item.text) },
+    title: { ...entry.title, ...omitLanguages(languages, item.title) },
+    text: { ...entry.text, ...omitLanguages(languages, item.text) },
     defaultLang: options.defaultLang ?? item.defaultLang,
     active: entry.active ?? item.active,
   };
@@ -39,7 +42,7 @@ export function checkItem(
   item: PlaceItem,
   row: number,
   venueId: string,
-): Fault[] {
+): CellError[] {
   if (item.venueId !== venueId) {
     const message = `This id belongs to the venue ${item.venueId}`;
     return [{ row, column: 'id', message }];

@@ -12,7 +12,7 @@ function emptyColumns(entry: Entry, columns: Column[]): string[] {
     .map(column => column.name);
 }
 
-export function reportImport(
+export function buildImportReport(
   { columns, languages, entries }: Sheet,
   items: ImportedItem[],
   origin: string,

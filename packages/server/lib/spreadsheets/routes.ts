@@ -1,6 +1,8 @@
 import { pipeline } from 'node:stream/promises';
+import { promisify } from 'node:util';
 
-import { Router } from 'express';
+import express, { Router } from 'express';
+import pLimit from 'p-limit';
 
 import {
   importQuerySchema,
@@ -9,14 +11,17 @@ import {
 import { idSchema } from '@tapeko/data/api/fields';
 
 import type { Context } from '../context';
-import { createLargeBodyReader } from '../http/body';
-import { lookupId } from '../http/params';
-import { HttpError, validate } from '../http/problems';
+import { HttpError, validate } from '../http/httpError';
+import { idParam } from '../http/params';
 import { exportVenue, venueLanguages } from './export';
 import { importSheet } from './import';
 import { MAX_FILE_BYTES } from './limits';
-import { reportImport } from './report';
+import { buildImportReport } from './report';
 import { readSheet } from './sheet';
+
+const readBody = promisify(
+  express.raw({ type: () => true, limit: MAX_FILE_BYTES, inflate: false }),
+);
 
 export function spreadsheetRoutes({
   settings,
@@ -25,25 +30,24 @@ export function spreadsheetRoutes({
 }: Context): Router {
   const router = Router();
   const origin = settings.PUBLIC_URL;
-  const readFile = createLargeBodyReader({
-    maxBytes: MAX_FILE_BYTES,
-    atOnce: 1,
-  });
+  // A large import takes most of an instance's memory.
+  const oneAtATime = pLimit(1);
 
   router.post('/admin/venues/:venueId/import', async (request, response) => {
     const venueId = validate(idSchema, request.params.venueId, 'venueId');
     const query = validate(importQuerySchema, request.query, 'query');
-    const report = await readFile(request, async file => {
-      const sheet = await readSheet(file);
+    const report = await oneAtATime(async () => {
+      await readBody(request, response);
+      const sheet = await readSheet(request.body ?? Buffer.alloc(0));
       const items = await importSheet(database, sheet, { ...query, venueId });
-      return reportImport(sheet, items, origin);
+      return buildImportReport(sheet, items, origin);
     });
     placeCache.clear();
     response.json({ dryRun: query.dryRun, ...report } satisfies ImportReport);
   });
 
   router.get('/admin/venues/:venueId/export', async (request, response) => {
-    const venueId = lookupId(request, 'venueId');
+    const venueId = idParam(request, 'venueId');
     const languages = await venueLanguages(database, venueId);
     if (languages.length === 0) {
       throw new HttpError(404, 'No venue has this id.');

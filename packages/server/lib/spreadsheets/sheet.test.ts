@@ -5,7 +5,7 @@ import { runSql } from '../../dev/postgres';
 import { problemOf } from '../../dev/testing/client';
 import { startInstance, testDatabase } from '../../dev/testing/testServer';
 import { CHART, rowXml, sheetXml, workbook } from '../../dev/testing/workbook';
-import { MAX_CSV_MARKS, MAX_ITEMS, MAX_UNPACKED_BYTES } from './limits';
+import { MAX_CSV_DELIMITERS, MAX_ITEMS, MAX_UNPACKED_BYTES } from './limits';
 
 const { api } = await startInstance();
 const admin = api.asAdmin();
@@ -123,7 +123,11 @@ const REFUSED = [
     HEADER + 'a,b,c\n'.repeat(MAX_ITEMS + 1),
     /at most \d+ items/,
   ],
-  ['millions of empty cells', HEADER + ','.repeat(MAX_CSV_MARKS), /separators/],
+  [
+    'millions of empty cells',
+    HEADER + ','.repeat(MAX_CSV_DELIMITERS),
+    /separators/,
+  ],
   ['a damaged zip', workbook(sheetXml([NAMES])).subarray(0, 200), /damaged/],
   [
     'two sheets of items',

@@ -1,52 +1,81 @@
-import type { Fault } from '@tapeko/data/api/admin/spreadsheets';
+import type { CellError } from '@tapeko/data/api/admin/spreadsheets';
 
 import { readCsv } from './csv';
 import { type Entry, readRow } from './entry';
 import {
+  type Column,
   findHeader,
   type Header,
   isHeader,
   NO_HEADER,
   readHeader,
 } from './header';
-import { MAX_FAULTS, MAX_ITEMS } from './limits';
-import { findShift } from './shift';
-import { refuseFaults, tooManyItems, unreadable } from './table';
+import { MAX_CELL_ERRORS, MAX_ITEMS } from './limits';
+import {
+  assertNoCellErrors,
+  columnLetter,
+  invalidFileError,
+  type Row,
+  tooManyItemsError,
+} from './table';
 import { isZip, readXlsx } from './xlsx';
 
-/** A row with a fault gives no entry. */
-export type Sheet = Header & { entries: Entry[]; faults: Fault[] };
+/** A row with an error gives no entry. */
+export type Sheet = Header & { entries: Entry[]; errors: CellError[] };
 
-/** Reads a CSV or xlsx file. It goes by the bytes, not the content type. */
+const QUOTING_HINT = 'A text that holds the separator needs quotation marks';
+
+/** An unquoted separator splits a text, and shifts the cells that follow. */
+function findUnquotedSeparator(
+  { number: row, cells }: Row,
+  columns: Column[],
+  usualWidth: number,
+): CellError[] {
+  if (cells.length > usualWidth) {
+    const message = `This row has more cells than the others. ${QUOTING_HINT}`;
+    return [{ row, column: columnLetter(usualWidth), message }];
+  }
+  const [last, next] = columns.slice(cells.length - 1, cells.length + 1);
+  const endsInTitle = last?.field === 'title' && String(cells.at(-1)).trim();
+  if (endsInTitle && next?.field === 'text') {
+    const message = `This row ends between a title and its text. ${QUOTING_HINT}`;
+    return [{ row, column: last.name, message }];
+  }
+  return [];
+}
+
+/** Reads a CSV or xlsx file. The format is detected from its bytes. */
 export async function readSheet(file: Buffer): Promise<Sheet> {
   const rows = isZip(file) ? await readXlsx(file) : readCsv(file);
   const headerRow = findHeader(rows);
-  if (!headerRow) throw unreadable(NO_HEADER);
+  if (!headerRow) throw invalidFileError(NO_HEADER);
 
   const itemRows = rows.filter(row => row.number > headerRow.number);
-  if (itemRows.length === 0) throw unreadable('No rows follow the header.');
-  if (itemRows.length > MAX_ITEMS) throw tooManyItems();
+  if (itemRows.length === 0)
+    throw invalidFileError('No rows follow the header.');
+  if (itemRows.length > MAX_ITEMS) throw tooManyItemsError();
 
-  const sheet: Sheet = { ...readHeader(headerRow), entries: [], faults: [] };
+  const sheet: Sheet = { ...readHeader(headerRow), entries: [], errors: [] };
   const shortestRow = Math.min(...itemRows.map(row => row.cells.length));
   const usualWidth = Math.max(headerRow.cells.length, shortestRow);
   const rowOfId = new Map<string, number>();
   for (const row of itemRows) {
-    const { entry, faults } = readRow(row, sheet.columns);
+    const { entry, errors } = readRow(row, sheet.columns);
     const earlierRow = entry.id && rowOfId.get(entry.id);
     const idCell = { row: row.number, column: 'id' };
     if (earlierRow) {
-      faults.push({ ...idCell, message: `Row ${earlierRow} has the same id` });
+      errors.push({ ...idCell, message: `Row ${earlierRow} has the same id` });
     } else if (entry.id.toLowerCase() === 'id' && isHeader(row.cells)) {
-      faults.push({ ...idCell, message: 'This is a second header' });
-    } else if (faults.length === 0) {
-      faults.push(...findShift(row, sheet.columns, usualWidth));
+      errors.push({ ...idCell, message: 'This is a second header' });
+    } else if (errors.length === 0) {
+      errors.push(...findUnquotedSeparator(row, sheet.columns, usualWidth));
     }
     rowOfId.set(entry.id, row.number);
 
-    if (faults.length === 0) sheet.entries.push(entry);
-    sheet.faults.push(...faults);
-    if (sheet.faults.length >= MAX_FAULTS) refuseFaults(sheet.faults);
+    if (errors.length === 0) sheet.entries.push(entry);
+    sheet.errors.push(...errors);
+    if (sheet.errors.length >= MAX_CELL_ERRORS)
+      assertNoCellErrors(sheet.errors);
   }
   return sheet;
 }

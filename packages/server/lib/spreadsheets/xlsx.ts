@@ -1,10 +1,10 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 
-import { HttpError } from '../http/problems';
+import { HttpError } from '../http/httpError';
 import { findHeader, NO_HEADER } from './header';
 import { MAX_UNPACKED_BYTES } from './limits';
-import { type Row, unreadable } from './table';
+import { invalidFileError, type Row } from './table';
 import { unpackedXmlBytes } from './xlsxParts';
 import type { Worksheet } from './xlsxProcess';
 
@@ -24,7 +24,7 @@ function checkUnpackedSize(file: Buffer): void {
   try {
     size = unpackedXmlBytes(file);
   } catch {
-    throw unreadable(DAMAGED);
+    throw invalidFileError(DAMAGED);
   }
   if (size > MAX_UNPACKED_BYTES) throw new HttpError(413, TOO_LARGE);
 }
@@ -49,7 +49,7 @@ async function readWorksheets(file: Buffer): Promise<Worksheet[]> {
 
   const [, signal] = await once(reader, 'close');
   if (worksheets) return worksheets;
-  throw signal ? new HttpError(413, TOO_LARGE) : unreadable(DAMAGED);
+  throw signal ? new HttpError(413, TOO_LARGE) : invalidFileError(DAMAGED);
 }
 
 /** The rows of the one sheet that has a header. */
@@ -57,9 +57,9 @@ export async function readXlsx(file: Buffer): Promise<Row[]> {
   checkUnpackedSize(file);
   const worksheets = await readWorksheets(file);
   const [sheet, another] = worksheets.filter(({ rows }) => findHeader(rows));
-  if (!sheet) throw unreadable(NO_HEADER);
+  if (!sheet) throw invalidFileError(NO_HEADER);
   if (another) {
-    throw unreadable(
+    throw invalidFileError(
       `The sheets "${sheet.name}" and "${another.name}" both hold items. Send one at a time.`,
     );
   }

@@ -4,7 +4,7 @@ import { unzipSync, zipSync } from 'fflate';
 const XML_PART = /\.(xml|rels)$/;
 const ERROR_CELL = /(<c\b[^<>]*) t="e"/g;
 
-/** Adds up the sizes in the zip's directory. Unpacking never keeps more. */
+/** Adds up the sizes in the zip's directory. fflate never unpacks more than they declare. */
 export function unpackedXmlBytes(file: Buffer): number {
   let total = 0;
   unzipSync(file, {

@@ -3,15 +3,15 @@ import { and, gte, lte, sql } from 'drizzle-orm';
 import type { UsageCounts, UsageQuery } from '@tapeko/data/api/admin/usage';
 import { type UsageEvent, usageEventSchema } from '@tapeko/data/api/usage';
 
-import type { Queries } from '../database/connection';
+import type { Queryable } from '../database/connection';
 import { usageCounts } from '../database/schema';
 
 export async function countEvents(
-  database: Queries,
+  database: Queryable,
   events: UsageEvent[],
 ): Promise<void> {
   const day = new Date().toISOString().slice(0, 10);
-  // Always in the list's order, so that two reports cannot deadlock.
+  // Rows are always written in the same order, so that two reports cannot deadlock.
   const rows = usageEventSchema.options
     .map(event => ({
       day,
@@ -31,7 +31,7 @@ export async function countEvents(
 }
 
 export function listCounts(
-  database: Queries,
+  database: Queryable,
   { from, to }: UsageQuery,
 ): Promise<UsageCounts> {
   return database

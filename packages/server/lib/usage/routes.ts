@@ -5,18 +5,21 @@ import { usageReportSchema } from '@tapeko/data/api/usage';
 
 import type { Context } from '../context';
 import { limitPerHour } from '../http/access';
-import { readJson } from '../http/body';
-import { validate } from '../http/problems';
+import { jsonBody } from '../http/body';
+import { validate } from '../http/httpError';
 import { countEvents, listCounts } from './queries';
 
 export function usageRoutes({ settings, database }: Context): Router {
+  const router = Router();
   const limit = limitPerHour(settings.EVENTS_PER_HOUR);
 
-  return Router().post('/events', limit, async (request, response) => {
-    const { events } = await readJson(request, usageReportSchema);
+  router.post('/events', limit, jsonBody(), async (request, response) => {
+    const { events } = validate(usageReportSchema, request.body, 'body');
     await countEvents(database, events);
     response.status(204).end();
   });
+
+  return router;
 }
 
 export function adminUsageRoutes({ database }: Context): Router {

@@ -3,8 +3,8 @@ import type { Place } from '@tapeko/data/api/places';
 
 import { preferredLanguage } from '../languages';
 
-/** The item in the first wanted language it has a text in, or in its default. */
-export function inLanguage(item: PlaceItem, wanted: string[]): Place {
+/** Returns the item in the first wanted language that it has, or else in its default one. */
+export function localizePlace(item: PlaceItem, wanted: string[]): Place {
   const { id, venueId, venueName, defaultLang } = item;
   const languages = Object.keys(item.text);
   const lang = preferredLanguage(wanted, languages) ?? defaultLang;

@@ -1,23 +1,47 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { randomBytes, randomInt } from 'node:crypto';
 
 import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
 
-import { MB } from '../../lib/http/body';
-import { MAX_CSV_MARKS, MAX_FILE_BYTES } from '../../lib/spreadsheets/limits';
+import { MB } from '../../lib/bytes';
+import {
+  MAX_CSV_DELIMITERS,
+  MAX_FILE_BYTES,
+} from '../../lib/spreadsheets/limits';
 import type { ScratchDatabase } from '../postgres';
 import type { Client } from '../testing/client';
 import { placeItem, SOUP } from '../testing/samples';
 import { spawnServer } from '../testing/serverProcess';
-import { sendEndlessly } from '../testing/slowRequests';
 import { rowXml, workbook } from '../testing/workbook';
-import { watchMemory } from './watchMemory';
 
 const MEMORY_CAP_MB = 512;
+const SAMPLE_EVERY_MS = 50;
 const DAMAGED_RECORDINGS = 300;
 const HEADER = 'id,title_en,text_en\n';
 
-type Attempt = () => Promise<Response | number>;
+type Attempt = () => Promise<Response>;
+
+function memoryWithChildrenMb(pid: number): number {
+  const table = execFileSync('ps', ['-A', '-o', 'pid=,ppid=,rss=']).toString();
+  let kilobytes = 0;
+  for (const line of table.split('\n')) {
+    const [own, parent, resident = 0] = line.trim().split(/ +/).map(Number);
+    if (own === pid || parent === pid) kilobytes += resident;
+  }
+  return Math.round(kilobytes / 1024);
+}
+
+type MemoryWatch = { peakMb: () => number; stop: () => void };
+
+/** Samples a server together with its xlsx reader. */
+function watchMemory(pid: number): MemoryWatch {
+  let peakMb = 0;
+  const timer = setInterval(() => {
+    peakMb = Math.max(peakMb, memoryWithChildrenMb(pid));
+  }, SAMPLE_EVERY_MS);
+  return { peakMb: () => peakMb, stop: () => clearInterval(timer) };
+}
 
 function fullCsv(filler: string): Buffer {
   const file = Buffer.alloc(MAX_FILE_BYTES, filler);
@@ -57,10 +81,8 @@ function attempts(device: Client): Record<string, Attempt> {
   const manyKeys = Array.from({ length: 60_000 }, (_, key) => [key, 'x']);
 
   return {
-    'endless JSON': () => sendEndlessly(device, 'POST', '/events'),
-    'endless upload': () => sendEndlessly(device, 'POST', '/shares'),
-    'endless import': () =>
-      sendEndlessly(admin, 'POST', '/admin/venues/a/import'),
+    'JSON of 50 MB': () => put(' '.repeat(50 * MB)),
+    'import of 50 MB': () => load(Buffer.alloc(50 * MB)),
     'JSON nested 500,000 deep': () =>
       put('['.repeat(500_000) + ']'.repeat(500_000)),
     'item with 60,000 languages': () =>
@@ -78,11 +100,12 @@ function attempts(device: Client): Record<string, Attempt> {
     'CSV of commas': () => load(fullCsv(',')),
     'CSV of quotation marks': () => load(fullCsv('"')),
     'CSV of stray quotation marks': () =>
-      load(HEADER + '"a'.repeat(MAX_CSV_MARKS - 10)),
+      load(HEADER + '"a'.repeat(MAX_CSV_DELIMITERS - 10)),
     'CSV of one cell': () => load(fullCsv('a')),
-    'CSV of empty rows': () => load(HEADER + '\n'.repeat(MAX_CSV_MARKS - 10)),
+    'CSV of empty rows': () =>
+      load(HEADER + '\n'.repeat(MAX_CSV_DELIMITERS - 10)),
     'CSV of one wide row': () =>
-      load(HEADER + '"a",'.repeat(MAX_CSV_MARKS - 10)),
+      load(HEADER + '"a",'.repeat(MAX_CSV_DELIMITERS - 10)),
     'xlsx that unpacks to 400 MB': () => load(packed),
     'the same, claiming 100 bytes': () => load(understateSize(packed)),
     'xlsx with a far corner cell': () =>
@@ -90,7 +113,7 @@ function attempts(device: Client): Record<string, Attempt> {
   };
 }
 
-/** Damage that spares the structure passes, but none may break the server. */
+/** A damaged recording may be accepted or refused, but must never cause a 5xx. */
 async function uploadDamagedRecordings(device: Client): Promise<void> {
   const metadata = SOUP.indexOf('moov');
   for (let count = 0; count < DAMAGED_RECORDINGS; count += 1) {
@@ -102,15 +125,16 @@ async function uploadDamagedRecordings(device: Client): Promise<void> {
   }
 }
 
-export async function drillBadBodies(database: ScratchDatabase): Promise<void> {
+export async function stressWithBadBodies(
+  database: ScratchDatabase,
+): Promise<void> {
   const server = await spawnServer(database.url);
   const memory = watchMemory(server.pid);
   const device = await server.api.asNewDevice();
 
   for (const [name, attempt] of Object.entries(attempts(device))) {
     const start = performance.now();
-    const answer = await attempt();
-    const status = typeof answer === 'number' ? answer : answer.status;
+    const { status } = await attempt();
     const ms = Math.round(performance.now() - start);
     console.log(
       `${name.padEnd(30)} ${status} in ${ms} ms, peak so far ${memory.peakMb()} MB`,

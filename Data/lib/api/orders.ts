@@ -21,6 +21,8 @@ export const orderKeySchema = z.uuid();
 export const newOrderSchema = z.object({
   key: orderKeySchema,
   plan: planSchema,
+  /** The key of an earlier order. The new year starts when that plan ends. */
+  renews: orderKeySchema.optional(),
 });
 export type NewOrder = z.infer<typeof newOrderSchema>;
 
@@ -30,10 +32,13 @@ export type OrderState = z.infer<typeof orderStateSchema>;
 /** The answer to `POST /orders` and `GET /orders/{key}`. */
 export const orderSchema = z.object({
   plan: planSchema,
+  /** The price on the order's page, fixed when it was opened. Null only from an older server. */
+  amount: z.number().nullable().default(null),
+  currency: z.string().nullable().default(null),
   /** What the buyer quotes when paying. */
   reference: z.string(),
   state: orderStateSchema,
-  /** A year after payment for a paid yearly plan, otherwise null. */
+  /** When the year of a paid yearly order ends, otherwise null. */
   expiresAt: z.iso.datetime().nullable(),
   /** The order's page. */
   url: z.string(),

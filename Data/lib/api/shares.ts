@@ -14,9 +14,13 @@ export const shareKeySchema = z.uuid();
 /** The `title` part beside `audio` in an upload. It may be empty. */
 export const shareTitleSchema = textSchema.max(MAX_TITLE_LENGTH);
 
+/** A use-by date such as `2027-09-30`, or empty if the memo has none. */
+export const shareUseBySchema = z.union([z.iso.date(), z.literal('')]);
+
 /** The text parts of an upload. A part that is left out keeps its value. */
 export const shareFieldsSchema = z.object({
   title: shareTitleSchema.optional(),
+  useBy: shareUseBySchema.optional(),
 });
 export type ShareFields = z.infer<typeof shareFieldsSchema>;
 
@@ -27,6 +31,8 @@ export type ShareLink = z.infer<typeof shareLinkSchema>;
 /** `GET /s/{shareId}`. The title may be empty. */
 export const sharedMemoSchema = z.object({
   title: z.string(),
+  /** An older server leaves this out. */
+  useBy: shareUseBySchema.default(''),
   mediaUrl: z.string(),
 });
-export type SharedMemo = z.infer<typeof sharedMemoSchema>;
+export type SharedMemo = z.input<typeof sharedMemoSchema>;

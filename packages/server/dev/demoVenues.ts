@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Logger } from 'pino';
 
-import { openDatabase } from '../lib/database/connection';
+import { MAIN_POOL, openDatabase } from '../lib/database/connection';
 import { migrateDatabase } from '../lib/database/migrate';
 import { importSheet } from '../lib/spreadsheets/import';
 import { readSheet } from '../lib/spreadsheets/sheet';
@@ -16,8 +16,8 @@ export async function seedDemoVenues(
   databaseUrl: string,
   log: Logger,
 ): Promise<void> {
-  await migrateDatabase(databaseUrl);
-  const database = openDatabase(databaseUrl, log, 1);
+  await migrateDatabase(databaseUrl, log);
+  const database = openDatabase(databaseUrl, log, MAIN_POOL);
   for (const venue of VENUES) {
     const path = new URL(`venues/${venue.venueId}.csv`, import.meta.url);
     const sheet = await readSheet(await readFile(path));

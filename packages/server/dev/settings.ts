@@ -11,6 +11,7 @@ export const DEV_SETTINGS = {
     'This is a development server, so there is nothing to pay.\nMark the order paid with POST /admin/orders/{reference}/paid.',
   DEVICES_PER_HOUR: UNLIMITED,
   UPLOADS_PER_HOUR: UNLIMITED,
+  UPLOAD_MB_PER_DAY: UNLIMITED,
   ORDERS_PER_HOUR: UNLIMITED,
   EVENTS_PER_HOUR: UNLIMITED,
 };

@@ -19,6 +19,7 @@ import { adminShareRoutes } from './shares/adminRoutes';
 import { listenerRoutes } from './shares/listenerRoutes';
 import { ownerRoutes } from './shares/ownerRoutes';
 import { spreadsheetRoutes } from './spreadsheets/routes';
+import { adminStorageRoutes } from './storage/adminRoutes';
 import { adminUsageRoutes, usageRoutes } from './usage/routes';
 
 export function createApp(
@@ -26,7 +27,7 @@ export function createApp(
   log: Logger,
   middleware: RequestHandler[],
 ): Express {
-  const { settings, database, sendPage } = context;
+  const { settings, readDatabase, sendPage } = context;
   const apiDescription = describeApi(settings.PUBLIC_URL);
 
   const app = express();
@@ -49,7 +50,7 @@ export function createApp(
     response.json(apiDescription);
   });
   app.get('/healthz', async (_request, response) => {
-    await database.execute(sql`select 1`);
+    await readDatabase.execute(sql`select 1`);
     response.json({ status: 'ok' });
   });
 
@@ -58,6 +59,7 @@ export function createApp(
     adminPlaceRoutes(context),
     spreadsheetRoutes(context),
     adminShareRoutes(context),
+    adminStorageRoutes(context),
     adminOrderRoutes(context),
     adminUsageRoutes(context),
   );

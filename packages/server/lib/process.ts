@@ -26,4 +26,6 @@ export async function runUntilStopped(
   }
   await waitForStopSignal();
   await server.stop();
+  // Connections to a hanging database would keep the process alive.
+  process.exit(0);
 }

@@ -1,21 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createScratchDatabase } from '../dev/postgres';
 import { PILLS } from '../dev/testing/samples';
 import { spawnServer } from '../dev/testing/serverProcess';
 import { stallUpload } from '../dev/testing/stallUpload';
 import { eventually, testDatabase } from '../dev/testing/testServer';
-import { migrateDatabase } from './database/migrate';
-
-test('instances that start together on an empty database all migrate', async t => {
-  const { url, drop } = await createScratchDatabase();
-  t.after(drop);
-
-  const migrations = Promise.all([url, url, url].map(migrateDatabase));
-
-  await assert.doesNotReject(migrations);
-});
 
 test('SIGTERM ends the server with exit code 0', async () => {
   const server = await spawnServer(testDatabase.url);

@@ -4,35 +4,49 @@ import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
 
 import { createApp } from './app';
-import { openDatabase } from './database/connection';
+import type { Context } from './context';
+import {
+  AUDIO_POOL,
+  MAIN_POOL,
+  openDatabase,
+  READ_POOL,
+} from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { createPageSender } from './pages/send';
 import { createPlaceCache } from './places/cache';
 import { randomId } from './secrets';
 import type { Settings } from './settings';
+import { createAudioLimits } from './storage/audioLimits';
 
-const SHUTDOWN_GRACE_MS = 10_000;
+/** Leaves time to exit before a process manager's SIGKILL at 10 seconds. */
+const SHUTDOWN_GRACE_MS = 9500;
 const SOCKET_TIMEOUT_MS = 120_000;
 /** Longer than a load balancer's usual minute, so that it hangs up first. */
 const KEEP_ALIVE_MS = 65_000;
 
 export type RunningServer = { port: number; stop: () => Promise<void> };
 
-/** Lets requests under way finish, and closes each connection once it idles. */
-async function closeGracefully(server: Server): Promise<void> {
+/** Lets requests under way finish, then closes the database connections. */
+async function closeGracefully(
+  server: Server,
+  context: Context,
+): Promise<void> {
+  // `close` ends only the connections that are idle at that moment.
   const idleTimer = setInterval(() => server.closeIdleConnections(), 50);
-  const deadline = setTimeout(
-    () => server.closeAllConnections(),
-    SHUTDOWN_GRACE_MS,
-  );
   await once(server.close(), 'close');
   clearInterval(idleTimer);
-  clearTimeout(deadline);
+
+  await Promise.all([
+    context.database.$client.end(),
+    context.readDatabase.$client.end(),
+    context.audioDatabase.$client.end(),
+  ]);
 }
 
 /** Migrates, then listens. `middleware` runs before every route. */
@@ -41,19 +55,17 @@ export async function startServer(
   log: Logger,
   middleware: RequestHandler[] = [],
 ): Promise<RunningServer> {
-  await migrateDatabase(settings.DATABASE_URL);
-  const database = openDatabase(settings.DATABASE_URL, log, 10);
-  const audioDatabase = openDatabase(settings.DATABASE_URL, log, 5);
-  const placeCache = createPlaceCache(database);
-  const sendPage = createPageSender(settings);
-  const uploadFolder = join(tmpdir(), `tapeko-uploads-${randomId()}`);
-  const context = {
+  await migrateDatabase(settings.DATABASE_URL, log);
+  const readDatabase = openDatabase(settings.DATABASE_URL, log, READ_POOL);
+  const context: Context = {
     settings,
-    database,
-    audioDatabase,
-    placeCache,
-    sendPage,
-    uploadFolder,
+    database: openDatabase(settings.DATABASE_URL, log, MAIN_POOL),
+    readDatabase,
+    audioDatabase: openDatabase(settings.DATABASE_URL, log, AUDIO_POOL),
+    audioLimits: createAudioLimits(settings, log),
+    placeCache: createPlaceCache(readDatabase),
+    sendPage: createPageSender(settings),
+    uploadFolder: join(tmpdir(), `tapeko-uploads-${randomId()}`),
   };
 
   const server = createServer(createApp(context, log, middleware));
@@ -64,9 +76,12 @@ export async function startServer(
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      await closeGracefully(server);
-      await Promise.all([database.$client.end(), audioDatabase.$client.end()]);
-      await rm(uploadFolder, { recursive: true, force: true });
+      await Promise.race([
+        closeGracefully(server, context),
+        sleep(SHUTDOWN_GRACE_MS, undefined, { ref: false }),
+      ]);
+      server.closeAllConnections();
+      await rm(context.uploadFolder, { recursive: true, force: true });
       // pino's own flush at exit retries forever if the log's reader is gone.
       await new Promise(resolve => log.flush(resolve));
     },

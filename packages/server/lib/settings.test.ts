@@ -50,3 +50,9 @@ for (const [name, value] of [
     );
   });
 }
+
+test('uploads and stored audio are limited by default', () => {
+  const { UPLOAD_MB_PER_DAY, STORAGE_QUOTA_MB } = readSettings(REQUIRED);
+
+  assert.deepEqual([UPLOAD_MB_PER_DAY, STORAGE_QUOTA_MB], [2048, 51_200]);
+});

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 const list = z.string().transform(text => text.trim().split(/\s*,\s*/));
 const count = z.coerce.number().int().positive();
+const megabytes = z.coerce.number().positive();
 const webAddress = z.url({
   protocol: /^https?$/,
   error: 'Set it to an address that starts with https://',
@@ -55,7 +56,9 @@ const settingsSchema = z
       .default('EUR'),
     PAYMENT_INSTRUCTIONS: z.string().optional(),
 
-    DEVICE_QUOTA_MB: z.coerce.number().positive().default(1024),
+    DEVICE_QUOTA_MB: megabytes.default(1024),
+    STORAGE_QUOTA_MB: megabytes.default(50 * 1024),
+    UPLOAD_MB_PER_DAY: megabytes.default(2048),
     DEVICES_PER_HOUR: count.default(1000),
     UPLOADS_PER_HOUR: count.default(1000),
     ORDERS_PER_HOUR: count.default(100),

@@ -12,12 +12,13 @@ import {
 import { DEV_ADMIN_TOKEN, TEST_SETTINGS } from '../settings';
 import { PILLS, placeItem } from './samples';
 
-export type Form = { audio?: Buffer; title?: string };
+export type Form = { audio?: Buffer; title?: string; useBy?: string };
 
-export function shareForm({ audio, title }: Form): FormData {
+export function shareForm({ audio, title, useBy }: Form): FormData {
   const form = new FormData();
   if (audio) form.append('audio', new Blob([audio]), 'memo.m4a');
   if (title !== undefined) form.append('title', title);
+  if (useBy !== undefined) form.append('useBy', useBy);
   return form;
 }
 

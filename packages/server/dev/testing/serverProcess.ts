@@ -28,7 +28,7 @@ function peakMemoryMb(pid: number): number {
   return Math.round(Number(/VmHWM:\s*(\d+)/.exec(status)?.[1]) / 1024);
 }
 
-/** Runs an entry point as `npm start` does. Its first log line has the port. */
+/** Runs an entry point as `npm start` does. It must log its port. */
 export async function spawnServer(
   databaseUrl: string,
   entry: URL = PRODUCTION_ENTRY,
@@ -48,11 +48,16 @@ export async function spawnServer(
   process.once('exit', kill);
   child.once('exit', () => process.off('exit', kill));
 
-  const [firstLine] = await Promise.race([once(child.stdout, 'data'), exit]);
-  const { pid } = child;
-  if (!pid || !Buffer.isBuffer(firstLine))
-    throw new Error('The server did not start');
-  const { port } = JSON.parse(firstLine.toString());
+  const port = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', function findPort(output) {
+      const [, logged] = /"port":(\d+)/.exec(output) ?? [];
+      if (!logged) return;
+      child.stdout.off('data', findPort);
+      resolve(logged);
+    });
+    child.once('exit', () => reject(new Error('The server did not start')));
+  });
+  const pid = Number(child.pid);
 
   return {
     api: new Client(`http://127.0.0.1:${port}`),

@@ -61,7 +61,7 @@ test('a place read that failed is not remembered', async () => {
 });
 
 test('a connection lost inside a transaction is replaced', async t => {
-  const database = openDatabase(testDatabase.url, silentLog, 1);
+  const database = openDatabase(testDatabase.url, silentLog, { max: 1 });
   t.after(() => database.$client.end());
 
   await assert.rejects(inTransaction(database, testDatabase.cutConnections));
@@ -70,7 +70,7 @@ test('a connection lost inside a transaction is replaced', async t => {
 });
 
 test('a connection lost before BEGIN does not stay taken', async t => {
-  const database = openDatabase(testDatabase.url, silentLog, 1);
+  const database = openDatabase(testDatabase.url, silentLog, { max: 1 });
   t.after(() => database.$client.end());
   database.$client.once('acquire', client => client.end());
 

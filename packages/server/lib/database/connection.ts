@@ -12,17 +12,36 @@ export type Database = Queryable & { $client: pg.Pool };
 
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
+// Each pool's statement_timeout makes PostgreSQL end a blocked statement, which
+// would otherwise keep its connection after we gave up. The slightly longer
+// query_timeout runs in this process, for a database that does not answer.
+
+/** Fails within 5 seconds, because the app stops waiting after 8. */
+export const READ_POOL: pg.PoolConfig = {
+  max: 6,
+  connectionTimeoutMillis: 2000,
+  statement_timeout: 2000,
+  query_timeout: 2500,
+};
+
+export const MAIN_POOL: pg.PoolConfig = {
+  max: 6,
+  connectionTimeoutMillis: 10_000,
+  statement_timeout: 29_000,
+  query_timeout: 30_000,
+};
+
+export const AUDIO_POOL: pg.PoolConfig = { ...MAIN_POOL, max: 3 };
+
 export function openDatabase(
   url: string,
   log: Logger,
-  maxConnections: number,
+  limits: pg.PoolConfig,
 ): Database {
   const pool = new pg.Pool({
+    ...limits,
     connectionString: url,
-    max: maxConnections,
     keepAlive: true,
-    connectionTimeoutMillis: 10_000,
-    query_timeout: 30_000,
     // Frees the locks of an instance that crashed during a transaction.
     idle_in_transaction_session_timeout: 30_000,
   });

@@ -3,13 +3,16 @@ import { fileURLToPath } from 'node:url';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import type { Logger } from 'pino';
+
+const LOCK_ID = "hashtext('migrations')";
 
 const migrationsFolder = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 
 /** Holds a lock until it disconnects, so that only one instance migrates at a time. */
-export async function migrateDatabase(url: string): Promise<void> {
+export async function migrateDatabase(url: string, log: Logger): Promise<void> {
   const client = new pg.Client({
     connectionString: url,
     connectionTimeoutMillis: 10_000,
@@ -21,7 +24,16 @@ export async function migrateDatabase(url: string): Promise<void> {
   }
 
   try {
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    const { rows } = await client.query(
+      `select pg_try_advisory_lock(${LOCK_ID}) as locked`,
+    );
+    if (!rows[0].locked) {
+      log.warn(
+        'waiting for the migration lock; if no other instance is migrating, check that DATABASE_URL is not a pooler such as PgBouncer',
+      );
+      log.flush();
+      await client.query(`select pg_advisory_lock(${LOCK_ID})`);
+    }
     await migrate(drizzle(client), { migrationsFolder });
   } finally {
     await client.end();

@@ -52,6 +52,8 @@ export const shares = pgTable(
       .references(() => devices.id),
     keyHash: text().unique('shares_by_key'),
     title: text().notNull().default(''),
+    /** An ISO date, or empty. */
+    useBy: text().notNull().default(''),
     // The numbers of the uploads that last set each part.
     titleUploadNumber: bigint('title_turn', { mode: 'number' })
       .notNull()
@@ -59,6 +61,7 @@ export const shares = pgTable(
     audioUploadNumber: bigint('audio_turn', { mode: 'number' })
       .notNull()
       .default(0),
+    useByUploadNumber: bigint({ mode: 'number' }).notNull().default(0),
     revoked: boolean().notNull().default(false),
     createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   },
@@ -76,16 +79,22 @@ export const recordings = pgTable('recordings', {
   audio: bytea().notNull(),
 });
 
-export const orders = pgTable('orders', {
-  reference: text().primaryKey(),
-  keyHash: text().notNull().unique('orders_by_key'),
-  plan: text().$type<Plan>().notNull(),
-  amount: numeric({ mode: 'number' }).notNull(),
-  currency: text().notNull(),
-  state: text().$type<OrderState>().notNull().default('pending'),
-  createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
-  paidAt: timestamp({ withTimezone: true }),
-});
+export const orders = pgTable(
+  'orders',
+  {
+    reference: text().primaryKey(),
+    keyHash: text().notNull().unique('orders_by_key'),
+    plan: text().$type<Plan>().notNull(),
+    amount: numeric({ mode: 'number' }).notNull(),
+    currency: text().notNull(),
+    state: text().$type<OrderState>().notNull().default('pending'),
+    createdAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+    paidAt: timestamp({ withTimezone: true }),
+    /** Set on a renewal: the first order of the plan that it continues. */
+    firstReference: text(),
+  },
+  table => [index('orders_by_first_reference').on(table.firstReference)],
+);
 
 export const usageCounts = pgTable(
   'usage_counts',

@@ -134,3 +134,17 @@ test('old usage counts are unchanged', async () => {
     { day: '2027-01-08', event: 'nearby_sent', count: 1 },
   ]);
 });
+
+test('an old share has no use-by date', async () => {
+  const api = await startOnOldDatabase();
+
+  assert.equal((await api.json(LIVE_SHARE.url)).useBy, '');
+});
+
+test('an old order has the price it was opened at', async () => {
+  const api = await startOnOldDatabase();
+
+  const { amount, currency } = await api.json(`/orders/${KEY_PREFIX}3`);
+
+  assert.deepEqual([amount, currency], [19.99, 'EUR']);
+});

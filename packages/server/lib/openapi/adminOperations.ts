@@ -16,6 +16,11 @@ import {
   importReportSchema,
 } from '@tapeko/data/api/admin/spreadsheets';
 import {
+  largestQuerySchema,
+  largestSharesSchema,
+  storageReportSchema,
+} from '@tapeko/data/api/admin/storage';
+import {
   usageCountsSchema,
   usageQuerySchema,
 } from '@tapeko/data/api/admin/usage';
@@ -68,6 +73,27 @@ const operations: Operation[] = [
     path: '/admin/venues/{venueId}/export',
     summary: 'Export a venue with the address for each tag',
     response: { 'text/csv': z.string() },
+    errorStatuses: [404],
+  },
+  {
+    method: 'get',
+    path: '/admin/storage',
+    summary: 'Report all stored audio, and who stores the most',
+    query: largestQuerySchema,
+    response: json(storageReportSchema),
+  },
+  {
+    method: 'get',
+    path: '/admin/shares',
+    summary: 'List the largest shares',
+    query: largestQuerySchema,
+    response: json(largestSharesSchema),
+  },
+  {
+    method: 'delete',
+    path: '/admin/devices/{deviceId}/shares',
+    summary: 'Take down every share of a device',
+    status: 204,
     errorStatuses: [404],
   },
   {

@@ -67,7 +67,7 @@ export const APP_OPERATIONS: Operation[] = [
   {
     method: 'put',
     path: '/shares/{shareId}',
-    summary: 'Change the audio or title of a share',
+    summary: 'Change the audio, title or use-by date of a share',
     token: 'device',
     headers: keyHeader.partial(),
     body: { 'multipart/form-data': upload.partial() },
@@ -116,12 +116,12 @@ export const APP_OPERATIONS: Operation[] = [
   {
     method: 'post',
     path: '/orders',
-    summary: 'Open an order',
+    summary: 'Open an order, which may renew an earlier one',
     token: 'device',
     body: json(newOrderSchema),
     status: 201,
     response: json(orderSchema),
-    errorStatuses: [409, 429],
+    errorStatuses: [404, 409, 429],
   },
   {
     method: 'get',

@@ -20,6 +20,21 @@ async function openOrder(plan, key = randomUUID()) {
   return orderSchema.parse(await response.json());
 }
 
+async function openRenewal(order, plan = 'yearly') {
+  const renews = order.url.split('/').at(-1);
+  const response = await buyer.sendJson('POST', '/orders', {
+    key: randomUUID(),
+    plan,
+    renews,
+  });
+  return orderSchema.parse(await response.json());
+}
+
+async function lastDayOf(order) {
+  const { expiresAt } = await api.json(order.url);
+  return expiresAt.slice(0, 10);
+}
+
 function mark({ reference }, state) {
   return admin.send('POST', `/admin/orders/${reference}/${state}`);
 }
@@ -177,4 +192,112 @@ test("an order's page keeps the price it was opened at", async () => {
   const { url } = await openOrder('yearly');
 
   assert.match(await closedShop.asBrowser('de').text(url), /19,99\s€/);
+});
+
+test('after a price change, a pending order and its page show the old price', async () => {
+  const { url } = await openOrder('yearly');
+  const { api: repriced } = await startInstance({
+    PRICE_YEARLY: '25',
+    CURRENCY: 'USD',
+  });
+
+  const { amount, currency } = await repriced.json(url);
+
+  assert.deepEqual([amount, currency], [19.99, 'EUR']);
+  assert.match(await repriced.asBrowser().text(url), /€19\.99/);
+});
+
+/** A yearly plan that ends on 1 March 2028. */
+async function openPaidYear() {
+  const order = await openOrder('yearly');
+  await payOn(order, '2027-03-01T10:00:00Z');
+  return order;
+}
+
+test('an early renewal starts when the plan ends', async () => {
+  const renewal = await openRenewal(await openPaidYear());
+
+  await payOn(renewal, '2028-01-15T10:00:00Z');
+
+  assert.equal(await lastDayOf(renewal), '2029-03-01');
+});
+
+test('a renewal paid after the plan ended starts at its payment', async () => {
+  const renewal = await openRenewal(await openPaidYear());
+
+  await payOn(renewal, '2028-06-10T10:00:00Z');
+
+  assert.equal(await lastDayOf(renewal), '2029-06-10');
+});
+
+test('a renewal can be renewed', async () => {
+  const second = await openRenewal(await openPaidYear());
+  await payOn(second, '2028-01-15T10:00:00Z');
+  const third = await openRenewal(second);
+
+  await payOn(third, '2029-01-15T10:00:00Z');
+
+  assert.equal(await lastDayOf(third), '2030-03-01');
+});
+
+test('two renewals of one order add two years, in the order they are paid', async () => {
+  const first = await openPaidYear();
+  const paidLast = await openRenewal(first);
+  await payOn(await openRenewal(first), '2028-01-15T10:00:00Z');
+
+  await payOn(paidLast, '2028-01-16T10:00:00Z');
+
+  assert.equal(await lastDayOf(paidLast), '2030-03-01');
+});
+
+test('refunding the first year leaves its renewal a full year from payment', async () => {
+  const first = await openPaidYear();
+  const renewal = await openRenewal(first);
+  await payOn(renewal, '2028-01-15T10:00:00Z');
+
+  await mark(first, 'refunded');
+
+  assert.equal(await lastDayOf(renewal), '2029-01-15');
+});
+
+test('refunding one of two renewals takes exactly one year away', async () => {
+  const second = await openRenewal(await openPaidYear());
+  const third = await openRenewal(second);
+  await payOn(second, '2028-01-15T10:00:00Z');
+  await payOn(third, '2028-01-16T10:00:00Z');
+
+  await mark(second, 'refunded');
+
+  assert.equal(await lastDayOf(third), '2029-03-01');
+});
+
+test('an upgrade to lifetime has no end', async () => {
+  const upgrade = await openRenewal(await openPaidYear(), 'lifetime');
+
+  await mark(upgrade, 'paid');
+
+  const { state, expiresAt } = await api.json(upgrade.url);
+  assert.deepEqual([state, expiresAt], ['paid', null]);
+});
+
+for (const plan of ['yearly', 'lifetime']) {
+  test(`refunding a later ${plan} order leaves the first year whole`, async () => {
+    const first = await openPaidYear();
+    const later = await openRenewal(first, plan);
+    await payOn(later, '2028-01-15T10:00:00Z');
+
+    await mark(later, 'refunded');
+
+    assert.equal(await lastDayOf(first), '2028-03-01');
+  });
+}
+
+test('renewing an unknown order is a 404', async () => {
+  const response = await buyer.sendJson('POST', '/orders', {
+    key: randomUUID(),
+    plan: 'yearly',
+    renews: randomUUID(),
+  });
+
+  assert.equal(response.status, 404);
 });

@@ -32,7 +32,12 @@ function listPrices(settings: Settings): Price[] {
   });
 }
 
-export function orderRoutes({ settings, database, sendPage }: Context): Router {
+export function orderRoutes({
+  settings,
+  database,
+  readDatabase,
+  sendPage,
+}: Context): Router {
   const router = Router();
   const limit = limitPerHour(settings.ORDERS_PER_HOUR);
   const prices = listPrices(settings);
@@ -43,10 +48,10 @@ export function orderRoutes({ settings, database, sendPage }: Context): Router {
     return price;
   }
 
-  function forBuyer(order: OrderRecord, key: string): Order {
-    const { plan, reference, state, expiresAt } = order;
+  function toBuyerOrder(order: OrderRecord, key: string): Order {
+    const { plan, amount, currency, reference, state, expiresAt } = order;
     const url = `${settings.PUBLIC_URL}/orders/${key}`;
-    return { plan, reference, state, expiresAt, url };
+    return { plan, amount, currency, reference, state, expiresAt, url };
   }
 
   router.get('/plans', (_request, response) => {
@@ -55,19 +60,20 @@ export function orderRoutes({ settings, database, sendPage }: Context): Router {
 
   router.post('/orders', limit, jsonBody(), async (request, response) => {
     await authenticateDevice(database, request);
-    const { key, plan } = validate(newOrderSchema, request.body, 'body');
+    const newOrder = validate(newOrderSchema, request.body, 'body');
+    const { key, plan } = newOrder;
     const order =
       (await findOrder(database, key)) ??
-      (await createOrder(database, key, priceOf(plan)));
+      (await createOrder(database, newOrder, priceOf(plan)));
     if (order.plan !== plan) {
       throw new HttpError(409, `This key belongs to a ${order.plan} order.`);
     }
-    response.status(201).json(forBuyer(order, key));
+    response.status(201).json(toBuyerOrder(order, key));
   });
 
   router.get('/orders/:key', async (request, response) => {
     const key = idParam(request, 'key');
-    const order = await findOrder(database, key);
+    const order = await findOrder(readDatabase, key);
     if (!order) {
       throw new HttpError(404, 'No order has this key.', { notice: 'noOrder' });
     }
@@ -75,7 +81,7 @@ export function orderRoutes({ settings, database, sendPage }: Context): Router {
       const instructions = settings.PAYMENT_INSTRUCTIONS ?? '';
       sendPage(response, { template: 'order', order, instructions });
     } else {
-      response.json(forBuyer(order, key));
+      response.json(toBuyerOrder(order, key));
     }
   });
 

@@ -16,7 +16,7 @@ import { listItems } from './queries';
 
 /** Never rate-limited: a museum's visitors share one address. */
 export function placeRoutes({
-  database,
+  readDatabase,
   placeCache,
   sendPage,
 }: Context): Router {
@@ -32,7 +32,7 @@ export function placeRoutes({
   router.get('/venues/:venueId/places', async (request, response) => {
     const query = validate(venuePlacesQuerySchema, request.query, 'query');
     const wanted = query.lang ? [query.lang] : [];
-    const { items, next } = await listItems(database, {
+    const { items, next } = await listItems(readDatabase, {
       ...query,
       venueId: validate(idSchema, request.params.venueId, 'venueId'),
       onlyActive: true,

@@ -50,12 +50,40 @@ test('a new recording keeps the title', async () => {
 
 test('emptying the title changes nothing else', async () => {
   const owner = await newOwner();
-  const link = await owner.share({ title: 'Pills' });
-  const { mediaUrl } = await api.open(link);
+  const link = await owner.share({ title: 'Pills', useBy: '2027-09-30' });
+  const before = await api.open(link);
 
   await owner.update(link, { title: '' });
 
-  assert.deepEqual(await api.open(link), { title: '', mediaUrl });
+  assert.deepEqual(await api.open(link), { ...before, title: '' });
+});
+
+for (const [change, form, useBy] of [
+  ['a new recording keeps', { audio: SOUP }, '2027-09-30'],
+  ['a new date replaces', { useBy: '2028-01-31' }, '2028-01-31'],
+  ['an empty date removes', { useBy: '' }, ''],
+]) {
+  test(`${change} the use-by date`, async () => {
+    const owner = await newOwner();
+    const link = await owner.share({ useBy: '2027-09-30' });
+
+    await owner.update(link, form);
+
+    assert.equal((await api.json(link.url)).useBy, useBy);
+  });
+}
+
+test('a slow upload cannot bring back an older use-by date', async () => {
+  const owner = await newOwner();
+  const slowUpload = await beginSlowUpload(owner, {
+    audio: PILLS,
+    useBy: '2028-01-31',
+  });
+  const link = await owner.share({ useBy: '2027-09-30' });
+
+  await slowUpload.finish();
+
+  assert.equal((await api.open(link)).useBy, '2027-09-30');
 });
 
 test('a retried upload brings the recording that was made meanwhile', async () => {
@@ -96,18 +124,18 @@ test('an upload that breaks off leaves the old recording whole', async () => {
   assert.deepEqual(await api.listen(link), PILLS);
 });
 
-test('revoking erases the audio and the title', async () => {
+test('revoking erases the audio, the title and the use-by date', async () => {
   const owner = await newOwner();
-  const link = await owner.share();
+  const link = await owner.share({ useBy: '2027-09-30' });
 
   await owner.revoke(link);
 
   const rows = await runSql(
-    `select title, audio from shares left join recordings on share_id = shares.id
+    `select title, use_by, audio from shares left join recordings on share_id = shares.id
      where shares.id = '${link.shareId}'`,
     testDatabase.url,
   );
-  assert.deepEqual(rows, [{ title: '', audio: null }]);
+  assert.deepEqual(rows, [{ title: '', use_by: '', audio: null }]);
 });
 
 test('revoking again is a 204', async () => {

@@ -8,6 +8,7 @@ import { onlyRow, type Queryable } from '../database/connection';
 import { devices, recordings, shares, uploadNumbers } from '../database/schema';
 import { HttpError } from '../http/httpError';
 import { randomId } from '../secrets';
+import { STORAGE_FULL } from '../storage/audioLimits';
 import { revokedShareError } from './errors';
 import type { Share } from './ownership';
 
@@ -39,11 +40,20 @@ async function lockDeviceAndCountBytes(
 }
 
 async function replaceRecording(
-  { settings }: Context,
+  { settings, audioLimits }: Context,
   transaction: Queryable,
   share: Share,
   audio: Buffer,
 ): Promise<void> {
+  const [old] = await transaction
+    .select({ size: recordings.size })
+    .from(recordings)
+    .where(eq(recordings.shareId, share.id));
+  const growth = audio.length - (old?.size ?? 0);
+  if (!(await audioLimits.reserveStorage(transaction, growth))) {
+    throw new HttpError(409, STORAGE_FULL);
+  }
+
   await transaction.delete(recordings).where(eq(recordings.shareId, share.id));
   const quotaMb = settings.DEVICE_QUOTA_MB;
   const otherBytes = await lockDeviceAndCountBytes(transaction, share.deviceId);
@@ -63,7 +73,7 @@ export async function updateShare(
   context: Context,
   transaction: Queryable,
   share: Share,
-  { audio, title, uploadNumber }: Upload,
+  { audio, title, useBy, uploadNumber }: Upload,
 ): Promise<void> {
   if (share.revoked) throw revokedShareError();
 
@@ -76,6 +86,10 @@ export async function updateShare(
     changed.title = title;
     changed.titleUploadNumber = uploadNumber;
   }
+  if (useBy !== undefined && uploadNumber > share.useByUploadNumber) {
+    changed.useBy = useBy;
+    changed.useByUploadNumber = uploadNumber;
+  }
   await transaction.update(shares).set(changed).where(eq(shares.id, share.id));
 }
 
@@ -87,6 +101,6 @@ export async function revokeShare(
   await transaction.delete(recordings).where(eq(recordings.shareId, share.id));
   await transaction
     .update(shares)
-    .set({ revoked: true, title: '' })
+    .set({ revoked: true, title: '', useBy: '' })
     .where(eq(shares.id, share.id));
 }

@@ -13,19 +13,21 @@ import {
   unknownShareError,
 } from './errors';
 import { sendRecording } from './media';
-import { readSlice } from './slices';
+import { createSliceCache } from './sliceCache';
 
-/** Nothing here is cached, so a revoke holds on every instance at once. */
+/** Every request looks its share up, so a revoke holds on every instance at once. */
 export function listenerRoutes({
   settings,
-  database,
+  readDatabase,
   audioDatabase,
   sendPage,
 }: Context): Router {
   const router = Router();
-  const findShare = database
+  const sliceCache = createSliceCache(audioDatabase);
+  const findShare = readDatabase
     .select({
       title: shares.title,
+      useBy: shares.useBy,
       recording: { id: recordings.id, size: recordings.size },
     })
     .from(shares)
@@ -39,13 +41,13 @@ export function listenerRoutes({
     if (!share) throw unknownShareError();
     if (!share.recording) throw revokedShareError();
 
-    const { title } = share;
+    const { title, useBy } = share;
     const mediaPath = `/media/${shareId}/${share.recording.id}.m4a`;
     if (prefersHtml(request)) {
       sendPage(response, { template: 'share', title, mediaPath });
     } else {
       const mediaUrl = settings.PUBLIC_URL + mediaPath;
-      response.json({ title, mediaUrl } satisfies SharedMemo);
+      response.json({ title, useBy, mediaUrl } satisfies SharedMemo);
     }
   });
 
@@ -58,7 +60,7 @@ export function listenerRoutes({
 
     await sendRecording(request, response, {
       size: share.recording.size,
-      readSlice: offset => readSlice(audioDatabase, recordingId, offset),
+      readSlice: offset => sliceCache.read(recordingId, offset),
     });
   });
 

@@ -80,3 +80,27 @@ test('a revoke holds on another instance at once', async () => {
 test('an unknown share is a 404', async () => {
   assert.equal(await api.status('/s/unknown'), 404);
 });
+
+test('a cached recording is gone once it is replaced', async () => {
+  const link = await owner.share();
+  const before = await api.open(link);
+  await api.listen(link);
+
+  await owner.update(link, { audio: SOUP });
+
+  assert.equal(await api.status(before.mediaUrl), 410);
+});
+
+test("a revoked recording cannot be read from the cache under another share's id", async () => {
+  const revoked = await owner.share();
+  const live = await owner.share();
+  const memo = await api.open(revoked);
+  await api.listen(revoked);
+  await owner.revoke(revoked);
+
+  const status = await api.status(
+    memo.mediaUrl.replace(revoked.shareId, live.shareId),
+  );
+
+  assert.equal(status, 410);
+});

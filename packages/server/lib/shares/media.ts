@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Request, Response } from 'express';
 
 import { HttpError } from '../http/httpError';
-import { SLICE_BYTES } from './slices';
+import { SLICE_BYTES } from './sliceCache';
 
 /** As in HTTP, the byte at `end` is included. */
 type ByteRange = { start: number; end: number };

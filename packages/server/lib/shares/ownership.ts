@@ -69,3 +69,14 @@ export async function lockOwnShare(
   }
   return share;
 }
+
+export function lockDeviceShares(
+  transaction: Queryable,
+  deviceId: number,
+): Promise<Share[]> {
+  return transaction
+    .select()
+    .from(shares)
+    .where(eq(shares.deviceId, deviceId))
+    .for('update');
+}

@@ -56,6 +56,8 @@ for (const [kind, form, status] of [
     { audio: Buffer.concat([PILLS, Buffer.alloc(1024, 'x')]) },
     415,
   ],
+  ['with a use-by date that does not exist', { useBy: '2027-02-30' }, 400],
+  ['with a use-by date in another format', { useBy: '30/09/2027' }, 400],
   ['without audio', { audio: undefined }, 400],
   ['with a title of 61 characters', { title: 'x'.repeat(61) }, 400],
   ['with a null character in its title', { title: 'a\0b' }, 400],

@@ -26,7 +26,7 @@ export async function saveUpload(
   response: Response,
   shareId?: string,
 ): Promise<string> {
-  const { database, uploadFolder } = context;
+  const { database, audioLimits, uploadFolder } = context;
   const caller = await identifyCaller(database, request);
   // Number the upload before its body arrives, so that a slow upload that the
   // phone gave up on cannot overwrite a newer one.
@@ -34,6 +34,7 @@ export async function saveUpload(
   const file = await receiveAudioForm(request, response, uploadFolder);
 
   try {
+    if (file) audioLimits.chargeUpload(request, file.size);
     const fields = validate(shareFieldsSchema, request.body, 'body');
     if ('audio' in request.body) {
       throw new HttpError(400, 'audio: Send it as a file, with a file name.');
@@ -42,7 +43,7 @@ export async function saveUpload(
       throw new HttpError(400, 'audio: The file is missing.');
     }
     if (!file && Object.keys(fields).length === 0) {
-      throw new HttpError(400, 'Send audio, title or both.');
+      throw new HttpError(400, 'Send at least one of audio, title and useBy.');
     }
 
     return await limitConcurrency(async () => {

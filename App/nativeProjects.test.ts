@@ -14,6 +14,10 @@ const read = file => readFileSync(path.join(__dirname, file), 'utf8');
 const list = folder => readdirSync(path.join(__dirname, folder));
 const exists = file => existsSync(path.join(__dirname, file));
 
+const TAG_LINK_PREFIXES = ['memo', 'share', 'place'].map(
+  kind => `/${linkPath({ kind, id: '' })}`,
+);
+
 const fonts = list('assets/fonts').filter(name => name.endsWith('.ttf'));
 const sounds = list('assets/sounds').filter(name => name.endsWith('.wav'));
 
@@ -32,16 +36,6 @@ describe('the iOS project', () => {
     'PrivacyInfo.xcprivacy',
   ])('copies %s into the app', name => {
     expect(project).toContain(`/* ${name} in Resources */,`);
-  });
-
-  test('bundles a release as npm run bundle does', () => {
-    const releaseSettings = project
-      .split('buildSettings')
-      .find(settings => settings.includes('ENTRY_FILE = index.js;'));
-
-    expect(releaseSettings).toContain(
-      'BUNDLE_CONFIG = metro.release.config.js;',
-    );
   });
 
   test('loads the text fonts and the icon font', () => {
@@ -77,13 +71,11 @@ describe('the Android project', () => {
     read('android/app/src/main/AndroidManifest.xml'),
   );
   const permissions = manifest['uses-permission'];
+  const pathPrefixesOf = activity =>
+    activity['intent-filter']
+      .flatMap(filter => filter.data ?? [])
+      .flatMap(data => data.pathPrefix ?? []);
   const shortName = ({ name }) => name.replace('android.permission.', '');
-
-  test('bundles a release as npm run bundle does', () => {
-    expect(read('android/app/build.gradle')).toContain(
-      'bundleConfig = file("../../metro.release.config.js")',
-    );
-  });
 
   test('packs the folder of fonts and sounds', () => {
     expect(read('android/app/build.gradle')).toContain(
@@ -102,16 +94,22 @@ describe('the Android project', () => {
     );
   });
 
-  test.each([
-    ['tapped', manifest.application.activity],
-    ['scanned', manifest.application['activity-alias']],
-  ])('opens every kind of %s link', (_how, entry) => {
-    const prefixes = entry['intent-filter']
-      .flatMap(filter => filter.data ?? [])
-      .flatMap(data => data.pathPrefix ?? []);
+  test('opens tapped tag links and family invitations', () => {
+    expect(pathPrefixesOf(manifest.application.activity)).toEqual([
+      ...TAG_LINK_PREFIXES,
+      '/f/',
+    ]);
+  });
 
-    expect(prefixes).toEqual(
-      ['memo', 'share', 'place'].map(kind => `/${linkPath({ kind, id: '' })}`),
+  test('has an NDEF filter for tag links alone', () => {
+    expect(pathPrefixesOf(manifest.application['activity-alias'])).toEqual(
+      TAG_LINK_PREFIXES,
+    );
+  });
+
+  test('keeps its activity when a Bluetooth keyboard connects', () => {
+    expect(manifest.application.activity.configChanges.split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
     );
   });
 

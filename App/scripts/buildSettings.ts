@@ -29,7 +29,7 @@ const notTheSample = z.refine<string>(
 
 export const settingsSchema = z.strictObject(fields);
 
-/** Tags keep the domain for good, so a release must not write the sample's. */
+/** The domain is written to users' tags, so a release must not use the sample's values. */
 export const releaseSettingsSchema = z.strictObject({
   appDomain: fields.appDomain.check(notTheSample),
   serverUrl: fields.serverUrl.check(notTheSample),
@@ -56,7 +56,7 @@ export function loadBuildSettings(
   }
 }
 
-/** The stores' ever-rising number: 1.2.3 is 1002003. */
+/** The stores need a build number that always rises, so 1.2.3 becomes 1002003. */
 export function buildNumber(version: string): number {
   if (!/^\d{1,3}\.\d{1,3}\.\d{1,3}$/.test(version)) {
     throw new Error(

@@ -4,7 +4,7 @@ import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { loadBuildSettings } from './buildSettings';
-import { bundleProblems, megabytes } from './bundleRules';
+import { isDevCode } from './isDevCode';
 
 const APP = path.resolve(import.meta.dirname, '..');
 const ROOT = path.dirname(APP);
@@ -33,7 +33,6 @@ function bundle(platform: string): string {
     'bundle',
     `--platform=${platform}`,
     '--entry-file=index.js',
-    '--config=metro.release.config.js',
     '--dev=false',
     '--minify=false',
     `--bundle-output=${script}`,
@@ -51,7 +50,7 @@ function compile(script: string): number {
   return statSync(bytecode).size;
 }
 
-/** Relative, because the repository itself may lie in a folder named dev. */
+/** The paths are relative, because the repository itself may be in a folder named dev. */
 function sourcesOf(script: string): string[] {
   const { sources } = JSON.parse(readFileSync(`${script}.map`, 'utf8'));
   return sources.map((source: string) =>
@@ -63,12 +62,11 @@ console.log(`Bundling for ${loadBuildSettings().appDomain}`);
 
 for (const platform of ['ios', 'android']) {
   const script = bundle(platform);
-  const bytes = compile(script);
-  const sources = sourcesOf(script);
+  const megabytes = compile(script) / 1_000_000;
 
-  console.log(`${platform}: ${megabytes(bytes)} of bytecode`);
-  for (const problem of bundleProblems({ bytes, sources })) {
-    console.error(`${platform}: ${problem}`);
+  console.log(`${platform}: ${megabytes.toFixed(2)} MB of bytecode`);
+  for (const source of sourcesOf(script).filter(isDevCode)) {
+    console.error(`${platform}: ${source} is dev code and must not ship`);
     process.exitCode = 1;
   }
 }

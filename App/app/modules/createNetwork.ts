@@ -9,12 +9,12 @@ export default function createNetwork(): NetworkService {
   const changes = createEmitter<boolean>();
   let isOnline = true;
 
-  // The library's probe contacts Google. Configuring drops listeners, so it
-  // comes first, and `isInternetReachable` means nothing afterwards.
+  // Turn off the library's reachability check, which contacts Google. This must
+  // come first, because `configure` removes all listeners.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   NetInfo.addEventListener(({ type }) => {
     const wasOnline = isOnline;
-    // `isConnected` is false for an unknown kind too, as when Android launches.
+    // `isConnected` would also be false while the type is unknown, as at launch on Android.
     isOnline = type !== NetInfoStateType.none;
     if (isOnline !== wasOnline) changes.emit(isOnline);
   });
@@ -23,7 +23,7 @@ export default function createNetwork(): NetworkService {
     isOnline: () => isOnline,
     onOnlineChange: changes.subscribe,
     async send(request) {
-      // An app in the background can miss the news that the network is back.
+      // An app in the background can miss the event that the network is back.
       if (!isOnline) await NetInfo.refresh();
       if (!isOnline) throw new Error('The phone is offline');
       return sendRequest(request);

@@ -36,7 +36,7 @@ export default function createPhoneServices({
   logger,
   ...build
 }: PhoneSettings): Omit<DeviceServices, 'entitlements'> {
-  // The names are those of database files on users' phones.
+  // These name the database files on users' phones, so they must not change.
   const database = createStorage('storage');
   const cache = createStorage('cache');
 
@@ -45,25 +45,28 @@ export default function createPhoneServices({
     alerts,
     cache,
     crashReports: createCrashReports(sentryDsn, build.version),
-    cueSounds: createCueSounds(),
+    cueSounds: createCueSounds(logger('cues')),
     documents,
     files,
     haptics,
     keepAwake,
     lifecycle,
-    links: createLinks(),
+    links: createLinks(logger('links')),
     locale,
     logger,
     microphone,
     network: createNetwork(),
-    nfc: createNfc(),
-    player: createPlayer(),
-    recorder: createRecorder(),
-    screenReader: createScreenReader(),
+    nfc: createNfc(logger('nfc')),
+    player: createPlayer(logger('player')),
+    recorder: createRecorder(logger('recorder')),
+    screenReader: createScreenReader(logger('screenReader')),
     secrets,
     shareSheet,
-    speech: createSpeech(locale),
-    storage: Platform.OS === 'ios' ? withFileMirror(database, files) : database,
+    speech: createSpeech(locale, logger('speech')),
+    storage:
+      Platform.OS === 'ios'
+        ? withFileMirror(database, files, logger('storage'))
+        : database,
     zip,
   };
 }

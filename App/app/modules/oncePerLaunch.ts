@@ -1,15 +1,19 @@
 import { AppState, Platform } from 'react-native';
 
+import type { Logger } from '@app/services/logger';
+
 /**
- * The system keeps answering with whatever launched the app, so only the first
- * answer counts. On Android JavaScript outlives a closed activity, and the next
- * launch shows only as a return from the background and a new mount.
+ * The system keeps returning the link or tag that launched the app. The function
+ * returned here resolves it the first time, and null afterwards.
  */
 export default function oncePerLaunch<Value>(
-  read: () => Promise<Value | null>,
+  read: () => Promise<Value | null | undefined>,
+  log: Logger,
 ): () => Promise<Value | null> {
   let isTaken = false;
 
+  // On Android, JavaScript outlives a closed activity, so any return from the
+  // background can be a new launch.
   if (Platform.OS === 'android') {
     AppState.addEventListener('change', state => {
       if (state === 'background') isTaken = false;
@@ -19,6 +23,12 @@ export default function oncePerLaunch<Value>(
   return async () => {
     if (isTaken) return null;
     isTaken = true;
-    return read().catch(() => null);
+    try {
+      return (await read()) ?? null;
+    } catch (error) {
+      // The app opens as usual, and the user can scan again.
+      log.warn('Could not read what launched the app', error);
+      return null;
+    }
   };
 }

@@ -21,9 +21,10 @@ export default function sendRequest({
     const deadline = setTimeout(() => request.abort(), timeoutMs);
     request.onloadend = () => clearTimeout(deadline);
 
-    const timeOut = (): void => reject(new Error('The request timed out'));
-    request.ontimeout = timeOut;
-    request.onabort = timeOut;
+    const rejectAsTimedOut = (): void =>
+      reject(new Error('The request timed out'));
+    request.ontimeout = rejectAsTimedOut;
+    request.onabort = rejectAsTimedOut;
     request.onerror = () => reject(new Error('The request failed'));
     request.onload = () =>
       resolve({ status: request.status, body: request.responseText });

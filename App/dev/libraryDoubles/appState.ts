@@ -4,7 +4,7 @@ import { createEmitter } from '@app/services/subscription';
 
 type AppStateDouble = { moveTo(state: AppStateStatus): void };
 
-/** Makes React Native's `AppState` that of an app in front, with no listeners. */
+/** Resets React Native's `AppState` to active, with no listeners. */
 export default function resetAppState(): AppStateDouble {
   const changes = createEmitter<AppStateStatus>();
   AppState.currentState = 'active';

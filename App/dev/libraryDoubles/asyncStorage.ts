@@ -10,17 +10,15 @@ const MAX_SQL_VARIABLES = 999;
 /** The SQLite files behind the library's named stores. */
 export const sqlite = {
   databases: new Map<string, Map<string, string>>(),
-  rowsRead: 0,
   /** Runs before each transaction. A test may make it slow, fail or hang. */
   beforeWrite: async (): Promise<void> => {},
   reset(): void {
     this.databases = new Map();
-    this.rowsRead = 0;
     this.beforeWrite = async () => {};
   },
 };
 
-function bind(keys: string[]): void {
+function assertFitsOneStatement(keys: string[]): void {
   if (keys.length > MAX_SQL_VARIABLES)
     throw new Error('too many SQL variables');
 }
@@ -29,30 +27,24 @@ export function createAsyncStorage(name: string): Store {
   const rows = sqlite.databases.get(name) ?? new Map<string, string>();
   sqlite.databases.set(name, rows);
 
-  function readRow(key: string): string | null {
-    sqlite.rowsRead += 1;
-    return rows.get(key) ?? null;
-  }
-
   return {
-    getItem: async key => readRow(key),
+    getItem: async key => rows.get(key) ?? null,
     async getMany(keys) {
-      bind(keys);
+      assertFitsOneStatement(keys);
       const found = keys.filter(key => rows.has(key));
-      return Object.fromEntries(found.map(key => [key, readRow(key)]));
+      return Object.fromEntries(found.map(key => [key, rows.get(key) ?? null]));
     },
     async getAllKeys() {
-      sqlite.rowsRead += rows.size;
       return [...rows.keys()];
     },
     async setMany(entries) {
       // The library reads the rows back in one statement.
-      bind(Object.keys(entries));
+      assertFitsOneStatement(Object.keys(entries));
       await sqlite.beforeWrite();
       Object.entries(entries).forEach(([key, value]) => rows.set(key, value));
     },
     async removeMany(keys) {
-      bind(keys);
+      assertFitsOneStatement(keys);
       await sqlite.beforeWrite();
       keys.forEach(key => rows.delete(key));
     },

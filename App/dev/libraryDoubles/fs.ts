@@ -1,8 +1,13 @@
-import { NativeModules } from 'react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 
 import { isIos } from './platform';
 
-type Download = { answer(statusCode: number): void; fail(): void };
+type Download = {
+  receiveBytes(): void;
+  answer(statusCode: number): void;
+  fail(): void;
+};
+type DownloadOptions = { jobId: number; toFile: string; readTimeout: number };
 
 const contents = new Map<string, Buffer>();
 const folders = new Set<string>();
@@ -34,8 +39,8 @@ function writeTarget(path: string, bytes: Buffer): void {
   write(path, bytes);
 }
 
-/** Android opens streams by address. */
-function asStream(path: string): string {
+/** Android parses a path as a URI when it opens a file. */
+function parseAsAndroidUri(path: string): string {
   return isIos ? path : decodeURIComponent(path.replace(/[#?].*/, ''));
 }
 
@@ -48,11 +53,12 @@ NativeModules.RNFSManager = {
   exists: async (path: string) => exists(path),
   stat: async (path: string) => ({ size: read(path).length }),
   getFSInfo: async () => ({ freeSpace: 5e9, totalSpace: 9e9 }),
-  readFile: async (path: string) => read(asStream(path)).toString('base64'),
+  readFile: async (path: string) =>
+    read(parseAsAndroidUri(path)).toString('base64'),
   writeFile: async (path: string, base64: string) =>
-    write(asStream(path), Buffer.from(base64, 'base64')),
+    write(parseAsAndroidUri(path), Buffer.from(base64, 'base64')),
   copyFile: async (from: string, to: string) =>
-    writeTarget(asStream(to), read(asStream(from))),
+    writeTarget(parseAsAndroidUri(to), read(parseAsAndroidUri(from))),
   copyFileAssets: async (asset: string, to: string) =>
     write(to, Buffer.from(`asset ${asset}`)),
   async moveFile(from: string, to: string) {
@@ -78,14 +84,30 @@ NativeModules.RNFSManager = {
       contents.delete(path);
     }
   },
-  downloadFile({ toFile }: { toFile: string }) {
+  downloadFile({ jobId, toFile, readTimeout }: DownloadOptions) {
     return new Promise((resolve, reject) => {
+      let hasBytes = false;
+      let readTimer = setTimeout(fail, readTimeout);
+
+      /** iOS keeps a partial download for resuming, and leaves the promise pending. */
+      function fail(): void {
+        clearTimeout(readTimer);
+        if (hasBytes) DeviceEventEmitter.emit('DownloadResumable', { jobId });
+        else reject(new Error('The connection was lost'));
+      }
+
       downloads.push({
+        fail,
+        receiveBytes() {
+          hasBytes = true;
+          clearTimeout(readTimer);
+          readTimer = setTimeout(fail, readTimeout);
+        },
         answer(statusCode) {
+          clearTimeout(readTimer);
           if (statusCode === 200) write(toFile, Buffer.from('audio'));
           resolve({ statusCode });
         },
-        fail: () => reject(new Error('The connection was lost')),
       });
     });
   },

@@ -19,7 +19,7 @@ export function movieBox(durationMs: number): Buffer {
   );
 }
 
-/** What is on disk while a recorder runs: sound of no stated size. */
+/** While a recorder runs, its file has audio data without a size, and no header. */
 export const UNCLOSED_M4A = Buffer.concat([
   FILE_TYPE_BOX,
   uint32(0),

@@ -13,11 +13,12 @@ NativeModules.RNCNetInfo = {
   getCurrentState: async () => stateOf(connection),
 };
 
+/** Changes the connection without an event, as while the app is in the background. */
 export function connectUnreported(type: string): void {
   connection = type;
 }
 
-/** Replaces only the native half of NetInfo, and reports from it. */
+/** Changes the connection, and sends NetInfo's native event. */
 export default function reportConnection(type: string): void {
   connection = type;
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', stateOf(type));

@@ -9,14 +9,14 @@ import disk from './fs';
 import { closedM4a, UNCLOSED_M4A } from './m4a';
 import { isIos } from './platform';
 
-/** One instance of react-native-nitro-sound, with each platform's habits. */
+/** One instance of react-native-nitro-sound, with each platform's quirks. */
 class SoundDouble {
   source: string | null = null;
-  isSounding = false;
+  isPlaying = false;
   speed = 1;
   positionMs = 0;
   leakedTimers = 0;
-  /** Every source that began to sound. */
+  /** Every source that started playing. */
   played: string[] = [];
   /** Android: the stream that is still connecting. */
   stream?: { connect(): void; fail(error: Error): void };
@@ -64,7 +64,7 @@ class SoundDouble {
     disk.put(recording.path, closedM4a(this.recordedMs));
   }
 
-  async startPlayer(source: string): Promise<void> {
+  async startPlayer(source: string): Promise<string> {
     if (source.startsWith('http')) {
       await new Promise<void>((connect, fail) => {
         this.stream = { connect, fail };
@@ -76,23 +76,24 @@ class SoundDouble {
     this.source = source;
     this.played.push(source);
     await this.resumePlayer();
+    return source;
   }
 
   async stopPlayer(): Promise<void> {
     this.stream?.fail(new Error('Player start was superseded'));
     this.source = null;
-    this.isSounding = false;
+    this.isPlaying = false;
   }
 
   async pausePlayer(): Promise<void> {
     this.requirePlayer();
-    this.isSounding = false;
+    this.isPlaying = false;
   }
 
   async resumePlayer(): Promise<void> {
     this.requirePlayer();
-    if (isIos && this.isSounding) this.leakedTimers += 1;
-    this.isSounding = true;
+    if (isIos && this.isPlaying) this.leakedTimers += 1;
+    this.isPlaying = true;
   }
 
   async seekToPlayer(positionMs: number): Promise<void> {
@@ -105,7 +106,7 @@ class SoundDouble {
     this.speed = speed;
   }
 
-  /** The microphone has now been open for this long. */
+  /** Sends a recorder tick for this much time since the start. */
   tick(elapsedMs: number, decibels = -160): void {
     this.recordedMs = elapsedMs;
     this.onTick?.({
@@ -115,8 +116,15 @@ class SoundDouble {
   }
 
   reachEnd(): void {
-    this.isSounding = false;
+    this.isPlaying = false;
     this.onEnd?.({ currentPosition: 0, duration: 0 });
+  }
+
+  /** iOS pauses the player, as for a call. The patched library reports an early end. */
+  interruptAt(positionMs: number, durationMs: number): void {
+    this.isPlaying = false;
+    this.positionMs = positionMs;
+    this.onEnd?.({ currentPosition: positionMs, duration: durationMs });
   }
 
   private requirePlayer(): void {

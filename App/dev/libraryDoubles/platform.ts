@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 export const isIos = Platform.OS === 'ios';
 
-/** Declares tests for a trap that only one platform has. */
+/** Declares tests for behaviour that only one platform has. */
 export function onlyOn(
   platform: 'ios' | 'android',
   declareTests: () => void,

@@ -19,6 +19,9 @@ type Engine = {
   language: string;
   rate: number;
   silentSwitch: string;
+  isDucking: boolean;
+  /** Queued utterances send no start event, as while TalkBack has the engine. */
+  isBusy: boolean;
   spoken: Utterance[];
   queue: Utterance[];
 };
@@ -69,19 +72,24 @@ NativeModules.TextToSpeech = {
   async setIgnoreSilentSwitch(behaviour: string) {
     engine.silentSwitch = behaviour;
   },
+  async setDucking(isDucking: boolean) {
+    requireReady();
+    engine.isDucking = isDucking;
+  },
   async speak(text: string) {
     requireReady();
     if (!isIos && text.length >= 4000) throw new Error('lang_missing_data');
     const { language, rate, spoken, queue } = engine;
     const utterance = {
-      id: isIos ? spoken.length : text,
+      // Our patch makes Android's ids unique too.
+      id: isIos ? spoken.length : String(spoken.length),
       text,
       language,
       rate,
     };
     spoken.push(utterance);
     queue.push(utterance);
-    emitSoon('tts-start', utterance);
+    if (!engine.isBusy) emitSoon('tts-start', utterance);
     return utterance.id;
   },
   async stop() {
@@ -102,6 +110,8 @@ export default function resetTts(): Engine {
     language: 'en-US',
     rate: 0,
     silentSwitch: 'inherit',
+    isDucking: false,
+    isBusy: false,
     spoken: [],
     queue: [],
   };

@@ -4,7 +4,7 @@ import { entitlementSchema } from '@tapeko/data/entitlement';
 
 import type { FakeEntitlements } from '@dev/standIns/entitlements';
 
-/** Lets React Native's dev menu set the plan and spoil the next purchase. */
+/** Lets React Native's dev menu set the plan and the outcome of the next purchase. */
 export default function addPlanMenuItems(fake: FakeEntitlements): void {
   for (const state of entitlementSchema.shape.state.options) {
     DevSettings.addMenuItem(`Plan: ${state}`, () => fake.setState(state));

@@ -1,7 +1,8 @@
 import disk from '@dev/libraryDoubles/fs';
 import { latestSound as sound } from '@dev/libraryDoubles/nitroSound';
 import { onlyOn } from '@dev/libraryDoubles/platform';
-import watch from '@dev/libraryDoubles/watch';
+import log from '@dev/libraryDoubles/testLogger';
+import trackPromise from '@dev/libraryDoubles/trackPromise';
 
 import createCueSounds from './createCueSounds';
 
@@ -15,11 +16,11 @@ beforeEach(() => {
   jest.useFakeTimers();
   disk.reset();
   disk.put('/Tapeko.app/cue_started.wav', 'bundled');
-  cues = createCueSounds();
+  cues = createCueSounds(log);
 });
 
 async function play() {
-  const playing = watch(cues.play('started'));
+  const playing = trackPromise(cues.play('started'));
   await jest.advanceTimersByTimeAsync(0);
   return playing;
 }
@@ -40,7 +41,7 @@ test('a cue whose end is never reported is stopped in time', async () => {
   await jest.advanceTimersByTimeAsync(1500);
 
   expect(playing.state).toBe('resolved');
-  expect(sound.isSounding).toBe(false);
+  expect(sound.isPlaying).toBe(false);
 });
 
 test('a cue that cannot be played does not reject', async () => {
@@ -72,6 +73,6 @@ onlyOn('android', () => {
     await play();
     await play();
 
-    expect(sound.isSounding).toBe(true);
+    expect(sound.isPlaying).toBe(true);
   });
 });

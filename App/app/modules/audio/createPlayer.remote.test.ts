@@ -1,7 +1,8 @@
 import disk from '@dev/libraryDoubles/fs';
 import { latestSound as sound } from '@dev/libraryDoubles/nitroSound';
 import { onlyOn } from '@dev/libraryDoubles/platform';
-import watch from '@dev/libraryDoubles/watch';
+import log from '@dev/libraryDoubles/testLogger';
+import trackPromise from '@dev/libraryDoubles/trackPromise';
 
 import createPlayer from './createPlayer';
 
@@ -16,8 +17,8 @@ let player, playing;
 beforeEach(async () => {
   jest.useFakeTimers();
   disk.reset();
-  player = createPlayer();
-  playing = watch(player.play(url));
+  player = createPlayer(log);
+  playing = trackPromise(player.play(url));
   await settle();
 });
 
@@ -57,33 +58,33 @@ onlyOn('android', () => {
     expect(playing.state).toBe('rejected');
   });
 
-  describe('a stream whose progress ceases', () => {
-    let onBreak;
+  describe('a stream whose progress stops', () => {
+    let onError;
 
     beforeEach(async () => {
-      onBreak = jest.fn();
-      player.onBreak(onBreak);
+      onError = jest.fn();
+      player.onBreak(onError);
       sound.stream.connect();
       await settle();
       sound.onProgress({ currentPosition: 1000, duration: 8000 });
     });
 
-    test('has broken off', () => {
+    test('reports an error', () => {
       jest.runAllTimers();
 
-      expect(onBreak).toHaveBeenCalledTimes(1);
+      expect(onError).toHaveBeenCalledTimes(1);
     });
 
     test.each([
       ['paused', () => player.pause()],
       ['stopped', () => player.stop()],
       ['over', () => sound.reachEnd()],
-    ])('has not broken off if it is %s', async (_state, halt) => {
+    ])('reports no error if it is %s', async (_state, halt) => {
       await halt();
 
       jest.runAllTimers();
 
-      expect(onBreak).not.toHaveBeenCalled();
+      expect(onError).not.toHaveBeenCalled();
     });
   });
 });
@@ -98,6 +99,25 @@ onlyOn('ios', () => {
     await answer(200);
 
     expect(disk.text(sound.source)).toBe('audio');
+  });
+
+  test('a slow download plays, however long it takes', async () => {
+    for (let second = 0; second < 120; second += 1) {
+      disk.downloads[0].receiveBytes();
+      await jest.advanceTimersByTimeAsync(1000);
+    }
+
+    await answer(200);
+
+    expect(sound.isPlaying).toBe(true);
+  });
+
+  test('a download that stalls halfway makes the play fail', async () => {
+    disk.downloads[0].receiveBytes();
+
+    await jest.advanceTimersByTimeAsync(15_000);
+
+    expect(playing.state).toBe('rejected');
   });
 
   test('a revoked share makes the play fail', async () => {
@@ -125,7 +145,7 @@ onlyOn('ios', () => {
   test.each([
     ['the memo has ended', () => sound.reachEnd()],
     ['the memo is stopped', () => player.stop()],
-    ['the app starts after a kill', () => createPlayer()],
+    ['the app starts after a kill', () => createPlayer(log)],
   ])('the copy is gone once %s', async (_when, finish) => {
     await answer(200);
 

@@ -1,5 +1,6 @@
 import disk from '@dev/libraryDoubles/fs';
 import { latestSound as sound } from '@dev/libraryDoubles/nitroSound';
+import log from '@dev/libraryDoubles/testLogger';
 
 import createPlayer from './createPlayer';
 
@@ -16,7 +17,7 @@ beforeEach(() => {
   disk.reset();
   disk.put(pills, 'audio');
   disk.put(drops, 'audio');
-  player = createPlayer();
+  player = createPlayer(log);
   events = [];
   player.onProgress(progress => events.push(progress));
   player.onEnd(() => events.push('end'));
@@ -35,7 +36,7 @@ test('a missing file is refused, and the memo before it falls silent', async () 
   await player.play(pills);
 
   await expect(player.play('/documents/gone.m4a')).rejects.toThrow();
-  expect(sound.isSounding).toBe(false);
+  expect(sound.isPlaying).toBe(false);
 });
 
 test('of two quick plays only the later one sounds', async () => {
@@ -52,7 +53,7 @@ test('calls that are not awaited take effect in order', async () => {
   expect(sound).toMatchObject({
     source: pills,
     positionMs: 3000,
-    isSounding: false,
+    isPlaying: false,
   });
 });
 
@@ -71,7 +72,7 @@ test('late events of the last memo are not taken for the new one’s', async () 
   await player.play(drops);
 
   onProgress({ currentPosition: 8000, duration: 8000 });
-  onEnd();
+  onEnd({ currentPosition: 8000, duration: 8000 });
 
   expect(events).toEqual([]);
 });
@@ -88,10 +89,10 @@ test('no event follows the call to stop', async () => {
 test('an end reported early does not clip the last word', async () => {
   await player.play(pills);
 
-  sound.onEnd();
+  sound.onEnd({ currentPosition: 8000, duration: 8000 });
   await jest.runAllTimersAsync();
 
-  expect(sound.isSounding).toBe(true);
+  expect(sound.isPlaying).toBe(true);
 });
 
 test('stop never rejects', async () => {
@@ -127,7 +128,7 @@ describe('while paused', () => {
   test('a new speed does not start the memo', async () => {
     await player.setSpeed(0.75);
 
-    expect(sound.isSounding).toBe(false);
+    expect(sound.isPlaying).toBe(false);
   });
 
   test('a new speed applies on resuming', async () => {
@@ -135,7 +136,7 @@ describe('while paused', () => {
 
     await player.resume();
 
-    expect(sound).toMatchObject({ isSounding: true, speed: 0.75 });
+    expect(sound).toMatchObject({ isPlaying: true, speed: 0.75 });
   });
 
   test('a seek reports the new position', async () => {

@@ -3,162 +3,177 @@ import { createSound } from 'react-native-nitro-sound';
 import pLimit from 'p-limit';
 
 import type { PlayerService } from '@app/services/audio';
+import type { Logger } from '@app/services/logger';
 import { createEmitter } from '@app/services/subscription';
 
-import { createTurn, type Turn, waitAtMost } from '../waiting';
-import createDownloader from './createDownloader';
+import { waitFor } from '../waiting';
+import createDownloader, { type Download } from './createDownloader';
 
-const REMOTE_SOURCE = /^https?:/;
-const PROGRESS_SECONDS = 0.25;
-/** A connection that drops halfway can leave either library waiting forever. */
-const REMOTE_DEADLINE_MS = 45_000;
-/** When a stream fails on Android, its progress ceases and nothing else tells. */
-const STALL_MS = 3000;
+const PROGRESS_INTERVAL_SECONDS = 0.25;
+/** Android can wait forever for a stream whose connection has dropped. */
+const STREAM_CONNECT_TIMEOUT_MS = 45_000;
+/** When a stream fails on Android, the only sign is that progress events stop. */
+const STREAM_STALL_TIMEOUT_MS = 3000;
 
 type Track = {
-  /** Over once a later `play` or `stop` is called. */
-  turn: Turn;
-  /** Over once the track has played to its end. */
-  firstHearing: Turn;
+  /** Aborted by the next `play` or `stop`. */
+  signal: AbortSignal;
   isPlaying: boolean;
-  /** Unknown until the first progress report. */
-  durationMs: number | null;
+  isStream: boolean;
+  download?: Download;
+  /** Unknown until the first progress event. */
+  durationMs?: number;
 };
 
-export default function createPlayer(): PlayerService {
+type Progress = { positionMs: number; durationMs: number };
+
+export default function createPlayer(log: Logger): PlayerService {
   const sound = createSound();
-  const download = createDownloader();
-  const progress = createEmitter<{ positionMs: number; durationMs: number }>();
-  const ends = createEmitter();
-  const breaks = createEmitter();
-  const inOrder = pLimit(1);
-  let latestTurn: Turn | undefined;
-  let loaded: Track | null = null;
+  const downloader = createDownloader(log);
+  const progressEvents = createEmitter<Progress>();
+  const endEvents = createEmitter();
+  const errorEvents = createEmitter();
+  const enqueue = pLimit(1);
+  let latestPlay = new AbortController();
+  let loadedTrack: Track | null = null;
   let speed = 1;
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
-  sound.setSubscriptionDuration(PROGRESS_SECONDS);
+  sound.setSubscriptionDuration(PROGRESS_INTERVAL_SECONDS);
 
-  function expectProgress(track: Track): void {
-    clearTimeout(stallTimer);
-    stallTimer = setTimeout(() => {
-      if (track.isPlaying && !track.turn.isOver) breaks.emit();
-    }, STALL_MS);
+  async function play(source: string, signal: AbortSignal): Promise<void> {
+    // iOS leaks a timer if the player is started while it plays.
+    await unload();
+    if (signal.aborted) return;
+
+    const isRemote = /^https?:/.test(source);
+    const isStream = isRemote && Platform.OS === 'android';
+    const track: Track = { signal, isPlaying: true, isStream };
+    loadedTrack = track;
+    addListeners(track);
+
+    try {
+      if (isStream) await startStream(source, signal);
+      else if (isRemote) await downloadAndStart(source, track);
+      else await sound.startPlayer(source);
+    } catch (error) {
+      await unload();
+      if (!signal.aborted) throw error;
+      log.warn('A recording failed to start after it was stopped', error);
+    }
+    if (!signal.aborted) await applySpeed();
   }
 
-  /** Each track gets its own listeners, so a late event finds its turn over. */
-  function listenTo(track: Track, isStream: boolean): void {
+  async function startStream(url: string, signal: AbortSignal): Promise<void> {
+    // An abort ends the wait, so later calls do not queue behind a slow server.
+    const startedUrl = await waitFor(sound.startPlayer(url), {
+      timeoutMs: STREAM_CONNECT_TIMEOUT_MS,
+      signal,
+    });
+    if (!startedUrl && !signal.aborted) throw new Error('The stream timed out');
+  }
+
+  /** The library's own download on iOS ignores the HTTP status and cannot be stopped. */
+  async function downloadAndStart(url: string, track: Track): Promise<void> {
+    const { signal } = track;
+    track.download = downloader.start(url);
+    await waitFor(track.download.finished, { signal });
+    if (!signal.aborted) await sound.startPlayer(track.download.path);
+  }
+
+  /** Each track gets new listeners, so that late events of an earlier one are ignored. */
+  function addListeners(track: Track): void {
     sound.addPlayBackListener(({ currentPosition, duration }) => {
-      if (track.turn.isOver) return;
-      if (isStream) expectProgress(track);
+      if (track.signal.aborted) return;
+      if (track.isStream) restartStallTimer(track);
       track.durationMs = duration;
-      progress.emit({ positionMs: currentPosition, durationMs: duration });
+      progressEvents.emit({
+        positionMs: currentPosition,
+        durationMs: duration,
+      });
     });
+
     sound.addPlaybackEndListener(() => {
-      if (track.turn.isOver) return;
-      // It stays loaded: iOS reports the end early, and stopping would clip it.
+      if (track.signal.aborted) return;
       track.isPlaying = false;
-      track.firstHearing.end();
-      ends.emit();
+      // The track stays loaded: iOS reports the end early, and stopping would clip it.
+      void track.download?.discard();
+      endEvents.emit();
     });
+  }
+
+  function restartStallTimer(track: Track): void {
+    clearTimeout(stallTimer);
+    stallTimer = setTimeout(() => {
+      if (track.isPlaying && !track.signal.aborted) errorEvents.emit();
+    }, STREAM_STALL_TIMEOUT_MS);
   }
 
   async function unload(): Promise<void> {
-    if (!loaded) return;
-    loaded = null;
-    await sound.stopPlayer().catch(() => {});
-  }
-
-  /** Android forgets the speed on each start, and resumes if it is set in a pause. */
-  async function applySpeed(): Promise<void> {
-    // Some phones refuse other speeds, which is no reason to stop the memo.
-    if (loaded?.isPlaying) await sound.setPlaybackSpeed(speed).catch(() => {});
-  }
-
-  async function start(track: Track, source: string): Promise<void> {
-    if (track.turn.isOver) return;
-    loaded = track;
-    listenTo(track, REMOTE_SOURCE.test(source));
-    await sound.startPlayer(source);
-  }
-
-  async function startRemote(track: Track, url: string): Promise<void> {
-    const { turn, firstHearing } = track;
-    // iOS cannot stream. Its own download ignores the status and cannot be stopped.
-    const starting =
-      Platform.OS === 'ios'
-        ? download(url, Promise.race([turn.over, firstHearing.over])).then(
-            path => start(track, path),
-          )
-        : start(track, url);
-    // Later calls must not queue behind a slow server.
-    const settled = Promise.race([turn.over, starting]).then(() => true);
-    const isInTime = await waitAtMost(REMOTE_DEADLINE_MS, settled);
-    if (!isInTime) throw new Error('The recording did not arrive in time');
-  }
-
-  async function load(source: string, turn: Turn): Promise<void> {
-    const track: Track = {
-      turn,
-      firstHearing: createTurn(),
-      isPlaying: true,
-      durationMs: null,
-    };
-    // iOS leaks a timer when it is started while playing.
-    await unload();
+    if (!loadedTrack) return;
+    void loadedTrack.download?.discard();
+    loadedTrack = null;
     try {
-      if (REMOTE_SOURCE.test(source)) await startRemote(track, source);
-      else await start(track, source);
+      await sound.stopPlayer();
     } catch (error) {
-      if (turn.isOver) return;
-      turn.end();
-      await unload();
-      throw error;
+      // The library releases its player even when it rejects.
+      log.warn('Could not stop the player cleanly', error);
     }
-    if (!turn.isOver) await applySpeed();
+  }
+
+  /** Android forgets the speed on each start, and resumes if it is set while paused. */
+  async function applySpeed(): Promise<void> {
+    if (!loadedTrack?.isPlaying) return;
+    try {
+      await sound.setPlaybackSpeed(speed);
+    } catch (error) {
+      // Some phones refuse other speeds. The memo then plays at normal speed.
+      log.warn('Could not set the playback speed', error);
+    }
   }
 
   async function pause(): Promise<void> {
-    if (!loaded?.isPlaying) return;
-    loaded.isPlaying = false;
+    if (!loadedTrack?.isPlaying) return;
+    loadedTrack.isPlaying = false;
     await sound.pausePlayer();
   }
 
   async function resume(): Promise<void> {
-    if (!loaded || loaded.isPlaying) return;
+    if (!loadedTrack || loadedTrack.isPlaying) return;
     await sound.resumePlayer();
-    loaded.isPlaying = true;
+    loadedTrack.isPlaying = true;
     await applySpeed();
   }
 
-  async function seekTo(wantedMs: number): Promise<void> {
-    if (!loaded) return;
-    const { turn, durationMs } = loaded;
-    const positionMs = Math.max(0, Math.min(wantedMs, durationMs ?? Infinity));
+  async function seekTo(targetMs: number): Promise<void> {
+    if (!loadedTrack) return;
+    const { signal, durationMs } = loadedTrack;
+    const positionMs = Math.max(0, Math.min(targetMs, durationMs ?? Infinity));
     await sound.seekToPlayer(positionMs);
-    if (!turn.isOver)
-      progress.emit({ positionMs, durationMs: durationMs ?? 0 });
+    if (signal.aborted) return;
+    // The library reports no progress while paused.
+    progressEvents.emit({ positionMs, durationMs: durationMs ?? 0 });
   }
 
   return {
     play(source) {
-      latestTurn?.end();
-      latestTurn = createTurn();
-      return inOrder(load, source, latestTurn);
+      latestPlay.abort();
+      latestPlay = new AbortController();
+      return enqueue(play, source, latestPlay.signal);
     },
     stop() {
-      latestTurn?.end();
-      return inOrder(unload);
+      latestPlay.abort();
+      return enqueue(unload);
     },
     setSpeed(newSpeed) {
       speed = newSpeed;
-      return inOrder(applySpeed);
+      return enqueue(applySpeed);
     },
-    pause: () => inOrder(pause),
-    resume: () => inOrder(resume),
-    seekTo: positionMs => inOrder(seekTo, positionMs),
-    onProgress: progress.subscribe,
-    onEnd: ends.subscribe,
-    onBreak: breaks.subscribe,
+    pause: () => enqueue(pause),
+    resume: () => enqueue(resume),
+    seekTo: positionMs => enqueue(seekTo, positionMs),
+    onProgress: progressEvents.subscribe,
+    onEnd: endEvents.subscribe,
+    onBreak: errorEvents.subscribe,
   };
 }

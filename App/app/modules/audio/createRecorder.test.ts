@@ -2,6 +2,7 @@ import disk from '@dev/libraryDoubles/fs';
 import { closedM4a } from '@dev/libraryDoubles/m4a';
 import { latestSound as sound } from '@dev/libraryDoubles/nitroSound';
 import { onlyOn } from '@dev/libraryDoubles/platform';
+import log from '@dev/libraryDoubles/testLogger';
 
 import createRecorder from './createRecorder';
 
@@ -15,7 +16,7 @@ let recorder, onTick, onInterruption;
 beforeEach(async () => {
   jest.useFakeTimers();
   disk.reset();
-  recorder = createRecorder();
+  recorder = createRecorder(log);
   onTick = jest.fn();
   onInterruption = jest.fn();
   recorder.onTick(onTick);
@@ -63,7 +64,7 @@ describe('interruptions', () => {
     expect(onInterruption).toHaveBeenCalledTimes(1);
   });
 
-  test('slow ticks do not', () => {
+  test('slow ticks do not interrupt the take', () => {
     jest.advanceTimersByTime(2500);
     sound.tick(2500);
     jest.advanceTimersByTime(2500);
@@ -98,7 +99,7 @@ describe('after a take', () => {
   });
 
   test('a failed start leaves the microphone free', async () => {
-    await recorder.start('/missing/next.m4a').catch(() => {});
+    await expect(recorder.start('/missing/next.m4a')).rejects.toThrow();
 
     await recorder.start('/documents/next.m4a');
 
@@ -126,7 +127,7 @@ onlyOn('android', () => {
   });
 
   test('the ticks that outlive a failed stop reach nobody', async () => {
-    await recorder.stop().catch(() => {});
+    await expect(recorder.stop()).rejects.toThrow();
 
     sound.tick(100);
 

@@ -7,6 +7,7 @@ import {
 import pLimit from 'p-limit';
 
 import type { RecorderService, RecorderTick } from '@app/services/audio';
+import type { Logger } from '@app/services/logger';
 import { createEmitter } from '@app/services/subscription';
 
 import files from '../files/files';
@@ -18,30 +19,30 @@ const MONO_64_KBPS: AudioSet = {
   AudioChannels: 1,
   AudioEncodingBitRate: 64_000,
 };
-const TICK_SECONDS = 0.1;
-/** When iOS takes the microphone away, the ticks cease and nothing else tells. */
-const STALL_MS = 3000;
+const TICK_INTERVAL_SECONDS = 0.1;
+/** When iOS takes the microphone away, the only sign is that the ticks stop. */
+const STALL_TIMEOUT_MS = 3000;
 const QUIET_ROOM_DB = -60;
 
 type Take = { path: string; elapsedMs: number };
 
-function levelOf(decibels = QUIET_ROOM_DB): number {
-  // iOS release builds can report numbers that are none.
+/** iOS release builds sometimes report NaN or nothing. */
+function toLevel(decibels = NaN): number {
   if (Number.isNaN(decibels)) return 0;
   return Math.min(1, Math.max(0, 1 - decibels / QUIET_ROOM_DB));
 }
 
-export default function createRecorder(): RecorderService {
+export default function createRecorder(log: Logger): RecorderService {
   const sound = createSound();
-  const ticks = createEmitter<RecorderTick>();
-  const interruptions = createEmitter();
-  const inOrder = pLimit(1);
+  const tickEvents = createEmitter<RecorderTick>();
+  const interruptionEvents = createEmitter();
+  const enqueue = pLimit(1);
   let take: Take | null = null;
   let stallTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function expectNextTick(): void {
+  function restartStallTimer(): void {
     clearTimeout(stallTimer);
-    stallTimer = setTimeout(interruptions.emit, STALL_MS);
+    stallTimer = setTimeout(interruptionEvents.emit, STALL_TIMEOUT_MS);
   }
 
   function handleTick({
@@ -50,19 +51,22 @@ export default function createRecorder(): RecorderService {
   }: RecordBackType): void {
     if (!take) return;
     take.elapsedMs = Math.round(currentPosition);
-    expectNextTick();
-    ticks.emit({ elapsedMs: take.elapsedMs, level: levelOf(currentMetering) });
+    restartStallTimer();
+    tickEvents.emit({
+      elapsedMs: take.elapsedMs,
+      level: toLevel(currentMetering),
+    });
   }
 
   async function start(path: string): Promise<void> {
     if (take) throw new Error('The recorder is running already');
-    // iOS release builds garble options, so our patch fixes the format there.
+    // iOS release builds garble options, so our patch sets the format in Swift.
     const format = Platform.OS === 'ios' ? undefined : MONO_64_KBPS;
-    sound.setSubscriptionDuration(TICK_SECONDS);
+    sound.setSubscriptionDuration(TICK_INTERVAL_SECONDS);
     await sound.startRecorder(path, format, true);
     take = { path, elapsedMs: 0 };
     sound.addRecordBackListener(handleTick);
-    expectNextTick();
+    restartStallTimer();
   }
 
   async function stop(): Promise<number> {
@@ -76,19 +80,20 @@ export default function createRecorder(): RecorderService {
       await sound.stopRecorder();
     } catch (error) {
       // Android fails when no sound has arrived yet, and the file is unplayable.
-      if ((await measureRecording(path)) === null) {
+      if ((await measureRecording(path, log)) === null) {
         await files.remove(path);
         throw error;
       }
+      log.warn('The recorder failed to stop, but its file is playable', error);
     }
-    return (await measureRecording(path)) ?? elapsedMs;
+    return (await measureRecording(path, log)) ?? elapsedMs;
   }
 
   return {
-    start: path => inOrder(start, path),
-    stop: () => inOrder(stop),
-    measure: measureRecording,
-    onTick: ticks.subscribe,
-    onInterruption: interruptions.subscribe,
+    start: path => enqueue(start, path),
+    stop: () => enqueue(stop),
+    measure: path => measureRecording(path, log),
+    onTick: tickEvents.subscribe,
+    onInterruption: interruptionEvents.subscribe,
   };
 }

@@ -11,12 +11,13 @@ import {
   uint32,
   UNCLOSED_M4A,
 } from '@dev/libraryDoubles/m4a';
+import log from '@dev/libraryDoubles/testLogger';
 
 import measureRecording from './measureRecording';
 
 function measure(...parts) {
   disk.put('/documents/take.m4a', Buffer.concat(parts));
-  return measureRecording('/documents/take.m4a');
+  return measureRecording('/documents/take.m4a', log);
 }
 
 test('a closed recording has its length', async () => {
@@ -78,7 +79,7 @@ test('a header that was never filled in gives no length', async () => {
 });
 
 test('a missing file has no length', async () => {
-  expect(await measureRecording('/documents/gone.m4a')).toBeNull();
+  expect(await measureRecording('/documents/gone.m4a', log)).toBeNull();
 });
 
 test('random bytes have no length', async () => {

@@ -1,11 +1,13 @@
 import RNFS from 'react-native-fs';
 
-/** An m4a file is a tree of boxes, each led by its size and a four-letter name. */
-const HEADER_BYTES = 8;
-/** This size says that the real one follows the name, in eight bytes. */
-const SIZE_FOLLOWS = 1;
+import type { Logger } from '@app/services/logger';
 
-/** Decodes only the bytes asked for: four characters hold three bytes. */
+/** An m4a file is a tree of boxes, and each starts with its size and a four-letter name. */
+const HEADER_BYTES = 8;
+/** A size of 1 means that the real size follows the name, in eight bytes. */
+const EXTENDED_SIZE = 1;
+
+/** Decodes only the requested bytes. Four base64 characters hold three bytes. */
 function readBytes(base64: string, offset: number, length: number): string {
   const groups = base64.slice(
     Math.floor(offset / 3) * 4,
@@ -22,12 +24,12 @@ function readNumber(base64: string, offset: number, length: number): number {
   );
 }
 
-/** Where the contents of the next box with this name begin. */
+/** Returns the offset of the contents of the next box with this name. */
 function findBox(base64: string, name: string, from: number): number | null {
   let offset = from;
   while (readBytes(base64, offset + 4, 4) !== name) {
     let size = readNumber(base64, offset, 4);
-    if (size === SIZE_FOLLOWS)
+    if (size === EXTENDED_SIZE)
       size = readNumber(base64, offset + HEADER_BYTES, 8);
     if (size < HEADER_BYTES) return null;
     offset += size;
@@ -41,7 +43,7 @@ function readDurationMs(base64: string): number | null {
   const header = movie === null ? null : findBox(base64, 'mvhd', movie);
   if (header === null) return null;
 
-  // Version and flags, two dates, units a second, then the length in units.
+  // The header holds a version and flags, two dates, units per second, and the length in units.
   const timeBytes = readNumber(base64, header, 1) === 1 ? 8 : 4;
   const afterDates = header + 4 + 2 * timeBytes;
   const unitsPerSecond = readNumber(base64, afterDates, 4);
@@ -50,8 +52,20 @@ function readDurationMs(base64: string): number | null {
   return Math.round((units / unitsPerSecond) * 1000);
 }
 
-/** Reads the file's header, as the player tells a length only while it sounds. */
-export default function measureRecording(path: string): Promise<number | null> {
-  // The library's partial `read` throws on iOS.
-  return RNFS.readFile(path, 'base64').then(readDurationMs, () => null);
+/**
+ * Resolves a recording's length in milliseconds, or null if the file is missing
+ * or unfinished. The player cannot do this: it reports a length only while playing.
+ */
+export default async function measureRecording(
+  path: string,
+  log: Logger,
+): Promise<number | null> {
+  try {
+    // This reads the whole file, because the library's partial `read` throws on iOS.
+    return readDurationMs(await RNFS.readFile(path, 'base64'));
+  } catch (error) {
+    // The file is missing if the app was killed before the microphone opened.
+    log.warn('Could not read a recording', error);
+    return null;
+  }
 }

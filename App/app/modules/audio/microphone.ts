@@ -14,7 +14,7 @@ const PERMISSION =
     ? PERMISSIONS.IOS.MICROPHONE
     : PERMISSIONS.ANDROID.RECORD_AUDIO;
 
-/** Remembers no answer, since Android reports a dismissed dialog as blocked. */
+/** The answer is never cached, because Android reports a dismissed dialog as blocked. */
 const microphone: MicrophoneService = {
   isAllowed: async () => (await check(PERMISSION)) === RESULTS.GRANTED,
   request: async () => (await request(PERMISSION)) === RESULTS.GRANTED,

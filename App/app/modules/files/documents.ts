@@ -11,9 +11,9 @@ import {
 import type { DocumentsService } from '@app/services/files';
 
 import files from './files';
-import { folderOf, fromFileUri, nameOf, toFileUri } from './paths';
+import { basename, toFileUri } from './paths';
 
-/** Mail apps and cloud drives on Android label zips in these ways too. */
+/** Mail apps and cloud drives on Android also give zips these types. */
 const OTHER_ANDROID_ZIP_TYPES = [
   'application/x-zip-compressed',
   'application/octet-stream',
@@ -32,25 +32,27 @@ async function pickZip(to: string): Promise<void> {
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
 
-  const path = fromFileUri(copy.localUri);
+  const path = decodeURIComponent(new URL(copy.localUri).pathname);
   try {
     await files.move(path, to);
   } finally {
     // The library makes a new folder for each copy.
-    await files.remove(folderOf(path));
+    const folder = path.slice(0, path.lastIndexOf('/'));
+    await files.remove(folder);
   }
 }
 
 async function saveZip(path: string): Promise<void> {
   const [{ error }] = await saveDocuments({
     sourceUris: [toFileUri(path)],
-    fileName: nameOf(path),
+    fileName: basename(path),
     mimeType: 'application/zip',
     copy: true,
   });
   if (error) throw new Error(error);
 }
 
+/** The library rejects on Cancel. This resolves false instead. */
 async function isCompleted(dialog: Promise<void>): Promise<boolean> {
   try {
     await dialog;

@@ -4,15 +4,15 @@ import { v4 as uuid } from 'uuid';
 
 import type { FileService } from '@app/services/files';
 
-import { encodePath, nameOf, toFileUri } from './paths';
+import { basename, encodePath, toFileUri } from './paths';
 
-/** Android opens a file by its address, which would end at "#" or "?". */
-function forOpening(path: string): string {
+/** Android parses the path as a URI when it opens a file, and would stop at "#" or "?". */
+function escapeForAndroid(path: string): string {
   return Platform.OS === 'android' ? encodePath(path) : path;
 }
 
-/** Android would overwrite the target without a word. */
-async function refuseExisting(path: string): Promise<void> {
+/** Android would silently overwrite the target. */
+async function assertDoesNotExist(path: string): Promise<void> {
   if (await RNFS.exists(path)) throw new Error('The target file exists');
 }
 
@@ -33,33 +33,34 @@ const files: FileService = {
   list: async folder =>
     (await RNFS.exists(folder)) ? RNFS.readdir(folder) : [],
   makeFolder: path => RNFS.mkdir(path),
-  readText: path => RNFS.readFile(forOpening(path), 'utf8'),
+  readText: path => RNFS.readFile(escapeForAndroid(path), 'utf8'),
+  writeText: (path, text) =>
+    RNFS.writeFile(escapeForAndroid(path), text, 'utf8'),
   freeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
-  writeText: (path, text) => RNFS.writeFile(forOpening(path), text, 'utf8'),
   remove,
 
   async copy(from, to) {
-    await refuseExisting(to);
-    // A move never leaves half a file under the target's name.
-    const unfinished = `${RNFS.CachesDirectoryPath}/${uuid()}.part`;
+    await assertDoesNotExist(to);
+    // Copy to a temporary file and move that, so the target is never half written.
+    const tempPath = `${RNFS.CachesDirectoryPath}/${uuid()}.part`;
     try {
-      await RNFS.copyFile(forOpening(from), unfinished);
-      await RNFS.moveFile(unfinished, to);
+      await RNFS.copyFile(escapeForAndroid(from), tempPath);
+      await RNFS.moveFile(tempPath, to);
     } catch (error) {
-      await remove(unfinished);
+      await remove(tempPath);
       throw error;
     }
   },
 
   async move(from, to) {
-    await refuseExisting(to);
+    await assertDoesNotExist(to);
     await RNFS.moveFile(from, to);
   },
 
   async audioUploadPart(path) {
-    // Uploading a missing file fails exactly as being offline does.
+    // Uploading a missing file would give the same error as being offline.
     if (!(await RNFS.exists(path))) throw new Error('The recording is missing');
-    return { uri: toFileUri(path), name: nameOf(path), type: 'audio/mp4' };
+    return { uri: toFileUri(path), name: basename(path), type: 'audio/mp4' };
   },
 };
 

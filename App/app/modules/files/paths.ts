@@ -1,9 +1,5 @@
-export function nameOf(path: string): string {
+export function basename(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
-}
-
-export function folderOf(path: string): string {
-  return path.slice(0, path.lastIndexOf('/'));
 }
 
 export function encodePath(path: string): string {
@@ -12,8 +8,4 @@ export function encodePath(path: string): string {
 
 export function toFileUri(path: string): string {
   return `file://${encodePath(path)}`;
-}
-
-export function fromFileUri(uri: string): string {
-  return decodeURIComponent(new URL(uri).pathname);
 }

@@ -12,16 +12,16 @@ import type { OnProgress, ZipService } from '@app/services/files';
 
 import files from './files';
 
-/** The library's progress events do not say which job they belong to. */
-const inOrder = pLimit(1);
+/** Jobs run one at a time, because progress events do not name their job. */
+const enqueue = pLimit(1);
 
 function runWithProgress(
   job: () => Promise<unknown>,
   onProgress: OnProgress,
 ): Promise<void> {
-  return inOrder(async () => {
+  return enqueue(async () => {
     const subscription = subscribe(({ progress }) => {
-      // A job that fails reports 0 or 1, so only its promise can say "done".
+      // A failed job can report 1 too, so completion is reported after the promise.
       if (progress > 0 && progress < 1) onProgress(progress);
     });
     try {
@@ -47,13 +47,13 @@ const zip: ZipService = {
   async list(zipPath) {
     const entries = await listContents(zipPath);
     return entries.map(({ path, size }) => ({
-      // Android unpacks the backslashes of some Windows programs as folders.
+      // Some Windows programs write backslashes, which Android unpacks as folders.
       path: Platform.OS === 'android' ? path.replaceAll('\\', '/') : path,
       size,
     }));
   },
 
-  // Naming the wanted entries would compare each with every entry of the zip.
+  // The library's `entries` option takes quadratic time, so everything is unpacked.
   unpack: (zipPath, folder, onProgress) =>
     runWithProgress(() => unzip(zipPath, folder), onProgress),
 };

@@ -5,7 +5,8 @@ import resetNfcManager, {
   physicalTag,
 } from '@dev/libraryDoubles/nfcManager';
 import { onlyOn } from '@dev/libraryDoubles/platform';
-import watch from '@dev/libraryDoubles/watch';
+import log from '@dev/libraryDoubles/testLogger';
+import trackPromise from '@dev/libraryDoubles/trackPromise';
 
 import createNfc from './createNfc';
 
@@ -16,7 +17,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   resetAppState();
   chip = resetNfcManager();
-  nfc = createNfc();
+  nfc = createNfc(log);
   heard = [];
   nfc.onTag(tag => heard.push(tag));
 });
@@ -141,7 +142,7 @@ onlyOn('android', () => {
   });
 
   test('switching NFC off ends a wait', async () => {
-    const session = watch(scan());
+    const session = trackPromise(scan());
     await settle();
 
     chip.switchTo('off');
@@ -169,7 +170,7 @@ onlyOn('android', () => {
     '%s never feeds the old launch tag to a waiting scan',
     async method => {
       chip.launchTag = textTag;
-      const session = watch(scan());
+      const session = trackPromise(scan());
       await settle();
 
       nfc[method]();

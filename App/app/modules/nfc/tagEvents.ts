@@ -1,17 +1,17 @@
 import { Ndef, type TagEvent } from 'react-native-nfc-manager';
 
-import type { NdefRecord, Tag } from '@tapeko/data/tags/tag';
+import type { NdefRecord } from '@tapeko/data/tags/tag';
 
-/** ISO 14443 marks an id that changes on every touch with a first byte of 08. */
+/** In ISO 14443, a four-byte UID that starts with 08 changes on every touch. */
 const RANDOM_UID = /^08[0-9A-F]{6}$/;
 
-export function uidOf(event: TagEvent): string | null {
+export function getUid(event: TagEvent): string | null {
   const uid = event.id ?? event.idm;
   return uid && !RANDOM_UID.test(uid) ? uid : null;
 }
 
-/** Leaves out empty records, which is how other apps erase a tag. */
-export function recordsOf(event: TagEvent | null): NdefRecord[] {
+/** Other apps erase a tag by writing an empty record, so those are left out. */
+export function getRecords(event: TagEvent | null): NdefRecord[] {
   return (event?.ndefMessage ?? [])
     .filter(({ tnf }) => tnf !== Ndef.TNF_EMPTY)
     .map(({ tnf, type, payload }) => ({
@@ -19,22 +19,4 @@ export function recordsOf(event: TagEvent | null): NdefRecord[] {
       type: typeof type === 'string' ? type : String.fromCharCode(...type),
       payload,
     }));
-}
-
-function accessOf(event: TagEvent): Tag['access'] {
-  if (event.isWritable) return 'writable';
-  if (event.isWritable === false || event.ndefMessage) return 'readOnly';
-  return event.techTypes?.includes('android.nfc.tech.NdefFormatable')
-    ? 'unformatted'
-    : 'unsupported';
-}
-
-/** Android reads the whole tag as it discovers it. */
-export function fromAndroidTag(event: TagEvent): Tag {
-  return {
-    uid: uidOf(event),
-    access: accessOf(event),
-    capacity: event.maxSize ?? null,
-    records: recordsOf(event),
-  };
 }

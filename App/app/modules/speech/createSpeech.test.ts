@@ -1,8 +1,9 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { onlyOn } from '@dev/libraryDoubles/platform';
+import log from '@dev/libraryDoubles/testLogger';
+import trackPromise from '@dev/libraryDoubles/trackPromise';
 import resetTts, { endUtterance } from '@dev/libraryDoubles/tts';
-import watch from '@dev/libraryDoubles/watch';
 
 import createSpeech from './createSpeech';
 
@@ -14,7 +15,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   engine = resetTts();
   engine.voices = ['de-DE', 'fr-FR', 'nl-NL'].map(language => ({ language }));
-  speech = createSpeech({ preferredLanguages: () => ['nl-NL'] });
+  speech = createSpeech({ preferredLanguages: () => ['nl-NL'] }, log);
 });
 
 afterEach(async () => {
@@ -25,7 +26,9 @@ afterEach(async () => {
 const settle = () => jest.advanceTimersByTimeAsync(10);
 
 async function speak(text, voice = {}) {
-  const reading = watch(speech.speak(text, { lang: 'de', rate: 1, ...voice }));
+  const reading = trackPromise(
+    speech.speak(text, { lang: 'de', rate: 1, ...voice }),
+  );
   await settle();
   return reading;
 }
@@ -61,6 +64,32 @@ test('a new text replaces the one being said', async () => {
   expect(engine.queue).toMatchObject([{ text: 'Zwei' }]);
 });
 
+test('a reading that the app stops resolves as stopped', async () => {
+  const reading = await speak('Hallo');
+
+  await speech.stop();
+  await settle();
+
+  expect(reading.state).toBe('resolved');
+});
+
+test('a reading that the system cancels resolves as interrupted', async () => {
+  const reading = await speak('Enthält Nüsse.');
+
+  await end('tts-cancel');
+
+  expect(reading.state).toBe('resolved');
+});
+
+test('a reading that is cancelled before its start is interrupted at once', async () => {
+  engine.isBusy = true;
+  const reading = await speak('Enthält Nüsse.');
+
+  await end('tts-cancel');
+
+  expect(reading.state).toBe('resolved');
+});
+
 test('a replay is not ended by the cancel event of the reading before', async () => {
   await speak('Hallo');
 
@@ -76,7 +105,7 @@ test('a stop right after speak means that nothing is said', async () => {
   expect(engine.spoken).toEqual([]);
 });
 
-test('an engine that never reports the end does not hang the reading', async () => {
+test('a reading whose end is never reported does not count as heard', async () => {
   const reading = await speak('Hallo');
 
   await jest.advanceTimersByTimeAsync(15_000);
@@ -146,6 +175,20 @@ describe('a long text', () => {
 });
 
 onlyOn('ios', () => {
+  test('a reading that the system pauses resolves as interrupted', async () => {
+    const reading = await speak('Hallo');
+
+    await end('tts-pause');
+
+    expect(reading.state).toBe('resolved');
+  });
+
+  test('ducking stays off, because it would deactivate the audio session', async () => {
+    await speak('Hallo');
+
+    expect(engine.isDucking).toBe(false);
+  });
+
   test('the silent switch does not mute speech', async () => {
     await speak('Hallo');
 
@@ -154,6 +197,12 @@ onlyOn('ios', () => {
 });
 
 onlyOn('android', () => {
+  test('speech ducks other apps', async () => {
+    await speak('Hallo');
+
+    expect(engine.isDucking).toBe(true);
+  });
+
   test('a phone without an engine has no voice', async () => {
     engine.isInstalled = false;
 

@@ -2,10 +2,10 @@ import Tts from 'react-native-tts';
 
 import { baseLanguage, closestLanguage } from '@tapeko/data/languages';
 
-const SCRIPT = /-[a-z]{4}(?=-|$)/i;
+const SCRIPT_SUBTAG = /-[a-z]{4}(?=-|$)/i;
 
-/** `fr-FR` for `fr`, so that the alphabet does not choose `fr-CA`. */
-function homeRegionOf(lang: string): string {
+/** Gives `fr-FR` for `fr`. Otherwise `fr-CA` would win by coming first in the list. */
+function withDefaultRegion(lang: string): string {
   const base = baseLanguage(lang);
   return base === 'en' ? 'en-US' : `${base}-${base.toUpperCase()}`;
 }
@@ -16,40 +16,41 @@ async function listCandidates(
 ): Promise<string[]> {
   const installed = (await Tts.voices()).filter(voice => !voice.notInstalled);
   const offline = installed.filter(voice => !voice.networkConnectionRequired);
-  const familiar = [...phoneLanguages, homeRegionOf(lang)];
+  const preferred = [...phoneLanguages, withDefaultRegion(lang)];
 
   const listed = [offline, installed].flatMap(voices => {
     const tags = voices.map(voice => voice.language);
-    const familiarFirst = [
-      ...familiar.filter(tag => tags.includes(tag)),
+    const preferredFirst = [
+      ...preferred.filter(tag => tags.includes(tag)),
       ...tags,
     ];
-    return closestLanguage(lang, familiarFirst) ?? [];
+    return closestLanguage(lang, preferredFirst) ?? [];
   });
   // Android's list can be incomplete, so the language itself is worth a try.
   return [...listed, lang];
 }
 
 /**
- * The tag under which the engine speaks `lang`, or null. Choosing a language
- * rather than a voice keeps the voice that the user picked for it. Asking
- * changes the engine's current language.
+ * Resolves the language tag under which the engine speaks `lang`, or null. The
+ * app sets a language rather than a voice, to keep the voice that the user chose
+ * for it. As a side effect, this changes the engine's current language.
  */
 export default async function findVoiceLanguage(
   lang: string,
   phoneLanguages: string[],
 ): Promise<string | null> {
-  // Android would take the script of `zh-Hant-TW` for a country.
+  // Android would mistake the script in `zh-Hant-TW` for a country.
   const candidates = await listCandidates(
-    lang.replace(SCRIPT, ''),
+    lang.replace(SCRIPT_SUBTAG, ''),
     phoneLanguages,
   );
   for (const candidate of new Set(candidates)) {
-    const isAccepted = await Tts.setDefaultLanguage(candidate).then(
-      () => true,
-      () => false,
-    );
-    if (isAccepted) return candidate;
+    try {
+      await Tts.setDefaultLanguage(candidate);
+      return candidate;
+    } catch {
+      // Rejecting is how the engine says that it lacks this language.
+    }
   }
   return null;
 }

@@ -1,11 +1,10 @@
 /** SQLite before Android 12 takes at most 999 keys in one statement. */
-export const MAX_KEYS_PER_CALL = 900;
+const BATCH_SIZE = 900;
 
-export function inBatches<Item>(
-  items: Item[],
-  size = MAX_KEYS_PER_CALL,
-): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+export function inBatches<Item>(items: Item[]): Item[][] {
+  const batches: Item[][] = [];
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    batches.push(items.slice(start, start + BATCH_SIZE));
+  }
+  return batches;
 }

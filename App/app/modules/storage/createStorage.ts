@@ -3,31 +3,30 @@ import pLimit from 'p-limit';
 
 import type { StorageService } from '@app/services/storage';
 
-import { inBatches, MAX_KEYS_PER_CALL } from './batches';
-import { setWithUndoLog, UNDO_PREFIX, undoUnfinishedWrite } from './undoLog';
+import { inBatches } from './batches';
 
-/** A named store, since the library's default one has no transactions on iOS. */
+/** Uses a named store, because the library's default one has no transactions on iOS. */
 export default function createStorage(name: string): StorageService {
   const store = createAsyncStorage(name);
-  // The library runs calls that are not awaited in any order.
-  const inOrder = pLimit(1);
-  let mayBeHalfWritten = true;
+  // The library runs concurrent calls in any order.
+  const enqueue = pLimit(1);
 
-  function run<Result>(call: () => Promise<Result>): Promise<Result> {
-    return inOrder(async () => {
-      if (mayBeHalfWritten) await undoUnfinishedWrite(store);
-      mayBeHalfWritten = false;
-      return call();
-    });
+  async function getMany(
+    keys: string[],
+  ): Promise<Record<string, string | null>> {
+    const values: Record<string, string | null> = {};
+    for (const batch of inBatches(keys)) {
+      const found = await store.getMany(batch);
+      for (const key of batch) values[key] = found[key] ?? null;
+    }
+    return values;
   }
 
+  /** Each batch is one transaction. If one fails, those before it stay stored. */
   async function set(entries: Record<string, string>): Promise<void> {
-    if (Object.keys(entries).length <= MAX_KEYS_PER_CALL) {
-      return store.setMany(entries);
+    for (const batch of inBatches(Object.entries(entries))) {
+      await store.setMany(Object.fromEntries(batch));
     }
-    mayBeHalfWritten = true;
-    await setWithUndoLog(store, entries);
-    mayBeHalfWritten = false;
   }
 
   async function remove(keys: string[]): Promise<void> {
@@ -35,23 +34,10 @@ export default function createStorage(name: string): StorageService {
   }
 
   return {
-    get: key => run(() => store.getItem(key)),
-    set: entries => run(() => set(entries)),
-    remove: keys => run(() => remove(keys)),
-
-    async getMany(keys) {
-      const values: Record<string, string | null> = {};
-      // Each batch queues anew, so a scan never waits for the whole library.
-      for (const batch of inBatches(keys)) {
-        const found = await run(() => store.getMany(batch));
-        for (const key of batch) values[key] = found[key] ?? null;
-      }
-      return values;
-    },
-
-    async keys() {
-      const keys = await run(() => store.getAllKeys());
-      return keys.filter(key => !key.startsWith(UNDO_PREFIX));
-    },
+    get: key => enqueue(() => store.getItem(key)),
+    getMany: keys => enqueue(getMany, keys),
+    keys: () => enqueue(() => store.getAllKeys()),
+    set: entries => enqueue(set, entries),
+    remove: keys => enqueue(remove, keys),
   };
 }

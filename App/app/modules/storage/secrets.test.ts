@@ -5,6 +5,9 @@ import secrets from './secrets';
 jest.mock('react-native-sensitive-info', () => ({
   getItem: jest.fn(),
   setItem: jest.fn(),
+  deleteItem: jest.fn(),
+  isIntegrityViolationError: error =>
+    error.message.includes('[E_INTEGRITY_VIOLATION]'),
 }));
 
 test('a secret is stored without biometric protection', async () => {
@@ -27,4 +30,16 @@ test('a missing secret gives null', async () => {
   getItem.mockResolvedValue(null);
 
   expect(await secrets.get('deviceToken')).toBeNull();
+});
+
+test('a secret from another iPhone’s backup counts as missing', async () => {
+  getItem.mockRejectedValue(new Error('[E_INTEGRITY_VIOLATION] Tampering'));
+
+  expect(await secrets.get('deviceToken')).toBeNull();
+});
+
+test('a keychain that cannot be read is an error, not a missing secret', async () => {
+  getItem.mockRejectedValue(new Error('The keychain is locked'));
+
+  await expect(secrets.get('deviceToken')).rejects.toThrow('locked');
 });

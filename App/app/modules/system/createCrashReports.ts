@@ -11,16 +11,20 @@ import type { CrashReportService } from '@app/services/system';
 
 const BUNDLE_NAMES = ['app:///index.android.bundle', 'app:///main.jsbundle'];
 
-function typeAndStackOf({ type, mechanism, stacktrace }: Exception): Exception {
-  // Sentry takes lines of a message for frames if they look like addresses.
+function keepTypeAndStack({
+  type,
+  mechanism,
+  stacktrace,
+}: Exception): Exception {
+  // Sentry mistakes a line of the message for a stack frame if it holds a URL.
   const frames = stacktrace?.frames?.filter(({ filename = '' }) =>
     BUNDLE_NAMES.includes(filename),
   );
   return { type, mechanism, stacktrace: { frames } };
 }
 
-/** Names what may leave the phone. Messages can hold titles and tokens. */
-function withoutContent(event: ErrorEvent): ErrorEvent {
+/** Only these fields may leave the phone. An error's message can hold titles and tokens. */
+function removePrivateData(event: ErrorEvent): ErrorEvent {
   return {
     type: event.type,
     event_id: event.event_id,
@@ -32,7 +36,7 @@ function withoutContent(event: ErrorEvent): ErrorEvent {
     environment: event.environment,
     sdk: event.sdk,
     debug_meta: event.debug_meta,
-    exception: { values: event.exception?.values?.map(typeAndStackOf) },
+    exception: { values: event.exception?.values?.map(keepTypeAndStack) },
   };
 }
 
@@ -60,7 +64,7 @@ export default function createCrashReports(
         createReactNativeRewriteFrames(),
       ],
       beforeSend: event =>
-        isEnabled && event.level === 'fatal' ? withoutContent(event) : null,
+        isEnabled && event.level === 'fatal' ? removePrivateData(event) : null,
     });
   }
 

@@ -2,6 +2,7 @@ import { Linking } from 'react-native';
 
 import resetAppState from '@dev/libraryDoubles/appState';
 import { onlyOn } from '@dev/libraryDoubles/platform';
+import log from '@dev/libraryDoubles/testLogger';
 
 import createLinks from './createLinks';
 
@@ -12,7 +13,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   Linking.getInitialURL.mockResolvedValue(url);
   app = resetAppState();
-  links = createLinks();
+  links = createLinks(log);
 });
 
 test('the address that launched the app is handed over once', async () => {

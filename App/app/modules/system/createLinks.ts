@@ -1,14 +1,13 @@
 import { Linking } from 'react-native';
 
+import type { Logger } from '@app/services/logger';
 import type { LinkService } from '@app/services/system';
 
 import oncePerLaunch from '../oncePerLaunch';
 
-export default function createLinks(): LinkService {
+export default function createLinks(log: Logger): LinkService {
   return {
-    takeLaunchUrl: oncePerLaunch(
-      async () => (await Linking.getInitialURL()) ?? null,
-    ),
+    takeLaunchUrl: oncePerLaunch(() => Linking.getInitialURL(), log),
     onUrl(listener) {
       const subscription = Linking.addEventListener('url', ({ url }) =>
         listener(url),

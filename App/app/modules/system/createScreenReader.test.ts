@@ -1,22 +1,26 @@
 import { AccessibilityInfo } from 'react-native';
 
+import resetAppState from '@dev/libraryDoubles/appState';
 import { onlyOn } from '@dev/libraryDoubles/platform';
-import watch from '@dev/libraryDoubles/watch';
+import log from '@dev/libraryDoubles/testLogger';
+import trackPromise from '@dev/libraryDoubles/trackPromise';
 
 import createScreenReader from './createScreenReader';
 
-const pass = ms => jest.advanceTimersByTimeAsync(ms);
-let screenReader;
+const advance = ms => jest.advanceTimersByTimeAsync(ms);
+let app, screenReader;
 
 beforeEach(() => {
   jest.useFakeTimers();
+  jest.clearAllMocks();
+  app = resetAppState();
   AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(true);
-  screenReader = createScreenReader();
+  screenReader = createScreenReader(log);
 });
 
 async function announce(message) {
-  const announcement = watch(screenReader.announce(message));
-  await pass(0);
+  const announcement = trackPromise(screenReader.announce(message));
+  await advance(0);
   return announcement;
 }
 
@@ -45,7 +49,7 @@ test('announcing never rejects', async () => {
 test('the wait ends even if the end is never reported', async () => {
   const announcement = await announce('word '.repeat(1000));
 
-  await pass(18_000);
+  await advance(18_000);
 
   expect(announcement.state).toBe('resolved');
 });
@@ -62,6 +66,32 @@ test('focus moves by an accessibility event on the view', () => {
 });
 
 onlyOn('ios', () => {
+  describe('a message sent while the scan sheet closes', () => {
+    const { announceForAccessibilityWithOptions } = AccessibilityInfo;
+
+    beforeEach(async () => {
+      app.moveTo('inactive');
+      await announce('Saved');
+    });
+
+    test('is held back', () => {
+      expect(announceForAccessibilityWithOptions).not.toHaveBeenCalled();
+    });
+
+    test('is announced once the app is active', async () => {
+      app.moveTo('active');
+      await advance(0);
+
+      expect(announceForAccessibilityWithOptions).toHaveBeenCalledTimes(1);
+    });
+
+    test('is announced even if the app stays inactive', async () => {
+      await advance(4000);
+
+      expect(announceForAccessibilityWithOptions).toHaveBeenCalledTimes(1);
+    });
+  });
+
   test.each([
     ['Recording', 'resolved'],
     ['Another message', 'pending'],
@@ -72,7 +102,7 @@ onlyOn('ios', () => {
 
       const [, emit] = AccessibilityInfo.addEventListener.mock.lastCall;
       emit({ announcement: finished, success: true });
-      await pass(0);
+      await advance(0);
 
       expect(announcement.state).toBe(state);
     },
@@ -84,7 +114,7 @@ onlyOn('android', () => {
     const first = await announce('Saved');
     const second = await announce('Ready');
 
-    await pass(1000);
+    await advance(1000);
 
     expect([first.state, second.state]).toEqual(['resolved', 'pending']);
   });
@@ -92,7 +122,7 @@ onlyOn('android', () => {
   test('Japanese is given longer than as many letters', async () => {
     const announcement = await announce('録音します');
 
-    await pass(1000);
+    await advance(1000);
 
     expect(announcement.state).toBe('pending');
   });

@@ -5,7 +5,7 @@ import {
 
 import type { KeepAwakeService } from '@app/services/system';
 
-/** One switch for the whole app: the library does not count its callers. */
+/** The library does not count its callers, so one `false` ends every earlier `true`. */
 const keepAwake: KeepAwakeService = {
   set: awake => (awake ? activateKeepAwake() : deactivateKeepAwake()),
 };

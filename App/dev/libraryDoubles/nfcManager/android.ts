@@ -39,12 +39,19 @@ export default function createAndroidNfc(chip: Chip): {
 } {
   let wantedTechnologies: string[] = [];
   let snapshot: TagEvent | undefined;
+  let lastTag: PhysicalTag | null = null;
   let hasReadEmptyTag = false;
+
+  function discover(tag: PhysicalTag): TagEvent {
+    return snapshotOf(chip.missesRecords ? { ...tag, records: [] } : tag);
+  }
 
   function connect(tag: PhysicalTag): void {
     if (!chip.request) return;
     chip.heldTag = tag;
-    snapshot = snapshotOf(tag);
+    lastTag = tag;
+    hasReadEmptyTag = false;
+    snapshot = discover(tag);
     const technology = TECHNOLOGY[tag.kind];
     const isConnected =
       wantedTechnologies.includes(technology) && !chip.losesContact;
@@ -84,6 +91,20 @@ export default function createAndroidNfc(chip: Chip): {
       chip.heldTag = null;
       answer();
     },
+    close(answer: Answer) {
+      if (!chip.isInSession) return answer('no tech request available');
+      chip.isInSession = false;
+      chip.heldTag = null;
+      answer();
+    },
+    connect(_technologies: string[], answer: Answer) {
+      if (chip.isInSession)
+        return answer('You can only issue one request at a time');
+      chip.isInSession = true;
+      chip.heldTag = lastTag;
+      if (chip.reconnectHelps) hasReadEmptyTag = false;
+      answer();
+    },
     getNdefMessage(answer: Answer) {
       const tag = heldTagOf(chip);
       if (tag.kind === 'unformatted') return answer('unsupported tag api');
@@ -116,7 +137,7 @@ export default function createAndroidNfc(chip: Chip): {
       const event = chip.registration
         ? NfcEvents.DiscoverTag
         : NfcEvents.DiscoverBackgroundTag;
-      DeviceEventEmitter.emit(event, snapshotOf(tag));
+      DeviceEventEmitter.emit(event, discover(tag));
       connect(tag);
     },
   };

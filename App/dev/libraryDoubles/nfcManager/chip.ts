@@ -22,13 +22,23 @@ export type Chip = {
   request: Answer | null;
   isInSession: boolean;
   heldTag: PhysicalTag | null;
-  /** Android */
+  refusesLock: boolean;
+
+  // Android only
   registration: object | null;
   launchTag: PhysicalTag | null;
   losesContact: boolean;
-  refusesLock: boolean;
-  /** iOS: every line that the system's sheet has shown. */
+  /** Discovery misses the tag's records, as after a very brief touch. */
+  missesRecords: boolean;
+  /** Whether reconnecting lets a write follow the live read of an empty tag. */
+  reconnectHelps: boolean;
+
+  // iOS only
+  /** Every line that the system's sheet has shown. */
   sheetTexts: string[];
+  /** How long the sheet takes to close. A real one takes about 3,000 ms. */
+  sheetCloseMs: number;
+  /** Core NFC never reports that the sheet has closed. */
   sheetHangs: boolean;
 };
 
@@ -43,8 +53,11 @@ export function createChip(): Chip {
     registration: null,
     launchTag: null,
     losesContact: false,
+    missesRecords: false,
+    reconnectHelps: true,
     refusesLock: false,
     sheetTexts: [],
+    sheetCloseMs: 0,
     sheetHangs: false,
   };
 }

@@ -24,13 +24,23 @@ export default function createIosNfc(chip: Chip): {
   methods: object;
   touch(tag: PhysicalTag): void;
 } {
-  function closeSheet(answer: Answer): void {
-    if (!chip.isInSession) return answer('No active session');
-    if (chip.sheetHangs) return;
+  let isClosing = false;
+
+  function finishClosing(answer: Answer): void {
+    isClosing = false;
     chip.isInSession = false;
     chip.heldTag = null;
     answerRequest(chip, coreNfcError('userCancel'));
     answer();
+  }
+
+  function closeSheet(answer: Answer): void {
+    if (!chip.isInSession) return answer('No active session');
+    isClosing = true;
+    if (chip.sheetHangs) return;
+    if (chip.sheetCloseMs > 0)
+      setTimeout(finishClosing, chip.sheetCloseMs, answer);
+    else finishClosing(answer);
   }
 
   const methods = {
@@ -45,7 +55,10 @@ export default function createIosNfc(chip: Chip): {
       options: { alertMessage: string },
       answer: Answer,
     ) {
-      if (chip.isInSession) return answer('Duplicated registration');
+      // Our patch forgets a session that has not reported closing.
+      if (chip.isInSession && !isClosing)
+        return answer('Duplicated registration');
+      isClosing = false;
       chip.sheetTexts.push(options.alertMessage);
       chip.isInSession = true;
       chip.request = answer;

@@ -1,5 +1,6 @@
-// Jest runs the source. These run what ships, from which unused code was removed.
+// Jest runs the source. These checks start the release bundles that Metro built.
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 import { describe, test } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 
@@ -9,15 +10,14 @@ import settings from '../../../build-settings.json';
 import launchBundle from './launchBundle.mts';
 
 const memo = sampleMemo(1, { title: 'Blood pressure pills' });
-const byMemoTag = {
+const launchByMemoTag = {
   launchUrl: `https://${settings.appDomain}/m/${memo.tagToken}`,
   stored: {
     [`memo/${memo.id}`]: JSON.stringify(memo),
-    [`link/m/${memo.tagToken}`]: memo.id,
   },
 };
 
-/** Resolves what `find` returns, once that is something. */
+/** Polls `find` until it returns something truthy, and resolves that. */
 async function eventually(find) {
   for (let tries = 0; tries < 400 && !find(); tries++) await setTimeout(50);
   return find();
@@ -32,7 +32,7 @@ for (const platform of ['ios', 'android']) {
     });
 
     test('plays the memo of the tag that launched it', async () => {
-      const { played } = launchBundle(platform, byMemoTag);
+      const { played } = launchBundle(platform, launchByMemoTag);
 
       assert.equal(
         await eventually(() => played.find(file => file.endsWith('.m4a'))),
@@ -41,9 +41,20 @@ for (const platform of ['ios', 'android']) {
     });
 
     test('shows the memo of the tag that launched it', async () => {
-      const { texts } = launchBundle(platform, byMemoTag);
+      const { texts } = launchBundle(platform, launchByMemoTag);
 
       assert.ok(await eventually(() => texts().includes(memo.title)));
+    });
+
+    test('brings no font, because the native projects ship them', () => {
+      const folder = new URL(`../../../build/${platform}`, import.meta.url);
+
+      const files = readdirSync(folder, { recursive: true });
+
+      assert.deepEqual(
+        files.filter(file => file.endsWith('.ttf')),
+        [],
+      );
     });
 
     test('reports a crash', { skip: !settings.sentryDsn }, async () => {

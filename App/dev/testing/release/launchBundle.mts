@@ -13,7 +13,7 @@ const BUILD = path.resolve(import.meta.dirname, '../../../build');
 /** The parts of Intl that Hermes has. */
 const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl;
 
-/** Timers that do not keep the check waiting once it is over. */
+/** The app's timers must not keep Node running after the checks. */
 const timers = {
   setTimeout: (...args) => setTimeout(...args).unref(),
   setInterval: (...args) => setInterval(...args).unref(),

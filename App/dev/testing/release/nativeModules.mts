@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-/** A native object. What it does not define is a method that does nothing. */
+/** A stand-in for a native object. Any member not given is a no-op method. */
 export function nativeObject(members = {}) {
   const defined = { then: undefined, getConstants: () => members, ...members };
   return new Proxy(defined, {
@@ -28,7 +28,11 @@ export default function createNativeModules({ launchUrl, stored, onRequest }) {
     NativeMicrotasksCxx: { queueMicrotask },
     NativePerformanceCxx: { now: () => performance.now() },
     Networking: { sendRequest: (...parts) => onRequest(JSON.stringify(parts)) },
-    NfcManager: { getLaunchTagEvent: answer => answer(null, null) },
+    NfcManager: {
+      start: answer => answer(),
+      registerTagEvent: (_options, answer) => answer(),
+      getLaunchTagEvent: answer => answer(null, null),
+    },
     PlatformConstants: {
       Version: 36,
       osVersion: '18.0',

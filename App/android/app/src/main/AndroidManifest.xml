@@ -39,9 +39,10 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:allowBackup,android:supportsRtl">
 
+        <!-- Without "navigation", connecting a Bluetooth keyboard restarts the activity. -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:theme="@style/LaunchTheme"
@@ -61,6 +62,7 @@
                 <data android:pathPrefix="/m/" />
                 <data android:pathPrefix="/s/" />
                 <data android:pathPrefix="/p/" />
+                <data android:pathPrefix="/f/" />
             </intent-filter>
         </activity>
 

@@ -3,10 +3,14 @@ import resetNfcManager, {
   coreNfcError,
   physicalTag,
 } from '@dev/libraryDoubles/nfcManager';
-import { onlyOn } from '@dev/libraryDoubles/platform';
-import watch from '@dev/libraryDoubles/watch';
+import { isIos, onlyOn } from '@dev/libraryDoubles/platform';
+import log from '@dev/libraryDoubles/testLogger';
+import trackPromise from '@dev/libraryDoubles/trackPromise';
 
 import createNfc from './createNfc';
+
+/** An iPhone leaves room for the system's chime. */
+const READ_TO_RESULT_MS = isIos ? 500 : 0;
 
 const texts = {
   prompt: 'Hold near the tag',
@@ -18,24 +22,24 @@ beforeEach(async () => {
   jest.useFakeTimers();
   app = resetAppState();
   chip = resetNfcManager();
-  nfc = createNfc();
+  nfc = createNfc(log);
   await nfc.start();
 });
 
-const pass = ms => jest.advanceTimersByTimeAsync(ms);
+const advance = ms => jest.advanceTimersByTimeAsync(ms);
 
 async function begin(work = async held => held.access) {
-  const session = watch(nfc.runSession(texts, work));
-  await pass(0);
+  const session = trackPromise(nfc.runSession(texts, work));
+  await advance(0);
   return session;
 }
 
 async function touch(tag = physicalTag()) {
   chip.touch(tag);
-  await pass(0);
+  await advance(READ_TO_RESULT_MS);
 }
 
-test('the result comes without delay, and the session is closed', async () => {
+test('a touch gives the result of the work, and closes the session', async () => {
   const session = await begin();
 
   await touch();
@@ -56,7 +60,7 @@ test('what the work throws reaches the caller unchanged', async () => {
 test('a minute without a tag is a timeout, not a cancel', async () => {
   const session = await begin();
 
-  await pass(60_000);
+  await advance(60_000);
 
   expect(session.value.code).toBe('timeout');
 });
@@ -66,10 +70,10 @@ test.each([5, 15, 25, 35])(
   async ms => {
     chip.latencyMs = 10;
     const session = await begin();
-    await pass(ms);
+    await advance(ms);
 
     nfc.cancel();
-    await pass(100);
+    await advance(100);
 
     expect(session.value.code).toBe('cancelled');
     expect(chip.isInSession).toBe(false);
@@ -80,7 +84,7 @@ test('a new wait replaces one that is still waiting', async () => {
   const first = await begin();
   const second = await begin();
 
-  await pass(1000);
+  await advance(1000);
   await touch();
 
   expect([first.value.code, second.value]).toEqual(['cancelled', 'writable']);
@@ -88,11 +92,11 @@ test('a new wait replaces one that is still waiting', async () => {
 
 test('neither the cancel nor the deadline of an earlier wait ends a later one', async () => {
   await begin();
-  await pass(30_000);
+  await advance(30_000);
   nfc.cancel();
   const later = await begin();
 
-  await pass(45_000);
+  await advance(45_000);
   await touch();
 
   expect(later.value).toBe('writable');
@@ -100,13 +104,13 @@ test('neither the cancel nor the deadline of an earlier wait ends a later one', 
 
 test('a cancel does not disturb work on a held tag', async () => {
   const session = await begin(async held => {
-    await new Promise(resolve => setTimeout(resolve, 100));
+    await new Promise(resolve => setTimeout(resolve, 1000));
     return held.write({ url: 'https://tapeko.example/m/token' });
   });
   await touch();
 
   nfc.cancel();
-  await pass(100);
+  await advance(1000);
 
   expect(session.value).toHaveLength(1);
 });
@@ -140,7 +144,7 @@ onlyOn('ios', () => {
     await begin();
 
     nfc.cancel();
-    await pass(0);
+    await advance(0);
 
     expect(chip.sheetTexts).toEqual(['Hold near the tag']);
   });
@@ -155,32 +159,47 @@ onlyOn('ios', () => {
     const session = await begin();
 
     chip.endSheet(coreNfcError(error));
-    await pass(0);
+    await advance(0);
 
     expect(session.value.code).toBe(failure);
   });
 
-  test('the result waits until the sheet no longer covers the app', async () => {
+  test('the result comes while the sheet is still closing', async () => {
+    chip.sheetCloseMs = 3000;
     const session = await begin();
-    app.moveTo('inactive');
+
     await touch();
-    expect(session.state).toBe('pending');
 
-    app.moveTo('active');
-    await pass(0);
-
-    expect(session.value).toBe('writable');
+    expect([session.value, chip.isInSession]).toEqual(['writable', true]);
   });
 
-  test('a sheet that never reports closing does not hold the result forever', async () => {
-    const session = await begin();
-    chip.sheetHangs = true;
-    app.moveTo('inactive');
-
+  test('the next sheet does not open while the last one closes', async () => {
+    chip.sheetCloseMs = 3000;
+    await begin();
     await touch();
-    await pass(7000);
 
-    expect(session.value).toBe('writable');
+    await begin();
+    await advance(2500);
+
+    expect(chip.sheetTexts).toHaveLength(1);
+  });
+
+  describe('after a sheet that never reported closing', () => {
+    beforeEach(async () => {
+      chip.sheetHangs = true;
+      await begin();
+      await touch();
+      await advance(5000);
+      chip.sheetHangs = false;
+    });
+
+    test('the next scan works', async () => {
+      const session = await begin();
+
+      await touch();
+
+      expect(session.value).toBe('writable');
+    });
   });
 
   test('the next sheet opens only after a cooldown', async () => {
@@ -189,7 +208,7 @@ onlyOn('ios', () => {
 
     await begin();
     expect(chip.isInSession).toBe(false);
-    await pass(1000);
+    await advance(1000);
 
     expect(chip.isInSession).toBe(true);
   });
@@ -198,7 +217,7 @@ onlyOn('ios', () => {
     const session = await begin();
 
     chip.endSheet(coreNfcError('systemBusy'));
-    await pass(1000);
+    await advance(1000);
     await touch();
 
     expect(session.value).toBe('writable');
@@ -208,7 +227,7 @@ onlyOn('ios', () => {
     chip.faults.requestTechnology = coreNfcError('systemBusy');
 
     const session = await begin();
-    await pass(1000);
+    await advance(1000);
 
     expect(session.value.code).toBe('readFailed');
   });

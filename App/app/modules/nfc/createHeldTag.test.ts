@@ -5,6 +5,7 @@ import resetNfcManager, {
   physicalTag,
 } from '@dev/libraryDoubles/nfcManager';
 import { onlyOn } from '@dev/libraryDoubles/platform';
+import log from '@dev/libraryDoubles/testLogger';
 
 import createNfc from './createNfc';
 
@@ -21,7 +22,7 @@ beforeEach(async () => {
   jest.useFakeTimers();
   resetAppState();
   chip = resetNfcManager();
-  nfc = createNfc();
+  nfc = createNfc(log);
   await nfc.start();
 });
 
@@ -32,6 +33,8 @@ async function hold(tag, work) {
   );
   await jest.advanceTimersByTimeAsync(0);
   chip.touch(tag);
+  // An iPhone waits for the system's chime.
+  await Promise.allSettled([session, jest.advanceTimersByTimeAsync(500)]);
   return session;
 }
 
@@ -172,7 +175,8 @@ describe('writing', () => {
   });
 
   test('a write that cannot be read back has failed', async () => {
-    const writing = hold(physicalTag(), held => {
+    const tag = physicalTag({ records: [Ndef.textRecord('Spare keys')] });
+    const writing = hold(tag, held => {
       chip.faults.getNdefMessage = 'The tag was lost';
       return held.write({ url });
     });
@@ -193,7 +197,52 @@ describe('writing', () => {
     });
   });
 
+  test('a failed write keeps the library’s error as its cause', async () => {
+    chip.faults.writeNdefMessage = 'The tag was lost';
+
+    await expect(write(physicalTag())).rejects.toMatchObject({
+      cause: { message: 'The tag was lost' },
+    });
+  });
+
   onlyOn('android', () => {
+    test('a used tag that looked blank is not overwritten', async () => {
+      const records = [Ndef.textRecord('Spare keys')];
+      const tag = physicalTag({ records });
+      chip.missesRecords = true;
+
+      await expect(write(tag)).rejects.toThrow('notBlank');
+      expect(tag.records).toBe(records);
+    });
+
+    test('a tag that looks blank is not written if it cannot be read again', async () => {
+      const tag = physicalTag();
+      chip.faults.getNdefMessage = 'The tag was lost';
+
+      await expect(write(tag)).rejects.toThrow('writeFailed');
+      expect(tag.records).toEqual([]);
+    });
+
+    describe('on a phone where the second read breaks the write', () => {
+      beforeEach(async () => {
+        chip.reconnectHelps = false;
+        await expect(write(physicalTag())).rejects.toThrow('writeFailed');
+      });
+
+      test('the next try on the same tag succeeds', async () => {
+        expect(await write(physicalTag())).toEqual([link]);
+      });
+
+      test('another tag is still read again', async () => {
+        const records = [Ndef.textRecord('Spare keys')];
+        chip.missesRecords = true;
+
+        await expect(
+          write(physicalTag({ id: '04FFFFFFFFFF80', records })),
+        ).rejects.toThrow('notBlank');
+      });
+    });
+
     test('an unformatted tag is formatted with the link alone, and not read back', async () => {
       const tag = physicalTag({ kind: 'unformatted' });
 

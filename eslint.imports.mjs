@@ -13,6 +13,22 @@ const LAYERS = [
   ['services', 'routes.ts'],
 ].map(layer => layer.map(name => `App/app/${name}`));
 
+/** The features from top to bottom. A feature imports only those below it. */
+const FEATURES = [
+  'backup',
+  'sharing',
+  'places',
+  'scan',
+  'recording',
+  'text-reader',
+  'memos',
+  'tags',
+  'plans',
+  'usage',
+  'settings',
+  'app',
+].map(name => `App/app/features/${name}`);
+
 const DEVICE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/netinfo',
@@ -40,6 +56,11 @@ const zones = [
       .flat()
       .filter(path => path !== STORE),
     message: 'Imports point down the layers.',
+  })),
+  ...FEATURES.slice(1).map((feature, index) => ({
+    target: feature,
+    from: FEATURES.slice(0, index + 1),
+    message: 'A feature imports only the features below it.',
   })),
   {
     target: LAYERS.slice(2).flat(),

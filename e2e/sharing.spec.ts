@@ -121,19 +121,3 @@ test('a share can be revoked after a reinstall and a restore', async ({
 
   await expect(secondPhone.app.getByText(NO_LONGER_SHARED)).toBeVisible();
 });
-
-test('a memo sent nearby plays on the other phone, offline', async ({
-  phone,
-  secondPhone,
-}) => {
-  const tag = await labelTag(phone, 'Heart pills');
-  const seconds = await secondsPlayed(phone, tag);
-  await phone.press('Share');
-  await phone.press(/^Send to a nearby phone/);
-  const file = await phone.fileSavedBy(() => phone.press('Send 1 memo'));
-  await secondPhone.panel.turnOn('Offline');
-
-  await restore(secondPhone, file);
-
-  expect(await secondsPlayed(secondPhone, tag)).toBeCloseTo(seconds);
-});

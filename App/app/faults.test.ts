@@ -1,6 +1,6 @@
 import { ACTIONS } from '@dev/testing/faults/actions';
 import { FAULT_KINDS } from '@dev/testing/faults/injectFault';
-import { brokenPromises, scanAll } from '@dev/testing/faults/promises';
+import { scanAll, violatedInvariants } from '@dev/testing/faults/invariants';
 import { createWorld } from '@dev/testing/faults/world';
 
 const [FIRST, SECOND, THIRD] = [1, 2, 3].map(take => `Aspirin, take ${take}`);
@@ -22,14 +22,12 @@ const SCENARIOS = [
   [['save', 'replace'], SECOND, null],
   [['save', 'share', 'typeAndSave'], SECOND, null],
   [['save', 'replace', 'share', 'replace'], THIRD, THIRD],
-  [['save', 'sendNearby', 'replace'], SECOND, null],
   [['save', 'share', 'replace', 'undo'], FIRST, FIRST],
   [['save', 'share', 'move'], FIRST, null],
   [['save', 'lock'], FIRST, null],
   [['save', 'share', 'delete'], null, null],
   [['save', 'share'], FIRST, FIRST],
   [['save', 'share', 'revoke'], FIRST, null],
-  [['save', 'sendNearby'], FIRST, FIRST],
   [['save', 'backUp', 'replace', 'share', 'restoreOldest'], SECOND, SECOND],
   [
     [
@@ -52,7 +50,7 @@ async function play(actions, fault) {
   for (const earlier of actions.slice(0, -1))
     await ACTIONS[earlier].run(box, world);
 
-  const steps = await box.owner.suffer(fault, () =>
+  const steps = await box.owner.injectFault(fault, () =>
     ACTIONS[actions.at(-1)].run(box, world),
   );
   return { world, box, steps };
@@ -67,7 +65,7 @@ describe.each(SCENARIOS)('%j', (actions, byOwner, byListener) => {
   });
 
   test.each(FAULT_KINDS)(
-    'keeps every promise if at any step the %s',
+    'keeps every invariant if at any step the %s',
     async kind => {
       expect.hasAssertions();
       const { steps } = await play(actions, null);
@@ -75,9 +73,9 @@ describe.each(SCENARIOS)('%j', (actions, byOwner, byListener) => {
       for (let step = 0; step < steps; step++) {
         const { world } = await play(actions, { kind, step });
 
-        expect({ step, broken: await brokenPromises(world) }).toEqual({
+        expect({ step, violations: await violatedInvariants(world) }).toEqual({
           step,
-          broken: [],
+          violations: [],
         });
       }
     },

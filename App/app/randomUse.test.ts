@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { ACTIONS } from '@dev/testing/faults/actions';
 import { FAULT_KINDS } from '@dev/testing/faults/injectFault';
-import { brokenPromises } from '@dev/testing/faults/promises';
+import { violatedInvariants } from '@dev/testing/faults/invariants';
 import { createWorld } from '@dev/testing/faults/world';
 
 const TOTAL_STEPS = Number(process.env.MODEL_STEPS ?? 1000);
@@ -22,7 +22,7 @@ const anyStep = fc.record({
   isChecked: fc.nat(9).map(number => number === 9),
 });
 
-async function firstBrokenPromises(steps, tried) {
+async function firstViolations(steps, tried) {
   const world = await createWorld();
   const story = [];
 
@@ -34,17 +34,17 @@ async function firstBrokenPromises(steps, tried) {
     const name = offered[choice % offered.length];
     tried.add(name);
     story.push(`${name} ${box.name} ${JSON.stringify(fault)}`);
-    await box.owner.suffer(fault, () => ACTIONS[name].run(box, world));
+    await box.owner.injectFault(fault, () => ACTIONS[name].run(box, world));
 
-    const broken = isChecked ? await brokenPromises(world) : [];
-    if (broken.length > 0) return [...story, ...broken];
+    const violations = isChecked ? await violatedInvariants(world) : [];
+    if (violations.length > 0) return [...story, ...violations];
   }
-  const broken = await brokenPromises(world);
-  return broken.length > 0 ? [...story, ...broken] : [];
+  const violations = await violatedInvariants(world);
+  return violations.length > 0 ? [...story, ...violations] : [];
 }
 
 test(
-  'random actions and faults on two phones break no promise',
+  'random actions and faults on two phones violate no invariant',
   async () => {
     const tried = new Set();
     const anyRun = fc.array(anyStep, {
@@ -54,7 +54,7 @@ test(
 
     await fc.assert(
       fc.asyncProperty(anyRun, async steps => {
-        expect(await firstBrokenPromises(steps, tried)).toEqual([]);
+        expect(await firstViolations(steps, tried)).toEqual([]);
       }),
       {
         seed: 20270107,

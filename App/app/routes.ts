@@ -1,14 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { TagTarget } from '@tapeko/data/tags/target';
+import type { Tag } from '@tapeko/data/tags/tag';
 
 /** Why the user is asked to hold a tag. It chooses the scan sheet's words. */
 export type ScanPurpose =
-  'scan' | 'save' | 'blank' | 'confirm' | 'lock' | 'share' | 'renew';
+  'scan' | 'save' | 'blank' | 'confirm' | 'lock' | 'share';
 
-/** `target` is null when only the tag's link arrived, as from a notification. */
-type Scan = { scanId: string; target: TagTarget | null };
+/** `tag` is null when only the tag's link arrived, as from a notification. */
+type Scan = { scanId: string; tag: Tag | null };
 
 export type TagNotice =
   | {
@@ -38,7 +38,6 @@ export type Routes = {
   EditMemo: { memoId: string };
   UseBy: { memoId: string };
   Share: { memoId: string };
-  SendNearby: { memoIds: string[] };
   Find: undefined;
   RecentlyDeleted: undefined;
   Paywall: undefined;
@@ -48,6 +47,14 @@ export type Routes = {
   Restore: undefined;
   Features: undefined;
 };
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types `useNavigation` this way.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends Routes {}
+  }
+}
 
 export type RouteName = keyof Routes;
 
@@ -63,7 +70,7 @@ export type Destination = {
     : [name: Name, params: Routes[Name]];
 }[RouteName];
 
-/** Opens screens from anywhere, even before the first one is drawn. */
+/** Navigates from thunks, even before the first screen is drawn. Components use `navigation`. */
 export type Router = {
   open(...destination: Destination): void;
   /** Opens in place of an earlier scan's screen, so scans do not pile up. */

@@ -1,13 +1,12 @@
 import fc from 'fast-check';
 
 import {
-  deleted,
-  erased,
+  asDeleted,
+  asErased,
   withContent,
   withDetails,
   withNextTag,
   withShareEnded,
-  withShareLinkOnTag,
 } from '../lib/memos/changes';
 import { type Memo, NO_CONTENT } from '../lib/memos/memo';
 import { numberedId, sampleMemo } from './sampleMemo';
@@ -40,17 +39,15 @@ const STEPS = {
       ? { ...memo, shareId: memo.shareKey, shareState: 'shared' }
       : memo,
   writeShareLink: memo =>
-    memo.shareId ? withShareLinkOnTag(memo, memo.shareId) : memo,
+    memo.shareId ? { ...memo, tagShareId: memo.shareId } : memo,
   stopSharing: withShareEnded,
   finishRevoking: memo => ({ ...memo, keysToRevoke: [] }),
-  sendNearby: memo =>
-    memo.nearby === 'none' ? { ...memo, nearby: 'sent' } : memo,
 } satisfies Record<string, Step>;
 
 const ENDINGS = {
   keep: memo => memo,
-  delete: (memo, _id, now) => deleted(memo, now),
-  erase: (memo, _id, now) => erased(deleted(memo, now)),
+  delete: (memo, _id, now) => asDeleted(memo, now),
+  erase: (memo, _id, now) => asErased(asDeleted(memo, now)),
 } satisfies Record<string, Step>;
 
 type Event = { step: keyof typeof STEPS | keyof typeof ENDINGS; at: Date };

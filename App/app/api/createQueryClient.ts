@@ -1,9 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 
 /**
- * Every scan asks the server afresh and once: a kept answer could be a revoked
- * share or an old dose. Being offline is an answer too, so no query waits for
- * the network.
+ * Nothing is cached, because a stale response could be a revoked share or an old
+ * dose. No query waits for the network, so that being offline is reported at once.
  */
 export default function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -12,6 +11,8 @@ export default function createQueryClient(): QueryClient {
         gcTime: 0,
         staleTime: Infinity,
         retry: false,
+        // Each response is a new object, so that fetching again plays it again.
+        structuralSharing: false,
         networkMode: 'always',
       },
     },

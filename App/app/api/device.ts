@@ -2,54 +2,57 @@ import type { z } from 'zod';
 
 import { deviceSchema } from '@tapeko/data/api/devices';
 
-import { type ApiServices, type Call, request, statusOf } from './request';
-
-/** This phone as the server knows it: by an anonymous token. */
-export type Device = {
-  getToken(): Promise<string>;
-  request<Answer>(call: Call, schema: z.ZodType<Answer>): Promise<Answer>;
-};
+import {
+  type ApiServices,
+  getHttpStatus,
+  request,
+  type RequestOptions,
+} from './request';
 
 const TOKEN_KEY = 'deviceToken';
 
-export function createDevice(services: ApiServices): Device {
-  const { secrets } = services;
+async function requestNewToken(services: ApiServices): Promise<string> {
+  const { token } = await request(
+    services,
+    { method: 'POST', path: '/devices' },
+    deviceSchema,
+  );
+  try {
+    await services.secrets.set(TOKEN_KEY, token);
+  } catch (error) {
+    // The token works all the same, and the next request gets another.
+    services.logger('api').warn('The device token was not stored', error);
+  }
+  return token;
+}
 
-  async function newToken(): Promise<string> {
-    const { token } = await request(
-      services,
-      { method: 'POST', path: '/devices' },
-      deviceSchema,
-    );
+/** The anonymous token by which the server knows this phone. */
+export async function getDeviceToken(services: ApiServices): Promise<string> {
+  try {
+    const token = await services.secrets.get(TOKEN_KEY);
+    if (token) return token;
+  } catch (error) {
     // A broken keychain must not keep anyone from revoking a share.
-    await secrets.set(TOKEN_KEY, token).catch(() => {});
-    return token;
+    services.logger('api').warn('The device token is unreadable', error);
+  }
+  return requestNewToken(services);
+}
+
+/** Sends the device token. If the server refuses it, retries once with a new one. */
+export async function requestAsDevice<Response>(
+  services: ApiServices,
+  options: RequestOptions,
+  schema: z.ZodType<Response>,
+): Promise<Response> {
+  function send(token: string): Promise<Response> {
+    const headers = { ...options.headers, Authorization: `Bearer ${token}` };
+    return request(services, { ...options, headers }, schema);
   }
 
-  async function getToken(): Promise<string> {
-    return (await secrets.get(TOKEN_KEY).catch(() => null)) ?? newToken();
+  try {
+    return await send(await getDeviceToken(services));
+  } catch (error) {
+    if (getHttpStatus(error) !== 401) throw error;
+    return send(await requestNewToken(services));
   }
-
-  function withToken(call: Call, token: string): Call {
-    return {
-      ...call,
-      headers: { ...call.headers, Authorization: `Bearer ${token}` },
-    };
-  }
-
-  return {
-    getToken,
-    async request(call, schema) {
-      try {
-        return await request(
-          services,
-          withToken(call, await getToken()),
-          schema,
-        );
-      } catch (error) {
-        if (statusOf(error) !== 401) throw error;
-        return request(services, withToken(call, await newToken()), schema);
-      }
-    },
-  };
 }

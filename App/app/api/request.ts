@@ -6,43 +6,46 @@ import { parseJson } from '@tapeko/data/parseJson';
 import type { DeviceServices } from '@app/services';
 import type { HttpRequest } from '@app/services/network';
 
-export type ApiServices = Pick<DeviceServices, 'build' | 'network' | 'secrets'>;
+export type ApiServices = Pick<
+  DeviceServices,
+  'build' | 'logger' | 'network' | 'secrets'
+>;
 
-export type Call = Partial<Omit<HttpRequest, 'url'>> & {
+export type RequestOptions = Partial<Omit<HttpRequest, 'url'>> & {
   path: string;
   json?: object;
 };
 
-const USUAL_TIMEOUT_MS = 8000;
+const DEFAULT_TIMEOUT_MS = 8000;
 
 class ApiError extends Error {
   readonly status: number;
 
-  constructor(status: number) {
-    super(`The server answered ${status}`);
+  constructor(status: number, detail: string) {
+    super(`The server answered ${status}: ${detail}`);
     this.name = 'ApiError';
     this.status = status;
   }
 }
 
 /** The status that our server refused with. Null if it was never reached. */
-export function statusOf(error: unknown): number | null {
+export function getHttpStatus(error: unknown): number | null {
   return error instanceof ApiError ? error.status : null;
 }
 
 /**
- * Resolves the answer, which is null for a 204. An answer that our server
- * would not give, such as a Wi-Fi login page, counts as none.
+ * Resolves the parsed response, which is null for a 204. A response that our
+ * server would not give, such as a Wi-Fi login page, rejects without a status.
  */
-export async function request<Answer>(
+export async function request<Response>(
   { build, network }: ApiServices,
-  { path, json, headers, ...options }: Call,
-  schema: z.ZodType<Answer>,
-): Promise<Answer> {
+  { path, json, headers, ...options }: RequestOptions,
+  schema: z.ZodType<Response>,
+): Promise<Response> {
   const { status, body } = await network.send({
     method: 'GET',
     url: build.serverUrl + path,
-    timeoutMs: USUAL_TIMEOUT_MS,
+    timeoutMs: DEFAULT_TIMEOUT_MS,
     body: json && JSON.stringify(json),
     headers: {
       Accept: 'application/json',
@@ -52,9 +55,9 @@ export async function request<Answer>(
     ...options,
   });
   if (status >= 300) {
-    const isFromOurServer = parseJson(problemSchema, body) !== null;
-    if (isFromOurServer) throw new ApiError(status);
-    throw new Error('The server is out of reach');
+    const problem = parseJson(problemSchema, body);
+    if (problem) throw new ApiError(status, problem.detail);
+    throw new Error(`Something other than our server answered ${status}`);
   }
   return schema.parse(status === 204 ? null : JSON.parse(body));
 }

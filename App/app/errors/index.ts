@@ -21,13 +21,6 @@ export class AppError extends Error {
   }
 }
 
-/** For `.catch`: gives words to an error that has none. */
-export function failAs(code: ErrorCode): (cause: unknown) => never {
-  return cause => {
-    throw cause instanceof AppError ? cause : new AppError(code, { cause });
-  };
-}
-
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof AppError ? error.code : 'unexpected';
 }

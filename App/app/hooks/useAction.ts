@@ -2,14 +2,17 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useAppDispatch } from '@app/redux/hooks';
 import type { AppThunk } from '@app/redux/store';
-import { describeError, getErrorCode } from '@app/errors';
+import { describeError } from '@app/errors';
 import { useServices } from '@app/services/context';
 
 export type Action = {
-  /** Resolves true on success. A second press while it runs is ignored. */
-  run(thunk: AppThunk<Promise<unknown>>): Promise<boolean>;
+  /**
+   * Dispatches the thunk and resolves its result. Resolves undefined if it
+   * failed, or if another one is still running.
+   */
+  run<Result>(thunk: AppThunk<Promise<Result>>): Promise<Result | undefined>;
   /** Shows and announces an error from elsewhere. */
-  fail(error: unknown): void;
+  showError(error: unknown): void;
   isRunning: boolean;
   error: string | null;
 };
@@ -17,41 +20,40 @@ export type Action = {
 /** Runs what the user asked for, and tells them if it failed. */
 export default function useAction(): Action {
   const dispatch = useAppDispatch();
-  const { i18n, speaker } = useServices();
+  const { i18n, logger, speaker } = useServices();
   const [error, setError] = useState<string | null>(null);
   const [isRunning, setIsRunning] = useState(false);
-  // Two presses can land before the state above has been drawn.
-  const hasStarted = useRef(false);
+  // Two presses can arrive before the state above has rendered.
+  const isRunningRef = useRef(false);
 
-  const fail = useCallback(
+  const showError = useCallback(
     (cause: unknown) => {
-      if (getErrorCode(cause) === 'cancelled') return;
+      logger('action').error('What the user asked for failed', cause);
       const message = describeError(cause, i18n);
       setError(message);
       speaker.announceError(message);
     },
-    [i18n, speaker],
+    [i18n, logger, speaker],
   );
 
-  const run = useCallback(
-    async (thunk: AppThunk<Promise<unknown>>) => {
-      if (hasStarted.current) return false;
-      hasStarted.current = true;
+  const run = useCallback<Action['run']>(
+    async thunk => {
+      if (isRunningRef.current) return undefined;
+      isRunningRef.current = true;
       setIsRunning(true);
       setError(null);
       try {
-        await dispatch(thunk);
-        return true;
+        return await dispatch(thunk);
       } catch (cause) {
-        fail(cause);
-        return false;
+        showError(cause);
+        return undefined;
       } finally {
-        hasStarted.current = false;
+        isRunningRef.current = false;
         setIsRunning(false);
       }
     },
-    [dispatch, fail],
+    [dispatch, showError],
   );
 
-  return { run, fail, isRunning, error };
+  return { run, showError, isRunning, error };
 }

@@ -35,7 +35,7 @@ describe('createI18n', () => {
   it.each(UI_LANGUAGES)('speaks %s at once', language => {
     const { t } = createI18n(language);
 
-    expect(t('scanSheet.scan')).toBe(TRANSLATIONS[language].hold.scan);
+    expect(t('scanSheet.scan')).toBe(TRANSLATIONS[language].scanSheet.scan);
   });
 
   it.each([

@@ -14,7 +14,6 @@ const NAMED_BUTTONS = [
   ['several.steps.always', 'record.record'],
   ['several.steps.systemSheet', 'record.record'],
   ['several.steps.systemSheet', 'several.stop'],
-  ['nearby.explanation', 'restore.title'],
   ['plans.pending', 'plans.continue'],
   ['errors.linkMissing', 'memo.move'],
 ];

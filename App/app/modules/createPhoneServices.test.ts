@@ -16,7 +16,7 @@ import { sounds } from '@dev/libraryDoubles/nitroSound';
 import { onlyOn } from '@dev/libraryDoubles/platform';
 import resetTts from '@dev/libraryDoubles/tts';
 import Xhr from '@dev/libraryDoubles/xmlHttpRequest';
-import { happen, launch, press, wait } from '@dev/testing/driveApp';
+import { act, launch, press, wait } from '@dev/testing/driveApp';
 import { finishOnboarding, goHome } from '@dev/testing/journeys';
 import createOrderEntitlements from '@app/features/plans/orderEntitlements';
 
@@ -66,7 +66,7 @@ function openApp() {
 async function touch(tag) {
   // An iPhone pauses between two sheets.
   await wait(1000);
-  await happen(() => chip.touch(tag));
+  await act(() => chip.touch(tag));
 }
 
 async function scan(tag) {
@@ -80,7 +80,7 @@ async function startRecordingFor(tag) {
   await press('Record');
   // The microphone opens once the cues are over.
   await wait(3000);
-  await happen(() => openMicrophone().tick(2000));
+  await act(() => openMicrophone().tick(2000));
   return openMicrophone().recording.path;
 }
 
@@ -147,7 +147,7 @@ test('a text tag is spoken in its own language', async () => {
 test('leaving the app ends a take and keeps it', async () => {
   await startRecordingFor(physicalTag());
 
-  await happen(() => app.moveTo('background'));
+  await act(() => app.moveTo('background'));
 
   expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
 });

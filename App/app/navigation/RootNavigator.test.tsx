@@ -2,7 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 import { screen } from '@testing-library/react-native';
 
 import { TEST_ORIGIN } from '@dev/standIns/createTestPhone';
-import { happen, press } from '@dev/testing/driveApp';
+import { act, press } from '@dev/testing/driveApp';
 import { labelTag, openApp } from '@dev/testing/journeys';
 
 /** What the native stack is told about each screen above the tabs. */
@@ -12,6 +12,10 @@ function screensOverTabs() {
   );
   return natives.slice(1).map(view => view.props);
 }
+
+afterEach(() => {
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(false);
+});
 
 async function openEditTitle() {
   const phone = await openApp();
@@ -31,9 +35,7 @@ test('a screen slides in, and one for editing rises from the bottom', async () =
 });
 
 test('no screen moves on a phone set to reduce motion', async () => {
-  jest
-    .mocked(AccessibilityInfo.isReduceMotionEnabled)
-    .mockResolvedValueOnce(true);
+  jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 
   await openEditTitle();
 
@@ -46,7 +48,7 @@ test('no screen moves on a phone set to reduce motion', async () => {
 test('a link opens a whole screen, not a sheet, over one for editing', async () => {
   const phone = await openEditTitle();
 
-  await happen(() => phone.openLink(`${TEST_ORIGIN}/p/lens`));
+  await act(() => phone.openLink(`${TEST_ORIGIN}/p/lens`));
 
   expect(screensOverTabs().map(props => props.stackPresentation)).toEqual([
     'push',

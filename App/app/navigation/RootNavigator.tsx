@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useAppSelector } from '@app/redux/hooks';
+import { selectIsAppReady } from '@app/features/app/slice';
 import BackupScreen from '@app/features/backup/screens/BackupScreen';
 import RestoreScreen from '@app/features/backup/screens/RestoreScreen';
 import EditMemoScreen from '@app/features/memos/screens/EditMemoScreen';
@@ -18,7 +19,6 @@ import TextReaderScreen from '@app/features/scan/screens/TextReaderScreen';
 import LanguageScreen from '@app/features/settings/screens/LanguageScreen';
 import SpeechRateScreen from '@app/features/settings/screens/SpeechRateScreen';
 import { selectSettings } from '@app/features/settings/slice';
-import SendNearbyScreen from '@app/features/sharing/screens/SendNearbyScreen';
 import SharedPlayerScreen from '@app/features/sharing/screens/SharedPlayerScreen';
 import ShareScreen from '@app/features/sharing/screens/ShareScreen';
 import ScanSheetScreen from '@app/features/tags/screens/ScanSheetScreen';
@@ -38,9 +38,10 @@ const Stack = createNativeStackNavigator<Routes>();
 
 function RootNavigator({ router }: Props): ReactElement | null {
   const palette = usePalette();
-  const isStill = useReducedMotion();
-  const { isLoaded, onboardingDone } = useAppSelector(selectSettings);
-  if (!isLoaded) return null;
+  const reduceMotion = useReducedMotion();
+  const isReady = useAppSelector(selectIsAppReady);
+  const { onboardingDone } = useAppSelector(selectSettings);
+  if (!isReady) return null;
 
   return (
     <NavigationContainer
@@ -56,7 +57,7 @@ function RootNavigator({ router }: Props): ReactElement | null {
         screenOptions={{
           headerShown: false,
           presentation: 'card',
-          animation: isStill ? 'none' : 'default',
+          animation: reduceMotion ? 'none' : 'default',
         }}
       >
         {onboardingDone ? (
@@ -66,7 +67,6 @@ function RootNavigator({ router }: Props): ReactElement | null {
         )}
         <Stack.Screen name="MemoDetail" component={MemoDetailScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
-        <Stack.Screen name="SendNearby" component={SendNearbyScreen} />
         <Stack.Screen name="Find" component={FindScreen} />
         <Stack.Screen name="TagNotice" component={TagNoticeScreen} />
         <Stack.Screen name="TextReader" component={TextReaderScreen} />
@@ -82,12 +82,12 @@ function RootNavigator({ router }: Props): ReactElement | null {
         />
         <Stack.Screen name="Features" component={FeaturesScreen} />
         {/*
-          Modals in look, cards in kind: a tag can open a screen over one, and
+          These look like modals but are cards. A tag can open a screen over one, and
           iOS can neither push onto a true modal nor close one that is covered.
         */}
         <Stack.Group
           screenOptions={{
-            animation: isStill ? 'none' : 'slide_from_bottom',
+            animation: reduceMotion ? 'none' : 'slide_from_bottom',
             gestureEnabled: false,
           }}
         >

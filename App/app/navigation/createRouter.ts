@@ -14,7 +14,7 @@ export type StackRouter = Router & {
 };
 
 /** These hold no unsaved work, so the next scan's screen takes their place. */
-const PASSING_SCREENS: string[] = [
+const REPLACEABLE_SCREENS: string[] = [
   'ScanSheet',
   'Paywall',
   'MemoDetail',
@@ -27,21 +27,23 @@ const PASSING_SCREENS: string[] = [
 
 export default function createRouter(): StackRouter {
   const containerRef = createNavigationContainerRef<Routes>();
-  const waitingMoves: (() => void)[] = [];
+  const pendingActions: (() => void)[] = [];
 
-  function whenReady(move: () => void): void {
-    if (containerRef.isReady()) move();
-    else waitingMoves.push(move);
+  function whenReady(navigate: () => void): void {
+    if (containerRef.isReady()) navigate();
+    else pendingActions.push(navigate);
   }
 
   function stack(): Route<string>[] {
     return containerRef.getRootState()?.routes ?? [];
   }
 
-  /** The passing screens at the top of the stack, lowest first. */
-  function passingScreens(): Route<string>[] {
-    const lasting = stack().map(route => !PASSING_SCREENS.includes(route.name));
-    return stack().slice(lasting.lastIndexOf(true) + 1);
+  /** The replaceable screens at the top of the stack, lowest first. */
+  function replaceableScreens(): Route<string>[] {
+    const stays = stack().map(
+      route => !REPLACEABLE_SCREENS.includes(route.name),
+    );
+    return stack().slice(stays.lastIndexOf(true) + 1);
   }
 
   function topmost(name: RouteName): Route<string> | undefined {
@@ -67,11 +69,15 @@ export default function createRouter(): StackRouter {
 
   return {
     containerRef,
-    onReady: () => waitingMoves.splice(0).forEach(move => move()),
+    // StrictMode mounts the navigator a second time, which would undo an immediate push.
+    onReady: () =>
+      queueMicrotask(() =>
+        pendingActions.splice(0).forEach(navigate => navigate()),
+      ),
     open: (...destination) => whenReady(() => pushUnlessOnTop(...destination)),
     showScanResult: (...destination) =>
       whenReady(() => {
-        const earlier = passingScreens();
+        const earlier = replaceableScreens();
         if (pushUnlessOnTop(...destination)) earlier.forEach(remove);
       }),
     close: name =>

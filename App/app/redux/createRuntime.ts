@@ -1,71 +1,64 @@
-import pLimit from 'p-limit';
+import { createListenerMiddleware } from '@reduxjs/toolkit';
 
-import type { AppStore, AppThunk } from '@app/redux/store';
-import { clearWorkFolders } from '@app/features/backup/workFolders';
-import { eraseLongDeleted } from '@app/features/memos/deleteMemo';
+import { appReady, appStarted } from '@app/features/app/slice';
+import watchDevice from '@app/features/app/watchDevice';
+import { eraseExpiredMemos } from '@app/features/memos/deleteMemo';
+import { loadLibrary } from '@app/features/memos/library';
 import watchPlan from '@app/features/plans/watchPlan';
-import loadLibrary from '@app/features/recording/loadLibrary';
-import { listenForTags, openLaunchTag } from '@app/features/scan/listenForTags';
-import applySettings from '@app/features/settings/applySettings';
-import { settingsLoaded } from '@app/features/settings/slice';
-import runShareQueue from '@app/features/sharing/runShareQueue';
+import {
+  addScanListeners,
+  openLaunchTag,
+  watchTags,
+} from '@app/features/scan/watchTags';
+import addSettingsListeners from '@app/features/settings/listeners';
+import { addOutboxListeners } from '@app/features/sharing/outbox';
+import createScanTracker from '@app/features/tags/createScanTracker';
 import watchNfc from '@app/features/tags/watchNfc';
 import reportUsage from '@app/features/usage/reportUsage';
 import { countUsage } from '@app/features/usage/slice';
-import { createApi } from '@app/api/createApi';
+import { getDeviceToken } from '@app/api/device';
 import { createI18n, systemLanguage } from '@app/i18n/createI18n';
-import { createSpeaker } from '@app/sound/speaker';
+import { createSpeaker } from '@app/sound/createSpeaker';
+import { removeAllTempFolders } from '@app/utils/tempFolders';
 import type { Router } from '@app/routes';
-import type { Services } from '@app/services';
-import type { DeviceServices } from '@app/services';
+import type { DeviceServices, Services } from '@app/services';
 import {
   combineUnsubscribes,
   type Unsubscribe,
 } from '@app/services/subscription';
 
-import createStore from './store';
+import { addPersistenceListeners, loadPersistedSlices } from './persistence';
+import {
+  type AppDispatch,
+  type AppStore,
+  type AppThunk,
+  createStore,
+  type RootState,
+} from './store';
 
-/** The whole app but for its screens. */
+/** The whole app without its screens. `start` begins the background work. */
 export type Runtime = {
   store: AppStore;
   services: Services;
   start(): Unsubscribe;
 };
 
-/** Android takes no audio focus, so a memo would play on over a call. */
-function pauseInBackground(
-  _store: AppStore,
-  { lifecycle, speaker }: Services,
-): Unsubscribe {
-  return lifecycle.onChange(appState => {
-    if (appState !== 'background') return;
-    // Stopping also keeps an answer that is still on its way from sounding.
-    if (speaker.getSound()) speaker.pause();
-    else speaker.stop();
-  });
-}
-
-const BACKGROUND_WORK = [
-  applySettings,
-  listenForTags,
-  pauseInBackground,
-  reportUsage,
-  runShareQueue,
-  watchNfc,
-  watchPlan,
-];
-
 function launch(): AppThunk {
-  return async (dispatch, _getState, { api, files }) => {
-    dispatch(settingsLoaded());
+  return async (dispatch, _getState, services) => {
     await dispatch(openLaunchTag());
+    await dispatch(loadPersistedSlices());
+    dispatch(appReady());
     dispatch(countUsage('app_opened'));
-    // Home reports a library that failed to load. The rest is tried again later.
-    await Promise.allSettled([
-      dispatch(loadLibrary()).then(() => dispatch(eraseLongDeleted())),
-      clearWorkFolders(files),
-      api.registerDevice(),
-    ]);
+
+    try {
+      await dispatch(loadLibrary());
+      await dispatch(eraseExpiredMemos());
+      await removeAllTempFolders(services);
+      await getDeviceToken(services);
+    } catch (error) {
+      // My tags shows a library that failed to load. The rest is tried again later.
+      services.logger('launch').warn('A start-up task failed', error);
+    }
   };
 }
 
@@ -75,20 +68,38 @@ export default function createRuntime(
 ): Runtime {
   const services: Services = {
     ...device,
-    router,
-    api: createApi(device),
     i18n: createI18n(systemLanguage(device.locale.preferredLanguages())),
+    router,
+    scans: createScanTracker(),
     speaker: createSpeaker(device),
-    queues: { memos: pLimit(1), microphone: pLimit(1), venues: pLimit(1) },
   };
-  const { store, rehydrated } = createStore(services);
+  const listeners = createListenerMiddleware<RootState, AppDispatch, Services>({
+    extra: services,
+    onError: error => device.logger('store').error('A listener failed', error),
+  });
+  const store = createStore(services, listeners.middleware);
+  let hasLaunched = false;
 
   function start(): Unsubscribe {
+    addPersistenceListeners(listeners.startListening);
+    addSettingsListeners(listeners.startListening);
+    addScanListeners(listeners.startListening);
+    addOutboxListeners(listeners.startListening);
     const stop = combineUnsubscribes(
-      ...BACKGROUND_WORK.map(work => work(store, services)),
+      listeners.clearListeners,
+      store.dispatch(watchDevice()),
+      store.dispatch(watchNfc()),
+      store.dispatch(watchPlan()),
+      store.dispatch(watchTags()),
+      store.dispatch(reportUsage()),
+      services.speaker.silence,
     );
-    void rehydrated.then(() => store.dispatch(launch()));
-    return combineUnsubscribes(stop, services.speaker.silence);
+    store.dispatch(appStarted());
+
+    // StrictMode and Fast Refresh stop the app and start it again.
+    if (!hasLaunched) void store.dispatch(launch());
+    hasLaunched = true;
+    return stop;
   }
 
   return { store, services, start };

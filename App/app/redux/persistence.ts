@@ -1,60 +1,92 @@
-import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type Storage } from 'redux-persist';
-import type { z } from 'zod';
+import { settingsSchema } from '@tapeko/data/settings';
 
-import type { StorageService } from '@app/services/storage';
+import { selectIsAppReady } from '@app/features/app/slice';
+import {
+  backupStateLoaded,
+  backupStateSchema,
+} from '@app/features/backup/slice';
+import {
+  placesStateLoaded,
+  placesStateSchema,
+} from '@app/features/places/slice';
+import { settingsChanged } from '@app/features/settings/slice';
 
-type Options = {
-  key: string;
-  storage: StorageService;
-  /** Names the fields to keep, and gives each its value at launch. */
-  schema: z.ZodObject;
-  /** Left out where the user would lose nothing of their own. */
-  onWriteFailure?: () => void;
-};
+import type { AppStartListening, AppThunk } from './store';
 
-/**
- * redux-persist writes a slice back at every launch: unchanged or, if it could
- * not be read, as its defaults. Neither write may reach the phone's storage.
- */
-function storageForSlice(storage: StorageService): Storage {
-  let wasRead = false;
-  let latest: string | null = null;
+/** Small slices that are stored whole. Memos and drafts have a key each instead. */
+const PERSISTED_SLICES = [
+  {
+    name: 'settings',
+    database: 'storage',
+    loaded: (stored: unknown) => settingsChanged(settingsSchema.parse(stored)),
+  },
+  {
+    name: 'backup',
+    database: 'storage',
+    loaded: (stored: unknown) =>
+      backupStateLoaded(backupStateSchema.parse(stored)),
+  },
+  {
+    name: 'places',
+    database: 'cache',
+    loaded: (stored: unknown) =>
+      placesStateLoaded(placesStateSchema.parse(stored)),
+  },
+] as const;
 
-  return {
-    async getItem(name: string) {
-      latest = await storage.get(name);
-      wasRead = true;
-      return latest;
-    },
-    async setItem(name: string, value: string) {
-      if (!wasRead) throw new Error('What is stored could not be read');
-      if (value === latest) return;
-      latest = value;
-      await storage.set({ [name]: value });
-    },
-    removeItem: (name: string) => storage.remove([name]),
+/** A stored slice is a JSON object whose values are JSON texts themselves. */
+function serialize(slice: object): string {
+  const fields = Object.entries(slice).map(([key, value]) => [
+    key,
+    JSON.stringify(value),
+  ]);
+  return JSON.stringify(Object.fromEntries(fields));
+}
+
+function deserialize(text: string): unknown {
+  const fields = Object.entries<string>(JSON.parse(text));
+  return Object.fromEntries(
+    fields.map(([key, value]) => [key, JSON.parse(value)]),
+  );
+}
+
+export function loadPersistedSlices(): AppThunk {
+  return async (dispatch, _getState, services) => {
+    for (const { name, database, loaded } of PERSISTED_SLICES) {
+      try {
+        const text = await services[database].get(`persist:${name}`);
+        dispatch(loaded(deserialize(text ?? '{}')));
+      } catch (error) {
+        // The slice keeps its initial state, and is written only once it changes.
+        services
+          .logger('persistence')
+          .error(`The ${name} slice is unreadable`, error);
+      }
+    }
   };
 }
 
-export default function persisted<State>(
-  reducer: Reducer<State>,
-  { key, storage, schema, onWriteFailure = () => {} }: Options,
-): Reducer<State> {
-  return persistReducer(
-    {
-      key,
-      version: 1,
-      // A timeout would replace slow storage's content with defaults.
-      timeout: 0,
-      whitelist: Object.keys(schema.shape),
-      migrate: async (stored, version) => ({
-        ...schema.parse(stored ?? {}),
-        _persist: { version, rehydrated: false },
-      }),
-      writeFailHandler: onWriteFailure,
-      storage: storageForSlice(storage),
-    },
-    reducer,
-  ) as Reducer<State>;
+export function addPersistenceListeners(
+  startListening: AppStartListening,
+): void {
+  for (const { name, database } of PERSISTED_SLICES) {
+    startListening({
+      predicate: (_action, state, previous) =>
+        selectIsAppReady(state) && state[name] !== previous[name],
+      async effect(_action, { getState, extra: services }) {
+        const { i18n, logger, speaker } = services;
+        const text = serialize(getState()[name]);
+        try {
+          await services[database].set({ [`persist:${name}`]: text });
+        } catch (error) {
+          logger('persistence').error(
+            `The ${name} slice was not stored`,
+            error,
+          );
+          // The other slices hold nothing that the user chose.
+          if (name === 'settings') speaker.announce(i18n.t('errors.notStored'));
+        }
+      },
+    });
+  }
 }

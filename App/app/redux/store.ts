@@ -1,19 +1,20 @@
 import {
-  combineReducers,
   combineSlices,
   configureStore,
+  type ListenerEffectAPI,
+  type Middleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
+  type TypedStartListening,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { persistStore } from 'redux-persist';
 
-import { settingsSchema } from '@tapeko/data/settings';
-
-import { backupSlice, backupStateSchema } from '@app/features/backup/slice';
+import { appSlice } from '@app/features/app/slice';
+import { backupSlice } from '@app/features/backup/slice';
+import { draftsSlice } from '@app/features/memos/draftsSlice';
 import { memosSlice } from '@app/features/memos/slice';
-import { placesSlice, placesStateSchema } from '@app/features/places/slice';
+import { placesSlice } from '@app/features/places/slice';
 import { plansSlice } from '@app/features/plans/slice';
 import { recordingSlice } from '@app/features/recording/slice';
 import { settingsSlice } from '@app/features/settings/slice';
@@ -22,10 +23,10 @@ import { tagsSlice } from '@app/features/tags/slice';
 import { usageSlice } from '@app/features/usage/slice';
 import type { Services } from '@app/services';
 
-import persisted from './persistence';
-
-export const rootReducer = combineSlices(
+const rootReducer = combineSlices(
+  appSlice,
   backupSlice,
+  draftsSlice,
   memosSlice,
   placesSlice,
   plansSlice,
@@ -45,51 +46,29 @@ export type AppThunk<Result = Promise<void>> = ThunkAction<
   Services,
   UnknownAction
 >;
+export type AppStartListening = TypedStartListening<
+  RootState,
+  AppDispatch,
+  Services
+>;
+export type AppListenerApi = ListenerEffectAPI<
+  RootState,
+  AppDispatch,
+  Services
+>;
 
-export default function createStore(services: Services): {
-  store: AppStore;
-  rehydrated: Promise<void>;
-} {
-  const { cache, i18n, speaker, storage } = services;
-  const reducer = combineReducers({
-    settings: persisted(settingsSlice.reducer, {
-      key: 'settings',
-      storage,
-      schema: settingsSchema,
-      onWriteFailure: () => speaker.announce(i18n.t('errors.notStored')),
-    }),
-    backup: persisted(backupSlice.reducer, {
-      key: 'backup',
-      storage,
-      schema: backupStateSchema,
-    }),
-    places: persisted(placesSlice.reducer, {
-      key: 'places',
-      storage: cache,
-      schema: placesStateSchema,
-    }),
-    memos: memosSlice.reducer,
-    plans: plansSlice.reducer,
-    recording: recordingSlice.reducer,
-    sharing: sharingSlice.reducer,
-    tags: tagsSlice.reducer,
-    usage: usageSlice.reducer,
-  });
-
-  const store = configureStore({
-    reducer,
-    devTools: false,
-    middleware: defaults =>
-      defaults({
+export function createStore(
+  services: Services,
+  listenerMiddleware: Middleware,
+): AppStore {
+  return configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
         thunk: { extraArgument: services },
-        // Both walk the whole library on every action.
-        immutableCheck: false,
-        serializableCheck: false,
-      }),
+        // Both checks walk the whole library, so being slow is no news.
+        immutableCheck: { warnAfter: Infinity },
+        serializableCheck: { warnAfter: Infinity },
+      }).prepend(listenerMiddleware),
   });
-
-  return {
-    store,
-    rehydrated: new Promise(resolve => persistStore(store, null, resolve)),
-  };
 }

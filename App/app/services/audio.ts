@@ -1,6 +1,6 @@
 import type { Subscribe } from './subscription';
 
-/** `level` runs from 0 (silence) to 1. */
+/** `level` runs from 0 (silence) to 1. It is NaN if the phone does not report it. */
 export type RecorderTick = { elapsedMs: number; level: number };
 
 /** Records AAC in m4a, mono, 64 kbps. */
@@ -34,8 +34,13 @@ export type PlayerService = {
   onProgress: Subscribe<{ positionMs: number; durationMs: number }>;
   onEnd: Subscribe;
   /** A stream broke off after it had begun to sound. */
-  onBreak: Subscribe;
+  onError: Subscribe;
+  /** The system paused playback, as for a call. `resume` goes on from there. */
+  onInterruption: Subscribe;
 };
+
+/** `stopped` is by this app. `interrupted` is from outside, as by TalkBack. */
+export type SpeechResult = 'finished' | 'stopped' | 'interrupted';
 
 export type SpeechService = {
   /** Whether a voice speaks this language or a regional sibling. Never rejects. */
@@ -43,9 +48,12 @@ export type SpeechService = {
   /**
    * Speaks text of any length in place of what was being said, at a rate from
    * 0.5 to 1.5. Without a voice for `lang` it uses the phone's own. Resolves
-   * when finished or stopped; rejects if the phone cannot speak at all.
+   * how the speech ended; rejects if the phone cannot speak at all.
    */
-  speak(text: string, voice: { lang: string; rate: number }): Promise<void>;
+  speak(
+    text: string,
+    voice: { lang: string; rate: number },
+  ): Promise<SpeechResult>;
   /** Never rejects. */
   stop(): Promise<void>;
 };

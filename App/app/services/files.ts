@@ -16,6 +16,8 @@ export type FileService = {
   makeFolder(path: string): Promise<void>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
+  readBase64(path: string): Promise<string>;
+  writeBase64(path: string, base64: string): Promise<void>;
   /** Rejects if `to` exists. */
   copy(from: string, to: string): Promise<void>;
   /** Rejects if `to` exists. */
@@ -57,5 +59,5 @@ export type DocumentsService = {
 export type ShareSheetService = {
   /** `path` lies in the cache folder and has the name that the receiver sees. */
   sendFile(path: string, mimeType: string): Promise<boolean>;
-  sendLink(url: string): Promise<boolean>;
+  sendText(text: string): Promise<boolean>;
 };

@@ -1,7 +1,5 @@
 import type { i18n as I18n } from 'i18next';
 
-import type { Api } from '@app/api/createApi';
-import type { Speaker } from '@app/sound/speaker';
 import type { Router } from '@app/routes';
 
 import type {
@@ -22,6 +20,8 @@ import type {
 import type { LoggerService } from './logger';
 import type { NetworkService } from './network';
 import type { NfcService } from './nfc';
+import type { ScanTracker } from './scans';
+import type { Speaker } from './speaker';
 import type { SecretsService, StorageService } from './storage';
 import type {
   AlertService,
@@ -71,13 +71,10 @@ export type DeviceServices = {
   zip: ZipService;
 };
 
-type Queue = <Result>(task: () => Promise<Result>) => Promise<Result>;
-
 /** What screens and thunks get: the device's services, and those built on them. */
 export type Services = DeviceServices & {
-  api: Api;
   i18n: I18n;
   router: Router;
+  scans: ScanTracker;
   speaker: Speaker;
-  queues: { memos: Queue; microphone: Queue; venues: Queue };
 };

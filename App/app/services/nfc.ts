@@ -18,7 +18,11 @@ export type NfcErrorCode =
   /** The outcome is unknown until the tag is read again. */
   | 'lockFailed'
   /** This kind of tag cannot be locked. */
-  | 'notLockable';
+  | 'notLockable'
+  /** The tag looked blank, but a second read found something on it. */
+  | 'notBlank'
+  /** An iPhone's earlier session never closed. */
+  | 'nfcStuck';
 
 /** A tag while the user holds it. Its methods reject with `AppError`. */
 export type HeldTag = Tag & {
@@ -53,7 +57,7 @@ export type NfcService = {
   onTag: Subscribe<Tag>;
   /**
    * Waits up to a minute for a tag, runs `work` while it is held, and settles
-   * once the session has closed and sound can be heard. A new call cancels one
+   * as soon as sound can be heard. A new call cancels one
    * that is still waiting. Rejects with `AppError` or with what `work` threw.
    */
   runSession<Result>(

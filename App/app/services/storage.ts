@@ -3,7 +3,7 @@ export type StorageService = {
   /** Takes any number of keys. A missing key gives null. */
   getMany(keys: string[]): Promise<Record<string, string | null>>;
   keys(): Promise<string[]>;
-  /** Stores all entries or none. Writes land in the order they were made. */
+  /** Up to 250 entries are stored all or none. Writes land in the order they were made. */
   set(entries: Record<string, string>): Promise<void>;
   remove(keys: string[]): Promise<void>;
 };
@@ -12,4 +12,5 @@ export type StorageService = {
 export type SecretsService = {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
 };

@@ -23,7 +23,7 @@ export function createEmitter<Event = void>(): Emitter<Event> {
   };
 }
 
-/** Ends several subscriptions as one. */
+/** Returns one function that ends all these subscriptions. */
 export function combineUnsubscribes(
   ...subscriptions: Unsubscribe[]
 ): Unsubscribe {

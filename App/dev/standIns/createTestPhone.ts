@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 
+import type { SpeechResult } from '@app/services/audio';
 import type { HttpRequest, HttpResponse } from '@app/services/network';
 
 import { createDisk, type DiskEntry } from './disk';
@@ -35,6 +36,9 @@ type Controls = {
   /** A recording plays, and a voice speaks, until the test finishes it. */
   finishPlaying(): void;
   finishSpeaking(): void;
+  /** As TalkBack does to speech, and a call to an iPhone's playback. */
+  interruptSpeaking(): void;
+  interruptPlaying(): void;
   isSpeaking(): boolean;
 };
 
@@ -84,7 +88,7 @@ export function createTestPhone({
   const player = createSilentPlayer(loadSound, print);
   const system = createSystem(print);
   const user = createScriptedUser();
-  let endSpeech: (() => void) | null = null;
+  let endSpeech: ((result: SpeechResult) => void) | null = null;
 
   /** A stream is known by its address, a file by its words. */
   async function loadSound(source: string): Promise<Sound> {
@@ -142,9 +146,14 @@ export function createTestPhone({
     playFor: player.playFor,
     finishPlaying: () => player.playFor(Infinity),
     finishSpeaking() {
-      endSpeech?.();
+      endSpeech?.('finished');
       endSpeech = null;
     },
+    interruptSpeaking() {
+      endSpeech?.('interrupted');
+      endSpeech = null;
+    },
+    interruptPlaying: player.interrupt,
     isSpeaking: () => endSpeech !== null,
   };
 

@@ -19,7 +19,7 @@ export type DialogUser = {
   pick(): Promise<OutsideFile | null>;
   save(file: OutsideFile): Promise<boolean>;
   sendFile(file: OutsideFile): Promise<boolean>;
-  sendLink(url: string): Promise<boolean>;
+  sendText(text: string): Promise<boolean>;
 };
 
 export function createFileDialogs(
@@ -53,9 +53,9 @@ export function createFileDialogs(
         if (sent) print(`Sent: ${nameOf(path)}`);
         return sent;
       },
-      async sendLink(url) {
-        const sent = await user.sendLink(url);
-        if (sent) print(`Sent: ${url}`);
+      async sendText(text) {
+        const sent = await user.sendText(text);
+        if (sent) print(`Sent: ${text}`);
         return sent;
       },
     },

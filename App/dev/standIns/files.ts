@@ -1,3 +1,4 @@
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { strToU8 } from 'fflate';
 
 import type { FileService } from '@app/services/files';
@@ -25,6 +26,8 @@ export function createFiles(disk: Disk, switches: Switchboard): FileService {
     makeFolder: disk.makeFolder,
     readText: async path => utf8.decode(await disk.read(path)),
     writeText: (path, text) => disk.write(path, strToU8(text)),
+    readBase64: async path => toBase64(await disk.read(path)),
+    writeBase64: (path, base64) => disk.write(path, fromBase64(base64)),
     async copy(from, to) {
       await requireUnused(to);
       await disk.write(to, await disk.read(from));

@@ -17,6 +17,7 @@ type SilentPlayer = {
   /** Null while nothing is loaded. */
   playback(): Playback | null;
   playFor(ms: number): void;
+  interrupt(): void;
 };
 
 export function createSilentPlayer(
@@ -28,6 +29,7 @@ export function createSilentPlayer(
     durationMs: number;
   }>();
   const ended = createEmitter();
+  const interrupted = createEmitter();
   let loading: Promise<Sound> | null = null;
   let sound: Sound | null = null;
   let positionMs = 0;
@@ -75,7 +77,12 @@ export function createSilentPlayer(
       onProgress: progressed.subscribe,
       onEnd: ended.subscribe,
       // It loads each source whole, so none can break off.
-      onBreak: createEmitter().subscribe,
+      onError: createEmitter().subscribe,
+      onInterruption: interrupted.subscribe,
+    },
+    interrupt() {
+      paused = true;
+      interrupted.emit();
     },
     playback: () => sound && { ...sound, positionMs, paused, speed },
     playFor(ms) {

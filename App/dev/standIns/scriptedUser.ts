@@ -7,7 +7,7 @@ export type UserControls = {
   alerts: Question[];
   savedFiles: OutsideFile[];
   sentFiles: OutsideFile[];
-  sentLinks: string[];
+  sentTexts: string[];
   /** The answer to every alert from now on. It is yes at first. */
   answerAlerts(answer: boolean | Promise<boolean>): void;
   /** The file to choose in the next picker. Without one the user cancels. */
@@ -30,7 +30,7 @@ export function createScriptedUser(): {
     alerts: [],
     savedFiles: [],
     sentFiles: [],
-    sentLinks: [],
+    sentTexts: [],
     answerAlerts(answer) {
       alertAnswer = answer;
     },
@@ -64,7 +64,7 @@ export function createScriptedUser(): {
       },
       save: file => accept(file, controls.savedFiles),
       sendFile: file => accept(file, controls.sentFiles),
-      sendLink: url => accept(url, controls.sentLinks),
+      sendText: url => accept(url, controls.sentTexts),
     },
     controls,
   };

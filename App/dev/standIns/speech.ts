@@ -1,6 +1,6 @@
 import { closestLanguage, UI_LANGUAGES } from '@tapeko/data/languages';
 
-import type { SpeechService } from '@app/services/audio';
+import type { SpeechResult, SpeechService } from '@app/services/audio';
 
 import type { Print } from './output';
 import type { Switchboard } from './switches';
@@ -12,7 +12,7 @@ export type Synthesizer = {
   say(
     text: string,
     voice: { lang: string; rate: number },
-    onEnd: () => void,
+    onEnd: (result: SpeechResult) => void,
   ): void;
   stop(): void;
 };
@@ -41,8 +41,8 @@ export function createSpeech(
       if (switches.get().speechFails) throw new Error('No speech engine');
       const lang = hasVoice(voice.lang) ? voice.lang : 'default';
       print(`Spoke [${lang}]: ${text}`);
-      await new Promise<void>(resolve => {
-        endUtterance = resolve;
+      return new Promise<SpeechResult>(resolve => {
+        endUtterance = () => resolve('stopped');
         synthesizer.say(text, { ...voice, lang }, resolve);
       });
     },

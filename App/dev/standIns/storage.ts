@@ -9,8 +9,11 @@ export function createStorage(
   switches: Switchboard,
 ): StorageService {
   function asRead(key: string, value: string | undefined): string | null {
-    if (switches.get().damagedKeys.includes(key)) return '{damaged';
-    return value ?? null;
+    if (value === undefined) return null;
+    // A damaged record has lost its end.
+    return switches.get().damagedKeys.includes(key)
+      ? value.slice(0, -1)
+      : value;
   }
 
   return {
@@ -37,5 +40,6 @@ export function createSecrets(table: Table<string>): SecretsService {
   return {
     get: async key => (await table.get(key)) ?? null,
     set: (key, value) => table.setMany([[key, value]]),
+    remove: key => table.removeMany([key]),
   };
 }

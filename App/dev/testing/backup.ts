@@ -12,7 +12,7 @@ import {
 } from '@dev/standIns/createTestPhone';
 import { type OutsideFile, zipFile } from '@dev/standIns/fileDialogs';
 
-import { happen, kill, launch, newPhone, openTab, press } from './driveApp';
+import { act, kill, launch, newPhone, openTab, press } from './driveApp';
 
 export function fixture(name: string) {
   return zipFile(readFileSync(path.join(__dirname, '../fixtures', name)));
@@ -90,6 +90,6 @@ export async function openAppRestoredFrom(
 /** Ends on Home. */
 export async function reinstallWith(phone: TestPhone, file: OutsideFile) {
   kill(phone);
-  await happen(phone.reinstall);
+  await act(phone.reinstall);
   await launchAndRestore(phone, file);
 }

@@ -1,6 +1,12 @@
+import { StrictMode } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import {
+  act as reactAct,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
 
 import {
   createTestPhone,
@@ -25,15 +31,15 @@ beforeEach(() => {
 
 /** Lets time pass, and the app finish what it can. */
 export async function wait(ms = 0) {
-  await act(() => jest.advanceTimersByTimeAsync(ms));
+  await reactAct(() => jest.advanceTimersByTimeAsync(ms));
   // Screens that appeared meanwhile start work of their own.
-  await act(() => jest.advanceTimersByTimeAsync(1));
-  await act(() => jest.advanceTimersByTimeAsync(1));
+  await reactAct(() => jest.advanceTimersByTimeAsync(1));
+  await reactAct(() => jest.advanceTimersByTimeAsync(1));
 }
 
 /** For anything that happens to the phone, such as a switch or a sound ending. */
-export async function happen(event: () => unknown) {
-  await act(async () => void event());
+export async function act(event: () => unknown) {
+  await reactAct(async () => void event());
   await wait();
 }
 
@@ -50,6 +56,7 @@ export async function launch(phone: TestPhone) {
     <SafeAreaProvider initialMetrics={METRICS}>
       <App services={phone.services} />
     </SafeAreaProvider>,
+    { wrapper: StrictMode },
   );
   await wait();
 }
@@ -66,7 +73,7 @@ export async function restart(phone: TestPhone) {
 
 export async function press(name: string | RegExp, role = 'button') {
   await wait(BETWEEN_GESTURES_MS);
-  await happen(() => fireEvent.press(screen.getByRole(role, { name })));
+  await act(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export async function openTab(name: string) {
@@ -74,12 +81,12 @@ export async function openTab(name: string) {
 }
 
 export async function type(label: string, text: string) {
-  await happen(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  await act(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export async function hold(phone: TestPhone, tag: SimulatedTag) {
   await wait(BETWEEN_GESTURES_MS);
-  await happen(() => phone.hold(tag));
+  await act(() => phone.hold(tag));
 }
 
 export function button(name: string | RegExp) {

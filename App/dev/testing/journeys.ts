@@ -4,7 +4,7 @@ import type {
 } from '@dev/standIns/createTestPhone';
 import { blankTag, type SimulatedTag } from '@dev/standIns/tags';
 
-import { happen, hold, launch, newPhone, press, type } from './driveApp';
+import { act, hold, launch, newPhone, press, type } from './driveApp';
 
 export async function finishOnboarding() {
   await press('Next');
@@ -12,11 +12,18 @@ export async function finishOnboarding() {
   await press('Get started');
 }
 
-/** A fresh install, on Home. */
+/** Starts the app on Home, as for someone who has seen the introduction. */
+export async function launchToHome(phone: TestPhone) {
+  await phone.services.storage.set({
+    'persist:settings': JSON.stringify({ onboardingDone: 'true' }),
+  });
+  await launch(phone);
+}
+
+/** A phone without memos, on Home. */
 export async function openApp(options: TestPhoneOptions = {}) {
   const phone = newPhone(options);
-  await launch(phone);
-  await finishOnboarding();
+  await launchToHome(phone);
   return phone;
 }
 
@@ -28,7 +35,7 @@ export async function scan(phone: TestPhone, tag: SimulatedTag) {
 /** Starts a take and leaves the microphone open. */
 export async function say(phone: TestPhone, words: string, ms?: number) {
   await press('Record');
-  await happen(() => phone.speakIntoMicrophone(words, ms));
+  await act(() => phone.speakIntoMicrophone(words, ms));
 }
 
 export async function recordTake(phone: TestPhone, words: string, ms?: number) {

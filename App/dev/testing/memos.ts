@@ -13,8 +13,8 @@ import { linkTag } from '@dev/standIns/tags';
 import { audioFile, audioFolder } from '@app/features/memos/audioFiles';
 import { writeMemos } from '@app/features/memos/memoStorage';
 
-import { launch, newPhone, press } from './driveApp';
-import { finishOnboarding } from './journeys';
+import { newPhone, press } from './driveApp';
+import { launchToHome } from './journeys';
 
 export const PILLS = sampleMemo(1, { title: 'Pills', label: 'Bathroom' });
 export const SOUP = sampleMemo(2, {
@@ -53,8 +53,7 @@ export async function openAppWith(
 ) {
   const phone = newPhone(options);
   await storeMemos(phone, memos);
-  await launch(phone);
-  await finishOnboarding();
+  await launchToHome(phone);
   return phone;
 }
 

@@ -9,7 +9,7 @@ import {
 import { createTestServer } from '@dev/standIns/server/createTestServer';
 import { linkTag } from '@dev/standIns/tags';
 
-import { happen } from './driveApp';
+import { act } from './driveApp';
 import { goHome, openApp, scan } from './journeys';
 
 export const BELL: PlaceItem = {
@@ -55,5 +55,5 @@ export async function visitEarlier(phone: TestPhone, item: PlaceItem) {
 /** Scans, and lets the phone finish saying the saved copy's date. */
 export async function scanAndHearDate(phone: TestPhone, item: PlaceItem) {
   await scan(phone, placeTag(item));
-  await happen(phone.finishSpeaking);
+  await act(phone.finishSpeaking);
 }

@@ -4,3 +4,6 @@ import MockNativeMethods from '@react-native/jest-preset/jest/MockNativeMethods'
 MockNativeMethods.measureLayout.mockImplementation(function (_parent, report) {
   report(0, 0, 390, this.props.index === undefined ? 844 : 72);
 });
+
+// React captures a stack for each element, and Jest's 100 frames make that slow.
+Error.stackTraceLimit = 12;

@@ -7,7 +7,7 @@ import {
   type TestServer,
 } from '@dev/standIns/server/createTestServer';
 
-import { happen, hold, kill, press } from './driveApp';
+import { act, hold, kill, press } from './driveApp';
 import { labelTag, openApp, recordTake } from './journeys';
 
 /** From Home to the memo that `openShareScreen` made. */
@@ -62,5 +62,5 @@ export async function openOtherPhone(
 }
 
 export async function setOffline(phone: TestPhone, offline: boolean) {
-  await happen(() => phone.set({ offline }));
+  await act(() => phone.set({ offline }));
 }

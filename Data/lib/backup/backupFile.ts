@@ -1,6 +1,5 @@
-import { deleted, erased } from '../memos/changes';
-import { contentOf, type Memo, memoSchema } from '../memos/memo';
-import { tokenLink } from '../memos/memoLinks';
+import { asDeleted, asErased } from '../memos/changes';
+import type { Memo } from '../memos/memo';
 
 export const SCHEMA_VERSION = 1;
 export const INDEX_FILE = 'memos.json';
@@ -16,7 +15,7 @@ export type Backup = {
   orderKeys: string[];
 };
 
-type BackupFault =
+type BackupErrorCode =
   | 'backupDamaged'
   | 'notABackup'
   | 'severalBackups'
@@ -29,49 +28,34 @@ type BackupFault =
 
 /** Why a zip cannot be restored. */
 export class BackupError extends Error {
-  readonly fault: BackupFault;
-  readonly memo: Memo | null;
+  readonly code: BackupErrorCode;
+  /** The memo at fault, if there is one. */
+  readonly memo?: Memo;
 
-  constructor(fault: BackupFault, memo: Memo | null = null) {
-    super(fault);
+  constructor(
+    code: BackupErrorCode,
+    { cause, memo }: { cause?: unknown; memo?: Memo } = {},
+  ) {
+    super(code, { cause });
     this.name = 'BackupError';
-    this.fault = fault;
+    this.code = code;
     this.memo = memo;
   }
 }
 
-/** Of a deleted memo, a backup keeps only what knows its tag and revokes its shares. */
+/** A backup holds nothing for Undo, and only the tombstone of a deleted memo. */
 export function forBackup(memo: Memo): Memo {
-  return memo.deletedAt ? erased(memo) : { ...memo, previous: null };
+  return memo.deletedAt ? asErased(memo) : { ...memo, previous: null };
 }
 
 /**
- * What a backup keeps of a memo whose recording is gone: null, unless it has
- * shares. A new phone has no memo to stop sharing, so it gets a deleted one and
- * revokes them. It is dated so that any whole copy of the memo wins over it.
+ * A shared memo whose recording is gone is backed up as a tombstone, so that a new
+ * phone can still revoke the share. It is dated so that any whole copy wins over it.
  */
-export function forRevoking(memo: Memo, now: Date): Memo | null {
-  const remains = { ...erased(deleted(memo, now)), updatedAt: memo.createdAt };
-  return remains.keysToRevoke.length > 0 ? remains : null;
-}
-
-/** Lists what goes to another person, so that no key or share id can slip in. */
-export function forNearby(memo: Memo): Memo {
-  return memoSchema.parse({
-    id: memo.id,
-    tagToken: memo.tagToken,
-    tagUid: memo.tagUid,
-    title: memo.title,
-    label: memo.label,
-    useBy: memo.useBy,
-    createdAt: memo.createdAt,
-    updatedAt: memo.updatedAt,
-    locked: memo.locked,
-    ...contentOf(memo),
-    // Tokens only: a retired share link holds a share id.
-    retiredLinks: memo.retiredLinks.filter(link =>
-      link.startsWith(tokenLink('')),
-    ),
-    received: true,
-  });
+export function tombstoneIfShared(memo: Memo, now: Date): Memo | null {
+  const tombstone = {
+    ...asErased(asDeleted(memo, now)),
+    updatedAt: memo.createdAt,
+  };
+  return tombstone.keysToRevoke.length > 0 ? tombstone : null;
 }

@@ -15,7 +15,7 @@ import {
 
 export type ZippedFile = { path: string; size: number };
 
-/** Room for every recording of the largest index, and Finder's twin of each. */
+/** Room for every recording of the largest index, and the metadata file that Finder adds for each. */
 export const MAX_ZIP_ENTRIES = 150_000;
 /** An index packs to about a tenth of its size, and a recording hardly at all. */
 const MAX_EXPANSION = 200;
@@ -66,9 +66,10 @@ export function checkExpansion(files: ZippedFile[], zipBytes: number): void {
     throw new BackupError('backupOverLimit');
 }
 
-function read<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+function parseOrThrow<Value>(schema: z.ZodType<Value>, value: unknown): Value {
   const result = schema.safeParse(value);
-  if (!result.success) throw new BackupError('backupDamaged');
+  if (!result.success)
+    throw new BackupError('backupDamaged', { cause: result.error });
   return result.data;
 }
 
@@ -81,12 +82,14 @@ export function parseIndex(text: string): Backup {
   if (versioned && versioned.schemaVersion > SCHEMA_VERSION)
     throw new BackupError('backupTooNew');
 
-  // Item by item, because a list's schema would go on after the first fault.
-  const outline = read(outlineSchema, versioned);
+  // Item by item, because an array's schema would collect every error before failing.
+  const outline = parseOrThrow(outlineSchema, versioned);
   const memos = outline.memos.map(memo =>
-    forBackup(read(wholeMemoSchema, memo)),
+    forBackup(parseOrThrow(wholeMemoSchema, memo)),
   );
-  const orderKeys = outline.orderKeys.map(key => read(orderKeySchema, key));
+  const orderKeys = outline.orderKeys.map(key =>
+    parseOrThrow(orderKeySchema, key),
+  );
 
   const ids = memos.map(memo => memo.id);
   const audioNames = memos.flatMap(memo => memo.audioPath?.toLowerCase() ?? []);
@@ -109,7 +112,7 @@ export function findAudio(
     if (!memo.audioPath) continue;
     const file = filesByPath.get(`${folder}/${memo.audioPath.toLowerCase()}`);
     if (!file || file.size === 0)
-      throw new BackupError('backupLacksAudio', memo);
+      throw new BackupError('backupLacksAudio', { memo });
     audio.set(memo.id, file);
   }
   return audio;

@@ -1,8 +1,8 @@
 import { numberedId, sampleMemo } from '../../dev/sampleMemo';
-import { deleted, withNextTag } from '../memos/changes';
+import { asDeleted, withNextTag } from '../memos/changes';
 import type { Memo } from '../memos/memo';
 import { playingLinks, tokenLink } from '../memos/memoLinks';
-import { forBackup, forNearby, forRevoking } from './backupFile';
+import { forBackup, tombstoneIfShared } from './backupFile';
 import { mergeBackup } from './mergeBackup';
 
 const MONDAY = '2027-01-04T09:00:00.000Z';
@@ -39,7 +39,7 @@ describe('the counts', () => {
   });
 
   test('leave out the record of a deleted memo', () => {
-    const incoming = [forBackup(deleted(sampleMemo(), NOW))];
+    const incoming = [forBackup(asDeleted(sampleMemo(), NOW))];
 
     const { counts } = mergeBackup([], incoming, NOW);
 
@@ -66,22 +66,18 @@ describe('the content', () => {
   });
 
   test('comes back if the memo was erased after the backup was made', () => {
-    const erased = forBackup(deleted(sampleMemo(), NOW));
+    const erased = forBackup(asDeleted(sampleMemo(), NOW));
 
     expect(merge(erased, sampleMemo())).toEqual(sampleMemo());
   });
 
   test('of an older backup wins over a record kept only for revoking', () => {
-    const remains = forRevoking({ ...replaced, ...SHARE }, NOW);
+    const remains = tombstoneIfShared({ ...replaced, ...SHARE }, NOW);
 
     expect(merge(remains, sampleMemo())).toMatchObject({
       deletedAt: null,
       audioPath: 'take-1.m4a',
     });
-  });
-
-  test('stays the owner’s to change when a copy sent nearby comes back', () => {
-    expect(merge(sampleMemo(), forNearby(replaced)).received).toBe(false);
   });
 });
 
@@ -134,18 +130,12 @@ describe('sharing', () => {
 
     expect(merged).toMatchObject({ ...second, keysToRevoke: [SHARE.shareKey] });
   });
-
-  test('nearby is outdated when a backup brings a newer recording', () => {
-    const sent = sampleMemo(1, { nearby: 'sent' });
-
-    expect(merge(sent, replaced).nearby).toBe('outdated');
-  });
 });
 
 test('on a tie, the phone’s unconfirmed move outranks one in the backup', () => {
   const nextTag = { tagToken: NEW_TOKEN, tagUid: 'AB', reason: 'move' };
   const abandoned = { ...nextTag, tagToken: numberedId(2, 8) };
-  const local = deleted(sampleMemo(1, { nextTag }), NOW);
+  const local = asDeleted(sampleMemo(1, { nextTag }), NOW);
 
   const merged = merge(local, sampleMemo(1, { nextTag: abandoned }));
 

@@ -23,7 +23,7 @@ function checkNoTagIsShared(memos: Memo[]): void {
   for (const memo of memos) {
     for (const link of knownLinks(memo)) {
       if ((idByLink.get(link) ?? memo.id) !== memo.id)
-        throw new BackupError('backupConflicts', memo);
+        throw new BackupError('backupConflicts', { memo });
       idByLink.set(link, memo.id);
     }
   }

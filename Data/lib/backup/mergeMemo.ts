@@ -56,13 +56,6 @@ function copyOnLatestTag(winner: Memo, loser: Memo): Memo {
 function withMergedTag(merged: Memo, kept: Memo, copies: Memo[]): Memo {
   const { tagToken, tagUid, tagShareId } = kept;
   const onThisTag = copies.filter(copy => copy.tagToken === tagToken);
-  const sent = onThisTag.filter(copy => copy.nearby !== 'none');
-  const isOutdated =
-    merged.deletedAt !== null ||
-    sent.some(
-      copy => copy.nearby === 'outdated' || !isSameContent(copy, merged),
-    );
-  const nearby = isOutdated && tagShareId === null ? 'outdated' : 'sent';
 
   return {
     ...merged,
@@ -71,7 +64,6 @@ function withMergedTag(merged: Memo, kept: Memo, copies: Memo[]): Memo {
     tagShareId,
     nextTag: onThisTag.find(copy => copy.nextTag)?.nextTag ?? null,
     locked: onThisTag.some(copy => copy.locked),
-    nearby: sent.length > 0 ? nearby : 'none',
     retiredLinks: union(
       copies.flatMap(copy => copy.retiredLinks),
       copies.flatMap(copy => linksLeftBehind(copy, kept)),
@@ -129,10 +121,7 @@ export function mergeMemo(local: Memo, incoming: Memo, now: Date): Memo {
   const [winner, loser] = incomingWins(local, incoming)
     ? [incoming, local]
     : [local, incoming];
-  const merged: Memo = {
-    ...(winner === local ? local : displace(local, incoming, now)),
-    received: local.received && incoming.received,
-  };
+  const merged = winner === local ? local : displace(local, incoming, now);
   const kept = copyOnLatestTag(winner, loser);
   const isTie = local.updatedAt === incoming.updatedAt;
   const latestFirst = isTie ? [local, incoming] : [winner, loser];

@@ -1,11 +1,12 @@
 import { numberedId, sampleMemo } from '../../dev/sampleMemo';
+import { uriRecord } from '../../dev/sampleRecords';
 import {
-  deleted,
-  erased,
+  asDeleted,
+  asErased,
   withContent,
   withDetails,
   withNextTag,
-  withTagAsFound,
+  withScannedTag,
 } from './changes';
 import { contentOf } from './memo';
 import { playingLinks } from './memoLinks';
@@ -18,7 +19,7 @@ const SHARED = {
   shareId: 'abc',
   shareKey: numberedId(3, 1),
 };
-const CLAIM = { tagToken: numberedId(9, 1), tagUid: '04FF' };
+const NEW_TAG = { tagToken: numberedId(9, 1), tagUid: '04FF' };
 
 describe('editing details', () => {
   test('updatedAt becomes the time of the edit', () => {
@@ -74,12 +75,6 @@ describe('replacing content', () => {
       keysToRevoke: [SHARED.shareKey],
     });
   });
-
-  test('copies sent nearby become outdated', () => {
-    expect(
-      withContent(sampleMemo(1, { nearby: 'sent' }), TAKE, NOW).nearby,
-    ).toBe('outdated');
-  });
 });
 
 describe('changing the tag', () => {
@@ -87,12 +82,12 @@ describe('changing the tag', () => {
     ...SHARED,
     locked: true,
     formerShareIds: ['old'],
-    nextTag: { ...CLAIM, reason: 'move' },
+    nextTag: { ...NEW_TAG, reason: 'move' },
   });
 
   test('after a move only the new token plays', () => {
     expect(playingLinks(withNextTag(moving, NOW))).toEqual([
-      `m/${CLAIM.tagToken}`,
+      `m/${NEW_TAG.tagToken}`,
     ]);
   });
 
@@ -115,11 +110,11 @@ describe('changing the tag', () => {
   test('a fresh token on the same tag keeps the share', () => {
     const memo = sampleMemo(1, {
       ...SHARED,
-      nextTag: { ...CLAIM, reason: 'renew' },
+      nextTag: { ...NEW_TAG, reason: 'renew' },
     });
 
     expect(playingLinks(withNextTag(memo, NOW))).toEqual([
-      `m/${CLAIM.tagToken}`,
+      `m/${NEW_TAG.tagToken}`,
       's/abc',
     ]);
   });
@@ -127,7 +122,7 @@ describe('changing the tag', () => {
 
 describe('deleting', () => {
   test('deleting revokes the share', () => {
-    expect(deleted(sampleMemo(1, SHARED), NOW).keysToRevoke).toEqual([
+    expect(asDeleted(sampleMemo(1, SHARED), NOW).keysToRevoke).toEqual([
       SHARED.shareKey,
     ]);
   });
@@ -140,23 +135,28 @@ describe('deleting', () => {
       previous: TYPED,
     });
 
-    expect(JSON.stringify(erased(memo))).not.toMatch(
+    expect(JSON.stringify(asErased(memo))).not.toMatch(
       /Insulin|Fridge|2028|One a day|m4a/,
     );
   });
 });
 
 describe('catching up with the tag', () => {
+  const ORIGIN = 'https://tapeko.test';
+
+  function tagWith(link, access = 'writable') {
+    return { access, records: [uriRecord(`${ORIGIN}/${link}`)] };
+  }
+
   test('a read-only tag marks its memo as locked', () => {
     expect(
-      withTagAsFound(sampleMemo(), { link: 'm/abc', obstacle: 'readOnly' })
-        .locked,
+      withScannedTag(sampleMemo(), tagWith('m/abc', 'readOnly'), ORIGIN).locked,
     ).toBe(true);
   });
 
   test('a share link found on the tag is noted', () => {
     expect(
-      withTagAsFound(sampleMemo(1, SHARED), { link: 's/abc', obstacle: null })
+      withScannedTag(sampleMemo(1, SHARED), tagWith('s/abc'), ORIGIN)
         .tagShareId,
     ).toBe('abc');
   });
@@ -164,16 +164,8 @@ describe('catching up with the tag', () => {
   test('a tag that is as expected leaves nothing to store', () => {
     const memo = sampleMemo();
 
-    expect(
-      withTagAsFound(memo, { link: `m/${memo.tagToken}`, obstacle: null }),
-    ).toBe(memo);
+    expect(withScannedTag(memo, tagWith(`m/${memo.tagToken}`), ORIGIN)).toBe(
+      memo,
+    );
   });
-});
-
-test('a new use-by date outdates the copies sent nearby', () => {
-  const memo = sampleMemo(1, { nearby: 'sent' });
-
-  expect(withDetails(memo, { useBy: '2027-02-01' }, NOW).nearby).toBe(
-    'outdated',
-  );
 });

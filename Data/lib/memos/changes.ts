@@ -1,5 +1,6 @@
 import { linkPath } from '../links';
-import type { TagTarget } from '../tags/target';
+import { linkOnTag } from '../tags/inspectTag';
+import type { Tag } from '../tags/tag';
 import {
   contentOf,
   hasContent,
@@ -10,7 +11,7 @@ import {
 import { playingLinks, tokenLink } from './memoLinks';
 
 /** Backups merge by `updatedAt`, so it moves forward even if the clock does not. */
-function touched(memo: Memo, now: Date): Memo {
+function withUpdatedAt(memo: Memo, now: Date): Memo {
   const time = Math.max(now.getTime(), Date.parse(memo.updatedAt) + 1);
   return { ...memo, updatedAt: new Date(time).toISOString() };
 }
@@ -30,12 +31,6 @@ export function withShareEnded(memo: Memo): Memo {
   };
 }
 
-/** Copies sent nearby go on answering a tag as long as it holds the token. */
-function withCopiesOutdated(memo: Memo): Memo {
-  const copiesAnswerTag = memo.nearby !== 'none' && memo.tagShareId === null;
-  return copiesAnswerTag ? { ...memo, nearby: 'outdated' } : memo;
-}
-
 export type MemoDetails = Pick<Memo, 'title' | 'label' | 'useBy'>;
 
 export function withDetails(
@@ -43,9 +38,7 @@ export function withDetails(
   details: Partial<MemoDetails>,
   now: Date,
 ): Memo {
-  const changed = touched({ ...memo, ...details }, now);
-  const edited =
-    changed.useBy === memo.useBy ? changed : withCopiesOutdated(changed);
+  const edited = withUpdatedAt({ ...memo, ...details }, now);
   const shareLacksTitle =
     memo.shareKey !== null &&
     memo.shareUpdate === 'none' &&
@@ -56,7 +49,7 @@ export function withDetails(
 /** Replace, and Undo too: the content it displaces becomes `previous`. */
 export function withContent(memo: Memo, content: MemoContent, now: Date): Memo {
   const replaced: Memo = {
-    ...withCopiesOutdated(touched(memo, now)),
+    ...withUpdatedAt(memo, now),
     ...contentOf(content),
     previous: hasContent(memo) ? contentOf(memo) : null,
     shareUpdate: memo.shareKey ? 'audio' : 'none',
@@ -71,11 +64,10 @@ export function withNextTag(memo: Memo, now: Date): Memo {
 
   const { reason, ...claim } = memo.nextTag;
   const renewed: Memo = {
-    ...touched(memo, now),
+    ...withUpdatedAt(memo, now),
     ...claim,
     nextTag: null,
     tagShareId: null,
-    nearby: 'none',
     retiredLinks: [...memo.retiredLinks, tokenLink(memo.tagToken)],
   };
   if (reason === 'renew') return renewed;
@@ -88,16 +80,16 @@ export function withNextTag(memo: Memo, now: Date): Memo {
   };
 }
 
-export function deleted(memo: Memo, now: Date): Memo {
+export function asDeleted(memo: Memo, now: Date): Memo {
   return { ...withShareEnded(memo), deletedAt: now.toISOString() };
 }
 
-export function undeleted(memo: Memo): Memo {
+export function asUndeleted(memo: Memo): Memo {
   return { ...memo, deletedAt: null };
 }
 
-/** Leaves of a deleted memo only what recognises its tag and ends its shares. */
-export function erased(memo: Memo): Memo {
+/** Keeps only what is needed to recognise the memo's tag and revoke its shares. */
+export function asErased(memo: Memo): Memo {
   return {
     ...memo,
     ...NO_CONTENT,
@@ -108,26 +100,16 @@ export function erased(memo: Memo): Memo {
   };
 }
 
-/** Copies sent nearby answer to the token, so a share link silences them. */
-export function withShareLinkOnTag(memo: Memo, tagShareId: string): Memo {
-  return {
-    ...memo,
-    tagShareId,
-    nearby: memo.nearby === 'none' ? 'none' : 'sent',
-  };
-}
-
-/** Catches up with a lock or a write that reached the tag but not the record. */
-export function withTagAsFound(
-  memo: Memo,
-  { link, obstacle }: TagTarget,
-): Memo {
+/**
+ * Catches up with a lock or a write that reached the tag but was never stored.
+ * Returns the same memo if the tag shows nothing new.
+ */
+export function withScannedTag(memo: Memo, tag: Tag, origin: string): Memo {
+  const link = linkOnTag(tag, origin);
   const shareIds = [memo.shareId, ...memo.formerShareIds];
   const tagShareId =
     shareIds.find(id => id && linkPath({ kind: 'share', id }) === link) ?? null;
-  const locked = memo.locked || obstacle === 'readOnly';
+  const locked = memo.locked || tag.access === 'readOnly';
   const isKnown = locked === memo.locked && tagShareId === memo.tagShareId;
-  if (isKnown) return memo;
-  const found = { ...memo, locked, tagShareId };
-  return tagShareId ? withShareLinkOnTag(found, tagShareId) : found;
+  return isKnown ? memo : { ...memo, locked, tagShareId };
 }

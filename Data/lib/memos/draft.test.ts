@@ -9,7 +9,7 @@ import {
 } from './draft';
 
 const NOW = new Date('2027-01-07T10:00:00Z');
-const CLAIM = { tagToken: numberedId(7, 1), tagUid: '04A1B2C3' };
+const NEXT_TAG = { tagToken: numberedId(7, 1), tagUid: '04A1B2C3' };
 const TYPED = { audioPath: null, durationMs: 0, text: 'One a day' };
 const DELETED = { deletedAt: NOW.toISOString() };
 
@@ -17,11 +17,11 @@ function draftWith(changes = {}) {
   return draftSchema.parse({
     id: numberedId(8, 1),
     replaces: null,
-    target: null,
-    claim: null,
+    scannedTag: null,
+    nextTag: null,
     audioPath: 'new.m4a',
     durationMs: 4000,
-    openTake: null,
+    recordingFile: null,
     title: '',
     label: '',
     createdAt: '2027-01-06T10:00:00.000Z',
@@ -35,18 +35,18 @@ function replacing(memo, changes = {}) {
 
 describe('a new memo', () => {
   test('has the id, the take and the tag of its draft', () => {
-    const draft = draftWith({ claim: CLAIM });
+    const draft = draftWith({ nextTag: NEXT_TAG });
 
     expect(memoFromDraft(draft, NOW)).toMatchObject({
       id: draft.id,
       audioPath: 'new.m4a',
-      ...CLAIM,
+      ...NEXT_TAG,
     });
   });
 
   test('has no spaces around its names', () => {
     const draft = draftWith({
-      claim: CLAIM,
+      nextTag: NEXT_TAG,
       title: ' Soup ',
       label: 'Freezer ',
     });
@@ -57,7 +57,7 @@ describe('a new memo', () => {
     });
   });
 
-  test('cannot be made before a tag is claimed', () => {
+  test('cannot be made before a token is assigned', () => {
     expect(() => memoFromDraft(draftWith(), NOW)).toThrow(/tagToken/);
   });
 });
@@ -78,16 +78,6 @@ describe('a replacement', () => {
     expect(Date.parse(replaced.updatedAt)).toBeGreaterThan(
       Date.parse(memo.updatedAt),
     );
-  });
-
-  test('of the title alone does not outdate copies on other phones', () => {
-    const sent = sampleMemo(1, { ...TYPED, nearby: 'sent' });
-    const draft = replacing(sent, { ...TYPED, title: 'Aspirin' });
-
-    expect(replacedByDraft(sent, draft, NOW)).toMatchObject({
-      title: 'Aspirin',
-      nearby: 'sent',
-    });
   });
 
   test('brings a deleted memo back without its use-by date', () => {
@@ -124,7 +114,7 @@ describe('a draft found at launch', () => {
   });
 
   test('is saved once its memo exists', () => {
-    const draft = draftWith({ claim: CLAIM });
+    const draft = draftWith({ nextTag: NEXT_TAG });
 
     expect(isSavedAs(draft, memoFromDraft(draft, NOW))).toBe(true);
   });

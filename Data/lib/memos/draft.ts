@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { tagTargetSchema } from '../tags/target';
-import { undeleted, withContent, withDetails } from './changes';
+import { tagSchema } from '../tags/tag';
+import { asUndeleted, withContent, withDetails } from './changes';
 import {
   audioFileSchema,
   audioFilesOf,
@@ -12,26 +12,45 @@ import {
   memoContentSchema,
   memoSchema,
   NO_CONTENT,
-  tagClaimSchema,
+  tagAssignmentSchema,
 } from './memo';
 
-/** A take that is no memo yet. It outlives failed writes and restarts. */
+/** An unsaved memo. It is stored, so it survives failed writes and restarts. */
 export const draftSchema = z.object({
   /** A new memo takes this id. */
   id: z.guid(),
   /** The memo whose content this replaces. Null for a new memo. */
   replaces: z.guid().nullable(),
   /** The tag first scanned. Without one, a new memo goes to any blank tag. */
-  target: tagTargetSchema.nullable(),
-  claim: tagClaimSchema.nullable(),
+  scannedTag: tagSchema.nullable(),
+  /** The token of the latest try at saving, whose write may have landed. */
+  nextTag: tagAssignmentSchema.nullable(),
   ...memoContentSchema.shape,
-  /** Named before the microphone opens, so a restart can find the file. */
-  openTake: audioFileSchema.nullable(),
+  /** The file being recorded. It is stored first, so that a restart can find it. */
+  recordingFile: audioFileSchema.nullable(),
   title: memoSchema.shape.title,
   label: memoSchema.shape.label,
   createdAt: z.iso.datetime(),
 });
 export type Draft = z.infer<typeof draftSchema>;
+
+/** Version 1.0 kept only the scanned tag's UID, and named two fields differently. */
+const version1DraftSchema = z
+  .looseObject({ target: tagSchema.pick({ uid: true }).nullable() })
+  .transform(({ target, claim, openTake, ...draft }): unknown => ({
+    ...draft,
+    scannedTag: target && {
+      uid: target.uid,
+      access: 'writable',
+      capacity: null,
+      records: [],
+    },
+    nextTag: claim,
+    recordingFile: openTake,
+  }))
+  .pipe(draftSchema);
+
+export const storedDraftSchema = z.union([draftSchema, version1DraftSchema]);
 
 function namesOf(draft: Draft): Pick<Memo, 'title' | 'label'> {
   return { title: draft.title.trim(), label: draft.label.trim() };
@@ -60,11 +79,11 @@ export function hasChanges(draft: Draft, memo: Memo | undefined): boolean {
   );
 }
 
-/** Throws unless the draft has claimed a tag. */
+/** Throws unless the draft has been assigned a token. */
 export function memoFromDraft(draft: Draft, now: Date): Memo {
   return memoSchema.parse({
     id: draft.id,
-    ...draft.claim,
+    ...draft.nextTag,
     ...contentOf(draft),
     ...namesOf(draft),
     createdAt: now.toISOString(),
@@ -75,7 +94,11 @@ export function memoFromDraft(draft: Draft, now: Date): Memo {
 /** A deleted memo comes back as a new thing, so without its use-by date. */
 export function replacedByDraft(memo: Memo, draft: Draft, now: Date): Memo {
   const useBy = memo.deletedAt ? null : memo.useBy;
-  const named = withDetails(undeleted(memo), { ...namesOf(draft), useBy }, now);
+  const named = withDetails(
+    asUndeleted(memo),
+    { ...namesOf(draft), useBy },
+    now,
+  );
   return isSameContent(memo, draft) ? named : withContent(named, draft, now);
 }
 

@@ -27,15 +27,15 @@ export const NO_CONTENT: MemoContent = {
 };
 
 /** A token and the one tag it is for. It is stored before the tag is written. */
-export const tagClaimSchema = z.object({
+export const tagAssignmentSchema = z.object({
   tagToken: z.guid(),
   tagUid: z.string().nullable(),
 });
-export type TagClaim = z.infer<typeof tagClaimSchema>;
+export type TagAssignment = z.infer<typeof tagAssignmentSchema>;
 
 export const memoSchema = z.object({
   id: z.guid(),
-  ...tagClaimSchema.shape,
+  ...tagAssignmentSchema.shape,
   ...memoContentSchema.shape,
   title: z.string().max(MAX_TITLE_LENGTH),
   /** Where the tag is, such as "Freezer". */
@@ -43,14 +43,17 @@ export const memoSchema = z.object({
   useBy: z.iso.date().nullable().default(null),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
-  /** A deleted memo's record stays, so that its tag can say it was deleted. */
+  /** A deleted memo stays as a tombstone, so that its tag can say it was deleted. */
   deletedAt: z.iso.datetime().nullable().default(null),
   /** What Undo brings back after Replace. */
   previous: memoContentSchema.nullable().default(null),
 
   locked: z.boolean().default(false),
-  /** A token on its way to a new tag (`move`) or to the same one (`renew`). */
-  nextTag: tagClaimSchema
+  /**
+   * A token whose write is not confirmed yet. It is for a new tag (`move`) or, in
+   * records stored by version 1.0, possibly for the same one (`renew`).
+   */
+  nextTag: tagAssignmentSchema
     .extend({ reason: z.enum(['move', 'renew']) })
     .nullable()
     .default(null),
@@ -60,9 +63,9 @@ export const memoSchema = z.object({
   shareState: z.enum(['none', 'uploading', 'shared', 'failed']).default('none'),
   shareId: shareIdSchema.nullable().default(null),
   shareUrl: z.string().nullable().default(null),
-  /** Proves ownership of the share, and makes repeated uploads one share. */
+  /** Proves ownership of the share, and makes its upload idempotent. */
   shareKey: z.guid().nullable().default(null),
-  /** What the server has yet to get. `audio` includes the title. */
+  /** What must still be uploaded to the share. `audio` includes the title. */
   shareUpdate: z.enum(['none', 'title', 'audio']).default('none'),
   /** Keys of ended shares, kept until the server confirms each revocation. */
   keysToRevoke: z.array(z.guid()).default([]),
@@ -70,11 +73,6 @@ export const memoSchema = z.object({
   formerShareIds: z.array(shareIdSchema).default([]),
   /** The share whose link the tag holds in place of the token. */
   tagShareId: shareIdSchema.nullable().default(null),
-
-  /** `outdated`: phones it was sent to still play an earlier version. */
-  nearby: z.enum(['none', 'sent', 'outdated']).default('none'),
-  /** Sent from another phone: it can be played and deleted, not changed. */
-  received: z.boolean().default(false),
 });
 export type Memo = z.infer<typeof memoSchema>;
 

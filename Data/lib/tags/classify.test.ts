@@ -5,13 +5,13 @@ import { posterRecord, textRecord, uriRecord } from '../../dev/sampleRecords';
 import { knownLinks } from '../memos/memoLinks';
 import { classify } from './classify';
 import { readContent } from './content';
+import { linkOnTag } from './inspectTag';
 import { parseMessage } from './ndef';
-import { targetOf } from './target';
 
 const ORIGIN = 'https://tapeko.test';
 const DELETED_AT = '2027-01-03T09:00:00.000Z';
-const CLAIM = { tagToken: numberedId(9, 1), tagUid: '04FF' };
-const NEXT_TAG = { ...CLAIM, reason: 'move' };
+const ASSIGNMENT = { tagToken: numberedId(9, 1), tagUid: '04FF' };
+const NEXT_TAG = { ...ASSIGNMENT, reason: 'move' };
 
 function outcomeOf(records, { memos = [], drafts = [] } = {}) {
   return classify(readContent(records), {
@@ -89,7 +89,7 @@ test('a token that its memo gave up is a former tag', () => {
 test('the token that a memo is moving to is an unfinished change', () => {
   const memos = [sampleMemo(1, { nextTag: NEXT_TAG })];
 
-  expect(outcomeOfLink(`m/${CLAIM.tagToken}`, { memos }).kind).toBe(
+  expect(outcomeOfLink(`m/${ASSIGNMENT.tagToken}`, { memos }).kind).toBe(
     'unfinishedTagChange',
   );
 });
@@ -97,15 +97,15 @@ test('the token that a memo is moving to is an unfinished change', () => {
 test('an unfinished move does not bring a deleted memo back', () => {
   const memos = [sampleMemo(1, { nextTag: NEXT_TAG, deletedAt: DELETED_AT })];
 
-  expect(outcomeOfLink(`m/${CLAIM.tagToken}`, { memos }).kind).toBe(
+  expect(outcomeOfLink(`m/${ASSIGNMENT.tagToken}`, { memos }).kind).toBe(
     'formerTag',
   );
 });
 
 test('a draft’s token is an unfinished save', () => {
-  const drafts = [{ claim: null }, { claim: CLAIM }];
+  const drafts = [{ nextTag: null }, { nextTag: ASSIGNMENT }];
 
-  expect(outcomeOfLink(`m/${CLAIM.tagToken}`, { drafts })).toEqual({
+  expect(outcomeOfLink(`m/${ASSIGNMENT.tagToken}`, { drafts })).toEqual({
     kind: 'unfinishedSave',
     draft: drafts[1],
   });
@@ -159,7 +159,7 @@ describe('whatever a tag holds', () => {
           expect(['text', 'nothingToPlay']).toContain(
             outcomeOf(records, { memos }).kind,
           );
-          expect(targetOf(tag, ORIGIN).link).toBeNull();
+          expect(linkOnTag(tag, ORIGIN)).toBeNull();
         }),
         { seed: 20270107, numRuns: 1000 },
       );

@@ -19,7 +19,7 @@ export type ScanOutcome =
   | { kind: 'share'; shareId: string }
   | { kind: 'place'; placeId: string }
   | ({ kind: 'text' } & TagText)
-  /** Blank, or content such as a web link. Its `TagTarget` tells which. */
+  /** The tag is blank, or holds something that is not spoken, such as a web link. */
   | { kind: 'nothingToPlay' };
 
 type ScanContext = {
@@ -45,7 +45,9 @@ function classifyLink(link: AppLink, context: ScanContext): ScanOutcome {
   if (memo) return classifyOwnLink(link, memo);
   if (link.kind === 'share') return { kind: 'share', shareId: link.id };
 
-  const draft = context.drafts.find(({ claim }) => claim?.tagToken === link.id);
+  const draft = context.drafts.find(
+    ({ nextTag }) => nextTag?.tagToken === link.id,
+  );
   return draft
     ? { kind: 'unfinishedSave', draft }
     : { kind: 'otherPhone', tagToken: link.id };

@@ -6,18 +6,15 @@ import { parseMessage, TNF } from './ndef';
 import type { NdefRecord } from './tag';
 import { URI_PREFIXES } from './uriPrefixes';
 
-export const CONTENT_KINDS = [
-  'tapekoLink',
-  'text',
-  'webLink',
-  'phoneNumber',
-  'contact',
-  'wifi',
-  'app',
-  'other',
-] as const;
-
-type ContentKind = (typeof CONTENT_KINDS)[number];
+export type ContentKind =
+  | 'tapekoLink'
+  | 'text'
+  | 'webLink'
+  | 'phoneNumber'
+  | 'contact'
+  | 'wifi'
+  | 'app'
+  | 'other';
 
 /** `lang` is as written on the tag, so it may be empty or meaningless. */
 export type TagText = { lang: string; text: string };

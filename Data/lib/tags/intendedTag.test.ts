@@ -1,4 +1,5 @@
 import { numberedId, sampleMemo } from '../../dev/sampleMemo';
+import { textRecord, uriRecord } from '../../dev/sampleRecords';
 import { tokenLink } from '../memos/memoLinks';
 import { isFreeTag, isSameUid, isTagOfDraft, isTagOfMemo } from './intendedTag';
 
@@ -7,12 +8,14 @@ const OTHER_UID = '04D4E5F6';
 const TOKEN = numberedId(7, 1);
 const OTHER_TOKEN = numberedId(7, 2);
 
-function tag(uid, holds = []) {
-  return { uid, link: null, holds, obstacle: null };
+const ORIGIN = 'https://tapeko.test';
+
+function tag(uid, records = []) {
+  return { uid, access: 'writable', capacity: 137, records };
 }
 
 function tagWithToken(uid, token) {
-  return { ...tag(uid, ['tapekoLink']), link: tokenLink(token) };
+  return tag(uid, [uriRecord(`${ORIGIN}/${tokenLink(token)}`)]);
 }
 
 describe('a UID', () => {
@@ -32,31 +35,33 @@ describe('the tag of a memo', () => {
     ['has its UID and its link', tagWithToken(UID, TOKEN)],
     ['may have been erased by a failed write', tag(UID)],
   ])('%s', (_case, held) => {
-    expect(isTagOfMemo(held, memo)).toBe(true);
+    expect(isTagOfMemo(held, memo, ORIGIN)).toBe(true);
   });
 
   test.each([
     ['a copy of its link on another tag', tagWithToken(OTHER_UID, TOKEN)],
     ['one since given to another memo', tagWithToken(UID, OTHER_TOKEN)],
   ])('is not %s', (_case, held) => {
-    expect(isTagOfMemo(held, memo)).toBe(false);
+    expect(isTagOfMemo(held, memo, ORIGIN)).toBe(false);
   });
 
   test('is known by its link where there is no UID', () => {
     expect(
-      isTagOfMemo(tagWithToken(null, TOKEN), { ...memo, tagUid: null }),
+      isTagOfMemo(tagWithToken(null, TOKEN), { ...memo, tagUid: null }, ORIGIN),
     ).toBe(true);
   });
 
   test('is not any blank tag where there is no UID', () => {
-    expect(isTagOfMemo(tag(null), { ...memo, tagUid: null })).toBe(false);
+    expect(isTagOfMemo(tag(null), { ...memo, tagUid: null }, ORIGIN)).toBe(
+      false,
+    );
   });
 
   test('may already hold the token of an unfinished renewal', () => {
     const nextTag = { tagUid: UID, tagToken: OTHER_TOKEN, reason: 'renew' };
 
     expect(
-      isTagOfMemo(tagWithToken(UID, OTHER_TOKEN), { ...memo, nextTag }),
+      isTagOfMemo(tagWithToken(UID, OTHER_TOKEN), { ...memo, nextTag }, ORIGIN),
     ).toBe(true);
   });
 });
@@ -76,11 +81,13 @@ describe('the tag of a draft', () => {
     ],
     [
       'is known by its content where there is no UID',
-      tag(null, ['text']),
-      tag(null, ['text']),
+      tag(null, [textRecord('Keys')]),
+      tag(null, [textRecord('Keys')]),
     ],
-  ])('%s', (_case, target, held) => {
-    expect(isTagOfDraft(held, { target, claim: null })).toBe(true);
+  ])('%s', (_case, scannedTag, held) => {
+    expect(isTagOfDraft(held, { scannedTag, nextTag: null }, ORIGIN)).toBe(
+      true,
+    );
   });
 
   test.each([
@@ -90,33 +97,38 @@ describe('the tag of a draft', () => {
     [
       'one with more content where there is no UID',
       tag(null),
-      tag(null, ['text']),
+      tag(null, [textRecord('Keys')]),
     ],
-  ])('is not %s', (_case, target, held) => {
-    expect(isTagOfDraft(held, { target, claim: null })).toBe(false);
+  ])('is not %s', (_case, scannedTag, held) => {
+    expect(isTagOfDraft(held, { scannedTag, nextTag: null }, ORIGIN)).toBe(
+      false,
+    );
   });
 
   test('may hold what an earlier try wrote', () => {
-    const draft = { target: tag(UID), claim: { tagUid: UID, tagToken: TOKEN } };
+    const draft = {
+      scannedTag: tag(UID),
+      nextTag: { tagUid: UID, tagToken: TOKEN },
+    };
 
-    expect(isTagOfDraft(tagWithToken(UID, TOKEN), draft)).toBe(true);
+    expect(isTagOfDraft(tagWithToken(UID, TOKEN), draft, ORIGIN)).toBe(true);
   });
 });
 
 describe('a free tag', () => {
-  const claim = { tagUid: UID, tagToken: TOKEN };
+  const nextTag = { tagUid: UID, tagToken: TOKEN };
 
   test.each([
     ['nothing', tag(UID)],
     ['what an earlier try wrote', tagWithToken(UID, TOKEN)],
   ])('may hold %s', (_case, held) => {
-    expect(isFreeTag(held, claim)).toBe(true);
+    expect(isFreeTag(held, nextTag, ORIGIN)).toBe(true);
   });
 
   test.each([
-    ['text', tag(UID, ['text'])],
+    ['text', tag(UID, [textRecord('Keys')])],
     ['link to another memo', tagWithToken(UID, OTHER_TOKEN)],
   ])('holds no %s', (_case, held) => {
-    expect(isFreeTag(held, claim)).toBe(false);
+    expect(isFreeTag(held, nextTag, ORIGIN)).toBe(false);
   });
 });

@@ -1,7 +1,8 @@
 import type { Draft } from '../memos/draft';
-import type { Memo, TagClaim } from '../memos/memo';
+import type { Memo, TagAssignment } from '../memos/memo';
 import { playingLinks, tokenLink } from '../memos/memoLinks';
-import type { TagTarget } from './target';
+import { contentKindsOnTag, linkOnTag } from './inspectTag';
+import type { Tag } from './tag';
 
 /** iPhone and Android report an ISO 15693 tag's bytes in opposite orders. */
 export function isSameUid(one: string | null, other: string | null): boolean {
@@ -9,50 +10,69 @@ export function isSameUid(one: string | null, other: string | null): boolean {
   return one === other || one === other.match(/../g)?.reverse().join('');
 }
 
-/**
- * Whether `held` has this UID or, where none is known, one of these links. A
- * failed write can erase a tag, so the right UID needs no link. But a tag that
- * has since been given to another memo is no longer the intended one.
- */
-function isTagWith(
-  held: TagTarget,
-  uid: string | null,
-  links: (string | null)[],
+function isExpectedTag(
+  tag: Tag,
+  expected: { uid: string | null; links: (string | null)[] },
+  origin: string,
 ): boolean {
-  const holdsLink = held.link !== null && links.includes(held.link);
-  if (uid === null) return holdsLink;
-  return isSameUid(held.uid, uid) && (holdsLink || held.link === null);
-}
+  const link = linkOnTag(tag, origin);
+  const holdsExpectedLink = link !== null && expected.links.includes(link);
+  if (expected.uid === null) return holdsExpectedLink;
 
-export function isClaimedTag(held: TagTarget, claim: TagClaim): boolean {
-  return isTagWith(held, claim.tagUid, [tokenLink(claim.tagToken)]);
-}
-
-export function isTagOfMemo(held: TagTarget, memo: Memo): boolean {
-  const isRenewed =
-    memo.nextTag?.reason === 'renew' && isClaimedTag(held, memo.nextTag);
-  return isRenewed || isTagWith(held, memo.tagUid, playingLinks(memo));
-}
-
-/** Blank, or holding only what an earlier try with this claim wrote. */
-export function isFreeTag(held: TagTarget, claim: TagClaim | null): boolean {
+  // A failed write can erase the link. Any other link means that the tag has
+  // since been given to another memo.
   return (
-    held.holds.length === 0 ||
-    (claim !== null && held.link === tokenLink(claim.tagToken))
+    isSameUid(tag.uid, expected.uid) && (holdsExpectedLink || link === null)
   );
 }
 
-/** The tag first scanned, or the one that an earlier try began to write. */
-export function isTagOfDraft(
-  held: TagTarget,
-  { target, claim }: Pick<Draft, 'target' | 'claim'>,
+export function isAssignedTag(
+  tag: Tag,
+  { tagToken, tagUid }: TagAssignment,
+  origin: string,
 ): boolean {
-  if (claim && isClaimedTag(held, claim)) return true;
-  if (!target) return false;
-  if (target.uid !== null || target.link !== null)
-    return isTagWith(held, target.uid, [target.link]);
+  return isExpectedTag(
+    tag,
+    { uid: tagUid, links: [tokenLink(tagToken)] },
+    origin,
+  );
+}
+
+export function isTagOfMemo(tag: Tag, memo: Memo, origin: string): boolean {
+  const links = playingLinks(memo);
+  if (memo.nextTag?.reason === 'renew')
+    links.push(tokenLink(memo.nextTag.tagToken));
+  return isExpectedTag(tag, { uid: memo.tagUid, links }, origin);
+}
+
+/** Whether the tag is blank, or holds only what an earlier try wrote to it. */
+export function isFreeTag(
+  tag: Tag,
+  earlierTry: TagAssignment | null,
+  origin: string,
+): boolean {
+  if (earlierTry && linkOnTag(tag, origin) === tokenLink(earlierTry.tagToken))
+    return true;
+  return contentKindsOnTag(tag, origin).length === 0;
+}
+
+/** Whether this is the tag first scanned, or one that an earlier try began to write. */
+export function isTagOfDraft(
+  tag: Tag,
+  { scannedTag, nextTag }: Pick<Draft, 'scannedTag' | 'nextTag'>,
+  origin: string,
+): boolean {
+  if (nextTag && isAssignedTag(tag, nextTag, origin)) return true;
+  if (!scannedTag) return false;
+
+  const link = linkOnTag(scannedTag, origin);
+  if (scannedTag.uid !== null || link !== null)
+    return isExpectedTag(tag, { uid: scannedTag.uid, links: [link] }, origin);
+
   // With neither a UID nor a link, only its content tells the tag apart.
+  const scannedKinds = contentKindsOnTag(scannedTag, origin);
   return (
-    held.uid === null && held.holds.every(kind => target.holds.includes(kind))
+    tag.uid === null &&
+    contentKindsOnTag(tag, origin).every(kind => scannedKinds.includes(kind))
   );
 }

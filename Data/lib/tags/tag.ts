@@ -1,15 +1,23 @@
-/** One NDEF record. `type` is its ASCII name, such as `T` or `text/plain`. */
-export type NdefRecord = { tnf: number; type: string; payload: number[] };
+import * as z from 'zod';
 
-/** A tag as the phone found it. */
-export type Tag = {
+/** One NDEF record. `type` is its ASCII name, such as `T` or `text/plain`. */
+const ndefRecordSchema = z.object({
+  tnf: z.int(),
+  type: z.string(),
+  payload: z.array(z.int()),
+});
+export type NdefRecord = z.infer<typeof ndefRecordSchema>;
+
+/** A tag as the phone read it. */
+export const tagSchema = z.object({
   /** Uppercase hex. Null when the tag has no stable id. */
-  uid: string | null;
-  access: 'writable' | 'unformatted' | 'readOnly' | 'unsupported';
+  uid: z.string().nullable(),
+  access: z.enum(['writable', 'unformatted', 'readOnly', 'unsupported']),
   /** The longest message in bytes. Null until the tag is formatted. */
-  capacity: number | null;
-  records: NdefRecord[];
-};
+  capacity: z.int().nullable(),
+  records: z.array(ndefRecordSchema),
+});
+export type Tag = z.infer<typeof tagSchema>;
 
 /** What Tapeko writes: a URI record, then an optional text record. */
 export type TagMessage = {

@@ -29,7 +29,11 @@ describe.each(['backup-v1.zip', 'backup-v1-repacked.zip'])('%s', name => {
 
     const saved = await makeBackup(phone);
 
-    expect(indexIn(saved)).toMatchObject(indexIn(version1));
+    const { memos, orderKeys } = indexIn(version1);
+    expect(indexIn(saved)).toMatchObject({
+      memos: memos.map(({ nearby, received, ...memo }) => memo),
+      orderKeys,
+    });
   });
 
   test('restores a recording that its tag plays', async () => {

@@ -11,6 +11,7 @@ import {
 } from '@dev/testing/backup';
 import { press, restart } from '@dev/testing/driveApp';
 import { heard, labelTag, openApp, scan } from '@dev/testing/journeys';
+import { openAppWith, PILLS } from '@dev/testing/memos';
 import { shareMemo } from '@dev/testing/sharing';
 import { audioFolder, removeAudio } from '@app/features/memos/audioFiles';
 import { writeMemos } from '@app/features/memos/memoStorage';
@@ -59,7 +60,7 @@ test('a full phone says why it can make no backup', async () => {
 describe('a memo whose recording is gone', () => {
   test('is named as left out', async () => {
     const phone = await openAppRestoredFrom(twoMemos);
-    await removeAudio(phone.services.files, ['take-2.m4a']);
+    await removeAudio(phone.services, ['take-2.m4a']);
 
     await makeBackup(phone);
 
@@ -70,7 +71,7 @@ describe('a memo whose recording is gone', () => {
 
   test('does not keep the others from being restored', async () => {
     const phone = await openAppRestoredFrom(twoMemos);
-    await removeAudio(phone.services.files, ['take-2.m4a']);
+    await removeAudio(phone.services, ['take-2.m4a']);
 
     await reinstallWith(phone, await makeBackup(phone));
 
@@ -138,4 +139,15 @@ describe('the backup reminder', () => {
     expect(screen.getByText('10 memos')).toBeOnTheScreen();
     expect(screen.queryByText(REMINDER)).toBeNull();
   });
+});
+
+test('a memo can be saved while a backup is being zipped', async () => {
+  const phone = await openAppWith([PILLS]);
+  phone.services.zip.pack = () => new Promise(() => {});
+  await makeBackup(phone);
+  await leaveSettings();
+
+  await labelTag(phone, 'Rice');
+
+  expect(screen.getByRole('button', { name: /^Rice/ })).toBeOnTheScreen();
 });

@@ -73,7 +73,7 @@ test('Undo brings back the recording that Restore displaced', async () => {
 });
 
 test.each([
-  ['recording is gone', ({ files }) => removeAudio(files, [onePill.audioPath])],
+  ['recording is gone', services => removeAudio(services, [onePill.audioPath])],
   [
     'record cannot be read',
     ({ storage }) => storage.set({ [`memo/${onePill.id}`]: '{' }),

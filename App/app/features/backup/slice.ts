@@ -17,6 +17,10 @@ export const backupSlice = createSlice({
   name: 'backup',
   initialState: backupStateSchema.parse({}),
   reducers: {
+    backupStateLoaded: (
+      _state,
+      { payload }: PayloadAction<z.infer<typeof backupStateSchema>>,
+    ) => payload,
     backupMade(state, { payload: at }: PayloadAction<string>) {
       state.lastMadeAt = at;
       state.coveredUntil = at;
@@ -31,12 +35,12 @@ export const backupSlice = createSlice({
   },
 });
 
-export const { backupMade, wholeLibraryRestored } = backupSlice.actions;
+export const { backupStateLoaded, backupMade, wholeLibraryRestored } =
+  backupSlice.actions;
 export const { selectLastBackupAt } = backupSlice.selectors;
 
 export const selectCountInNoBackup = createSelector(
   [selectMemos, backupSlice.selectors.selectCoveredUntil],
   (memos, coveredUntil) =>
-    memos.filter(memo => !memo.received && memo.updatedAt > coveredUntil)
-      .length,
+    memos.filter(memo => memo.updatedAt > coveredUntil).length,
 );

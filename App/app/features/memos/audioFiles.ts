@@ -1,3 +1,4 @@
+import type { DeviceServices } from '@app/services';
 import type { FileService } from '@app/services/files';
 
 export function audioFolder(files: FileService): string {
@@ -8,12 +9,16 @@ export function audioFile(files: FileService, name: string): string {
   return `${audioFolder(files)}/${name}`;
 }
 
-/** A file that stays behind costs only space, so this never fails its caller. */
 export async function removeAudio(
-  files: FileService,
+  { files, logger }: DeviceServices,
   names: string[],
 ): Promise<void> {
-  await Promise.allSettled(
-    names.map(name => files.remove(audioFile(files, name))),
-  );
+  for (const name of names) {
+    try {
+      await files.remove(audioFile(files, name));
+    } catch (error) {
+      // A file that stays behind costs only space.
+      logger('memos').warn('A recording was not removed', error);
+    }
+  }
 }

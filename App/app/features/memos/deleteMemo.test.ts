@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  act,
   button,
-  happen,
   heading,
   hold,
   openTab,
@@ -30,14 +30,6 @@ async function openRecentlyDeleted() {
   await press(/^Recently deleted/);
   return phone;
 }
-
-test('Delete warns that the tag may still play on phones that were sent the memo', async () => {
-  const phone = await openMemo({ ...PILLS, nearby: 'sent' });
-
-  await press('Delete');
-
-  expect(phone.alerts[0].message).toContain('may still play their copy');
-});
 
 test('Delete asks by name', async () => {
   const phone = await openMemo(PILLS);
@@ -80,7 +72,7 @@ test('a memo touched while Delete is asking about another plays on', async () =>
   await press('Delete');
   await hold(phone, tagOf(SOUP));
 
-  await happen(() => answer(true));
+  await act(() => answer(true));
 
   expect(heading('Soup')).toBeOnTheScreen();
   expect(phone.playback().words).toBe('Soup');

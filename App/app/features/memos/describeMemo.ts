@@ -34,8 +34,3 @@ export function dateWarning({ useBy }: Memo, i18n: I18n): string | null {
   if (warning.kind === 'today') return i18n.t('useBy.today');
   return i18n.t('useBy.passed', { date: formatDate(useBy, i18n) });
 }
-
-/** For before a tag is given up: a file that was sent cannot be taken back. */
-export function copiesWarning({ nearby }: Memo, i18n: I18n): string | null {
-  return nearby === 'none' ? null : i18n.t('nearby.copiesStay');
-}

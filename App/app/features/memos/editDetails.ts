@@ -2,7 +2,7 @@ import { type MemoDetails, withDetails } from '@tapeko/data/memos/changes';
 
 import type { AppThunk } from '@app/redux/store';
 
-import { changeMemo } from './library';
+import { updateMemo } from './library';
 
 export default function editDetails(
   id: string,
@@ -10,7 +10,7 @@ export default function editDetails(
 ): AppThunk {
   return async (dispatch, _getState, { i18n, speaker }) => {
     await dispatch(
-      changeMemo(id, (memo, now) => withDetails(memo, details, now)),
+      updateMemo(id, (memo, now) => withDetails(memo, details, now)),
     );
     speaker.announceSuccess(i18n.t('common.saved'));
   };

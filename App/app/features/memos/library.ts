@@ -5,76 +5,102 @@ import {
 } from '@tapeko/data/memos/memo';
 
 import type { AppThunk, RootState } from '@app/redux/store';
-import { failAs } from '@app/errors';
+import { AppError } from '@app/errors';
+import chunk from '@app/utils/chunk';
+import createLock from '@app/utils/createLock';
 
 import { removeAudio } from './audioFiles';
-import { readIdByLink, readMemoByLink, writeMemos } from './memoStorage';
-import { memosStored, selectMemo } from './slice';
+import { loadDrafts } from './drafts';
+import { BATCH_SIZE, readMemos, writeMemos } from './memoStorage';
+import {
+  getMemo,
+  libraryFailed,
+  libraryLoaded,
+  memosStored,
+  selectAllRecords,
+  selectLibraryStatus,
+  selectMemo,
+} from './slice';
 
-/** A memo's record outlives even its deletion, so a known id always has one. */
-export function getMemo(state: RootState, id: string): Memo {
-  const memo = selectMemo(state, id);
-  if (!memo) throw new Error('No memo has this id');
-  return memo;
-}
+/** Runs one change to the library at a time, so that none undoes another. */
+const withLock = createLock();
 
-/** Loads the one memo that a link plays, ahead of the library. */
-export function loadMemoFor(link: string): AppThunk {
-  return async (dispatch, getState, { storage }) => {
-    const memo = await readMemoByLink(storage, link);
-    if (memo && !selectMemo(getState(), memo.id)) dispatch(memosStored([memo]));
-  };
-}
-
-/** Once the library has loaded: whether this link's memo is here but damaged. */
-export function isMemoUnreadable(link: string): AppThunk<Promise<boolean>> {
-  return async (_dispatch, getState, { storage }) => {
-    const id = await readIdByLink(storage, link);
-    return id !== null && !selectMemo(getState(), id);
-  };
-}
-
-function audioGivenUp(before: Memo, after: Memo): string[] {
-  const kept = audioFilesOf(after);
-  return audioFilesOf(before).filter(file => !kept.includes(file));
+/** Loads every memo and draft, unless they are loaded already. */
+export function loadLibrary(): AppThunk {
+  return (dispatch, getState, services) =>
+    withLock(services, async () => {
+      if (selectLibraryStatus(getState()) === 'loaded') return;
+      try {
+        const { records, unreadable } = await readMemos(services.storage);
+        dispatch(memosStored(records));
+        const unreadableDrafts = await dispatch(loadDrafts());
+        dispatch(libraryLoaded([...unreadable, ...unreadableDrafts]));
+      } catch (cause) {
+        dispatch(libraryFailed());
+        throw new AppError('libraryUnreadable', { cause });
+      }
+    });
 }
 
 /**
- * The one way that memos are stored: all or none, then shown, and only then is
- * the audio they gave up removed. Call it from a task of the `memos` queue.
+ * The only writer of memos. `getChangedMemos` runs under the lock, so the state
+ * it gets is never stale. A memo is written, then shown, and only then is the
+ * audio that it no longer needs removed.
  */
-export function commitMemos(memos: Memo[]): AppThunk {
-  return async (dispatch, getState, { files, speaker, storage }) => {
-    const changes = memos.map(after => ({
-      before: selectMemo(getState(), after.id) ?? after,
-      after,
-    }));
-    await writeMemos(storage, memos).catch(failAs('notStored'));
-    dispatch(memosStored(memos));
+export function storeMemos(
+  getChangedMemos: (state: RootState) => Memo[],
+): AppThunk {
+  return (dispatch, getState, services) =>
+    withLock(services, async () => {
+      const { speaker, storage } = services;
+      const stateBefore = getState();
 
-    // A scan may have started the old version while the change was under way.
-    const heard = changes.find(
-      ({ after }) => after.id === speaker.getSound()?.id,
-    );
-    if (heard && !isSameContent(heard.before, heard.after)) speaker.stop();
+      const written: Memo[] = [];
+      try {
+        for (const batch of chunk(getChangedMemos(stateBefore), BATCH_SIZE)) {
+          await writeMemos(storage, batch);
+          written.push(...batch);
+        }
+      } finally {
+        // The store must match storage, also when a later batch has failed.
+        if (written.length > 0) dispatch(memosStored(written));
+      }
 
-    await removeAudio(
-      files,
-      changes.flatMap(({ before, after }) => audioGivenUp(before, after)),
-    );
-  };
+      const unusedAudio: string[] = [];
+      for (const memo of written) {
+        const before = selectMemo(stateBefore, memo.id) ?? memo;
+        // A scan may have started the old recording while this one was being stored.
+        if (speaker.getSound()?.id === memo.id && !isSameContent(before, memo))
+          speaker.stop();
+        const kept = audioFilesOf(memo);
+        unusedAudio.push(
+          ...audioFilesOf(before).filter(file => !kept.includes(file)),
+        );
+      }
+      await removeAudio(services, unusedAudio);
+    });
 }
 
-/** `change` gets the memo as it is when its turn comes, so no change undoes another. */
-export function changeMemo(
+/** Changes one memo. To store nothing, `change` returns the memo it was given. */
+export function updateMemo(
   id: string,
   change: (memo: Memo, now: Date) => Memo,
-): AppThunk<Promise<Memo>> {
-  return (dispatch, getState, { queues }) =>
-    queues.memos(async () => {
-      const memo = getMemo(getState(), id);
-      const changed = change(memo, new Date());
-      if (changed !== memo) await dispatch(commitMemos([changed]));
-      return changed;
+): AppThunk {
+  return storeMemos(state => {
+    const memo = getMemo(state, id);
+    const changed = change(memo, new Date());
+    return changed === memo ? [] : [changed];
+  });
+}
+
+/** Removes these audio files, except those that a memo has taken meanwhile. */
+export function removeUnusedAudio(names: string[]): AppThunk {
+  return (_dispatch, getState, services) =>
+    withLock(services, async () => {
+      const used = new Set(selectAllRecords(getState()).flatMap(audioFilesOf));
+      await removeAudio(
+        services,
+        names.filter(name => !used.has(name)),
+      );
     });
 }

@@ -3,7 +3,7 @@ import type { Memo } from '@tapeko/data/memos/memo';
 import type { AppThunk } from '@app/redux/store';
 import { selectSettings } from '@app/features/settings/slice';
 import { countUsage } from '@app/features/usage/slice';
-import type { SoundPart } from '@app/sound/playback';
+import type { SoundPart } from '@app/services/speaker';
 
 import { audioFile } from './audioFiles';
 
@@ -24,7 +24,9 @@ export default function playMemo(
 
     speaker.play(
       soundId,
-      warning ? [{ text: warning, ...voice }, content] : [content],
+      warning
+        ? [{ text: warning, isWarning: true, ...voice }, content]
+        : [content],
     );
     dispatch(countUsage('memo_played'));
   };

@@ -8,12 +8,16 @@ import { hasContent, type Memo } from '@tapeko/data/memos/memo';
 import { knownLinks } from '@tapeko/data/memos/memoLinks';
 import { labelsOf } from '@tapeko/data/memos/search';
 
+import type { RootState } from '@app/redux/store';
+
+import type { UnreadableRecord } from './memoStorage';
+
 type MemosState = {
   status: 'loading' | 'loaded' | 'failed';
-  /** Deleted memos too. */
+  /** Holds the tombstones of deleted memos too. */
   byId: Record<string, Memo>;
   idByLink: Record<string, string>;
-  unreadableIds: string[];
+  unreadable: UnreadableRecord[];
   lastDeletedId: string | null;
   speed: number;
 };
@@ -22,7 +26,7 @@ const initialState: MemosState = {
   status: 'loading',
   byId: {},
   idByLink: {},
-  unreadableIds: [],
+  unreadable: [],
   lastDeletedId: null,
   speed: 1,
 };
@@ -51,10 +55,10 @@ export const memosSlice = createSlice({
     },
     libraryLoaded(
       state,
-      { payload }: PayloadAction<{ unreadableIds: string[] }>,
+      { payload: unreadable }: PayloadAction<UnreadableRecord[]>,
     ) {
       state.status = 'loaded';
-      state.unreadableIds = payload.unreadableIds;
+      state.unreadable = unreadable;
     },
     libraryFailed(state) {
       state.status = 'failed';
@@ -70,7 +74,12 @@ export const memosSlice = createSlice({
     selectLibraryStatus: state => state.status,
     selectSpeed: state => state.speed,
     selectUnreadableCount: state =>
-      state.unreadableIds.filter(id => !state.byId[id]).length,
+      state.unreadable.filter(({ id }) => !state.byId[id]).length,
+    selectIsTokenDamaged: (state, token: string) =>
+      state.unreadable.some(
+        ({ id, text }) => !state.byId[id] && text.includes(token),
+      ),
+    selectMemosById: state => state.byId,
     selectMemo: (state, id: string): Memo | undefined => state.byId[id],
     selectMemoByLink(state, link: string): Memo | undefined {
       const memo = state.byId[state.idByLink[link] ?? ''];
@@ -81,7 +90,7 @@ export const memosSlice = createSlice({
       const memo = state.byId[state.lastDeletedId ?? ''];
       return memo?.deletedAt && hasContent(memo) ? memo : undefined;
     },
-    selectRecords: selectAll,
+    selectAllRecords: selectAll,
     selectMemos: createSelector([selectAll], all =>
       newestFirst(
         all.filter(memo => !memo.deletedAt),
@@ -108,13 +117,22 @@ export const {
   selectLibraryStatus,
   selectSpeed,
   selectUnreadableCount,
+  selectIsTokenDamaged,
+  selectMemosById,
   selectMemo,
   selectMemoByLink,
   selectLastDeleted,
-  selectRecords,
+  selectAllRecords,
   selectMemos,
   selectRecentlyDeleted,
 } = memosSlice.selectors;
 
 /** Tag labels, the most recently used first. */
 export const selectLabels = createSelector([selectMemos], labelsOf);
+
+/** A memo's record outlives even its deletion, so a known id always has one. */
+export function getMemo(state: RootState, id: string): Memo {
+  const memo = selectMemo(state, id);
+  if (!memo) throw new Error('No memo has this id');
+  return memo;
+}

@@ -1,9 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import pLimit from 'p-limit';
 
 import { createTestPhone } from '@dev/standIns/createTestPhone';
 import { BELL, MENU, serverWith } from '@dev/testing/places';
-import { createApi } from '@app/api/createApi';
 
 import keepVenueOffline from './keepVenueOffline';
 import { readVenueCopies, readVenues } from './venueCopies';
@@ -12,11 +10,7 @@ function setUp(items) {
   const server = serverWith(items);
   const phone = createTestPhone({ server });
   const { cache } = phone.services;
-  const services = {
-    cache,
-    api: createApi(phone.services),
-    queues: { venues: pLimit(1) },
-  };
+  const { services } = phone;
   return { server, phone, cache, services };
 }
 

@@ -2,7 +2,8 @@ import { millisecondsInHour } from 'date-fns/constants';
 
 import { copyOf, type PlaceVisit } from '@tapeko/data/placeVisit';
 
-import type { Api } from '@app/api/createApi';
+import { getVenuePlaces } from '@app/api/places';
+import createLock from '@app/utils/createLock';
 import type { Services } from '@app/services';
 
 import { readVenues, storeVenue } from './venueCopies';
@@ -12,8 +13,10 @@ const MAX_CHARACTERS = 2_000_000;
 /** Longer than a visit, shorter than the life of a daily menu. */
 const FRESH_FOR_MS = 6 * millisecondsInHour;
 
+const withLock = createLock();
+
 async function fetchWithinLimits(
-  api: Api,
+  services: Services,
   venueId: string,
   lang: string,
 ): Promise<PlaceVisit[]> {
@@ -22,7 +25,7 @@ async function fetchWithinLimits(
   let after: string | null = null;
 
   do {
-    const page = await api.getVenuePlaces(venueId, lang, after);
+    const page = await getVenuePlaces(services, venueId, lang, after);
     for (const place of page.items) {
       characters += place.text.length;
       if (characters > MAX_CHARACTERS || copies.length === MAX_ITEMS)
@@ -36,11 +39,12 @@ async function fetchWithinLimits(
 
 /** Copies a venue's items to the phone, for the rooms that have no signal. */
 export default function keepVenueOffline(
-  { api, cache, queues }: Services,
+  services: Services,
   venueId: string,
   lang: string,
 ): Promise<void> {
-  return queues.venues(async () => {
+  const { cache } = services;
+  return withLock(services, async () => {
     const kept = (await readVenues(cache)).find(
       venue => venue.venueId === venueId && venue.lang === lang,
     );
@@ -49,7 +53,7 @@ export default function keepVenueOffline(
       cache,
       venueId,
       lang,
-      await fetchWithinLimits(api, venueId, lang),
+      await fetchWithinLimits(services, venueId, lang),
     );
   });
 }

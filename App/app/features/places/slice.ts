@@ -20,6 +20,10 @@ export const placesSlice = createSlice({
   name: 'places',
   initialState: placesStateSchema.parse({}),
   reducers: {
+    placesStateLoaded: (
+      _state,
+      { payload }: PayloadAction<z.infer<typeof placesStateSchema>>,
+    ) => payload,
     placeVisited(state, { payload: visit }: PayloadAction<PlaceVisit>) {
       state.visits = withVisit(state.visits, visit);
     },
@@ -30,7 +34,8 @@ export const placesSlice = createSlice({
   selectors: { selectVisits: state => state.visits },
 });
 
-export const { placeVisited, placeWithdrawn } = placesSlice.actions;
+export const { placesStateLoaded, placeVisited, placeWithdrawn } =
+  placesSlice.actions;
 export const { selectVisits } = placesSlice.selectors;
 
 /** Each item once, in the language it was last heard in. */

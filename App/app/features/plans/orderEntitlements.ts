@@ -6,15 +6,12 @@ import type { Entitlement, Plan } from '@tapeko/data/entitlement';
 import { parseJson } from '@tapeko/data/parseJson';
 import { advanceTrial, entitlementOf, trialSchema } from '@tapeko/data/plans';
 
-import { createApi } from '@app/api/createApi';
-import { type ApiServices, statusOf } from '@app/api/request';
+import { createOrder, getOrder, getPrices } from '@app/api/orders';
+import { type ApiServices, getHttpStatus } from '@app/api/request';
+import onAppResume from '@app/utils/onAppResume';
 import type { DeviceServices } from '@app/services';
 import type { EntitlementService } from '@app/services/entitlements';
-import {
-  combineUnsubscribes,
-  createEmitter,
-  type Unsubscribe,
-} from '@app/services/subscription';
+import { combineUnsubscribes, createEmitter } from '@app/services/subscription';
 
 import {
   addOrderKeys,
@@ -22,42 +19,33 @@ import {
   mirrorOrder,
   readOrderKeys,
   readOrders,
-} from './heldOrders';
+} from './orderStorage';
 
-type Needs = ApiServices &
+type Dependencies = ApiServices &
   Pick<DeviceServices, 'lifecycle' | 'links' | 'storage'>;
 
 const TRIAL_KEY = 'trial';
 
-/** An iPhone's app turns active after each scan too, which the server must not learn. */
-function onReturnToApp(
-  lifecycle: DeviceServices['lifecycle'],
-  listener: () => void,
-): Unsubscribe {
-  let wasAway = false;
-  return lifecycle.onChange(appState => {
-    if (appState === 'inactive') return;
-    if (appState === 'active' && wasAway) listener();
-    wasAway = appState === 'background';
-  });
-}
-
 /** The release's plans: a trial counted on the phone, and orders on our own server. */
 export default function createOrderEntitlements(
-  services: Needs,
+  services: Dependencies,
 ): EntitlementService {
   const { lifecycle, links, storage } = services;
-  const api = createApi(services);
+  const log = services.logger('plans');
   const changes = createEmitter<Entitlement>();
-  const inTurn = pLimit(1);
+  const oneAtATime = pLimit(1);
 
   async function readEntitlement(): Promise<Entitlement> {
     const trial = advanceTrial(
       parseJson(trialSchema, await storage.get(TRIAL_KEY)),
       Date.now(),
     );
-    // A full disk must not end a plan.
-    await storage.set({ [TRIAL_KEY]: JSON.stringify(trial) }).catch(() => {});
+    try {
+      await storage.set({ [TRIAL_KEY]: JSON.stringify(trial) });
+    } catch (error) {
+      // A full disk must not end a plan.
+      log.warn('The trial was not stored', error);
+    }
     return entitlementOf(
       trial,
       Object.values(await readOrders(storage)),
@@ -74,10 +62,10 @@ export default function createOrderEntitlements(
   async function checkOrders(): Promise<Entitlement> {
     for (const key of await readOrderKeys(storage)) {
       try {
-        await mirrorOrder(storage, key, await api.getOrder(key));
+        await mirrorOrder(storage, key, await getOrder(services, key));
       } catch (error) {
         // A key is stored before its order is opened, so some have none.
-        if (statusOf(error) !== 404) throw error;
+        if (getHttpStatus(error) !== 404) throw error;
         await forgetUnlessPaid(storage, key);
       }
     }
@@ -86,9 +74,13 @@ export default function createOrderEntitlements(
     return entitlement;
   }
 
-  function checkInBackground(): void {
-    // Offline, the mirror stands.
-    inTurn(checkOrders).catch(() => {});
+  async function checkInBackground(): Promise<void> {
+    try {
+      await oneAtATime(checkOrders);
+    } catch (error) {
+      // The stored copies of the orders apply until the server is reached.
+      log.warn('The orders were not checked', error);
+    }
   }
 
   async function openOrder(plan: Plan): Promise<Order> {
@@ -99,18 +91,24 @@ export default function createOrderEntitlements(
 
     const key = uuid();
     await addOrderKeys(storage, [key]);
-    const order = await api.openOrder({ key, plan });
+    const order = await createOrder(services, { key, plan });
     await mirrorOrder(storage, key, order);
     return order;
   }
 
   return {
-    getEntitlement: () =>
-      readEntitlement().catch(() => ({ state: 'none', expiresAt: null })),
+    async getEntitlement() {
+      try {
+        return await readEntitlement();
+      } catch (error) {
+        log.error('The plan is unreadable', error);
+        return { state: 'none', expiresAt: null };
+      }
+    },
     async getOffer() {
       const [prices] = await Promise.all([
-        api.getPrices(),
-        inTurn(checkOrders),
+        getPrices(services),
+        oneAtATime(checkOrders),
       ]);
       return {
         prices,
@@ -118,11 +116,11 @@ export default function createOrderEntitlements(
       };
     },
     async purchase(plan) {
-      const order = await inTurn(() => openOrder(plan));
+      const order = await oneAtATime(() => openOrder(plan));
       await links.open(order.url);
       return 'pending';
     },
-    restore: () => inTurn(checkOrders),
+    restore: () => oneAtATime(checkOrders),
     async openManagement() {
       const order = (await ordersIn('paid')).at(-1);
       if (order) await links.open(order.url);
@@ -131,7 +129,7 @@ export default function createOrderEntitlements(
       checkInBackground();
       return combineUnsubscribes(
         changes.subscribe(listener),
-        onReturnToApp(lifecycle, checkInBackground),
+        onAppResume(lifecycle, checkInBackground),
       );
     },
   };

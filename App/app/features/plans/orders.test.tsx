@@ -4,7 +4,7 @@ import type { TestPhone } from '@dev/standIns/createTestPhone';
 import { blankTag } from '@dev/standIns/tags';
 import { leaveSettings, makeBackup, restore } from '@dev/testing/backup';
 import {
-  happen,
+  act,
   kill,
   launch,
   newPhone,
@@ -31,8 +31,8 @@ async function meetPaywall(phone: TestPhone) {
 }
 
 async function leaveAndReturn(phone: TestPhone) {
-  await happen(() => phone.setAppState('background'));
-  await happen(() => phone.setAppState('active'));
+  await act(() => phone.setAppState('background'));
+  await act(() => phone.setAppState('active'));
 }
 
 async function openAppWithYearlyPlan() {
@@ -93,9 +93,9 @@ test('the Paywall says so when nothing is on sale', async () => {
 
 test('prices that could not be loaded offline come with Try again', async () => {
   const { phone } = await openReleaseApp();
-  await happen(() => phone.set({ offline: true }));
+  await act(() => phone.set({ offline: true }));
   await meetPaywall(phone);
-  await happen(() => phone.set({ offline: false }));
+  await act(() => phone.set({ offline: false }));
 
   await press('Try again');
 

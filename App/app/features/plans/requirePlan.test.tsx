@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
 
 import { blankTag } from '@dev/standIns/tags';
-import { happen, heading, hold, press } from '@dev/testing/driveApp';
+import { act, heading, hold, press } from '@dev/testing/driveApp';
 import { heard, openApp, scan } from '@dev/testing/journeys';
 import { openAppWith, tagOf } from '@dev/testing/memos';
 
@@ -122,7 +122,7 @@ describe('a purchase goes on', () => {
 test('a memo touched while the plan is being checked is not covered by Record', async () => {
   const phone = await openAppWith([memo], { reading: 'always' });
 
-  await happen(() => {
+  await act(() => {
     phone.hold(blankTag());
     phone.hold(tagOf(memo));
   });

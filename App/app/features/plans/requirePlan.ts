@@ -1,7 +1,6 @@
 import { isActive } from '@tapeko/data/entitlement';
 
 import type { AppThunk } from '@app/redux/store';
-import { selectScanCount } from '@app/features/tags/slice';
 import { countUsage } from '@app/features/usage/slice';
 
 import { entitlementChanged } from './slice';
@@ -15,29 +14,22 @@ export function checkPlan(): AppThunk<Promise<boolean>> {
   };
 }
 
-function offerPlans(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { router }) => {
+/**
+ * Shows the Paywall if needed, and resolves whether the action may go on. A tag
+ * scanned meanwhile cancels the action.
+ */
+export function requirePlan(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { router, scans, speaker }) => {
+    const signal = scans.getSignal();
+    speaker.stop();
+    const hasPlan = await dispatch(checkPlan());
+    if (signal.aborted) return false;
+    if (hasPlan) return true;
+
     dispatch(countUsage('paywall_shown'));
     router.close('Paywall');
     router.open('Paywall');
     await router.whenClosed('Paywall');
-    return dispatch(checkPlan());
-  };
-}
-
-/**
- * Shows the Paywall if needed, and resolves whether the action may go on. A tag
- * scanned meanwhile takes the action's place.
- */
-export function requirePlan(): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { speaker }) => {
-    const scans = selectScanCount(getState());
-    const isWanted = (): boolean => selectScanCount(getState()) === scans;
-
-    speaker.stop();
-    if (await dispatch(checkPlan())) return isWanted();
-    if (!isWanted()) return false;
-    const hasPlan = await dispatch(offerPlans());
-    return hasPlan && isWanted();
+    return (await dispatch(checkPlan())) && !signal.aborted;
   };
 }

@@ -1,5 +1,4 @@
-import type { AppStore } from '@app/redux/store';
-import type { Services } from '@app/services';
+import type { AppThunk } from '@app/redux/store';
 import {
   combineUnsubscribes,
   type Unsubscribe,
@@ -8,18 +7,18 @@ import {
 import { checkPlan } from './requirePlan';
 import { entitlementChanged } from './slice';
 
-export default function watchPlan(
-  { dispatch }: AppStore,
-  { entitlements, lifecycle }: Services,
-): Unsubscribe {
-  void dispatch(checkPlan());
-  return combineUnsubscribes(
-    entitlements.onChange(entitlement =>
-      dispatch(entitlementChanged(entitlement)),
-    ),
-    // A trial can end while the app is in the background.
-    lifecycle.onChange(
-      appState => appState === 'active' && dispatch(checkPlan()),
-    ),
-  );
+/** Keeps the store's entitlement current. */
+export default function watchPlan(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { entitlements, lifecycle }) => {
+    void dispatch(checkPlan());
+    return combineUnsubscribes(
+      entitlements.onChange(entitlement =>
+        dispatch(entitlementChanged(entitlement)),
+      ),
+      // A trial can end while the app is in the background.
+      lifecycle.onChange(appState => {
+        if (appState === 'active') void dispatch(checkPlan());
+      }),
+    );
+  };
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { blankTag, lockedTag, textTag } from '@dev/standIns/tags';
-import { happen, hold, press, restart } from '@dev/testing/driveApp';
+import { act, hold, press, restart } from '@dev/testing/driveApp';
 import { saveTo } from '@dev/testing/journeys';
 import {
   contentOf,
@@ -28,7 +28,7 @@ describe('a tag that slips away', () => {
     const { phone } = await openRecordWithTake('Aspirin');
     await press('Save');
 
-    await happen(() => phone.failScan('readFailed'));
+    await act(() => phone.failScan('readFailed'));
 
     expect(screen.getByText(WRITE_FAILED)).toBeOnTheScreen();
   });
@@ -101,7 +101,7 @@ describe('Use another tag', () => {
   test('given up halfway leaves Save bound to the first tag', async () => {
     const { phone } = await failToSave('unchanged');
     await press('Use another tag');
-    await happen(() => phone.failScan('cancelled'));
+    await act(() => phone.failScan('cancelled'));
 
     await saveTo(phone, blankTag());
 
@@ -134,7 +134,7 @@ describe('on a full disk', () => {
 
 test('Save says so if NFC has been switched off', async () => {
   const { phone } = await openRecordWithTake('Aspirin');
-  await happen(() => phone.set({ nfc: 'off' }));
+  await act(() => phone.set({ nfc: 'off' }));
 
   await press('Save');
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { textTag } from '@dev/standIns/tags';
 import {
+  act,
   button,
-  happen,
   heading,
   hold,
   kill,
@@ -60,12 +60,13 @@ test('a text tag launches the app and is spoken', async () => {
   expect(heard(phone)).toEqual(['Spoke [en]: Spare keys']);
 });
 
-test('the launching tag plays before the library has loaded', async () => {
+test('the launching tag plays once the library has loaded', async () => {
   const phone = await closedPhoneWith([PILLS]);
-  stallLibrary(phone);
+  const release = stallLibrary(phone);
   phone.hold(tagOf(PILLS));
-
   await launch(phone);
+
+  await act(release);
 
   expect(heard(phone)).toEqual(['Played: Pills']);
 });
@@ -77,7 +78,7 @@ test('the late answer for an earlier tag does not displace a later one', async (
   await hold(phone, tagOf(SOUP));
   await hold(phone, tagOf(PILLS));
 
-  await happen(release);
+  await act(release);
 
   expect(heading('Pills')).toBeOnTheScreen();
 });
@@ -88,9 +89,9 @@ describe('while the settings are loading', () => {
     const release = stallSettings(phone);
     await launch(phone);
 
-    await happen(() => phone.openLink(linkOf(PILLS)));
+    await act(() => phone.openLink(linkOf(PILLS)));
     expect(heard(phone)).toEqual([]);
-    await happen(release);
+    await act(release);
 
     expect(heard(phone)).toEqual(['Played: Pills']);
   });
@@ -101,8 +102,8 @@ describe('while the settings are loading', () => {
     phone.hold(tagOf(PILLS));
     await launch(phone);
 
-    await happen(() => phone.openLink(linkOf(SOUP)));
-    await happen(release);
+    await act(() => phone.openLink(linkOf(SOUP)));
+    await act(release);
 
     expect(heard(phone)).toEqual(['Played: Soup']);
   });
@@ -114,7 +115,7 @@ describe('while the settings are loading', () => {
     await launch(phone);
 
     await hold(phone, tagOf(PILLS));
-    await happen(release);
+    await act(release);
 
     expect(heard(phone)).toEqual(['Played: Pills']);
   });
@@ -123,7 +124,7 @@ describe('while the settings are loading', () => {
 test('a link plays in the open app, even on a phone without NFC', async () => {
   const phone = await openAppWith([PILLS], { nfc: 'absent' });
 
-  await happen(() => phone.openLink(linkOf(PILLS)));
+  await act(() => phone.openLink(linkOf(PILLS)));
 
   expect(heard(phone)).toEqual(['Played: Pills']);
 });

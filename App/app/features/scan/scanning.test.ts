@@ -8,7 +8,7 @@ import {
   unformattedTag,
   unsupportedTag,
 } from '@dev/standIns/tags';
-import { button, happen, heading, openTab, press } from '@dev/testing/driveApp';
+import { act, button, heading, openTab, press } from '@dev/testing/driveApp';
 import { heard, lastAnnouncement, openApp, scan } from '@dev/testing/journeys';
 import { memoRows, openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
@@ -80,7 +80,7 @@ describe('a scan that finds no tag', () => {
     const phone = await openApp();
     await press('Scan tag');
 
-    await happen(() => phone.failScan('readFailed'));
+    await act(() => phone.failScan('readFailed'));
 
     expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
     expect(lastAnnouncement(phone)).toMatch(/could not be read/);
@@ -90,7 +90,7 @@ describe('a scan that finds no tag', () => {
     const phone = await openApp();
     await press('Scan tag');
 
-    await happen(() => phone.failScan('cancelled'));
+    await act(() => phone.failScan('cancelled'));
 
     expect(button('Scan tag')).toBeOnTheScreen();
     expect(phone.cues).toEqual([]);
@@ -98,7 +98,7 @@ describe('a scan that finds no tag', () => {
 
   test('it stops what was playing all the same', async () => {
     const phone = await openAppWith([PILLS]);
-    await happen(() => fireEvent(memoRows()[0], 'accessibilityAction'));
+    await act(() => fireEvent(memoRows()[0], 'accessibilityAction'));
 
     await press('Scan tag');
 
@@ -126,9 +126,9 @@ describe('without NFC', () => {
   test('turning it on again clears the message of the scan it cut short', async () => {
     const phone = await openApp();
     await press('Scan tag');
-    await happen(() => phone.set({ nfc: 'off' }));
+    await act(() => phone.set({ nfc: 'off' }));
 
-    await happen(() => phone.set({ nfc: 'on' }));
+    await act(() => phone.set({ nfc: 'on' }));
 
     expect(button('Scan tag')).toBeOnTheScreen();
     expect(screen.queryByText(/NFC is off/)).toBeNull();

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { textTag, tooSmallTag, unsupportedTag } from '@dev/standIns/tags';
 import {
+  act,
   button,
-  happen,
   heading,
   hold,
   press,
@@ -42,9 +42,9 @@ test('a tag that keeps wobbling plays once', async () => {
   await hold(phone, tagOf(PILLS));
 
   await wait(WOBBLE_MS);
-  await happen(() => phone.hold(tagOf(PILLS)));
+  await act(() => phone.hold(tagOf(PILLS)));
   await wait(WOBBLE_MS);
-  await happen(() => phone.hold(tagOf(PILLS)));
+  await act(() => phone.hold(tagOf(PILLS)));
 
   expect(heard(phone)).toEqual(['Played: Pills']);
 });
@@ -53,7 +53,7 @@ test('a touch that is reported as a tag and as a link plays once', async () => {
   const phone = await openListeningApp();
   await hold(phone, tagOf(PILLS));
 
-  await happen(() => phone.openLink(linkOf(PILLS)));
+  await act(() => phone.openLink(linkOf(PILLS)));
 
   expect(heard(phone)).toEqual(['Played: Pills']);
 });
@@ -71,7 +71,7 @@ test('another tag touched at once takes over', async () => {
   const phone = await openListeningApp();
   await hold(phone, tagOf(PILLS));
 
-  await happen(() => phone.hold(tagOf(SOUP)));
+  await act(() => phone.hold(tagOf(SOUP)));
 
   expect(phone.playback().words).toBe('Soup');
   expect(heading('Soup')).toBeOnTheScreen();

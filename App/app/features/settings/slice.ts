@@ -2,20 +2,16 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type Settings, settingsSchema } from '@tapeko/data/settings';
 
-const initialState = {
+const initialState: Settings = {
   ...settingsSchema.parse({}),
-  // Stays off if the stored choice cannot be read.
+  // Analytics stay off unless the stored settings can be read.
   analyticsOn: false,
-  isLoaded: false,
 };
 
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState,
   reducers: {
-    settingsLoaded(state) {
-      state.isLoaded = true;
-    },
     settingsChanged(state, { payload }: PayloadAction<Partial<Settings>>) {
       Object.assign(state, payload);
     },
@@ -23,5 +19,5 @@ export const settingsSlice = createSlice({
   selectors: { selectSettings: state => state },
 });
 
-export const { settingsLoaded, settingsChanged } = settingsSlice.actions;
+export const { settingsChanged } = settingsSlice.actions;
 export const { selectSettings } = settingsSlice.selectors;

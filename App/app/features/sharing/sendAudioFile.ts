@@ -1,25 +1,32 @@
 import type { Memo } from '@tapeko/data/memos/memo';
 
-import type { AppThunk } from '@app/redux/store';
-import { makeWorkFolder } from '@app/features/backup/workFolders';
 import { audioFile } from '@app/features/memos/audioFiles';
 import { memoName } from '@app/features/memos/describeMemo';
-import { failAs } from '@app/errors';
+import { AppError } from '@app/errors';
+import { makeTempFolder } from '@app/utils/tempFolders';
+import type { Services } from '@app/services';
 
 /** Separators, what Windows forbids, control characters and leading dots. */
-const NOT_FOR_FILE_NAMES = /[/\\:*?"<>|\p{Cc}]|^[.\s]+/gu;
+const UNSAFE_IN_FILE_NAMES = /[/\\:*?"<>|\p{Cc}]|^[.\s]+/gu;
 
 export function audioFileName(title: string): string {
-  return `${title.replace(NOT_FOR_FILE_NAMES, '_')}.m4a`;
+  return `${title.replace(UNSAFE_IN_FILE_NAMES, '_')}.m4a`;
 }
 
-export function sendAudioFile(memo: Memo): AppThunk {
-  return async (_dispatch, _getState, { files, i18n, shareSheet }) => {
-    if (!memo.audioPath) return;
-    const copy = `${await makeWorkFolder(files)}/${audioFileName(memoName(memo, i18n))}`;
-    await files
-      .copy(audioFile(files, memo.audioPath), copy)
-      .catch(failAs('notSendable'));
-    await shareSheet.sendFile(copy, 'audio/mp4');
-  };
+export async function sendAudioFile(
+  services: Services,
+  memo: Memo,
+): Promise<void> {
+  const { files, i18n, shareSheet } = services;
+  if (!memo.audioPath) return;
+
+  // The share sheet sends a file under its own name, and only from the cache.
+  const folder = await makeTempFolder(services);
+  const copy = `${folder}/${audioFileName(memoName(memo, i18n))}`;
+  try {
+    await files.copy(audioFile(files, memo.audioPath), copy);
+  } catch (cause) {
+    throw new AppError('notSendable', { cause });
+  }
+  await shareSheet.sendFile(copy, 'audio/mp4');
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { blankTag, linkTag } from '@dev/standIns/tags';
 import { makeBackup, reinstallWith } from '@dev/testing/backup';
-import { happen, hold, press, restart } from '@dev/testing/driveApp';
+import { act, hold, press, restart } from '@dev/testing/driveApp';
 import { heard, scan } from '@dev/testing/journeys';
 import {
   openOnePill,
@@ -53,7 +53,7 @@ describe('Share online', () => {
     const finishUpload = server.hangNext('POST /shares');
     await press(/^Share online/);
     await press('Back');
-    await happen(finishUpload);
+    await act(finishUpload);
 
     await press(/^Write link to tag/);
     await hold(phone, tag);
@@ -78,7 +78,7 @@ describe('sharing a memo whose tag is locked', () => {
 
     await press('Send link');
 
-    expect(phone.sentLinks).toEqual([server.liveShares()[0].url]);
+    expect(phone.sentTexts).toEqual([server.liveShares()[0].url]);
   });
 
   test('does not ask for the tag', async () => {

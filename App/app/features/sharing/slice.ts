@@ -6,7 +6,7 @@ import {
 
 import { shareJobsOf } from '@tapeko/data/memos/shareJobs';
 
-import { selectRecords } from '@app/features/memos/slice';
+import { selectAllRecords } from '@app/features/memos/slice';
 
 type Upload = { key: string; fraction: number };
 type SharingState = { upload: Upload | null };
@@ -30,16 +30,7 @@ export const sharingSlice = createSlice({
 export const { uploadProgressed } = sharingSlice.actions;
 export const { selectUploadFraction } = sharingSlice.selectors;
 
-const selectShareJobs = createSelector([selectRecords], memos =>
+/** The uploads, updates and revocations that the server has not confirmed yet. */
+export const selectOutbox = createSelector([selectAllRecords], memos =>
   memos.flatMap(shareJobsOf),
 );
-
-export const selectRevocations = createSelector([selectShareJobs], jobs =>
-  jobs.filter(job => job.kind === 'revoke'),
-);
-
-/** Correcting what others can already hear comes before any new share. */
-export const selectTransfers = createSelector([selectShareJobs], jobs => [
-  ...jobs.filter(job => job.kind === 'update'),
-  ...jobs.filter(job => job.kind === 'upload'),
-]);

@@ -1,6 +1,4 @@
-import type { AppStore } from '@app/redux/store';
-import type { Services } from '@app/services';
-import type { NfcAvailability } from '@app/services/nfc';
+import type { AppThunk } from '@app/redux/store';
 import {
   combineUnsubscribes,
   type Unsubscribe,
@@ -8,22 +6,26 @@ import {
 
 import { availabilityChanged } from './slice';
 
-export default function watchNfc(
-  { dispatch }: AppStore,
-  { lifecycle, nfc }: Services,
-): Unsubscribe {
-  function note(availability: NfcAvailability): void {
-    dispatch(availabilityChanged(availability));
-  }
+/** Keeps the store told whether NFC is on. */
+export default function watchNfc(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { lifecycle, logger, nfc }) => {
+    async function checkAvailability(): Promise<void> {
+      try {
+        dispatch(availabilityChanged(await nfc.getAvailability()));
+      } catch (error) {
+        // The Scan button stays, and a scan reports the cause.
+        logger('nfc').warn('Whether NFC is on is unknown', error);
+      }
+    }
 
-  function check(): void {
-    // Without an answer the Scan button stays, and a scan reports the cause.
-    nfc.getAvailability().then(note, () => {});
-  }
-
-  check();
-  return combineUnsubscribes(
-    nfc.onAvailabilityChange(note),
-    lifecycle.onChange(appState => appState === 'active' && check()),
-  );
+    void checkAvailability();
+    return combineUnsubscribes(
+      nfc.onAvailabilityChange(availability =>
+        dispatch(availabilityChanged(availability)),
+      ),
+      lifecycle.onChange(appState => {
+        if (appState === 'active') void checkAvailability();
+      }),
+    );
+  };
 }

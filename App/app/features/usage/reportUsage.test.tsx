@@ -1,6 +1,6 @@
 import type { TestPhone } from '@dev/standIns/createTestPhone';
 import { createTestServer } from '@dev/standIns/server/createTestServer';
-import { happen, openTab, press, restart, wait } from '@dev/testing/driveApp';
+import { act, openTab, press, restart, wait } from '@dev/testing/driveApp';
 import { labelTag, openApp } from '@dev/testing/journeys';
 import { requestsTo } from '@dev/testing/sharing';
 
@@ -20,7 +20,7 @@ test('leaving the app reports the names of events and nothing more', async () =>
   const phone = await openApp({ server: createTestServer() });
   await labelTag(phone, 'Eye drops');
 
-  await happen(() => phone.setAppState('background'));
+  await act(() => phone.setAppState('background'));
 
   const [{ headers }] = requestsTo(phone, 'POST /events');
   expect(reports(phone)).toEqual([{ events: ['app_opened', 'memo_recorded'] }]);

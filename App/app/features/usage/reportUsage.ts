@@ -1,30 +1,35 @@
-import type { AppStore } from '@app/redux/store';
-import type { Services } from '@app/services';
-import type { Unsubscribe } from '@app/services/subscription';
+import type { AppThunk } from '@app/redux/store';
+import { sendUsageEvents } from '@app/api/usage';
+import {
+  combineUnsubscribes,
+  type Unsubscribe,
+} from '@app/services/subscription';
 
-import { eventsTaken, selectUsageEvents } from './slice';
+import { eventsCleared, selectUsageEvents } from './slice';
 
-/** Batches keep the moment of each scan from the server. */
-const REPORT_EVERY_MS = 60_000;
+/** Events are sent in batches, so that the server never learns when a tag was scanned. */
+const REPORT_INTERVAL_MS = 60_000;
 
-export default function reportUsage(
-  store: AppStore,
-  { api, lifecycle }: Services,
-): Unsubscribe {
-  function report(): void {
-    const events = selectUsageEvents(store.getState());
-    if (events.length === 0) return;
-    store.dispatch(eventsTaken());
-    // Counts are not worth keeping on the phone for another try.
-    api.reportUsage(events).catch(() => {});
-  }
+export default function reportUsage(): AppThunk<Unsubscribe> {
+  return (dispatch, getState, services) => {
+    async function report(): Promise<void> {
+      const events = selectUsageEvents(getState());
+      if (events.length === 0) return;
+      dispatch(eventsCleared());
+      try {
+        await sendUsageEvents(services, events);
+      } catch (error) {
+        // Counts are not worth keeping on the phone for another try.
+        services.logger('usage').warn('Usage counts were dropped', error);
+      }
+    }
 
-  const timer = setInterval(report, REPORT_EVERY_MS);
-  const unsubscribe = lifecycle.onChange(
-    appState => appState === 'background' && report(),
-  );
-  return () => {
-    clearInterval(timer);
-    unsubscribe();
+    const timer = setInterval(report, REPORT_INTERVAL_MS);
+    return combineUnsubscribes(
+      () => clearInterval(timer),
+      services.lifecycle.onChange(appState => {
+        if (appState === 'background') void report();
+      }),
+    );
   };
 }

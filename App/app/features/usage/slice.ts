@@ -14,7 +14,7 @@ export const usageSlice = createSlice({
       ...events,
       payload,
     ],
-    eventsTaken: () => [],
+    eventsCleared: () => [],
   },
   extraReducers: builder =>
     builder.addCase(settingsChanged, (events, { payload }) =>
@@ -23,7 +23,7 @@ export const usageSlice = createSlice({
   selectors: { selectUsageEvents: events => events },
 });
 
-export const { eventsTaken } = usageSlice.actions;
+export const { eventsCleared } = usageSlice.actions;
 export const { selectUsageEvents } = usageSlice.selectors;
 
 export function countUsage(event: UsageEvent): AppThunk<void> {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { button, happen, press } from '@dev/testing/driveApp';
+import { act, button, press } from '@dev/testing/driveApp';
 import { heard, openApp } from '@dev/testing/journeys';
 import { memoRows, openAppWith, PILLS, SOUP } from '@dev/testing/memos';
 
@@ -42,7 +42,7 @@ test('a memo without a title is named by its date and time', async () => {
 test('a row’s screen-reader action plays it without leaving Home', async () => {
   const phone = await openAppWith([PILLS, SOUP]);
 
-  await happen(() => fireEvent(button(/^Pills/), 'accessibilityAction'));
+  await act(() => fireEvent(button(/^Pills/), 'accessibilityAction'));
 
   expect(heard(phone)).toEqual(['Played: Pills']);
   expect(button('Scan tag')).toBeOnTheScreen();
@@ -50,7 +50,7 @@ test('a row’s screen-reader action plays it without leaving Home', async () =>
 
 test('opening a memo stops another row’s sound', async () => {
   const phone = await openAppWith([PILLS, SOUP]);
-  await happen(() => fireEvent(button(/^Pills/), 'accessibilityAction'));
+  await act(() => fireEvent(button(/^Pills/), 'accessibilityAction'));
 
   await press(/^Soup/);
 

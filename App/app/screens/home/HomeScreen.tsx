@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
@@ -12,14 +13,13 @@ import AppText from '@app/components/AppText';
 import OutlineButton from '@app/components/OutlineButton';
 import SideBySide from '@app/components/SideBySide';
 import useAction from '@app/hooks/useAction';
-import { useServices } from '@app/services/context';
 
 import LibrarySummary from './LibrarySummary';
 import Reminders from './Reminders';
 
 function HomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { router } = useServices();
+  const navigation = useNavigation();
   const action = useAction();
   const memos = useAppSelector(selectMemos);
   const canScan = useAppSelector(selectNfcAvailability) === 'on';
@@ -45,7 +45,7 @@ function HomeScreen(): ReactElement {
           <OutlineButton
             icon="find"
             label={t('find.title')}
-            onPress={() => router.open('Find')}
+            onPress={() => navigation.navigate('Find')}
           />
         )}
       </SideBySide>

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
+import { loadLibrary } from '@app/features/memos/library';
 import { selectLibraryStatus } from '@app/features/memos/slice';
-import loadLibrary from '@app/features/recording/loadLibrary';
 import Heading from '@app/components/Heading';
 import Notice from '@app/components/Notice';
 import OutlineButton from '@app/components/OutlineButton';

@@ -1,28 +1,28 @@
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
 import { selectCountInNoBackup } from '@app/features/backup/slice';
 import { undeleteMemo } from '@app/features/memos/deleteMemo';
 import { memoName } from '@app/features/memos/describeMemo';
+import { selectUnsavedDrafts } from '@app/features/memos/draftsSlice';
 import {
   selectLastDeleted,
   selectUnreadableCount,
 } from '@app/features/memos/slice';
-import { selectUnsavedDrafts } from '@app/features/recording/slice';
 import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
 import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
-import { useServices } from '@app/services/context';
 
 const MANY_MEMOS = 10;
 
 /** What is unfinished or at risk. Most days there is nothing. */
 function Reminders(): ReactElement {
   const { t, i18n } = useTranslation();
-  const { router } = useServices();
+  const navigation = useNavigation();
   const action = useAction();
   const drafts = useAppSelector(selectUnsavedDrafts);
   const deleted = useAppSelector(selectLastDeleted);
@@ -45,7 +45,7 @@ function Reminders(): ReactElement {
             opens
             icon="restore"
             label={t('restore.offer')}
-            onPress={() => router.open('Restore')}
+            onPress={() => navigation.navigate('Restore')}
           />
         )}
         {drafts.map(draft => (
@@ -55,7 +55,7 @@ function Reminders(): ReactElement {
             icon="microphone"
             label={t('home.draft')}
             detail={memoName(draft, i18n)}
-            onPress={() => router.open('Record', { draftId: draft.id })}
+            onPress={() => navigation.navigate('Record', { draftId: draft.id })}
           />
         ))}
         {deleted && (
@@ -72,7 +72,7 @@ function Reminders(): ReactElement {
             icon="backup"
             label={t('backup.title')}
             detail={t('backup.reminder', { count: inNoBackup })}
-            onPress={() => router.open('Backup')}
+            onPress={() => navigation.navigate('Backup')}
           />
         )}
       </Card>

@@ -1,24 +1,23 @@
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 
 import lockTag from '@app/features/memos/lockTag';
+import moveToNewTag from '@app/features/memos/moveToNewTag';
+import undoReplace from '@app/features/memos/undoReplace';
 import { replaceContent } from '@app/features/recording/openRecord';
 import Card from '@app/components/Card';
 import Row from '@app/components/Row';
 import type { Action } from '@app/hooks/useAction';
-import { useServices } from '@app/services/context';
-
-import moveMemo from './moveMemo';
-import undoReplace from './undoReplace';
 
 type Props = { memo: Memo; run: Action['run'] };
 
 /** What an owner can do to a memo, short of deleting it. */
 function MemoActions({ memo, run }: Props): ReactElement {
   const { t } = useTranslation();
-  const { router } = useServices();
+  const navigation = useNavigation();
   const memoId = memo.id;
 
   return (
@@ -40,25 +39,25 @@ function MemoActions({ memo, run }: Props): ReactElement {
         opens
         icon="edit"
         label={t('memo.editTitle')}
-        onPress={() => router.open('EditMemo', { memoId })}
+        onPress={() => navigation.navigate('EditMemo', { memoId })}
       />
       <Row
         opens
         icon="useBy"
         label={t('useBy.title')}
-        onPress={() => router.open('UseBy', { memoId })}
+        onPress={() => navigation.navigate('UseBy', { memoId })}
       />
       <Row
         opens
         icon="share"
         label={t('share.title')}
-        onPress={() => router.open('Share', { memoId })}
+        onPress={() => navigation.navigate('Share', { memoId })}
       />
       <Row
         opens
         icon="move"
         label={t('memo.move')}
-        onPress={() => run(moveMemo(memoId))}
+        onPress={() => run(moveToNewTag(memoId))}
       />
       {!memo.locked && (
         <Row

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { button, happen, press } from '@dev/testing/driveApp';
+import { act, press } from '@dev/testing/driveApp';
 import {
   goHome,
   heard,
@@ -18,7 +18,7 @@ describe('the player', () => {
     await recordTake(phone, 'The whole leaflet', 60_000);
     await press('Save');
     await press('Play');
-    await happen(() => phone.playFor(25_000));
+    await act(() => phone.playFor(25_000));
     return phone;
   }
 
@@ -61,7 +61,7 @@ describe('the player', () => {
 
   test('rewinding at the start of a second hearing skips nothing', async () => {
     const phone = await playLongMemo();
-    await happen(phone.finishPlaying);
+    await act(phone.finishPlaying);
     await press('Play');
 
     await press('Back 10 seconds');
@@ -71,7 +71,7 @@ describe('the player', () => {
 
   test('rewinding after the end plays the memo again', async () => {
     const phone = await playLongMemo();
-    await happen(phone.finishPlaying);
+    await act(phone.finishPlaying);
 
     await press('Back 10 seconds');
 
@@ -92,7 +92,7 @@ describe('the player', () => {
     const phone = await playLongMemo();
     const before = new Set(renderedProps());
 
-    await happen(() => phone.playFor(5000));
+    await act(() => phone.playFor(5000));
 
     const bar = screen.getByRole('progressbar');
     const redrawn = screen.UNSAFE_root.findAll(
@@ -136,11 +136,4 @@ test('a typed memo is shown and spoken on a scan', async () => {
 
   expect(screen.getByText('One at night')).toBeOnTheScreen();
   expect(heard(phone)).toEqual(['Spoke [en]: One at night']);
-});
-
-test('a received memo can be deleted but not changed', async () => {
-  await openMemo({ ...PILLS, received: true });
-
-  expect(button('Delete')).toBeOnTheScreen();
-  expect(button(/Replace|Edit|Use-by|Share|Move|Lock/)).toBeNull();
 });

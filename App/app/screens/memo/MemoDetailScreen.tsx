@@ -6,8 +6,8 @@ import AudioPlayer from '@app/features/memos/components/AudioPlayer';
 import { deleteMemo } from '@app/features/memos/deleteMemo';
 import { memoName } from '@app/features/memos/describeMemo';
 import useDateWarning from '@app/features/memos/hooks/useDateWarning';
-import { getMemo } from '@app/features/memos/library';
 import playMemo from '@app/features/memos/playMemo';
+import { getMemo } from '@app/features/memos/slice';
 import SharingNotices from '@app/features/sharing/components/SharingNotices';
 import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
@@ -27,10 +27,10 @@ import useCloseWhenDeleted from './useCloseWhenDeleted';
 function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
   const { t, i18n } = useTranslation();
   const { speaker } = useServices();
-  const { run, fail, error } = useAction();
+  const { run, showError, error } = useAction();
   const memo = useAppSelector(state => getMemo(state, route.params.memoId));
   const warning = useDateWarning(memo);
-  const sound = useSound(memo.id, fail);
+  const sound = useSound(memo.id, showError);
   useCloseWhenDeleted(memo);
 
   function play(): void {
@@ -54,7 +54,7 @@ function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
         </>
       )}
       <SharingNotices memo={memo} run={run} />
-      {!memo.received && <MemoActions memo={memo} run={run} />}
+      <MemoActions memo={memo} run={run} />
       <Card>
         <Row
           destructive

@@ -56,7 +56,6 @@ function MemoFacts({ memo }: Props): ReactElement {
         )}
       {memo.locked && badge('lock', t('memo.locked'))}
       {memo.shareState === 'shared' && badge('link', t('memo.shared'))}
-      {memo.received && badge('nearby', t('memo.received'))}
     </View>
   );
 }

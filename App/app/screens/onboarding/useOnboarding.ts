@@ -14,8 +14,8 @@ export default function useOnboarding(): { step: Step; goOn(): Promise<void> } {
   const [step, setStep] = useState<Step>('scan');
 
   async function goOn(): Promise<void> {
-    // A refusal holds nobody up: Record explains it, and typed memos need none.
-    if (step === 'record') await microphone.request().catch(() => false);
+    // The introduction goes on after a refusal, which Record explains later.
+    if (step === 'record') await microphone.request();
 
     const next = STEPS[STEPS.indexOf(step) + 1];
     if (next) setStep(next);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
@@ -17,7 +18,8 @@ import { useServices } from '@app/services/context';
 
 function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { build, router } = useServices();
+  const { build } = useServices();
+  const navigation = useNavigation();
   const action = useAction();
   const { uiLang, speechRate } = useAppSelector(selectSettings);
   const lastBackup = useLastBackup();
@@ -33,14 +35,14 @@ function SettingsScreen(): ReactElement {
           detail={
             uiLang === 'system' ? t('settings.system') : languageName(uiLang)
           }
-          onPress={() => router.open('Language')}
+          onPress={() => navigation.navigate('Language')}
         />
         <Row
           opens
           icon="speed"
           label={t('settings.speechRate')}
           detail={t(`settings.rates.${nameOfRate(speechRate)}`)}
-          onPress={() => router.open('SpeechRate')}
+          onPress={() => navigation.navigate('SpeechRate')}
         />
         <SettingSwitch
           setting="autoPlay"
@@ -54,19 +56,19 @@ function SettingsScreen(): ReactElement {
           icon="backup"
           label={t('backup.title')}
           detail={lastBackup}
-          onPress={() => router.open('Backup')}
+          onPress={() => navigation.navigate('Backup')}
         />
         <Row
           opens
           icon="restore"
           label={t('restore.title')}
-          onPress={() => router.open('Restore')}
+          onPress={() => navigation.navigate('Restore')}
         />
         <Row
           opens
           icon="delete"
           label={t('deleted.title')}
-          onPress={() => router.open('RecentlyDeleted')}
+          onPress={() => navigation.navigate('RecentlyDeleted')}
         />
       </Card>
       <Card heading={t('settings.privacyHeading')}>
@@ -91,7 +93,7 @@ function SettingsScreen(): ReactElement {
           opens
           icon="features"
           label={t('features.title')}
-          onPress={() => router.open('Features')}
+          onPress={() => navigation.navigate('Features')}
         />
         <Row
           opens

@@ -54,7 +54,7 @@ export const dialogUser: DialogUser = {
   },
   save: send,
   sendFile: send,
-  async sendLink(link) {
+  async sendText(link) {
     lastSent.set({ link });
     return true;
   },

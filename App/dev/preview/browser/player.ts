@@ -100,6 +100,8 @@ export function createPlayer(disk: Disk): PlayerService {
     },
     onProgress: progressed.subscribe,
     onEnd: ended.subscribe,
-    onBreak: brokeOff.subscribe,
+    onError: brokeOff.subscribe,
+    // Nothing interrupts a browser's playback.
+    onInterruption: createEmitter().subscribe,
   };
 }

@@ -12,7 +12,7 @@ export const synthesizer: Synthesizer = {
   say(text, { lang, rate }, onEnd) {
     if (speechSynthesis.getVoices().length === 0) {
       silentReading = setTimeout(
-        onEnd,
+        () => onEnd('finished'),
         (text.length * MS_PER_CHARACTER) / rate,
       );
       return;
@@ -20,8 +20,8 @@ export const synthesizer: Synthesizer = {
     const utterance = new SpeechSynthesisUtterance(text);
     utterance.lang = lang;
     utterance.rate = rate;
-    utterance.addEventListener('end', () => onEnd());
-    utterance.addEventListener('error', () => onEnd());
+    utterance.addEventListener('end', () => onEnd('finished'));
+    utterance.addEventListener('error', () => onEnd('finished'));
     speechSynthesis.speak(utterance);
   },
   stop() {

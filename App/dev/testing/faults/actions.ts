@@ -2,17 +2,16 @@ import { hasContent } from '@tapeko/data/memos/memo';
 
 import { makeBackup } from '@app/features/backup/makeBackup';
 import restoreBackup from '@app/features/backup/restoreBackup';
-import { moveToNewTag } from '@app/features/memos/changeTag';
 import { deleteMemo, undeleteMemo } from '@app/features/memos/deleteMemo';
 import editDetails from '@app/features/memos/editDetails';
 import lockTag from '@app/features/memos/lockTag';
-import { sendNearby } from '@app/features/sharing/sendNearby';
+import moveToNewTag from '@app/features/memos/moveToNewTag';
+import undoReplace from '@app/features/memos/undoReplace';
 import {
   shareOnline,
   stopSharing,
   writeShareLink,
 } from '@app/features/sharing/shareOnline';
-import undoReplace from '@app/screens/memo/undoReplace';
 
 import {
   currentTag,
@@ -94,13 +93,6 @@ export const ACTIONS = {
   revoke: {
     isOffered: box => isLive(box) && memoOf(box).shareState !== 'none',
     run: box => box.owner.attempt(stopSharing(box.memoId)),
-  },
-  sendNearby: {
-    isOffered: isLive,
-    async run({ owner, listener, memoId }) {
-      if (await owner.attempt(sendNearby([memoId])))
-        await restore(listener, owner.phone.sentFiles.at(-1));
-    },
   },
   backUp: {
     isOffered: always,

@@ -1,8 +1,8 @@
 import { memoIdOf } from '@tapeko/data/memos/draft';
 
 import { blankTag, type SimulatedTag } from '@dev/standIns/tags';
+import { selectUnsavedDrafts } from '@app/features/memos/draftsSlice';
 import { selectMemo } from '@app/features/memos/slice';
-import { selectUnsavedDrafts } from '@app/features/recording/slice';
 
 import type { User } from './user';
 

@@ -1,45 +1,52 @@
 import { memoIdOf } from '@tapeko/data/memos/draft';
 
 import type { SimulatedTag } from '@dev/standIns/tags';
+import { createDraft, storeDraft } from '@app/features/memos/drafts';
 import {
-  beginDraft,
+  draftEdited,
   getDraft,
-  storeDraft,
-} from '@app/features/recording/drafts';
-import { draftEdited, selectDraft } from '@app/features/recording/slice';
-import { startTake, stopTake } from '@app/features/recording/takes';
+  selectDraft,
+} from '@app/features/memos/draftsSlice';
+import {
+  type RecordingSession,
+  startRecording,
+} from '@app/features/recording/recordingSession';
 
 import { type Box, draftOf, memoOf, nextWords } from './box';
 
 function giveTitle(box: Box, draftId: string) {
-  box.owner.dispatch(draftEdited({ id: draftId, title: box.name }));
+  box.owner.dispatch(
+    draftEdited({ id: draftId, changes: { title: box.name } }),
+  );
   box.memoId = memoIdOf(getDraft(box.owner.state(), draftId));
 }
 
 /** As Label several and Replace do. Returns the draft's id. */
 export function openDraft(box: Box) {
   const replaces = memoOf(box)?.id ?? null;
-  const draftId = box.owner.dispatch(beginDraft({ replaces }));
+  const draftId = box.owner.dispatch(createDraft({ replaces }));
   giveTitle(box, draftId);
   return draftId;
 }
 
-/** Leaves the microphone open. Resolves the words, or null if it did not open. */
+/** Leaves the microphone open. Resolves the session, or null if it did not open. */
 export async function startSpeaking(box: Box, draftId: string) {
-  if (!(await box.owner.attempt(startTake(draftId)))) return null;
-  const words = nextWords(box);
-  box.owner.phone.speakIntoMicrophone(words);
-  return words;
+  const session = box.owner.dispatch(startRecording(draftId));
+  await box.owner.attempt(() => session.ended);
+  if (!box.owner.phone.isRecording()) return null;
+  box.owner.phone.speakIntoMicrophone(nextWords(box));
+  return session;
 }
 
-export async function stopSpeaking(box: Box, draftId: string) {
+export async function stopSpeaking(box: Box, session: RecordingSession) {
   const words = box.takes.at(-1);
-  await box.owner.attempt(stopTake(draftId));
+  await box.owner.attempt(session.stop);
   if (await box.owner.hasFileWith(words)) box.lastFinishedTake = words;
 }
 
 export async function record(box: Box, draftId = openDraft(box)) {
-  if (await startSpeaking(box, draftId)) await stopSpeaking(box, draftId);
+  const session = await startSpeaking(box, draftId);
+  if (session) await stopSpeaking(box, session);
 }
 
 export async function scanAndRecord(box: Box, tag: SimulatedTag) {

@@ -4,8 +4,7 @@ import {
   unformattedTag,
 } from '@dev/standIns/tags';
 import labelOnTouch from '@app/features/recording/labelOnTouch';
-import { saveDraft, saveToBlankTag } from '@app/features/recording/saveDraft';
-import { silenceOldCopies } from '@app/features/sharing/sendNearby';
+import { saveDraft } from '@app/features/recording/saveDraft';
 
 import {
   type Box,
@@ -42,10 +41,14 @@ async function saveWaitingDraft(box: Box) {
 
   const words = await box.owner.wordsOf(draft);
   if (draft.replaces) {
-    expectWords(box, await box.owner.attempt(saveDraft(draft)), words);
-    await writeTo(box, currentTag(box), silenceOldCopies(box.memoId));
+    expectWords(box, await box.owner.attempt(saveDraft(draft.id)), words);
   } else {
-    await makeMemo(box, stickTagOn(box), saveToBlankTag(draft.id), words);
+    await makeMemo(
+      box,
+      stickTagOn(box),
+      saveDraft(draft.id, { toAnotherTag: true }),
+      words,
+    );
   }
 }
 
@@ -57,8 +60,8 @@ async function recordAndSave(box: Box) {
 async function saveToScannedTag(box: Box) {
   const draft = draftOf(box);
   if (!draft) return;
-  const tag = box.tags.find(({ uid }) => uid === draft.target.uid);
-  await makeMemo(box, tag, saveDraft(draft), await box.owner.wordsOf(draft));
+  const tag = box.tags.find(({ uid }) => uid === draft.scannedTag.uid);
+  await makeMemo(box, tag, saveDraft(draft.id), await box.owner.wordsOf(draft));
 }
 
 async function scanAndSave(box: Box, tag: SimulatedTag) {
@@ -68,16 +71,21 @@ async function scanAndSave(box: Box, tag: SimulatedTag) {
 
 async function touchWhileSpeaking(box: Box, tag: SimulatedTag) {
   const draftId = openDraft(box);
-  const words = await startSpeaking(box, draftId);
-  if (!words) return;
+  const session = await startSpeaking(box, draftId);
+  if (!session) return;
   stickTagOn(box, tag);
-  await makeMemo(box, tag, labelOnTouch(draftId, IGNORE_SKIP), words);
+  await makeMemo(
+    box,
+    tag,
+    labelOnTouch(draftId, session, IGNORE_SKIP),
+    box.takes.at(-1),
+  );
   // A touch that fails can leave the microphone open.
-  await stopSpeaking(box, draftId);
+  await stopSpeaking(box, session);
 }
 
 const isBare = (box: Box) => !memoOf(box) && !draftOf(box);
-const waitsForTag = (box: Box) => draftOf(box)?.target;
+const waitsForTag = (box: Box) => draftOf(box)?.scannedTag;
 /** Only Android formats tags, and reads them while recording. */
 const isBareOnAndroid = (box: Box) =>
   isBare(box) && box.owner.phone.services.nfc.reading === 'always';
@@ -118,7 +126,7 @@ export const SAVING_ACTIONS = {
     async run(box) {
       await record(box, draftOf(box).id);
       // If an earlier try wrote the tag, a scan now saves the new take.
-      if (draftOf(box)?.claim) expectWords(box, false, box.takes.at(-1));
+      if (draftOf(box)?.nextTag) expectWords(box, false, box.takes.at(-1));
     },
   },
   saveToScannedTag: { isOffered: waitsForTag, run: saveToScannedTag },
@@ -127,7 +135,7 @@ export const SAVING_ACTIONS = {
     run(box, world) {
       const neighbour = world.neighbourOf(box);
       const tag = currentTag(neighbour) ?? stickTagOn(neighbour);
-      return box.owner.attempt(saveDraft(draftOf(box)), tag);
+      return box.owner.attempt(saveDraft(draftOf(box).id), tag);
     },
   },
   takeUsedTagForBlank: {
@@ -136,7 +144,10 @@ export const SAVING_ACTIONS = {
       const neighbour = world.neighbourOf(box);
       if (!memoOf(neighbour)) await recordAndSave(neighbour);
       if (neighbour.sureTag)
-        await box.owner.attempt(saveToBlankTag(box.memoId), neighbour.sureTag);
+        await box.owner.attempt(
+          saveDraft(box.memoId, { toAnotherTag: true }),
+          neighbour.sureTag,
+        );
     },
   },
 } satisfies Record<string, Action>;

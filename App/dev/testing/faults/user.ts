@@ -59,7 +59,7 @@ export async function createUser(options: TestPhoneOptions) {
     let succeeded = false;
     let failure;
     app.store.dispatch(thunk).then(
-      () => (succeeded = true),
+      result => (succeeded = result !== false),
       error => (failure = error),
     );
     await settle();
@@ -93,7 +93,7 @@ export async function createUser(options: TestPhoneOptions) {
       return (await Promise.all(names.map(wordsIn))).includes(words);
     },
     /** Resolves how many fallible calls the action made. */
-    async suffer(fault: Fault | null, action: () => Promise<void>) {
+    async injectFault(fault: Fault | null, action: () => Promise<void>) {
       injector.arm(fault);
       await action();
       const steps = injector.stepsTaken();

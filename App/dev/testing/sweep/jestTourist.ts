@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_ORIGIN, type TestPhone } from '@dev/standIns/createTestPhone';
 
-import { happen, hold, restart, wait } from '../driveApp';
+import { act, hold, restart, wait } from '../driveApp';
 import { labelled, textsIn } from './texts';
 import type { Tourist } from './tour';
 
@@ -11,7 +11,7 @@ const STEADY_PRESS_MS = 1000;
 
 async function pressLabelled(label: RegExp) {
   await wait(STEADY_PRESS_MS);
-  await happen(() => fireEvent.press(screen.getByLabelText(label)));
+  await act(() => fireEvent.press(screen.getByLabelText(label)));
 }
 
 export function jestTourist(phone: TestPhone): Tourist {
@@ -20,12 +20,12 @@ export function jestTourist(phone: TestPhone): Tourist {
     press: key => pressLabelled(texts.label(key)),
     open: name => pressLabelled(labelled(name)),
     type: (key, text) =>
-      happen(() =>
+      act(() =>
         fireEvent.changeText(screen.getByLabelText(texts.label(key)), text),
       ),
     hold: tag => hold(phone, tag),
-    speak: () => happen(() => phone.speakIntoMicrophone('Lentil soup')),
-    set: switches => happen(() => phone.set(switches)),
+    speak: () => act(() => phone.speakIntoMicrophone('Lentil soup')),
+    set: switches => act(() => phone.set(switches)),
     restart: () => restart(phone),
     pickNext: phone.pickNext,
   };

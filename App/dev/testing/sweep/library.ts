@@ -34,7 +34,6 @@ export const MEMOS = {
     label: LONG_LABEL,
     locked: true,
     useBy: '2020-09-30',
-    nearby: 'outdated',
   },
   typed: {
     ...NO_CONTENT,
@@ -42,7 +41,7 @@ export const MEMOS = {
     label: 'Freezer',
     text: 'Lentil soup, two portions.\nThaw overnight and heat gently.',
   },
-  received: { title: 'Ασφαλιστήριο συμβόλαιο κατοικίας', received: true },
+  greek: { title: 'Ασφαλιστήριο συμβόλαιο κατοικίας' },
 } satisfies Record<string, Partial<Memo>>;
 
 /** The token on the tag of `MEMOS.plain`. */

@@ -34,17 +34,17 @@ export const BROWSING: Stop[] = [
   },
   {
     screen: 'MemoDetail',
-    state: 'received',
-    shows: 'memo.received',
+    state: 'found',
+    shows: 'memo.replace',
     reach: inTurn(
-      type('find.field', MEMOS.received.title),
-      open(MEMOS.received.title),
+      type('find.field', MEMOS.greek.title),
+      open(MEMOS.greek.title),
     ),
   },
   {
     screen: 'Find',
     state: 'one label',
-    shows: 'nearby.title',
+    shows: 'find.allLabels',
     reach: inTurn(
       press('common.back'),
       type('find.field', ''),

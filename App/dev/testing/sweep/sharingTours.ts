@@ -30,16 +30,10 @@ export const SHARING: Stop[] = [
     reach: press('scanSheet.cancel'),
   },
   {
-    screen: 'SendNearby',
-    state: 'one chosen',
-    shows: 'nearby.explanation',
-    reach: press('nearby.title'),
-  },
-  {
     screen: 'MemoDetail',
     state: 'shared',
     shows: 'memo.shared',
-    reach: press('common.back', 'common.back'),
+    reach: press('common.back'),
   },
   {
     screen: 'Share',

@@ -32,16 +32,6 @@ export const DAMAGED_MEMOS: Stop[] = [
     ),
   },
   {
-    screen: 'SendNearby',
-    state: 'one left out',
-    shows: 'backup.leftOut',
-    reach: inTurn(
-      press('nearby.title'),
-      open(MEMOS.locked.title),
-      press('nearby.send_other'),
-    ),
-  },
-  {
     screen: 'Home',
     state: 'not loaded',
     shows: 'errors.libraryUnreadable',

@@ -5,7 +5,9 @@ import useAction from '@app/hooks/useAction';
 import { useServices } from '@app/services/context';
 import type { OnProgress } from '@app/services/files';
 
-export type TransferJob = (onProgress: OnProgress) => AppThunk<Promise<string>>;
+export type TransferJob = (
+  onProgress: OnProgress,
+) => AppThunk<Promise<string | null>>;
 
 type Transfer = {
   /** Null unless it is at work. Waiting for a file to be chosen is not work. */
@@ -35,7 +37,7 @@ export default function useTransfer(job: TransferJob): Transfer {
           job(fraction => setPercent(Math.round(fraction * 100))),
         );
         setSummary(result);
-        speaker.announceSuccess(result);
+        if (result) speaker.announceSuccess(result);
       }),
   };
 }

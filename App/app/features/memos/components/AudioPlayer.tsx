@@ -5,8 +5,8 @@ import OutlineButton from '@app/components/OutlineButton';
 import Pill from '@app/components/Pill';
 import SideBySide from '@app/components/SideBySide';
 import { formatNumber } from '@app/i18n/formats';
-import type { Sound } from '@app/sound/playback';
 import { useServices } from '@app/services/context';
+import type { Sound } from '@app/services/speaker';
 
 import useAudioControls from '../hooks/useAudioControls';
 import PlaybackProgress from './PlaybackProgress';

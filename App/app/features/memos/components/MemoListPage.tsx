@@ -23,7 +23,7 @@ const SOUND_ID = 'memoList';
 function MemoListPage({ memos, ...page }: Props): ReactElement {
   const { i18n } = useTranslation();
   const action = useAction();
-  useSound(SOUND_ID, action.fail);
+  useSound(SOUND_ID, action.showError);
 
   function play(memo: Memo): void {
     void action.run(async dispatch =>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
@@ -6,7 +7,6 @@ import type { Memo } from '@tapeko/data/memos/memo';
 import Glyph from '@app/components/Glyph';
 import Row from '@app/components/Row';
 import { dayForm, formatClock, formatDate } from '@app/i18n/formats';
-import { useServices } from '@app/services/context';
 
 import { memoLength, memoName } from '../describeMemo';
 import useDateWarning from '../hooks/useDateWarning';
@@ -15,7 +15,7 @@ type Props = { memo: Memo; onPlay: () => void };
 
 function MemoRow({ memo, onPlay }: Props): ReactElement {
   const { t, i18n } = useTranslation();
-  const { router } = useServices();
+  const navigation = useNavigation();
 
   const name = memoName(memo, i18n);
   const warning = useDateWarning(memo);
@@ -52,7 +52,7 @@ function MemoRow({ memo, onPlay }: Props): ReactElement {
           {memo.locked && <Glyph icon="lock" ink="secondary" />}
         </>
       }
-      onPress={() => router.open('MemoDetail', { memoId: memo.id })}
+      onPress={() => navigation.navigate('MemoDetail', { memoId: memo.id })}
       accessibilityActions={[{ name: 'play', label: t('player.play') }]}
       onAccessibilityAction={onPlay}
     />

@@ -13,7 +13,7 @@ const REWIND_MS = 10_000;
 /** Both controls fail only when the audio has just ended, which needs no message. */
 export default function useAudioControls(isLoaded: boolean): AudioControls {
   const dispatch = useAppDispatch();
-  const { player } = useServices();
+  const { logger, player } = useServices();
   const speed = useAppSelector(selectSpeed);
   const positionMs = useRef(0);
 
@@ -27,15 +27,17 @@ export default function useAudioControls(isLoaded: boolean): AudioControls {
 
   // The player can outlive the store, as when Android rebuilds the activity.
   useEffect(() => {
-    player.setSpeed(speed).catch(() => {});
-  }, [player, speed]);
+    player
+      .setSpeed(speed)
+      .catch(error => logger('player').warn('The speed was not set', error));
+  }, [logger, player, speed]);
 
   return {
     speed,
     rewind() {
       player
         .seekTo(Math.max(0, positionMs.current - REWIND_MS))
-        .catch(() => {});
+        .catch(error => logger('player').warn('Rewinding failed', error));
     },
     nextSpeed() {
       const next = SPEEDS[(SPEEDS.indexOf(speed) + 1) % SPEEDS.length] ?? 1;

@@ -6,10 +6,11 @@ import type { MemoDetails } from '@tapeko/data/memos/changes';
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import useAction from '@app/hooks/useAction';
 import useLeaveGuard from '@app/hooks/useLeaveGuard';
-import ask from '@app/i18n/ask';
+import askUser from '@app/utils/askUser';
+import { useServices } from '@app/services/context';
 
 import editDetails from '../editDetails';
-import { getMemo } from '../library';
+import { getMemo } from '../slice';
 
 type DetailsForm = {
   details: MemoDetails;
@@ -21,6 +22,7 @@ type DetailsForm = {
 
 export default function useEditDetails(memoId: string): DetailsForm {
   const dispatch = useAppDispatch();
+  const services = useServices();
   const action = useAction();
   const { title, label, useBy } = useAppSelector(state =>
     getMemo(state, memoId),
@@ -30,7 +32,7 @@ export default function useEditDetails(memoId: string): DetailsForm {
   const [edits, setEdits] = useState<Partial<MemoDetails>>({});
   const details = { ...saved, ...edits };
   const leave = useLeaveGuard(!shallowEqual(details, saved), () =>
-    dispatch(ask('discardChanges')),
+    askUser(services, 'discardChanges'),
   );
 
   return {
@@ -44,11 +46,11 @@ export default function useEditDetails(memoId: string): DetailsForm {
         label: details.label.trim(),
         ...changes,
       };
-      if (
-        shallowEqual(final, saved) ||
-        (await action.run(editDetails(memoId, final)))
-      )
+      await action.run(async () => {
+        if (!shallowEqual(final, saved))
+          await dispatch(editDetails(memoId, final));
         leave();
+      });
     },
   };
 }

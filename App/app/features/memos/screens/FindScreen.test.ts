@@ -32,12 +32,3 @@ test('only the result at a pause in typing is announced', async () => {
   expect(phone.output).not.toContain('Announced: 1 memo');
   expect(lastAnnouncement(phone)).toMatch(/^No memos found/);
 });
-
-test('a whole tag label’s memos can be sent nearby', async () => {
-  await openFind();
-  await press('Freezer', 'radio');
-
-  await press('Send to a nearby phone');
-
-  expect(button('Send 2 memos')).toBeOnTheScreen();
-});

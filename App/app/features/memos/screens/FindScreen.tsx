@@ -8,14 +8,12 @@ import FieldRow from '@app/components/FieldRow';
 import Heading from '@app/components/Heading';
 import OutlineButton from '@app/components/OutlineButton';
 import Placeholder from '@app/components/Placeholder';
-import Row from '@app/components/Row';
 import SideBySide from '@app/components/SideBySide';
-import type { ScreenProps } from '@app/routes';
 
 import MemoListPage from '../components/MemoListPage';
 import useFindMemos from '../hooks/useFindMemos';
 
-function FindScreen({ navigation }: ScreenProps<'Find'>): ReactElement {
+function FindScreen(): ReactElement {
   const { t } = useTranslation();
   const { query, label, labels, found, summary, setQuery, setLabel } =
     useFindMemos();
@@ -43,20 +41,6 @@ function FindScreen({ navigation }: ScreenProps<'Find'>): ReactElement {
             />
           ))}
         </SideBySide>
-      )}
-      {label !== null && found.length > 0 && (
-        <Card>
-          <Row
-            opens
-            icon="nearby"
-            label={t('nearby.title')}
-            onPress={() =>
-              navigation.navigate('SendNearby', {
-                memoIds: found.map(memo => memo.id),
-              })
-            }
-          />
-        </Card>
       )}
       {found.length > 0 ? (
         <Heading>{summary}</Heading>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { button, happen, heading, hold, press } from '@dev/testing/driveApp';
+import { act, button, heading, hold, press } from '@dev/testing/driveApp';
 import { goHome, heard, scan } from '@dev/testing/journeys';
 import { openAppWith, openMemo, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
@@ -33,10 +33,10 @@ test('Home marks a memo whose new date is near', async () => {
 
 test('Home marks a date that passed while the app was in the background', async () => {
   const phone = await openAppWith([{ ...SOUP, useBy: '2027-01-16' }]);
-  await happen(() => phone.setAppState('background'));
+  await act(() => phone.setAppState('background'));
   jest.setSystemTime(new Date(2027, 0, 17));
 
-  await happen(() => phone.setAppState('active'));
+  await act(() => phone.setAppState('active'));
 
   expect(button(/^Soup, The use-by date has passed/)).toBeOnTheScreen();
 });
@@ -45,7 +45,7 @@ test('a scan says first that the date has passed', async () => {
   const phone = await openAppWith([OLD_SOUP]);
 
   await scan(phone, tagOf(OLD_SOUP));
-  await happen(phone.finishSpeaking);
+  await act(phone.finishSpeaking);
 
   expect(heard(phone)).toEqual([`Spoke [en]: ${PASSED}`, 'Played: Soup']);
 });
@@ -55,7 +55,7 @@ test('a memo whose warning another tag cuts off is not played', async () => {
   await scan(phone, tagOf(OLD_SOUP));
 
   await hold(phone, tagOf(PILLS));
-  await happen(phone.finishPlaying);
+  await act(phone.finishPlaying);
 
   expect(heard(phone)).toEqual([`Spoke [en]: ${PASSED}`, 'Played: Pills']);
 });

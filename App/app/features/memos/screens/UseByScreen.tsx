@@ -19,7 +19,7 @@ import { useServices } from '@app/services/context';
 
 import DateStepper from '../components/DateStepper';
 import useEditDetails from '../hooks/useEditDetails';
-import { getMemo } from '../library';
+import { getMemo } from '../slice';
 
 const SHORTCUTS = [
   { name: 'threeDays', shift: { days: 3 } },

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { blankTag, textTag } from '@dev/standIns/tags';
 import {
-  happen,
+  act,
   hold,
   launch,
   newPhone,
@@ -158,9 +158,9 @@ describe('a slow server', () => {
 
   test('a late answer does not speak once the app is in the background', async () => {
     const { phone, answer } = await awaitPlace();
-    await happen(() => phone.setAppState('background'));
+    await act(() => phone.setAppState('background'));
 
-    await happen(answer);
+    await act(answer);
 
     expect(heard(phone)).toEqual([]);
   });
@@ -169,7 +169,7 @@ describe('a slow server', () => {
     const { phone, answer } = await awaitPlace();
     await hold(phone, textTag('Spare keys'));
 
-    await happen(answer);
+    await act(answer);
 
     expect(heard(phone)).toEqual(['Spoke [en]: Spare keys']);
   });
@@ -178,7 +178,7 @@ describe('a slow server', () => {
     const { phone, answer } = await awaitPlace();
     await goHome();
 
-    await happen(answer);
+    await act(answer);
 
     expect(heard(phone)).toEqual([]);
   });

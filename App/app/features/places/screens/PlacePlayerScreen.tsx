@@ -9,14 +9,14 @@ import { getErrorCode } from '@app/errors';
 import type { ScreenProps } from '@app/routes';
 
 import PlaceLanguagePicker from '../components/PlaceLanguagePicker';
-import useHearPlace from '../hooks/useHearPlace';
+import usePlace from '../hooks/usePlace';
 
 function PlacePlayerScreen({
   route,
 }: ScreenProps<'PlacePlayer'>): ReactElement {
   const { t } = useTranslation();
   const { placeId, scanId } = route.params;
-  const { place, error, retry, chooseLanguage } = useHearPlace(placeId, scanId);
+  const { place, error, retry, chooseLanguage } = usePlace(placeId, scanId);
 
   if (!place) {
     const reason = getErrorCode(error);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 
@@ -9,13 +10,12 @@ import Heading from '@app/components/Heading';
 import ListPage from '@app/components/ListPage';
 import Placeholder from '@app/components/Placeholder';
 import Row from '@app/components/Row';
-import { useServices } from '@app/services/context';
 
 import { selectRecentPlaces } from '../slice';
 
 function PlacesScreen(): ReactElement {
   const { t } = useTranslation();
-  const { router } = useServices();
+  const navigation = useNavigation();
   const places = useAppSelector(selectRecentPlaces);
 
   return (
@@ -32,7 +32,7 @@ function PlacesScreen(): ReactElement {
           label={place.itemTitle}
           detail={place.venueName}
           onPress={() =>
-            router.showScanResult('PlacePlayer', {
+            navigation.navigate('PlacePlayer', {
               scanId: uuid(),
               placeId: place.placeTagId,
             })

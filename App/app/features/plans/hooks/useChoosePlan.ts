@@ -5,7 +5,7 @@ import { useQuery } from '@tanstack/react-query';
 import { isPaid, type Plan } from '@tapeko/data/entitlement';
 
 import { useAppSelector } from '@app/redux/hooks';
-import { AppError, failAs } from '@app/errors';
+import { AppError } from '@app/errors';
 import useAction from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 import { useServices } from '@app/services/context';
@@ -68,18 +68,18 @@ export default function useChoosePlan(): ChoosePlan {
     choose,
     buy: plan =>
       action.run(async dispatch => {
-        const result = await entitlements
-          .purchase(plan)
-          .catch(failAs('purchaseFailed'));
+        const result = await entitlements.purchase(plan).catch(cause => {
+          throw new AppError('purchaseFailed', { cause });
+        });
         if (result === 'cancelled') speaker.announce(t('plans.cancelled'));
         if (result === 'pending') await offer.refetch();
         await dispatch(checkPlan());
       }),
     restore: () =>
       action.run(async dispatch => {
-        const restored = await entitlements
-          .restore()
-          .catch(failAs('purchasesOutOfReach'));
+        const restored = await entitlements.restore().catch(cause => {
+          throw new AppError('purchasesOutOfReach', { cause });
+        });
         if (!isPaid(restored)) throw new AppError('nothingToRestore');
         await dispatch(checkPlan());
       }),

@@ -6,7 +6,7 @@ import Pill from '@app/components/Pill';
 import { useServices } from '@app/services/context';
 
 import type { DraftEditor } from '../hooks/useDraftEditor';
-import type { RecordStage } from '../hooks/useTake';
+import type { RecordStage } from '../hooks/useRecorder';
 
 type Props = {
   editor: DraftEditor;
@@ -18,7 +18,7 @@ type Props = {
 
 /** One button through every stage, so that the screen reader's focus never moves. */
 function RecordPill({
-  editor: { action, take },
+  editor: { action, recorder },
   stopLabel,
   onRecord,
   onStop,
@@ -39,7 +39,7 @@ function RecordPill({
     recording: { ...stopPill, onPress: onStop },
     unsaved: { icon: 'done', label: t('common.save'), onPress: onSave },
   };
-  const pill = pills[take.stage];
+  const pill = pills[recorder.stage];
 
   return (
     <Pill

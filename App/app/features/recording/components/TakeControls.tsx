@@ -14,7 +14,7 @@ type Props = { editor: DraftEditor; onRecordAgain: () => void };
 function TakeControls({ editor, onRecordAgain }: Props): ReactElement {
   const { t } = useTranslation();
   const { action, draft, edit } = editor;
-  const { stage } = editor.take;
+  const { stage } = editor.recorder;
 
   return (
     <>
@@ -37,7 +37,10 @@ function TakeControls({ editor, onRecordAgain }: Props): ReactElement {
       )}
       {stage === 'unsaved' && draft.audioPath !== null && (
         <SideBySide>
-          <ListenButton audioPath={draft.audioPath} onFailure={action.fail} />
+          <ListenButton
+            audioPath={draft.audioPath}
+            onFailure={action.showError}
+          />
           <OutlineButton
             icon="microphone"
             label={t('record.again')}

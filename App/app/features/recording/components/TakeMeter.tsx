@@ -8,7 +8,7 @@ import { formatClock, formatDuration } from '@app/i18n/formats';
 import type { RecorderTick } from '@app/services/audio';
 import { useServices } from '@app/services/context';
 
-import type { RecordStage } from '../hooks/useTake';
+import type { RecordStage } from '../hooks/useRecorder';
 import LevelBars from './LevelBars';
 
 type Props = { stage: RecordStage; durationMs: number };

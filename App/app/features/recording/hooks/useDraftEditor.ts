@@ -1,90 +1,118 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { type Draft, hasNewContent, memoIdOf } from '@tapeko/data/memos/draft';
-import type { Memo } from '@tapeko/data/memos/memo';
+import {
+  type Draft,
+  hasChanges,
+  hasNewContent,
+  memoIdOf,
+} from '@tapeko/data/memos/draft';
 
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { storeDraft } from '@app/features/memos/drafts';
+import { draftEdited, selectDraft } from '@app/features/memos/draftsSlice';
 import { selectMemo } from '@app/features/memos/slice';
-import { AppError } from '@app/errors';
 import useAction, { type Action } from '@app/hooks/useAction';
 import useLeaveGuard from '@app/hooks/useLeaveGuard';
-import ask from '@app/i18n/ask';
+import askUser from '@app/utils/askUser';
+import { useServices } from '@app/services/context';
 
-import { discardDraft, storeDraft } from '../drafts';
-import { draftEdited } from '../slice';
-import useDraft from './useDraft';
-import useKeepDraft from './useKeepDraft';
-import useSaveReminder from './useSaveReminder';
-import useTake, { type Take } from './useTake';
+import { discardDraft, saveDraft } from '../saveDraft';
+import { editingChanged } from '../slice';
+import useRecorder, { type Recorder } from './useRecorder';
 
 export type DraftEditor = {
   draft: Draft;
-  take: Take;
+  recorder: Recorder;
   action: Action;
-  /** The draft was left from earlier, or a save did not go through. */
-  isHeldUp: boolean;
+  /** Saving failed or was cancelled, now or on an earlier visit. */
+  saveFailed: boolean;
   edit(changes: Partial<Draft>): void;
-  /** Resolves whether the microphone opened. */
-  record(): Promise<boolean>;
-  /** Runs the screen's way of saving, and resolves whether it went through. */
-  saveBy(save: () => Promise<void>): Promise<boolean>;
+  /** Resolves whether the draft was saved. */
+  save(options?: { toAnotherTag: boolean }): Promise<boolean>;
   keepForLater(): void;
   /** Closes the screen without asking. */
   leave(): void;
 };
 
-/** A shorter take is quicker to say again than to be asked about. */
-const LONG_TAKE_MS = 15_000;
+const AUTOSAVE_DEBOUNCE_MS = 400;
 
-/**
- * What Record and Label several share: everything but how a draft is saved.
- * `isWorthAsking` tells whether leaving would lose something.
- */
+/** Keeps returning a saved or discarded draft while its screen is closing. */
+function useDraft(id: string): Draft {
+  const current = useAppSelector(state => selectDraft(state, id));
+  const [last, setLast] = useState(current);
+  if (current && current !== last) setLast(current);
+
+  const draft = current ?? last;
+  if (!draft) throw new Error('No draft has this id');
+  return draft;
+}
+
+/** What Record and Label several share. In a batch, an empty draft is nothing to lose. */
 export default function useDraftEditor(
   id: string,
-  isWorthAsking: (draft: Draft, memo: Memo | undefined) => boolean,
+  { isBatch = false } = {},
 ): DraftEditor {
   const dispatch = useAppDispatch();
+  const services = useServices();
   const action = useAction();
   const draft = useDraft(id);
   const memo = useAppSelector(state => selectMemo(state, memoIdOf(draft)));
-  const take = useTake(draft, action.fail);
-  useKeepDraft(draft);
+  const recorder = useRecorder(draft, action);
 
-  const isReadyToSave = hasNewContent(draft, memo) && !take.isUnderWay;
-  const [heldUpId, setHeldUpId] = useState(isReadyToSave ? id : null);
-  useSaveReminder(isReadyToSave);
+  const hasTake = recorder.isRecording || hasNewContent(draft, memo);
+  const isReadyToSave = hasTake && !recorder.isRecording;
+  const [failedDraftId, setFailedDraftId] = useState(isReadyToSave ? id : null);
 
-  const hasUnsavedWork = take.isUnderWay || isWorthAsking(draft, memo);
+  useEffect(() => {
+    const timer = setTimeout(async () => {
+      try {
+        await dispatch(storeDraft(id));
+      } catch (error) {
+        // Save will fail too, and tell the user.
+        services.logger('drafts').warn('Typed text was not stored', error);
+      }
+    }, AUTOSAVE_DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, services, id, draft.title, draft.label, draft.text]);
+
+  const shouldIgnoreTags = hasTake || !isBatch;
+  useEffect(() => {
+    if (!shouldIgnoreTags) return;
+    dispatch(editingChanged(true));
+    return () => void dispatch(editingChanged(false));
+  }, [dispatch, shouldIgnoreTags]);
+
+  // A tag touched before Save is ignored, and silence would pass for success.
+  useEffect(() => {
+    if (!isReadyToSave) return;
+    const { i18n, nfc, speaker } = services;
+    return nfc.onTag(() => speaker.announce(i18n.t('record.saveFirst')));
+  }, [isReadyToSave, services]);
+
+  const hasUnsavedWork = hasTake || (!isBatch && hasChanges(draft, memo));
   const leave = useLeaveGuard(hasUnsavedWork, async () => {
-    await take.stop();
-    const discards = await dispatch(ask('discardDraft'));
-    if (discards) await dispatch(discardDraft(id));
-    return discards;
+    await recorder.stopAndAnnounce();
+    if (!(await askUser(services, 'discardDraft'))) return false;
+    await dispatch(discardDraft(id));
+    return true;
   });
 
   return {
     draft,
-    take,
+    recorder,
     action,
     leave,
-    isHeldUp: isReadyToSave && heldUpId === id,
-    edit: changes => dispatch(draftEdited({ ...changes, id })),
-    record: () =>
-      action.run(async () => {
-        const isLong = draft.durationMs > LONG_TAKE_MS;
-        if (isLong && !(await dispatch(ask('recordAgain'))))
-          throw new AppError('cancelled');
-        await take.start();
-      }),
-    async saveBy(save) {
-      const isSaved = await action.run(async () => {
-        if (draft.text?.trim() === '') throw new AppError('nothingTyped');
-        await save();
-      });
-      if (!isSaved) setHeldUpId(id);
-      return isSaved;
+    saveFailed: isReadyToSave && failedDraftId === id,
+    edit: changes => dispatch(draftEdited({ id, changes })),
+    async save(options) {
+      if (await action.run(saveDraft(id, options))) return true;
+      setFailedDraftId(id);
+      return false;
     },
-    keepForLater: () => action.run(() => dispatch(storeDraft(id)).then(leave)),
+    keepForLater: () =>
+      action.run(async () => {
+        await dispatch(storeDraft(id));
+        leave();
+      }),
   };
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { blankTag, textTag } from '@dev/standIns/tags';
-import { happen, hold, press, type } from '@dev/testing/driveApp';
+import { act, hold, press, type } from '@dev/testing/driveApp';
 import {
   goHome,
   heard,
@@ -23,7 +23,7 @@ async function labelAndCount(phone, words) {
       label.holds += 1;
     } else {
       await press(/^(Record|Stop and save|Save)$/);
-      await happen(() => phone.speakIntoMicrophone(words));
+      await act(() => phone.speakIntoMicrophone(words));
       label.gestures += 1;
     }
   } while (phone.cues.at(-1) !== 'saved' && label.gestures + label.holds < 10);
@@ -106,10 +106,10 @@ test('a take cut short by a call can be recorded again', async () => {
   const phone = await openLabelSeveral();
   const tag = blankTag();
   await say(phone, 'Ri');
-  await happen(phone.interruptRecording);
+  await act(phone.interruptRecording);
 
   await press('Record again');
-  await happen(() => phone.speakIntoMicrophone('Rice'));
+  await act(() => phone.speakIntoMicrophone('Rice'));
   await hold(phone, tag);
   await hold(phone, tag);
 

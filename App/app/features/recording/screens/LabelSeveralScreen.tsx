@@ -5,21 +5,23 @@ import NameFields from '@app/features/memos/components/NameFields';
 import AppText from '@app/components/AppText';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
+import useIgnoreDoubleTap from '@app/hooks/useIgnoreDoubleTap';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
 
 import RecordPill from '../components/RecordPill';
+import SaveFallbacks from '../components/SaveFallbacks';
 import TakeControls from '../components/TakeControls';
 import TypedText from '../components/TypedText';
-import WaysOut from '../components/WaysOut';
 import useLabelSeveral from '../hooks/useLabelSeveral';
 
 function LabelSeveralScreen({
   route,
 }: ScreenProps<'LabelSeveral'>): ReactElement {
   const { t } = useTranslation();
+  const ignoreDoubleTap = useIgnoreDoubleTap();
   const { nfc } = useServices();
-  const { editor, savedCount, skipNotice, record, stopAndSave, save } =
+  const { editor, savedCount, touchError, record, stopAndSave, save } =
     useLabelSeveral(route.params.draftId);
   const { action, draft, edit } = editor;
 
@@ -32,9 +34,9 @@ function LabelSeveralScreen({
         <RecordPill
           editor={editor}
           stopLabel={t('several.stop')}
-          onRecord={record}
-          onStop={stopAndSave}
-          onSave={save}
+          onRecord={ignoreDoubleTap(record)}
+          onStop={ignoreDoubleTap(stopAndSave)}
+          onSave={ignoreDoubleTap(save)}
         />
       }
     >
@@ -47,11 +49,11 @@ function LabelSeveralScreen({
           message={t('several.count', { count: savedCount })}
         />
       )}
-      <Notice message={skipNotice} />
+      <Notice message={touchError} />
       <TypedText editor={editor} />
       <NameFields label={draft.label} onChange={edit} />
-      <TakeControls editor={editor} onRecordAgain={record} />
-      <WaysOut editor={editor} />
+      <TakeControls editor={editor} onRecordAgain={ignoreDoubleTap(record)} />
+      <SaveFallbacks editor={editor} />
     </Page>
   );
 }

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { linkTag, textTag } from '@dev/standIns/tags';
-import { button, happen, hold, press, type } from '@dev/testing/driveApp';
+import { act, button, hold, press, type } from '@dev/testing/driveApp';
 import { goHome, heard, recordTake, saveTo } from '@dev/testing/journeys';
 import { openRecord, openRecordWithTake, rescan } from '@dev/testing/recording';
 
@@ -36,7 +36,7 @@ describe('a spoken memo', () => {
 
   test('a trial that ends while recording does not stop the save', async () => {
     const { phone, tag } = await openRecordWithTake('Aspirin');
-    await happen(() => phone.set({ entitlement: 'expired' }));
+    await act(() => phone.set({ entitlement: 'expired' }));
 
     await saveTo(phone, tag);
 
@@ -119,7 +119,7 @@ describe('with the microphone denied', () => {
     const { phone } = await openRecord({ microphoneDenied: true });
     phone.set({ microphoneDenied: false });
 
-    await happen(() => phone.setAppState('active'));
+    await act(() => phone.setAppState('active'));
 
     expect(button('Record')).toBeOnTheScreen();
   });

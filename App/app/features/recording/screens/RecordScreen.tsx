@@ -1,27 +1,51 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { memoIdOf } from '@tapeko/data/memos/draft';
+
+import { useAppDispatch } from '@app/redux/hooks';
+import type { AppThunk } from '@app/redux/store';
 import NameFields from '@app/features/memos/components/NameFields';
-import describeHeld from '@app/features/tags/describeHeld';
+import { memoName } from '@app/features/memos/describeMemo';
+import { getMemo } from '@app/features/memos/slice';
+import describeTagContent from '@app/features/tags/describeTagContent';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
+import useIgnoreDoubleTap from '@app/hooks/useIgnoreDoubleTap';
 import type { ScreenProps } from '@app/routes';
+import { useServices } from '@app/services/context';
 
 import RecordPill from '../components/RecordPill';
+import SaveFallbacks from '../components/SaveFallbacks';
 import TakeControls from '../components/TakeControls';
 import TypedText from '../components/TypedText';
-import WaysOut from '../components/WaysOut';
-import useRecordMemo from '../hooks/useRecordMemo';
+import useDraftEditor from '../hooks/useDraftEditor';
+
+function showSavedMemo(memoId: string): AppThunk<void> {
+  return (_dispatch, getState, { i18n, router, speaker }) => {
+    const name = memoName(getMemo(getState(), memoId), i18n);
+    router.showScanResult('MemoDetail', { memoId });
+    speaker.announceSuccess(i18n.t('record.saved', { name }));
+  };
+}
 
 function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
   const { t } = useTranslation();
-  const { editor, record, stop, save, saveToAnotherTag } = useRecordMemo(
-    route.params.draftId,
-  );
-  const { action, draft, edit } = editor;
-  const content = describeHeld(draft.target, t);
+  const dispatch = useAppDispatch();
+  const services = useServices();
+  const ignoreDoubleTap = useIgnoreDoubleTap();
+  const editor = useDraftEditor(route.params.draftId);
+  const { action, draft, edit, recorder } = editor;
+  const content =
+    draft.scannedTag && describeTagContent(services, draft.scannedTag);
   const replaceTitle =
     draft.text === null ? t('memo.replace') : t('memo.editText');
+
+  async function save(toAnotherTag = false): Promise<void> {
+    if (!(await editor.save({ toAnotherTag }))) return;
+    editor.leave();
+    dispatch(showSavedMemo(memoIdOf(draft)));
+  }
 
   return (
     <Page
@@ -32,17 +56,23 @@ function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
         <RecordPill
           editor={editor}
           stopLabel={t('common.stop')}
-          onRecord={record}
-          onStop={stop}
-          onSave={save}
+          onRecord={ignoreDoubleTap(recorder.start)}
+          onStop={ignoreDoubleTap(recorder.stopAndAnnounce)}
+          onSave={ignoreDoubleTap(save)}
         />
       }
     >
       <Notice message={content && t('record.willErase', { content })} />
       <TypedText editor={editor} />
       <NameFields title={draft.title} label={draft.label} onChange={edit} />
-      <TakeControls editor={editor} onRecordAgain={record} />
-      <WaysOut editor={editor} onUseAnotherTag={saveToAnotherTag} />
+      <TakeControls
+        editor={editor}
+        onRecordAgain={ignoreDoubleTap(recorder.start)}
+      />
+      <SaveFallbacks
+        editor={editor}
+        onUseAnotherTag={ignoreDoubleTap(() => save(true))}
+      />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasContent } from '@tapeko/data/memos/memo';
+import { linkOnTag, unwritableReason } from '@tapeko/data/tags/inspectTag';
 
 import { useAppSelector } from '@app/redux/hooks';
 import type { AppThunk } from '@app/redux/store';
@@ -11,9 +12,10 @@ import {
   recordOverTag,
   replaceContent,
 } from '@app/features/recording/openRecord';
-import describeHeld from '@app/features/tags/describeHeld';
+import describeTagContent from '@app/features/tags/describeTagContent';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 import type { Routes } from '@app/routes';
+import { useServices } from '@app/services/context';
 
 type TagNoticeView = {
   title: string;
@@ -33,16 +35,19 @@ function bringBackAndOpen(memoId: string): AppThunk {
 /** What to say of a tag that plays nothing, and what can be done with it. */
 export default function useTagNotice({
   notice,
-  target,
+  tag,
 }: Routes['TagNotice']): TagNoticeView {
   const { t } = useTranslation();
+  const services = useServices();
+  const { linkOrigin } = services.build;
   const deleted = useAppSelector(state =>
     notice.kind === 'deletedMemo'
       ? selectMemo(state, notice.memoId)
       : undefined,
   );
-  const isLocked = target?.obstacle === 'readOnly';
-  const content = target?.link ? '' : describeHeld(target, t);
+  const isLocked = tag?.access === 'readOnly';
+  const link = tag && linkOnTag(tag, linkOrigin);
+  const content = tag && !link && describeTagContent(services, tag);
 
   const title = t(`notice.${notice.kind}.title`);
   const message = [
@@ -50,7 +55,7 @@ export default function useTagNotice({
       ? notice.message
       : t(`notice.${notice.kind}.message`),
     content && t('notice.holds', { content }),
-    isLocked && target.link && !deleted && t('notice.readOnly.message'),
+    isLocked && link && !deleted && t('notice.readOnly.message'),
   ]
     .filter(Boolean)
     .join(' ');
@@ -58,13 +63,12 @@ export default function useTagNotice({
 
   function chooseRecord(): AppThunk | null {
     // A locked tag keeps its token, so only its own memo can use it again.
-    if (deleted && isLocked)
-      return deleted.received ? null : replaceContent(deleted.id);
-    if (!target || target.obstacle) return null;
-    const isAnothers = notice.kind === 'otherPhone' || deleted?.received;
-    return isAnothers
-      ? recordOverTag(target, 'overwriteOtherPhone')
-      : recordForTag(target);
+    if (deleted && isLocked) return replaceContent(deleted.id);
+    if (!tag || notice.kind === 'failed' || unwritableReason(tag, linkOrigin))
+      return null;
+    return notice.kind === 'otherPhone'
+      ? recordOverTag(tag, 'overwriteOtherPhone')
+      : recordForTag(tag);
   }
 
   return {

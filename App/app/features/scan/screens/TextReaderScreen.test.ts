@@ -6,7 +6,7 @@ import {
   lockedTag,
   textTag,
 } from '@dev/standIns/tags';
-import { button, happen, heading, press } from '@dev/testing/driveApp';
+import { act, button, heading, press } from '@dev/testing/driveApp';
 import { heard, openApp, scan } from '@dev/testing/journeys';
 
 async function scanText(tag, options) {
@@ -24,7 +24,7 @@ test('a text is shown, and spoken in its record’s language', async () => {
 
 test('Replay starts from the first paragraph', async () => {
   const phone = await scanText(textTag('Soup\nFish'));
-  await happen(phone.finishSpeaking);
+  await act(phone.finishSpeaking);
 
   await press('Replay');
 
@@ -48,7 +48,7 @@ test.each([
   ['Previous paragraph', 'Soup'],
 ])('%s skips from the one being spoken', async (name, words) => {
   const phone = await scanText(textTag('Soup\nFish\nCake'));
-  await happen(phone.finishSpeaking);
+  await act(phone.finishSpeaking);
 
   await press(name);
 

@@ -1,19 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  contentKindsOnTag,
+  unwritableReason,
+} from '@tapeko/data/tags/inspectTag';
+
 import { recordOverTag } from '@app/features/recording/openRecord';
-import describeHeld from '@app/features/tags/describeHeld';
+import describeTagContent from '@app/features/tags/describeTagContent';
 import ReadingPage from '@app/features/text-reader/components/ReadingPage';
 import Notice from '@app/components/Notice';
 import OutlineButton from '@app/components/OutlineButton';
 import useAction from '@app/hooks/useAction';
 import type { ScreenProps } from '@app/routes';
+import { useServices } from '@app/services/context';
 
 function TextReaderScreen({ route }: ScreenProps<'TextReader'>): ReactElement {
   const { t } = useTranslation();
+  const services = useServices();
+  const { linkOrigin } = services.build;
   const action = useAction();
-  const { scanId, target } = route.params;
-  const holdsMore = target !== null && target.holds.length > 1;
+  const { scanId, tag } = route.params;
+  const holdsMore =
+    tag !== null && contentKindsOnTag(tag, linkOrigin).length > 1;
 
   return (
     <ReadingPage
@@ -25,14 +34,16 @@ function TextReaderScreen({ route }: ScreenProps<'TextReader'>): ReactElement {
       {holdsMore && (
         <Notice
           tone="info"
-          message={t('notice.holds', { content: describeHeld(target, t) })}
+          message={t('notice.holds', {
+            content: describeTagContent(services, tag),
+          })}
         />
       )}
-      {target && !target.obstacle && (
+      {tag && !unwritableReason(tag, linkOrigin) && (
         <OutlineButton
           icon="microphone"
           label={t('reader.useForMemo')}
-          onPress={() => action.run(recordOverTag(target, 'overwriteText'))}
+          onPress={() => action.run(recordOverTag(tag, 'overwriteText'))}
         />
       )}
     </ReadingPage>

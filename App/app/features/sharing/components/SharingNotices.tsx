@@ -10,7 +10,6 @@ import type { Action } from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 
 import useShareStatus from '../hooks/useShareStatus';
-import { silenceOldCopies } from '../sendNearby';
 import { shareOnline, writeShareLink } from '../shareOnline';
 import UploadProgress from './UploadProgress';
 
@@ -20,12 +19,10 @@ type Props = { memo: Memo; run: Action['run'] };
 function SharingNotices({ memo, run }: Props): ReactElement {
   const { t } = useTranslation();
   const status = useShareStatus(memo);
-  const oldCopies = memo.nearby === 'outdated' ? t('nearby.outdated') : null;
   const tagLacksLink =
     memo.shareId !== null && memo.tagShareId !== memo.shareId && !memo.locked;
 
   useAnnouncement(status);
-  useAnnouncement(oldCopies);
 
   return (
     <>
@@ -36,7 +33,6 @@ function SharingNotices({ memo, run }: Props): ReactElement {
       {memo.shareState === 'uploading' && (
         <UploadProgress shareKey={memo.shareKey} />
       )}
-      <Notice message={oldCopies} />
       <Card>
         {memo.shareState === 'failed' && (
           <Row
@@ -51,13 +47,6 @@ function SharingNotices({ memo, run }: Props): ReactElement {
             label={t('share.writeLink')}
             detail={t('share.writeLinkDetail')}
             onPress={() => run(writeShareLink(memo.id))}
-          />
-        )}
-        {oldCopies && (
-          <Row
-            icon="nearby"
-            label={t('nearby.update')}
-            onPress={() => run(silenceOldCopies(memo.id))}
           />
         )}
       </Card>

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
-import { renewTag } from '@app/features/memos/changeTag';
 import { memoName } from '@app/features/memos/describeMemo';
-import { getMemo } from '@app/features/memos/library';
+import { getMemo } from '@app/features/memos/slice';
 import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
@@ -18,17 +17,13 @@ import useWriteLinkAfterUpload from '../hooks/useWriteLinkAfterUpload';
 import { sendAudioFile } from '../sendAudioFile';
 import { shareOnline, stopSharing } from '../shareOnline';
 
-function ShareScreen({
-  navigation,
-  route,
-}: ScreenProps<'Share'>): ReactElement {
+function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
   const { t, i18n } = useTranslation();
-  const { shareSheet } = useServices();
+  const services = useServices();
+  const { shareSheet } = services;
   const { run, error } = useAction();
   const memo = useAppSelector(state => getMemo(state, route.params.memoId));
-  const { id, audioPath, locked, shareState, shareUrl, tagShareId } = memo;
-  const tagHoldsEndedShare =
-    tagShareId !== null && shareState === 'none' && !locked;
+  const { id, audioPath, locked, shareState, shareUrl, text } = memo;
   useWriteLinkAfterUpload(memo, run);
 
   return (
@@ -55,7 +50,7 @@ function ShareScreen({
             opens
             icon="link"
             label={t('share.sendLink')}
-            onPress={() => run(() => shareSheet.sendLink(shareUrl))}
+            onPress={() => run(() => shareSheet.sendText(shareUrl))}
           />
         )}
         {shareState !== 'none' && (
@@ -64,14 +59,6 @@ function ShareScreen({
             icon="unlink"
             label={t('share.stop')}
             onPress={() => run(stopSharing(id))}
-          />
-        )}
-        {tagHoldsEndedShare && (
-          <Row
-            icon="tag"
-            label={t('share.removeLink')}
-            detail={t('share.removeLinkDetail')}
-            onPress={() => run(renewTag(id))}
           />
         )}
       </Card>
@@ -84,16 +71,19 @@ function ShareScreen({
             opens
             icon="file"
             label={t('share.sendAudio')}
-            onPress={() => run(sendAudioFile(memo))}
+            detail={t('share.reachesNearby')}
+            onPress={() => run(() => sendAudioFile(services, memo))}
           />
         )}
-        <Row
-          opens
-          icon="nearby"
-          label={t('nearby.title')}
-          detail={t('nearby.detail')}
-          onPress={() => navigation.navigate('SendNearby', { memoIds: [id] })}
-        />
+        {text && (
+          <Row
+            opens
+            icon="text"
+            label={t('share.sendText')}
+            detail={t('share.reachesNearby')}
+            onPress={() => run(() => shareSheet.sendText(text))}
+          />
+        )}
       </Card>
     </Page>
   );

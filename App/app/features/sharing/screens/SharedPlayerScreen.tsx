@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { unwritableReason } from '@tapeko/data/tags/inspectTag';
+
 import AudioPlayer from '@app/features/memos/components/AudioPlayer';
 import { recordOverTag } from '@app/features/recording/openRecord';
 import ScanButton from '@app/features/scan/components/ScanButton';
@@ -11,27 +13,29 @@ import { getErrorCode } from '@app/errors';
 import useAction from '@app/hooks/useAction';
 import useSound from '@app/hooks/useSound';
 import type { ScreenProps } from '@app/routes';
+import { useServices } from '@app/services/context';
 
-import useHearShare from '../hooks/useHearShare';
+import useSharedMemo from '../hooks/useSharedMemo';
 
 function SharedPlayerScreen({
   route,
 }: ScreenProps<'SharedPlayer'>): ReactElement {
   const { t } = useTranslation();
+  const { build } = useServices();
   const action = useAction();
-  const { shareId, scanId, target } = route.params;
-  const { title, error, play } = useHearShare(shareId, scanId);
-  const sound = useSound(scanId, action.fail);
+  const { shareId, scanId, tag } = route.params;
+  const { title, error, play } = useSharedMemo(shareId, scanId);
+  const sound = useSound(scanId, action.showError);
 
   function remedy(): ReactElement {
     if (getErrorCode(error) !== 'shareGone')
       return <Pill icon="replay" label={t('common.tryAgain')} onPress={play} />;
-    if (!target || target.obstacle) return <ScanButton />;
+    if (!tag || unwritableReason(tag, build.linkOrigin)) return <ScanButton />;
     return (
       <Pill
         icon="microphone"
         label={t('reader.useForMemo')}
-        onPress={() => action.run(recordOverTag(target, 'overwriteOtherPhone'))}
+        onPress={() => action.run(recordOverTag(tag, 'overwriteOtherPhone'))}
       />
     );
   }

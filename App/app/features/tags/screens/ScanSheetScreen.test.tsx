@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { button, happen, press, wait } from '@dev/testing/driveApp';
+import { act, button, press, wait } from '@dev/testing/driveApp';
 import { openRecordWithTake } from '@dev/testing/recording';
 
 const PROMPT = 'Hold your phone near the tag again to save.';
@@ -45,7 +45,7 @@ test('Cancel is announced', async () => {
 test('a tremor’s second press of Save does not cancel', async () => {
   const phone = await pressSave('always');
 
-  await happen(() => fireEvent.press(button('Cancel scan')));
+  await act(() => fireEvent.press(button('Cancel scan')));
 
   expect(phone.isWaitingForTag()).toBe(true);
 });

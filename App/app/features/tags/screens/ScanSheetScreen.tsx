@@ -7,7 +7,7 @@ import AppText from '@app/components/AppText';
 import Emblem from '@app/components/Emblem';
 import OutlineButton from '@app/components/OutlineButton';
 import usePageFocus from '@app/components/Page/usePageFocus';
-import useSteadyPress from '@app/hooks/useSteadyPress';
+import useIgnoreDoubleTap from '@app/hooks/useIgnoreDoubleTap';
 import { MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 import type { ScreenProps } from '@app/routes';
@@ -23,7 +23,7 @@ function ScanSheetScreen({
   const insets = useSafeAreaInsets();
   const { titleRef } = usePageFocus(t('scanSheet.title'));
   // Cancel appears right under the finger that pressed Save.
-  const steadied = useSteadyPress({ isOpenedByPress: true });
+  const ignoreDoubleTap = useIgnoreDoubleTap({ isOpenedByPress: true });
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => nfc.cancel()),
@@ -67,7 +67,7 @@ function ScanSheetScreen({
           <OutlineButton
             label={t('common.cancel')}
             spokenLabel={t('scanSheet.cancel')}
-            onPress={steadied(cancel)}
+            onPress={ignoreDoubleTap(cancel)}
           />
         </ScrollView>
       </View>

@@ -1,0 +1,71 @@
+import type { Tag } from '@tapeko/data/tags/tag';
+
+import { AppError, describeError, getErrorCode } from '@app/errors';
+import type { ScanPurpose } from '@app/routes';
+import type { Services } from '@app/services';
+import type { HeldTag } from '@app/services/nfc';
+
+import { tagScanEvent } from './scanEvents';
+
+/**
+ * Asks the user to hold a tag, and runs `work` on it in the same NFC session.
+ * Resolves the tag as it was read, or null if the user cancelled. The purpose
+ * `touch` waits in silence and without a sheet, which only Android can do.
+ */
+export default async function withTag(
+  services: Services,
+  purpose: ScanPurpose | 'touch',
+  work?: (tag: HeldTag) => Promise<void>,
+): Promise<Tag | null> {
+  const { i18n, nfc, router, scans, speaker } = services;
+  const isSilent = purpose === 'touch';
+  const prompt = isSilent ? '' : i18n.t(`scanSheet.${purpose}`);
+  const showsOwnSheet = !isSilent && nfc.reading === 'always';
+
+  /** To someone who was asked to write a tag, losing contact is a failed write. */
+  function toUserError(cause: unknown): unknown {
+    const isFailedWrite =
+      work && !isSilent && getErrorCode(cause) === 'readFailed';
+    return isFailedWrite ? new AppError('writeFailed', { cause }) : cause;
+  }
+
+  async function handleTag(heldTag: HeldTag): Promise<Tag> {
+    const { write, lock, ...tag } = heldTag;
+    try {
+      await work?.(heldTag);
+      return tag;
+    } finally {
+      // A tag that stays against the phone afterwards is not a new scan.
+      scans.rememberScan(tagScanEvent(tag));
+    }
+  }
+
+  if (!isSilent) speaker.silence();
+  if (showsOwnSheet) {
+    router.open('ScanSheet', { purpose });
+    speaker.announce(prompt);
+  }
+
+  let tag: Tag;
+  try {
+    tag = await nfc.runSession(
+      {
+        prompt,
+        describeError: error => describeError(toUserError(error), i18n),
+      },
+      handleTag,
+    );
+  } catch (error) {
+    if (getErrorCode(error) === 'cancelled') return null;
+    throw toUserError(error);
+  } finally {
+    if (showsOwnSheet) router.close('ScanSheet');
+  }
+  if (!work || tag.access !== 'unformatted') return tag;
+
+  // The write formatted the tag, which can be read back only on a second touch.
+  return withTag(services, 'confirm', async sameTag => {
+    if (sameTag.uid !== tag.uid) throw new AppError('differentTag');
+    await work(sameTag);
+  });
+}

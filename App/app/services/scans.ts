@@ -1,0 +1,15 @@
+import type { TagContent } from '@tapeko/data/tags/content';
+import type { Tag } from '@tapeko/data/tags/tag';
+
+/** `tag` is null when only a link arrived, as from an iPhone's notification. */
+export type ScanEvent = { content: TagContent; tag: Tag | null };
+
+/** Knows the latest scan, so that repeats and stale work can be dropped. */
+export type ScanTracker = {
+  /** Whether the same tag was seen a moment ago, as when a hand shakes. */
+  isDuplicateScan(scan: ScanEvent): boolean;
+  rememberScan(scan: ScanEvent): void;
+  /** A signal that the next scan aborts. */
+  getSignal(): AbortSignal;
+  abortEarlierWork(): void;
+};

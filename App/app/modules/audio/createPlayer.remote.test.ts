@@ -63,7 +63,7 @@ onlyOn('android', () => {
 
     beforeEach(async () => {
       onError = jest.fn();
-      player.onBreak(onError);
+      player.onError(onError);
       sound.stream.connect();
       await settle();
       sound.onProgress({ currentPosition: 1000, duration: 8000 });
@@ -118,6 +118,15 @@ onlyOn('ios', () => {
     await jest.advanceTimersByTimeAsync(15_000);
 
     expect(playing.state).toBe('rejected');
+  });
+
+  test('the copy stays while the memo is interrupted', async () => {
+    await answer(200);
+
+    sound.interruptAt(3000, 8000);
+    await settle();
+
+    expect(disk.exists(sound.source)).toBe(true);
   });
 
   test('a revoked share makes the play fail', async () => {

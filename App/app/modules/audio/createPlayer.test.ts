@@ -1,5 +1,6 @@
 import disk from '@dev/libraryDoubles/fs';
 import { latestSound as sound } from '@dev/libraryDoubles/nitroSound';
+import { onlyOn } from '@dev/libraryDoubles/platform';
 import log from '@dev/libraryDoubles/testLogger';
 
 import createPlayer from './createPlayer';
@@ -152,5 +153,25 @@ describe('while paused', () => {
     await player.seekTo(wantedMs);
 
     expect(sound.positionMs).toBe(positionMs);
+  });
+});
+
+onlyOn('ios', () => {
+  describe('when the system interrupts a memo', () => {
+    beforeEach(async () => {
+      player.onInterruption(() => events.push('interruption'));
+      await player.play(pills);
+      sound.interruptAt(3000, 8000);
+    });
+
+    test('the player reports an interruption and no end', () => {
+      expect(events).toEqual(['interruption']);
+    });
+
+    test('resuming goes on from the same position', async () => {
+      await player.resume();
+
+      expect(sound).toMatchObject({ isPlaying: true, positionMs: 3000 });
+    });
   });
 });

@@ -32,6 +32,7 @@ export default function createPlayer(log: Logger): PlayerService {
   const downloader = createDownloader(log);
   const progressEvents = createEmitter<Progress>();
   const endEvents = createEmitter();
+  const interruptionEvents = createEmitter();
   const errorEvents = createEmitter();
   const enqueue = pLimit(1);
   let latestPlay = new AbortController();
@@ -93,9 +94,14 @@ export default function createPlayer(log: Logger): PlayerService {
       });
     });
 
-    sound.addPlaybackEndListener(() => {
+    sound.addPlaybackEndListener(({ currentPosition, duration }) => {
       if (track.signal.aborted) return;
       track.isPlaying = false;
+      // iOS sends this event for a call or Siri too. Our patch adds the true position.
+      if (currentPosition < duration) {
+        interruptionEvents.emit();
+        return;
+      }
       // The track stays loaded: iOS reports the end early, and stopping would clip it.
       void track.download?.discard();
       endEvents.emit();
@@ -174,6 +180,7 @@ export default function createPlayer(log: Logger): PlayerService {
     seekTo: positionMs => enqueue(seekTo, positionMs),
     onProgress: progressEvents.subscribe,
     onEnd: endEvents.subscribe,
-    onBreak: errorEvents.subscribe,
+    onInterruption: interruptionEvents.subscribe,
+    onError: errorEvents.subscribe,
   };
 }

@@ -36,7 +36,7 @@ test.each([
   [-30, 0.5],
   [0, 1],
   [12, 1],
-  [NaN, 0],
+  [NaN, NaN],
 ])('%d dB is level %d', (decibels, level) => {
   sound.tick(100.4, decibels);
 

@@ -26,9 +26,8 @@ const QUIET_ROOM_DB = -60;
 
 type Take = { path: string; elapsedMs: number };
 
-/** iOS release builds sometimes report NaN or nothing. */
+/** iOS release builds sometimes report NaN or nothing. The level is then NaN. */
 function toLevel(decibels = NaN): number {
-  if (Number.isNaN(decibels)) return 0;
   return Math.min(1, Math.max(0, 1 - decibels / QUIET_ROOM_DB));
 }
 

@@ -21,6 +21,20 @@ test('text is read from a folder of any name', async () => {
   expect(await files.readText('/cache/Backup #2, 50%/memos.json')).toBe('[]');
 });
 
+test('bytes that are not text are read back as written', async () => {
+  const base64 = Buffer.of(0, 0xff, 0xfe, 0x80).toString('base64');
+
+  await files.writeBase64('/cache/Box #2.m4a', base64);
+
+  expect(await files.readBase64('/cache/Box #2.m4a')).toBe(base64);
+});
+
+test('base64 is decoded before it is written', async () => {
+  await files.writeBase64('/cache/memo.m4a', btoa('audio'));
+
+  expect(disk.text('/cache/memo.m4a')).toBe('audio');
+});
+
 test('a folder lists names, not paths', async () => {
   expect(await files.list('/documents/audio')).toEqual(['memo.m4a']);
 });

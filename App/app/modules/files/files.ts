@@ -36,6 +36,9 @@ const files: FileService = {
   readText: path => RNFS.readFile(escapeForAndroid(path), 'utf8'),
   writeText: (path, text) =>
     RNFS.writeFile(escapeForAndroid(path), text, 'utf8'),
+  readBase64: path => RNFS.readFile(escapeForAndroid(path), 'base64'),
+  writeBase64: (path, base64) =>
+    RNFS.writeFile(escapeForAndroid(path), base64, 'base64'),
   freeBytes: async () => (await RNFS.getFSInfo()).freeSpace,
   remove,
 

@@ -29,11 +29,20 @@ test('a file outside the cache is refused instead of being sent empty', async ()
 });
 
 test('a link handed to another app resolves true', async () => {
-  expect(await shareSheet.sendLink(link)).toBe(true);
+  expect(await shareSheet.sendText(link)).toBe(true);
+});
+
+test('text is sent as a message, so that it is never opened as a file', async () => {
+  await shareSheet.sendText('file:///documents/memo.m4a');
+
+  expect(Share.open).toHaveBeenCalledWith({
+    message: 'file:///documents/memo.m4a',
+    failOnCancel: false,
+  });
 });
 
 test('dismissing the sheet is no error', async () => {
-  await shareSheet.sendLink(link);
+  await shareSheet.sendText(link);
 
   expect(Share.open.mock.lastCall).toMatchObject([{ failOnCancel: false }]);
 });
@@ -42,7 +51,7 @@ onlyOn('ios', () => {
   test('a dismissed sheet resolves false', async () => {
     Share.open.mockResolvedValue({ success: false, dismissedAction: true });
 
-    expect(await shareSheet.sendLink(link)).toBe(false);
+    expect(await shareSheet.sendText(link)).toBe(false);
   });
 });
 
@@ -50,6 +59,6 @@ onlyOn('android', () => {
   test('a share to an app that gives no result resolves true', async () => {
     Share.open.mockResolvedValue({ success: false, dismissedAction: true });
 
-    expect(await shareSheet.sendLink(link)).toBe(true);
+    expect(await shareSheet.sendText(link)).toBe(true);
   });
 });

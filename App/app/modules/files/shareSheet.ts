@@ -20,7 +20,7 @@ const shareSheet: ShareSheetService = {
     }
     return openSheet({ url: toFileUri(path), type: mimeType });
   },
-  sendLink: url => openSheet({ url }),
+  sendText: text => openSheet({ message: text }),
 };
 
 export default shareSheet;

@@ -46,6 +46,8 @@ export default function createIosNfc(log: Logger): NfcService {
   const enqueue = pLimit(1);
   let latestSession = new AbortController();
   let sheetClosed = Promise.resolve();
+  // A sheet never reported closing. Our patch lets the next one open, but Core NFC may refuse.
+  let hasUnclosedSheet = false;
 
   async function openSheetAndRead(
     prompt: string,
@@ -56,11 +58,13 @@ export default function createIosNfc(log: Logger): NfcService {
       await NfcManager.requestTechnology(NfcTech.Ndef, options);
     } catch (cause) {
       if (!(cause instanceof NfcError.SystemBusy)) throw cause;
+      if (hasUnclosedSheet) throw new AppError('nfcStuck', { cause });
       // The reader can be busy for a moment, so try once more.
       await delay(COOLDOWN_MS);
       if (signal.aborted) throw new AppError('cancelled');
       await NfcManager.requestTechnology(NfcTech.Ndef, options);
     }
+    hasUnclosedSheet = false;
     // Core NFC cannot tell beforehand whether a tag can be locked.
     return createHeldTag(await readConnectedTag(), { isLockable: true });
   }
@@ -71,10 +75,11 @@ export default function createIosNfc(log: Logger): NfcService {
       const closing = errorText
         ? NfcManager.invalidateSessionWithErrorIOS(errorText)
         : NfcManager.cancelTechnologyRequest();
-      await waitFor(
+      const isClosed = await waitFor(
         closing.then(() => true),
         { timeoutMs: CLOSE_TIMEOUT_MS },
       );
+      if (!isClosed) hasUnclosedSheet = true;
     } catch (error) {
       // The library rejects if the system has closed the sheet already.
       log.warn('Could not close the scan sheet', error);

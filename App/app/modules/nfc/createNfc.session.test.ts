@@ -200,6 +200,15 @@ onlyOn('ios', () => {
 
       expect(session.value).toBe('writable');
     });
+
+    test('a reader that stays busy is reported as stuck', async () => {
+      chip.faults.requestTechnology = coreNfcError('systemBusy');
+
+      const session = await begin();
+      await advance(1000);
+
+      expect(session.value.code).toBe('nfcStuck');
+    });
   });
 
   test('the next sheet opens only after a cooldown', async () => {

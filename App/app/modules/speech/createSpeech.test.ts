@@ -44,7 +44,7 @@ test('a reading resolves when it is finished, not when it is queued', async () =
 
   await end();
 
-  expect(reading.state).toBe('resolved');
+  expect(reading.value).toBe('finished');
 });
 
 test('a finished reading leaves no listener behind', async () => {
@@ -60,7 +60,7 @@ test('a new text replaces the one being said', async () => {
 
   await speak('Zwei');
 
-  expect(first.state).toBe('resolved');
+  expect(first.value).toBe('stopped');
   expect(engine.queue).toMatchObject([{ text: 'Zwei' }]);
 });
 
@@ -70,7 +70,7 @@ test('a reading that the app stops resolves as stopped', async () => {
   await speech.stop();
   await settle();
 
-  expect(reading.state).toBe('resolved');
+  expect(reading.value).toBe('stopped');
 });
 
 test('a reading that the system cancels resolves as interrupted', async () => {
@@ -78,7 +78,7 @@ test('a reading that the system cancels resolves as interrupted', async () => {
 
   await end('tts-cancel');
 
-  expect(reading.state).toBe('resolved');
+  expect(reading.value).toBe('interrupted');
 });
 
 test('a reading that is cancelled before its start is interrupted at once', async () => {
@@ -87,7 +87,7 @@ test('a reading that is cancelled before its start is interrupted at once', asyn
 
   await end('tts-cancel');
 
-  expect(reading.state).toBe('resolved');
+  expect(reading.value).toBe('interrupted');
 });
 
 test('a replay is not ended by the cancel event of the reading before', async () => {
@@ -110,7 +110,7 @@ test('a reading whose end is never reported does not count as heard', async () =
 
   await jest.advanceTimersByTimeAsync(15_000);
 
-  expect(reading.state).toBe('resolved');
+  expect(reading.value).toBe('interrupted');
 });
 
 test.each([
@@ -180,7 +180,7 @@ onlyOn('ios', () => {
 
     await end('tts-pause');
 
-    expect(reading.state).toBe('resolved');
+    expect(reading.value).toBe('interrupted');
   });
 
   test('ducking stays off, because it would deactivate the audio session', async () => {

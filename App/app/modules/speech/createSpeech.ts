@@ -129,10 +129,11 @@ export default function createSpeech(
       const isFinished = await waitFor(speakText(text, voice, signal), {
         signal,
       });
-      if (signal.aborted) return;
-      if (isFinished) return;
+      if (signal.aborted) return 'stopped';
+      if (isFinished) return 'finished';
       // TalkBack or a call cut in. Clear the engine, so that it cannot resume later.
       await stop();
+      return 'interrupted';
     },
 
     async hasVoice(lang) {

@@ -1,4 +1,4 @@
-import { getItem, setItem } from 'react-native-sensitive-info';
+import { deleteItem, getItem, setItem } from 'react-native-sensitive-info';
 
 import secrets from './secrets';
 
@@ -42,4 +42,13 @@ test('a keychain that cannot be read is an error, not a missing secret', async (
   getItem.mockRejectedValue(new Error('The keychain is locked'));
 
   await expect(secrets.get('deviceToken')).rejects.toThrow('locked');
+});
+
+test('a secret is removed from the service that it was stored in', async () => {
+  await secrets.remove('deviceToken');
+
+  expect(deleteItem).toHaveBeenCalledWith(
+    'deviceToken',
+    expect.objectContaining({ service: 'tapeko' }),
+  );
 });

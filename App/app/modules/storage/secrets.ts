@@ -1,4 +1,5 @@
 import {
+  deleteItem,
   getItem,
   isIntegrityViolationError,
   setItem,
@@ -25,6 +26,9 @@ const secrets: SecretsService = {
   },
   async set(key, value) {
     await setItem(key, value, OPTIONS);
+  },
+  async remove(key) {
+    await deleteItem(key, OPTIONS);
   },
 };
 

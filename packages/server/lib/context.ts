@@ -2,6 +2,7 @@ import type { Database } from './database/connection';
 import type { PageSender } from './pages/send';
 import type { PlaceCache } from './places/cache';
 import type { Settings } from './settings';
+import type { SliceCache } from './shares/sliceCache';
 import type { AudioLimits } from './storage/audioLimits';
 
 /** What the routes of one running instance share. */
@@ -15,6 +16,7 @@ export type Context = {
   audioDatabase: Database;
   audioLimits: AudioLimits;
   placeCache: PlaceCache;
+  sliceCache: SliceCache;
   sendPage: PageSender;
   /** A private temporary folder for uploads that are not stored yet. */
   uploadFolder: string;

@@ -22,6 +22,7 @@ import { createPageSender } from './pages/send';
 import { createPlaceCache } from './places/cache';
 import { randomId } from './secrets';
 import type { Settings } from './settings';
+import { createSliceCache } from './shares/sliceCache';
 import { createAudioLimits } from './storage/audioLimits';
 
 /** Leaves time to exit before a process manager's SIGKILL at 10 seconds. */
@@ -57,13 +58,15 @@ export async function startServer(
 ): Promise<RunningServer> {
   await migrateDatabase(settings.DATABASE_URL, log);
   const readDatabase = openDatabase(settings.DATABASE_URL, log, READ_POOL);
+  const audioDatabase = openDatabase(settings.DATABASE_URL, log, AUDIO_POOL);
   const context: Context = {
     settings,
     database: openDatabase(settings.DATABASE_URL, log, MAIN_POOL),
     readDatabase,
-    audioDatabase: openDatabase(settings.DATABASE_URL, log, AUDIO_POOL),
+    audioDatabase,
     audioLimits: createAudioLimits(settings, log),
     placeCache: createPlaceCache(readDatabase),
+    sliceCache: createSliceCache(audioDatabase),
     sendPage: createPageSender(settings),
     uploadFolder: join(tmpdir(), `tapeko-uploads-${randomId()}`),
   };

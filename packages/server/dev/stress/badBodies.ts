@@ -11,7 +11,7 @@ import {
 } from '../../lib/spreadsheets/limits';
 import type { ScratchDatabase } from '../postgres';
 import type { Client } from '../testing/client';
-import { placeItem, SOUP } from '../testing/samples';
+import { placeItem, recordingOfSize, SOUP } from '../testing/samples';
 import { spawnServer } from '../testing/serverProcess';
 import { rowXml, workbook } from '../testing/workbook';
 
@@ -125,12 +125,22 @@ async function uploadDamagedRecordings(device: Client): Promise<void> {
   }
 }
 
+/** Plays more audio than the cache holds, so that memory is measured with it full. */
+async function fillAudioCache(device: Client): Promise<void> {
+  for (let count = 0; count < 20; count += 1) {
+    const audio = recordingOfSize(MAX_UPLOAD_BYTES);
+    const link = await device.share({ audio });
+    assert.ok(audio.equals(await device.listen(link)));
+  }
+}
+
 export async function stressWithBadBodies(
   database: ScratchDatabase,
 ): Promise<void> {
   const server = await spawnServer(database.url);
   const memory = watchMemory(server.pid);
   const device = await server.api.asNewDevice();
+  await fillAudioCache(device);
 
   for (const [name, attempt] of Object.entries(attempts(device))) {
     const start = performance.now();

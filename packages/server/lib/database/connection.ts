@@ -19,9 +19,10 @@ const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 /** Fails within 5 seconds, because the app stops waiting after 8. */
 export const READ_POOL: pg.PoolConfig = {
   max: 6,
-  connectionTimeoutMillis: 2000,
-  statement_timeout: 2000,
-  query_timeout: 2500,
+  // In a burst, most of the time goes to waiting for a free connection.
+  connectionTimeoutMillis: 3000,
+  statement_timeout: 1500,
+  query_timeout: 1800,
 };
 
 export const MAIN_POOL: pg.PoolConfig = {

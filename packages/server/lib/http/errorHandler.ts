@@ -11,6 +11,8 @@ import { type PageSender, prefersHtml } from '../pages/send';
 import { HttpError } from './httpError';
 
 const DISCARD_BODY_MS = 30_000;
+/** The codes of a client that leaves while it sends, or while it receives. */
+const DISCONNECT_CODES = ['ECONNRESET', 'ERR_STREAM_PREMATURE_CLOSE'];
 
 function toHttpError(cause: Error): HttpError {
   if (cause instanceof HttpError) return cause;
@@ -58,7 +60,7 @@ export function errorHandler(
 ): ErrorRequestHandler {
   return (error, request, response, _next) => {
     const { status, message, options } = toHttpError(error);
-    const clientDisconnected = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    const clientDisconnected = DISCONNECT_CODES.includes(error.code);
     if (status >= 500 && !clientDisconnected)
       logError(log, error, 'request failed');
 

@@ -13,17 +13,15 @@ import {
   unknownShareError,
 } from './errors';
 import { sendRecording } from './media';
-import { createSliceCache } from './sliceCache';
 
 /** Every request looks its share up, so a revoke holds on every instance at once. */
 export function listenerRoutes({
   settings,
   readDatabase,
-  audioDatabase,
+  sliceCache,
   sendPage,
 }: Context): Router {
   const router = Router();
-  const sliceCache = createSliceCache(audioDatabase);
   const findShare = readDatabase
     .select({
       title: shares.title,

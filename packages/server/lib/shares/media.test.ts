@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { bytesOf } from '../../dev/testing/client';
-import { recordingOfSize, SOUP } from '../../dev/testing/samples';
+import { MUSEUM_CSV, recordingOfSize, SOUP } from '../../dev/testing/samples';
 import { startInstance } from '../../dev/testing/testServer';
 
 const { api } = await startInstance();
@@ -103,4 +103,16 @@ test("a revoked recording cannot be read from the cache under another share's id
   );
 
   assert.equal(status, 410);
+});
+
+test('downloads survive an import that empties the cache', async () => {
+  const long = recordingOfSize(5_000_000);
+  const link = await owner.share({ audio: long });
+
+  const [heard] = await Promise.all([
+    api.listen(link),
+    ...[1, 2, 3, 4].map(() => api.asAdmin().importVenue('museum', MUSEUM_CSV)),
+  ]);
+
+  assert.ok(long.equals(heard));
 });

@@ -8,13 +8,14 @@ import { recordingGoneError } from './errors';
 
 /** A listener holds one slice in memory, however long the recording is. */
 export const SLICE_BYTES = 256 * KB;
-const MAX_CACHE_BYTES = 64 * MB;
+const MAX_CACHE_BYTES = 48 * MB;
 
 type SliceId = { recordingId: string; offset: number };
 
-type SliceCache = {
+export type SliceCache = {
   /** A slice outlives its share, so check first that the share is not revoked. */
   read: (recordingId: string, offset: number) => Promise<Buffer>;
+  clear: () => void;
 };
 
 async function querySlice(
@@ -46,5 +47,6 @@ export function createSliceCache(database: Queryable): SliceCache {
       slices.forceFetch(`${recordingId}/${offset}`, {
         context: { recordingId, offset },
       }),
+    clear: () => slices.clear(),
   };
 }

@@ -1,7 +1,8 @@
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { promisify } from 'node:util';
 
-import express, { Router } from 'express';
+import { type Request, Router } from 'express';
 import pLimit from 'p-limit';
 
 import {
@@ -13,20 +14,51 @@ import { idSchema } from '@tapeko/data/api/fields';
 import type { Context } from '../context';
 import { HttpError, validate } from '../http/httpError';
 import { idParam } from '../http/params';
+import { randomId } from '../secrets';
 import { exportVenue, venueLanguages } from './export';
 import { importSheet } from './import';
 import { MAX_FILE_BYTES } from './limits';
 import { buildImportReport } from './report';
 import { readSheet } from './sheet';
 
-const readBody = promisify(
-  express.raw({ type: () => true, limit: MAX_FILE_BYTES, inflate: false }),
-);
+/**
+ * Reads the body through a temporary file. `express.raw` would hold it in memory
+ * twice, which takes the largest imports past an instance's 512 MB.
+ */
+async function readBody(request: Request, folder: string): Promise<Buffer> {
+  async function* chunksUpToLimit(): AsyncGenerator<Buffer> {
+    let received = 0;
+    for await (const chunk of request.iterator({ destroyOnReturn: false })) {
+      received += chunk.length;
+      if (received > MAX_FILE_BYTES) {
+        throw new HttpError(
+          413,
+          `The body is larger than ${MAX_FILE_BYTES} bytes.`,
+        );
+      }
+      yield chunk;
+    }
+  }
+
+  if (request.get('Content-Encoding')) {
+    throw new HttpError(415, 'Send the body without a Content-Encoding.');
+  }
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const path = join(folder, randomId());
+  try {
+    await writeFile(path, chunksUpToLimit());
+    return await readFile(path);
+  } finally {
+    await rm(path, { force: true });
+  }
+}
 
 export function spreadsheetRoutes({
   settings,
   database,
   placeCache,
+  sliceCache,
+  uploadFolder,
 }: Context): Router {
   const router = Router();
   const origin = settings.PUBLIC_URL;
@@ -37,8 +69,9 @@ export function spreadsheetRoutes({
     const venueId = validate(idSchema, request.params.venueId, 'venueId');
     const query = validate(importQuerySchema, request.query, 'query');
     const report = await oneAtATime(async () => {
-      await readBody(request, response);
-      const sheet = await readSheet(request.body ?? Buffer.alloc(0));
+      // Give the import the memory that cached audio holds.
+      sliceCache.clear();
+      const sheet = await readSheet(await readBody(request, uploadFolder));
       const items = await importSheet(database, sheet, { ...query, venueId });
       return buildImportReport(sheet, items, origin);
     });

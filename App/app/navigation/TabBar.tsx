@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '@app/components/AppText';
 import Control from '@app/components/Control';
-import Glyph from '@app/components/Glyph';
+import Icon from '@app/components/Icon';
 import useIsTextLarge from '@app/hooks/useIsTextLarge';
+import { RADIUS } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 
 const TABS = [
@@ -31,14 +32,6 @@ function TabBar({
   const palette = usePalette();
   const isTextLarge = useIsTextLarge();
 
-  function cellColors(isSelected: boolean): ViewStyle {
-    return {
-      backgroundColor: isSelected ? palette.tile : palette.card,
-      borderRightColor: palette.separator,
-      borderTopColor: isSelected ? palette.tint : palette.separator,
-    };
-  }
-
   return (
     <View
       accessibilityRole={ROLES.bar}
@@ -57,7 +50,8 @@ function TabBar({
     >
       {TABS.map(({ name, icon, selectedIcon }, index) => {
         const isSelected = index === state.index;
-        const ink = isSelected ? 'tint' : 'secondary';
+        const color = isSelected ? 'tint' : 'secondary';
+        const highlight = isSelected && { backgroundColor: palette.tonal };
         // Bold is wider, and could send a large tab to another line when pressed.
         const isBold = isSelected && !isTextLarge;
         return (
@@ -69,21 +63,21 @@ function TabBar({
             onPress={() => navigation.navigate(name)}
             style={[
               styles.tab,
-              isTextLarge
-                ? [styles.cell, cellColors(isSelected)]
-                : styles.equalShare,
+              isTextLarge ? [styles.wordsOnly, highlight] : styles.equalWidth,
             ]}
           >
             {!isTextLarge && (
-              <Glyph
-                icon={isSelected ? selectedIcon : icon}
-                size={30}
-                ink={ink}
-              />
+              <View style={[styles.indicator, highlight]}>
+                <Icon
+                  name={isSelected ? selectedIcon : icon}
+                  size={28}
+                  color={color}
+                />
+              </View>
             )}
             <AppText
               variant={isBold ? 'strongDetail' : 'detail'}
-              ink={ink}
+              color={color}
               centered
             >
               {t(`tabs.${name}`)}
@@ -102,12 +96,13 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexDirection: 'column',
     justifyContent: 'center',
-    gap: 0,
-    padding: 8,
+    paddingVertical: 8,
+    borderRadius: RADIUS,
   },
-  cell: { borderTopWidth: 4, borderRightWidth: 1, paddingHorizontal: 6 },
-  // Equal widths, until a long word needs more than its share.
-  equalShare: { minWidth: '23%', paddingHorizontal: 0 },
+  // Widths are equal until a long word needs more than its share.
+  equalWidth: { minWidth: '25%' },
+  wordsOnly: { margin: 2, paddingHorizontal: 4 },
+  indicator: { paddingHorizontal: 20, paddingVertical: 2, borderRadius: 16 },
 });
 
 export default TabBar;

@@ -15,6 +15,7 @@ function themeFrom(palette: Palette): Theme {
       primary: palette.tint,
       background: palette.page,
       surface: palette.card,
+      surfaceVariant: palette.plain,
       onSurface: palette.text,
       outlineVariant: palette.separator,
     },

@@ -2,56 +2,45 @@ import type { TextStyle } from 'react-native';
 
 import { baseLanguage } from '@tapeko/data/languages';
 
+/**
+ * Sizes at the phone's default text size, and at 200%. Text that is already
+ * large grows less, so that a word still fits on a line.
+ */
 const VARIANTS = {
-  clock: { fontSize: 64, lineHeight: 76, bold: true },
-  title: { fontSize: 34, lineHeight: 40, bold: true },
-  pill: { fontSize: 28, lineHeight: 34, bold: true },
-  reading: { fontSize: 22, lineHeight: 32, bold: false },
-  strong: { fontSize: 20, lineHeight: 26, bold: true },
-  body: { fontSize: 20, lineHeight: 26, bold: false },
-  detail: { fontSize: 17, lineHeight: 22, bold: false },
-  strongDetail: { fontSize: 17, lineHeight: 22, bold: true },
+  largeClock: { size: 88, sizeAt200: 104, leading: 1.15, bold: true },
+  clock: { size: 64, sizeAt200: 84, leading: 1.15, bold: true },
+  quote: { size: 46, sizeAt200: 60, leading: 1.15, bold: true },
+  title: { size: 34, sizeAt200: 56, leading: 1.18, bold: true },
+  pill: { size: 28, sizeAt200: 44, leading: 1.15, bold: true },
+  strong: { size: 20, sizeAt200: 40, leading: 1.3, bold: true },
+  body: { size: 20, sizeAt200: 40, leading: 1.3, bold: false },
+  button: { size: 19, sizeAt200: 36, leading: 1.25, bold: true },
+  detail: { size: 17, sizeAt200: 34, leading: 1.3, bold: false },
+  strongDetail: { size: 17, sizeAt200: 34, leading: 1.3, bold: true },
 };
 
 export type TextVariant = keyof typeof VARIANTS;
 
-/**
- * Scaled up in full, these would not leave room for one word on a line. So they
- * stop growing until the text around them catches up, then grow from this size.
- */
-const SIZES_AMONG_LARGE_TEXT: Partial<Record<TextVariant, number>> = {
-  clock: 34,
-  title: 22,
-  pill: 20,
-  reading: 20,
-};
-const SCALE_WHERE_GROWTH_STOPS = 1.25;
-
-/** Atkinson Hyperlegible lacks their letters. */
+/** Atkinson Hyperlegible lacks the letters of these languages. */
 const SYSTEM_FONT_LANGUAGES = ['el', 'ja'];
 
-function sizeOf(variant: TextVariant, fontScale: number): TextStyle {
-  const usual = VARIANTS[variant];
-  const least = SIZES_AMONG_LARGE_TEXT[variant] ?? usual.fontSize;
-  const heldBack = Math.min(1, SCALE_WHERE_GROWTH_STOPS / fontScale);
-  const fontSize = Math.max(least, usual.fontSize * heldBack);
-  return {
-    fontSize,
-    lineHeight: (usual.lineHeight * fontSize) / usual.fontSize,
-  };
-}
-
-/** The phone multiplies the sizes by `fontScale` itself. */
+/**
+ * The style for text at the phone's text size, which has no upper limit. The
+ * scale is applied here and not by the system, because Android 14 hardly
+ * enlarges large sizes: at 200% it draws a title much like body text.
+ */
 export function textStyle(
   variant: TextVariant,
   lang: string,
-  fontScale = 1,
+  fontScale: number,
 ): TextStyle {
-  const { bold } = VARIANTS[variant];
-  const size = sizeOf(variant, fontScale);
+  const { size, sizeAt200, leading, bold } = VARIANTS[variant];
+  const fontSize = size + (sizeAt200 - size) * (fontScale - 1);
+  const lineHeight = Math.round(fontSize * leading);
+
   if (SYSTEM_FONT_LANGUAGES.includes(baseLanguage(lang))) {
-    return { ...size, fontWeight: bold ? '700' : '400' };
+    return { fontSize, lineHeight, fontWeight: bold ? '700' : '400' };
   }
-  const face = bold ? 'Bold' : 'Regular';
-  return { ...size, fontFamily: `AtkinsonHyperlegibleNext-${face}` };
+  const fontFamily = `AtkinsonHyperlegibleNext-${bold ? 'Bold' : 'Regular'}`;
+  return { fontSize, lineHeight, fontFamily };
 }

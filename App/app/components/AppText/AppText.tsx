@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement } from 'react';
 import {
   StyleSheet,
   Text,
@@ -8,22 +8,21 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import useIsTextLarge from '@app/hooks/useIsTextLarge';
-import type { Ink } from '@app/theme/palettes';
+import type { TextColor } from '@app/theme/palettes';
 import { usePalette } from '@app/theme/themes';
 import { textStyle, type TextVariant } from '@app/theme/typography';
 
 type Props = TextProps & {
-  ref?: Ref<Text>;
   variant?: TextVariant;
-  ink?: Ink;
+  color?: TextColor;
   centered?: boolean;
-  /** For text that is not in the app's language. */
+  /** The text's language, if it is not the app's. */
   lang?: string;
 };
 
 function AppText({
   variant = 'body',
-  ink = 'text',
+  color = 'text',
   centered,
   lang,
   style,
@@ -39,9 +38,11 @@ function AppText({
     <Text
       accessibilityLanguage={language}
       android_hyphenationFrequency={isTextLarge ? 'normal' : 'none'}
+      // `textStyle` has already applied the phone's text size.
+      allowFontScaling={false}
       style={[
         textStyle(variant, language, fontScale),
-        { color: palette[ink] },
+        { color: palette[color] },
         centered && styles.centered,
         style,
       ]}

@@ -1,43 +1,55 @@
-import {
-  Children,
-  Fragment,
-  isValidElement,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS } from '@app/theme/metrics';
+import { MARGIN, RADIUS } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 
 import AppText from '../AppText';
 import Heading from '../Heading';
-import Separator from './Separator';
 
-type Props = { heading?: string; footnote?: string; children: ReactNode };
+type Props = {
+  heading?: string;
+  /** A few quiet words at the right of the heading. */
+  note?: string | null;
+  footnote?: string | null;
+  /** Adds the padding that content other than rows needs. */
+  padded?: boolean;
+  /** Takes the page's spare height, with the content in the middle. */
+  fill?: boolean;
+  children: ReactNode;
+};
 
-/** A group of rows. Without rows it draws nothing. */
-function Card({ heading, footnote, children }: Props): ReactElement | null {
+/** A group of rows, or other content. Without any it draws nothing. */
+function Card({
+  heading,
+  note,
+  footnote,
+  padded,
+  fill,
+  children,
+}: Props): ReactElement | null {
   const palette = usePalette();
-  const rows = Children.toArray(children).filter(isValidElement);
-  if (rows.length === 0) return null;
+  const content = Children.toArray(children).filter(Boolean);
+  if (content.length === 0) return null;
 
   return (
-    <View style={styles.group}>
-      {heading && <Heading>{heading}</Heading>}
-      <View style={[styles.card, { backgroundColor: palette.card }]}>
-        {rows.map((row, index) => (
-          <Fragment key={row.key}>
-            {index > 0 && <Separator />}
-            {row}
-          </Fragment>
-        ))}
+    <View style={[styles.group, fill && styles.fill]}>
+      {heading ? <Heading note={note}>{heading}</Heading> : null}
+      <View
+        style={[
+          styles.card,
+          padded && styles.padded,
+          fill && styles.fill,
+          { backgroundColor: palette.card },
+        ]}
+      >
+        {content}
       </View>
-      {footnote && (
-        <AppText variant="detail" ink="secondary" style={styles.footnote}>
+      {footnote ? (
+        <AppText variant="detail" color="secondary" style={styles.footnote}>
           {footnote}
         </AppText>
-      )}
+      ) : null}
     </View>
   );
 }
@@ -45,6 +57,8 @@ function Card({ heading, footnote, children }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   group: { gap: 8 },
   card: { borderRadius: RADIUS, overflow: 'hidden' },
+  padded: { gap: 8, padding: MARGIN },
+  fill: { flexGrow: 1, justifyContent: 'center' },
   footnote: { paddingHorizontal: 4 },
 });
 

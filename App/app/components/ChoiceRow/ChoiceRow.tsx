@@ -1,32 +1,39 @@
 import type { ReactElement } from 'react';
 
-import type { IconName } from '@app/theme/icons';
+import choiceProps from '../Control/choiceProps';
+import Row, { type RowProps } from '../Row';
 
-import Glyph from '../Glyph';
-import Row from '../Row';
-
-type Props = {
+type Props = Pick<
+  RowProps,
+  | 'icon'
+  | 'tileColor'
+  | 'label'
+  | 'lang'
+  | 'detail'
+  | 'badge'
+  | 'value'
+  | 'spokenLabel'
+> & {
+  /** Use `checkbox` where several rows can be selected at once. */
   role?: 'radio' | 'checkbox';
-  icon?: IconName;
-  label: string;
-  lang?: string;
-  detail?: string;
-  chosen: boolean;
+  selected: boolean;
   onPress: () => void;
 };
 
-const MARKS = {
-  radio: { on: 'chosen', off: 'unchosen' },
-  checkbox: { on: 'checked', off: 'unchecked' },
-} as const;
-
-function ChoiceRow({ role = 'radio', chosen, ...row }: Props): ReactElement {
-  const mark = chosen ? (
-    <Glyph icon={MARKS[role].on} size={30} />
-  ) : (
-    <Glyph icon={MARKS[role].off} size={30} ink="secondary" />
+/** One choice among several, with a tick while it is selected. */
+function ChoiceRow({
+  role = 'radio',
+  selected,
+  ...rowProps
+}: Props): ReactElement {
+  return (
+    <Row
+      {...rowProps}
+      {...choiceProps(role, selected)}
+      bold={selected}
+      ticked={selected}
+    />
   );
-  return <Row {...row} role={role} aria-checked={chosen} accessory={mark} />;
 }
 
 export default ChoiceRow;

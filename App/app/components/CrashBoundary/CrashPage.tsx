@@ -1,25 +1,24 @@
 import { type ReactElement, useEffect } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { MARGIN } from '@app/theme/metrics';
+import { GAP, MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 import { useServices } from '@app/services/context';
 
-import usePageMargin from '../Page/usePageMargin';
+import AppText from '../AppText';
+import IconCircle from '../IconCircle';
 import Pill from '../Pill';
-import Placeholder from '../Placeholder';
 import Title from '../Title';
 
 type Props = { onRestart: () => void };
 
-/** Needs no navigator, which may be what crashed. */
+/** This is not a `Page`, which needs the navigator that may have crashed. */
 function CrashPage({ onRestart }: Props): ReactElement {
   const { t } = useTranslation();
   const { speaker } = useServices();
   const palette = usePalette();
-  const margin = usePageMargin();
 
   useEffect(() => {
     speaker.silence();
@@ -28,20 +27,22 @@ function CrashPage({ onRestart }: Props): ReactElement {
 
   return (
     <SafeAreaView style={[styles.page, { backgroundColor: palette.page }]}>
-      <ScrollView
-        contentContainerStyle={[styles.content, { paddingHorizontal: margin }]}
-      >
-        <Title>{t('crash.title')}</Title>
-        <Placeholder icon="warning" message={t('crash.message')} />
-        <Pill icon="replay" label={t('crash.restart')} onPress={onRestart} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <IconCircle icon="warning" color="orange" />
+        <Title centered>{t('crash.title')}</Title>
+        <AppText centered>{t('crash.message')}</AppText>
       </ScrollView>
+      <View style={styles.bar}>
+        <Pill icon="replay" label={t('crash.restart')} onPress={onRestart} />
+      </View>
     </SafeAreaView>
   );
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
-  content: { flexGrow: 1, paddingVertical: MARGIN },
+  content: { flexGrow: 1, justifyContent: 'center', gap: GAP, padding: MARGIN },
+  bar: { paddingHorizontal: MARGIN, paddingVertical: GAP },
 });
 
 export default CrashPage;

@@ -1,25 +1,48 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+import { GAP } from '@app/theme/metrics';
 
 import AppText from '../AppText';
 
-type Props = { children: string };
+type Props = {
+  /** A few quiet words at the right. */
+  note?: string | null;
+  children: string;
+};
 
-function Heading({ children }: Props): ReactElement {
+/** The heading of a card or a list. */
+function Heading({ note, children }: Props): ReactElement {
   return (
-    <AppText
-      role="heading"
-      aria-level={2}
-      variant="strong"
-      style={styles.heading}
-    >
-      {children}
-    </AppText>
+    <View style={styles.line}>
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant="strong"
+        style={styles.text}
+      >
+        {children}
+      </AppText>
+      {note ? (
+        <AppText variant="detail" color="secondary" style={styles.text}>
+          {note}
+        </AppText>
+      ) : null}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: 4, paddingTop: 8 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: GAP,
+    paddingHorizontal: 4,
+    paddingTop: 8,
+  },
+  text: { flexShrink: 1 },
 });
 
 export default Heading;

@@ -1,46 +1,53 @@
-import { type ReactElement, useContext, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import useIsTextLarge from '@app/hooks/useIsTextLarge';
-import { GAP, RADIUS } from '@app/theme/metrics';
+import { GAP, MARGIN, RADIUS } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 
 import AppText from '../AppText';
-import Glyph from '../Glyph';
-import { ViewportContext } from '../Page/ViewportContext';
+import Icon from '../Icon';
+import KeepInView from '../KeepInView';
 
-type Props = { message: string | null; tone?: 'warning' | 'info' | 'done' };
+const TONES = {
+  error: { icon: 'error', iconColor: 'onPast', color: 'onPast', fill: 'past' },
+  warning: {
+    icon: 'warning',
+    iconColor: 'onSoon',
+    color: 'onSoon',
+    fill: 'soon',
+  },
+  info: { icon: 'info', iconColor: 'tint', color: 'text', fill: 'card' },
+  done: {
+    icon: 'checkCircle',
+    iconColor: 'success',
+    color: 'text',
+    fill: 'card',
+  },
+} as const;
+
+type Props = { message?: string | null; tone?: keyof typeof TONES };
 
 /** A message that stays until its cause is gone. Without one it draws nothing. */
 function Notice({ message, tone = 'warning' }: Props): ReactElement | null {
   const palette = usePalette();
   const isTextLarge = useIsTextLarge();
-  const viewport = useContext(ViewportContext);
-  const view = useRef<View>(null);
-  const knownMessage = useRef(message);
-
-  // News may appear far from the button that caused it.
-  useEffect(() => {
-    if (view.current && message !== knownMessage.current)
-      viewport.scrollIntoView(view.current);
-    knownMessage.current = message;
-  }, [message, viewport]);
-
+  const [initialMessage] = useState(message);
   if (!message) return null;
 
-  const ink = tone === 'warning' ? 'destructive' : 'tint';
+  const { icon, iconColor, color, fill } = TONES[tone];
   return (
-    <View
-      ref={view}
-      style={[
-        styles.notice,
-        isTextLarge && styles.tight,
-        { backgroundColor: palette.card, borderColor: palette[ink] },
-      ]}
+    <KeepInView
+      key={message}
+      // A new message may appear far from the button that caused it.
+      enabled={tone === 'error' || message !== initialMessage}
+      style={[styles.notice, { backgroundColor: palette[fill] }]}
     >
-      {!isTextLarge && <Glyph icon={tone} size={26} ink={ink} />}
-      <AppText style={styles.message}>{message}</AppText>
-    </View>
+      {!isTextLarge && <Icon name={icon} size={26} color={iconColor} />}
+      <AppText color={color} style={styles.message}>
+        {message}
+      </AppText>
+    </KeepInView>
   );
 }
 
@@ -48,11 +55,10 @@ const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
     gap: GAP,
-    padding: GAP,
+    paddingHorizontal: MARGIN,
+    paddingVertical: GAP,
     borderRadius: RADIUS,
-    borderLeftWidth: 6,
   },
-  tight: { paddingHorizontal: 8 },
   message: { flex: 1 },
 });
 

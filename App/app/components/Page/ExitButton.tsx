@@ -7,27 +7,31 @@ import {
 } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { RADIUS } from '@app/theme/metrics';
+import { GAP, RADIUS } from '@app/theme/metrics';
 import type { TabRoutes } from '@app/routes';
 
 import AppText from '../AppText';
 import Control from '../Control';
-import Glyph from '../Glyph';
+import Icon from '../Icon';
 
-type Props = { kind: 'back' | 'cancel' | 'done' };
+type Props = {
+  kind: 'back' | 'cancel' | 'done' | 'notNow';
+  onPress?: () => void;
+};
 
-function tabUnderTopScreen(
+/** The tab that going back leads to, or null if it leads to another screen. */
+function previousTab(
   stack: NavigationState | undefined,
 ): keyof TabRoutes | null {
-  const below = stack?.routes.at(-2);
-  if (below?.name !== 'Tabs') return null;
-  return (getFocusedRouteNameFromRoute(below) ?? 'Home') as keyof TabRoutes;
+  const previous = stack?.routes.at(-2);
+  if (previous?.name !== 'Tabs') return null;
+  return (getFocusedRouteNameFromRoute(previous) ?? 'Home') as keyof TabRoutes;
 }
 
-function ExitButton({ kind }: Props): ReactElement {
+function ExitButton({ kind, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [tab] = useState(() => tabUnderTopScreen(navigation.getState()));
+  const [tab] = useState(() => previousTab(navigation.getState()));
   const tabName = kind === 'back' && tab ? t(`tabs.${tab}`) : null;
 
   return (
@@ -35,11 +39,11 @@ function ExitButton({ kind }: Props): ReactElement {
       label={
         tabName ? t('common.backTo', { screen: tabName }) : t(`common.${kind}`)
       }
-      onPress={navigation.goBack}
-      style={styles.exit}
+      onPress={onPress ?? navigation.goBack}
+      style={[styles.exit, kind === 'back' && styles.withChevron]}
     >
-      {kind === 'back' && <Glyph icon="back" size={28} />}
-      <AppText ink="tint" style={styles.label}>
+      {kind === 'back' && <Icon name="back" size={30} />}
+      <AppText color="tint" style={styles.label}>
         {tabName ?? t(`common.${kind}`)}
       </AppText>
     </Control>
@@ -50,10 +54,13 @@ const styles = StyleSheet.create({
   exit: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    gap: 2,
-    paddingRight: 8,
+    // The target is larger than its words, which line up with the title.
+    marginLeft: -8,
+    marginBottom: -GAP,
+    paddingHorizontal: 8,
     borderRadius: RADIUS,
   },
+  withChevron: { paddingLeft: 0 },
   label: { flexShrink: 1 },
 });
 

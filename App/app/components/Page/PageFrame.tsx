@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  type LayoutChangeEvent,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -8,86 +9,109 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BUTTON_GAP, GAP, MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 
-import {
-  LastPressedContext,
-  type RememberPress,
-} from '../Control/LastPressedContext';
-import usePageMargin from './usePageMargin';
-import type { PageViewport } from './useViewport';
-import { ViewportContext } from './ViewportContext';
+import { PageFocusContext } from './PageFocusContext';
+import type { PageProps } from './PageProps';
+import usePageFocus from './usePageFocus';
 
-type Props = {
-  isTab: boolean;
-  pinned?: ReactNode;
-  rememberPress: RememberPress;
-  viewport: PageViewport;
+type Props = Pick<PageProps, 'title' | 'exit' | 'onExit' | 'initialFocus'> & {
+  /** Continues the banner behind the status bar, and leaves the bottom bar unfilled. */
+  hasBanner?: boolean;
+  bottomBar: ReactNode;
+  onViewportLayout: (event: LayoutChangeEvent) => void;
   children: ReactNode;
 };
 
-/** Keeps a page clear of the system's bars and the keyboard. */
+/** Keeps a page and its bottom bar clear of the system's bars and the keyboard. */
 function PageFrame({
-  isTab,
-  pinned,
-  rememberPress,
-  viewport,
+  title,
+  exit,
+  onExit,
+  initialFocus,
+  hasBanner,
+  bottomBar,
+  onViewportLayout,
   children,
 }: Props): ReactElement {
   const palette = usePalette();
   const navigation = useNavigation();
-  const margin = usePageMargin();
+  const focus = usePageFocus(title, initialFocus);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  // Above a keyboard, a phone on its side has no room to stack field and button.
-  const isSideways = width > height;
-  const safeArea = {
-    paddingTop: insets.top,
-    paddingLeft: insets.left,
-    paddingRight: insets.right,
-    paddingBottom: isTab ? 0 : insets.bottom,
-  };
+  // In landscape the bar stands beside the page, or the keyboard would leave no room.
+  const isLandscape = width > height;
+  const bottomInset = exit === 'tabs' ? 0 : insets.bottom;
+  const reachesBottom = !bottomBar || isLandscape;
+
+  function handleEscape(): void {
+    if (onExit) onExit();
+    else if (navigation.canGoBack()) navigation.goBack();
+  }
 
   return (
-    <LastPressedContext value={rememberPress}>
+    <PageFocusContext value={focus}>
       <KeyboardAvoidingView
         behavior="padding"
-        // The keyboard covers the home bar's margin.
-        keyboardVerticalOffset={-safeArea.paddingBottom}
+        // The keyboard covers the home bar's inset.
+        keyboardVerticalOffset={-bottomInset}
         style={[styles.fill, { backgroundColor: palette.page }]}
       >
         <View
+          style={[
+            { height: insets.top },
+            hasBanner && { backgroundColor: palette.pill },
+          ]}
+        />
+        <View
           // A collapsed view would never get VoiceOver's escape gesture.
           collapsable={false}
-          style={[styles.fill, safeArea, isSideways && styles.sideways]}
-          onAccessibilityEscape={() =>
-            navigation.canGoBack() && navigation.goBack()
-          }
+          onAccessibilityEscape={handleEscape}
+          style={[
+            styles.fill,
+            isLandscape && styles.landscape,
+            { paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
         >
-          <View style={styles.fill} onLayout={viewport.onLayout}>
-            <ViewportContext value={viewport}>{children}</ViewportContext>
+          <View
+            onLayout={onViewportLayout}
+            style={[
+              styles.fill,
+              reachesBottom && { marginBottom: bottomInset },
+            ]}
+          >
+            {children}
           </View>
-          {pinned && (
+          {bottomBar ? (
             <View
               style={[
-                { padding: margin },
-                isSideways ? styles.pinnedBeside : styles.pinnedBelow,
+                styles.bar,
+                isLandscape ? styles.barBeside : styles.barBelow,
+                { paddingBottom: bottomInset + BUTTON_GAP },
+                hasBanner
+                  ? { borderColor: palette.page }
+                  : {
+                      borderColor: palette.separator,
+                      backgroundColor: palette.card,
+                    },
               ]}
             >
-              {pinned}
+              {bottomBar}
             </View>
-          )}
+          ) : null}
         </View>
       </KeyboardAvoidingView>
-    </LastPressedContext>
+    </PageFocusContext>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sideways: { flexDirection: 'row' },
-  pinnedBelow: { paddingTop: 8 },
-  pinnedBeside: { width: '40%', justifyContent: 'flex-end', paddingLeft: 0 },
+  landscape: { flexDirection: 'row' },
+  bar: { gap: BUTTON_GAP, paddingTop: GAP, paddingHorizontal: MARGIN },
+  barBelow: { borderTopWidth: 1 },
+  barBeside: { width: '40%', justifyContent: 'flex-end', borderLeftWidth: 1 },
 });
 
 export default PageFrame;

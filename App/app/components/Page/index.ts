@@ -1,1 +1,2 @@
 export { default } from './Page';
+export type { PageProps } from './PageProps';

@@ -1,61 +1,69 @@
-import { type RefObject, useCallback, useRef } from 'react';
+import { type RefObject, useCallback, useMemo, useRef } from 'react';
 import type { HostInstance, View } from 'react-native';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 
 import { useServices } from '@app/services/context';
 
-import type { RememberPress } from '../Control/LastPressedContext';
+import type { PageFocus } from './PageFocusContext';
 
-type PageFocus = {
-  titleRef: RefObject<View | null>;
-  rememberPress: RememberPress;
-};
+type Press = { title: string; control: RefObject<HostInstance | null> };
 
 /** Focus that is set while a screen slides in gets lost. */
 const TRANSITION_MS = 550;
 
 /**
- * Puts the screen reader on a new title or, on coming back, on the control that
- * led away. It waits for a memo to end, so as not to talk over it.
+ * Moves the screen reader to a new page's title or pill or, on coming back, to
+ * the control that led away. It first waits for any memo or announcement to
+ * end, so as not to talk over it.
  */
-export default function usePageFocus(title: string): PageFocus {
+export default function usePageFocus(
+  title: string,
+  initialFocus: 'title' | 'pill' = 'title',
+): PageFocus {
   const { screenReader, speaker } = useServices();
   const navigation = useNavigation();
   const titleRef = useRef<View>(null);
-  const lastPress = useRef<{
-    title: string;
-    control: RefObject<HostInstance | null>;
-  }>(null);
-  const isFocusDue = useRef(false);
+  const pillRef = useRef<View>(null);
+  const lastPress = useRef<Press>(null);
+  const isFocusPending = useRef(false);
 
   useFocusEffect(
     useCallback(() => {
-      isFocusDue.current = true;
-      const timer = setTimeout(async () => {
-        if (!(await speaker.whenQuiet()) || !isFocusDue.current) return;
-        const press =
-          lastPress.current?.title === title ? lastPress.current : null;
-        const target = press?.control.current ?? titleRef.current;
+      async function moveFocus(): Promise<void> {
+        const isQuiet = await speaker.whenQuiet();
+        if (!isQuiet || !isFocusPending.current) return;
+
+        const pressed =
+          lastPress.current?.title === title
+            ? lastPress.current.control.current
+            : null;
+        const pill = initialFocus === 'pill' ? pillRef.current : null;
+        const target = pressed ?? pill ?? titleRef.current;
         if (target) screenReader.focus(target);
-      }, TRANSITION_MS);
+      }
+
+      isFocusPending.current = true;
+      const timer = setTimeout(moveFocus, TRANSITION_MS);
 
       return () => {
-        isFocusDue.current = false;
+        isFocusPending.current = false;
         clearTimeout(timer);
-        const isLeftForAnotherTab = navigation.getParent()?.isFocused();
-        if (isLeftForAnotherTab) lastPress.current = null;
+        const hasSwitchedTab = navigation.getParent()?.isFocused();
+        if (hasSwitchedTab) lastPress.current = null;
       };
-    }, [navigation, screenReader, speaker, title]),
+    }, [initialFocus, navigation, screenReader, speaker, title]),
   );
 
-  const rememberPress = useCallback<RememberPress>(
-    control => {
-      // Someone who has found a control must not be pulled away from it.
-      isFocusDue.current = false;
-      lastPress.current = { title, control };
-    },
+  return useMemo(
+    () => ({
+      titleRef,
+      pillRef,
+      rememberPress(control) {
+        // Someone who has found a control must not be pulled away from it.
+        isFocusPending.current = false;
+        lastPress.current = { title, control };
+      },
+    }),
     [title],
   );
-
-  return { titleRef, rememberPress };
 }

@@ -1,47 +1,57 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactElement, useContext } from 'react';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 
-import useIsTextLarge from '@app/hooks/useIsTextLarge';
 import type { IconName } from '@app/theme/icons';
 import { GAP, MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 
 import AppText from '../AppText';
 import Control from '../Control';
-import Glyph from '../Glyph';
+import Icon from '../Icon';
+import { PageFocusContext } from '../Page/PageFocusContext';
 
 type Props = {
   icon: IconName;
   label: string;
-  onPress: () => void;
-  /** Red, and tall enough to hit without looking. */
+  /** Turns the pill red. */
   recording?: boolean;
+  /** Shows a spinner and ignores presses. The label should say what is going on. */
+  busy?: boolean;
+  onPress: () => void;
 };
 
-const HEIGHT = 104;
+const HEIGHT = 96;
+/** On a narrower screen, or with larger text, the label needs the icon's room. */
+const MIN_WIDTH_FOR_ICON = 190;
 
-/** A screen's one primary action. */
-function Pill({ icon, label, onPress, recording }: Props): ReactElement {
+/** A screen's one main action. It is never a destructive one. */
+function Pill({ icon, label, recording, busy, onPress }: Props): ReactElement {
   const palette = usePalette();
-  const isTextLarge = useIsTextLarge();
-  const { height } = useWindowDimensions();
+  const { pillRef } = useContext(PageFocusContext);
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const colors = recording
+    ? {
+        backgroundColor: palette.recordingPill,
+        borderColor: palette.recordingPillEdge,
+      }
+    : { backgroundColor: palette.pill, borderColor: palette.pillEdge };
 
   return (
     <Control
+      ref={pillRef}
       label={label}
+      disabled={busy}
       onPress={onPress}
-      style={[
-        styles.pill,
-        isTextLarge && styles.squarer,
-        { backgroundColor: palette.pill, borderColor: palette.outline },
-        recording && {
-          backgroundColor: palette.recordingPill,
-          minHeight: Math.max(HEIGHT, height / 4.25),
-        },
-      ]}
+      style={[styles.pill, colors]}
     >
-      {!isTextLarge && <Glyph icon={icon} size={40} ink="onPill" />}
-      <AppText variant="pill" ink="onPill" centered style={styles.label}>
+      {busy && <ActivityIndicator aria-hidden color={palette.onPill} />}
+      {!busy && hasRoomForIcon && <Icon name={icon} size={36} color="onPill" />}
+      <AppText variant="pill" color="onPill" centered style={styles.label}>
         {label}
       </AppText>
     </Control>
@@ -52,14 +62,12 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: HEIGHT,
     justifyContent: 'center',
+    gap: GAP,
     paddingHorizontal: MARGIN,
-    paddingVertical: GAP,
+    paddingVertical: 8,
     borderRadius: HEIGHT / 2,
-    borderWidth: 2,
-    boxShadow: '0 3px 0 #00000038',
+    borderBottomWidth: 5,
   },
-  /** Round ends would cut into the corners of several long lines. */
-  squarer: { borderRadius: 32, paddingHorizontal: 8 },
   label: { flexShrink: 1 },
 });
 

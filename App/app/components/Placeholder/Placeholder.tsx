@@ -1,19 +1,31 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@app/theme/icons';
 import { MARGIN } from '@app/theme/metrics';
+import { usePalette } from '@app/theme/themes';
 
 import AppText from '../AppText';
-import Emblem from '../Emblem';
+import IconCircle from '../IconCircle';
 
-type Props = { icon: IconName; message: string };
+type Props = {
+  icon: IconName;
+  /** Shows a spinner in place of the icon. */
+  loading?: boolean;
+  message: string;
+};
 
-/** Stands where content would be: empty, loading or out of reach. */
-function Placeholder({ icon, message }: Props): ReactElement {
+/** Stands where content would be, while that is empty, loading or out of reach. */
+function Placeholder({ icon, loading, message }: Props): ReactElement {
+  const palette = usePalette();
+
   return (
     <View style={styles.placeholder}>
-      <Emblem icon={icon} />
+      {loading ? (
+        <ActivityIndicator aria-hidden size="large" color={palette.tint} />
+      ) : (
+        <IconCircle icon={icon} />
+      )}
       <AppText centered>{message}</AppText>
     </View>
   );

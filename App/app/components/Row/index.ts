@@ -1,1 +1,1 @@
-export { default } from './Row';
+export { default, type RowProps } from './Row';

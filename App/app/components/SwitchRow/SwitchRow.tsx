@@ -1,53 +1,49 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
 
-import type { IconName } from '@app/theme/icons';
 import { usePalette } from '@app/theme/themes';
 
-import Row from '../Row';
+import Row, { type RowProps } from '../Row';
 
-type Props = {
-  icon: IconName;
-  label: string;
-  detail?: string;
+type Props = Pick<RowProps, 'icon' | 'label' | 'detail'> & {
   value: boolean;
   onChange: (value: boolean) => void;
 };
 
-/** The whole row is the switch, because the system's own is too small a target. */
-function SwitchRow({ value, onChange, ...words }: Props): ReactElement {
+/** The whole row is the control, because a switch alone is too small a target. */
+function SwitchRow({ value, onChange, ...rowProps }: Props): ReactElement {
   const palette = usePalette();
-  const track = (
-    <View
-      style={[
-        styles.track,
-        { backgroundColor: value ? palette.tint : palette.outline },
-      ]}
-    >
-      <View
-        style={[
-          styles.thumb,
-          value && styles.thumbOn,
-          { backgroundColor: palette.card },
-        ]}
-      />
-    </View>
-  );
+  const stateColor = value ? palette.tint : palette.outline;
+  // The larger part shows the state: the thumb on Android, the track on iOS.
+  const { thumb, track } =
+    Platform.OS === 'android'
+      ? { thumb: stateColor, track: palette.separator }
+      : { thumb: palette.card, track: stateColor };
+
   return (
     <Row
-      {...words}
+      {...rowProps}
       role="switch"
       aria-checked={value}
-      accessory={track}
       onPress={() => onChange(!value)}
+      accessory={
+        <View aria-hidden style={styles.switch}>
+          <Switch
+            value={value}
+            focusable={false}
+            thumbColor={thumb}
+            trackColor={{ true: track, false: track }}
+            ios_backgroundColor={track}
+          />
+        </View>
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 56, padding: 3, borderRadius: 17 },
-  thumb: { width: 28, height: 28, borderRadius: 14 },
-  thumbOn: { alignSelf: 'flex-end' },
+  switch: { padding: 4, pointerEvents: 'none' },
 });
 
 export default SwitchRow;

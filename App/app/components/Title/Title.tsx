@@ -2,28 +2,21 @@ import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
-import useIsTextLarge from '@app/hooks/useIsTextLarge';
-import { usePalette } from '@app/theme/themes';
-
 import AppText from '../AppText';
 
 type Props = {
   ref?: Ref<View>;
-  /** For a title that is not in the app's language. */
+  /** The title's language, if it is not the app's. */
   lang?: string;
   centered?: boolean;
+  /** Draws the title small and grey. */
+  quiet?: boolean;
   children: string;
 };
 
-/**
- * A screen's heading. It is a view because VoiceOver's focus is sent to an
- * accessibility element, which a text is not. Among large text, where it cannot
- * stand out by size, it is ruled off.
- */
-function Title({ ref, lang, centered, children }: Props): ReactElement {
+/** A screen's heading. It is a view, because a text cannot be given VoiceOver's focus. */
+function Title({ ref, lang, centered, quiet, children }: Props): ReactElement {
   const { i18n } = useTranslation();
-  const palette = usePalette();
-  const isTextLarge = useIsTextLarge();
 
   return (
     <View
@@ -31,17 +24,20 @@ function Title({ ref, lang, centered, children }: Props): ReactElement {
       accessible
       role="heading"
       accessibilityLanguage={lang ?? i18n.language}
-      style={isTextLarge && [styles.ruled, { borderColor: palette.text }]}
+      style={styles.title}
     >
-      <AppText variant="title" lang={lang} centered={centered}>
+      <AppText
+        variant={quiet ? 'strong' : 'title'}
+        color={quiet ? 'secondary' : 'text'}
+        lang={lang}
+        centered={centered}
+      >
         {children}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  ruled: { paddingBottom: 8, marginBottom: 4, borderBottomWidth: 4 },
-});
+const styles = StyleSheet.create({ title: { flexShrink: 1 } });
 
 export default Title;

@@ -1,4 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import { DeviceEventEmitter, Keyboard as NativeKeyboard } from 'react-native';
+
+// react-native-web drops keyboard listeners, so this stand-in takes them.
+NativeKeyboard.addListener = (event, listener) =>
+  DeviceEventEmitter.addListener(event, listener);
 
 /** Takes the room of a phone's keyboard while one of the app's fields is typed in. */
 export default function Keyboard(): ReactElement | null {
@@ -21,6 +26,10 @@ export default function Keyboard(): ReactElement | null {
     );
     return () => listeners.abort();
   }, []);
+
+  useEffect(() => {
+    DeviceEventEmitter.emit(isUp ? 'keyboardDidShow' : 'keyboardDidHide');
+  }, [isUp]);
 
   return isUp ? <div className="keyboard">Keyboard</div> : null;
 }

@@ -1,6 +1,6 @@
 import './frame.css';
 
-import type { ReactElement } from 'react';
+import { type ReactElement, StrictMode } from 'react';
 
 import App from '@app/App';
 
@@ -9,7 +9,6 @@ import { openApp, phone } from '../phone';
 import { display, PHONE_ID, previewSwitches, switches } from '../state';
 import useSwitchboard from '../useSwitchboard';
 import AlertDialog from './AlertDialog';
-import enlargeText from './enlargeText';
 import Keyboard from './Keyboard';
 import { SCREEN_SIZES } from './screen';
 import SystemScanSheet from './SystemScanSheet';
@@ -17,8 +16,7 @@ import SystemScanSheet from './SystemScanSheet';
 export default function PhoneFrame(): ReactElement {
   const { isAppOpen, launchCount, alerts, scanPrompt } =
     useSwitchboard(display);
-  const { screenSize, showsKeyboard, textSize } =
-    useSwitchboard(previewSwitches);
+  const { screenSize, showsKeyboard } = useSwitchboard(previewSwitches);
   const { offline } = useSwitchboard(switches);
   const [alert] = alerts;
 
@@ -33,12 +31,10 @@ export default function PhoneFrame(): ReactElement {
         <span>{offline ? 'Flight mode' : 'Wi-Fi'}</span>
       </div>
       {isAppOpen ? (
-        <div
-          className="app"
-          ref={textSize === 'double' ? enlargeText : undefined}
-          inert={alert !== undefined || scanPrompt !== null}
-        >
-          <App key={launchCount} services={phone.services} />
+        <div className="app" inert={alert !== undefined || scanPrompt !== null}>
+          <StrictMode key={launchCount}>
+            <App services={phone.services} />
+          </StrictMode>
         </div>
       ) : (
         <div className="home-screen">

@@ -22,6 +22,12 @@
   .small & {
     height: 20px;
   }
+
+  /* On a phone, the open page's banner continues behind the status bar. */
+  .phone:has([data-testid='banner']:not([aria-hidden='true'] *)) & {
+    background: #ffd633;
+    color: #000000;
+  }
 }
 
 .app {
@@ -54,9 +60,30 @@
     outline: none;
   }
 
-  &.large-text [data-scales] {
-    font-size: calc(2 * var(--font-size)) !important;
-    line-height: calc(2 * var(--line-height)) !important;
+  /* A browser has no switch of its own, so this draws the iPhone's. */
+  :has(> input[role='switch']) {
+    width: 52px !important;
+    height: 32px !important;
+
+    > :nth-child(1) {
+      height: 100%;
+      border-radius: 16px !important;
+    }
+
+    > :nth-child(2) {
+      width: 26px !important;
+      height: 26px !important;
+      margin: 3px !important;
+      box-shadow: none;
+    }
+
+    &:has(:checked) > :nth-child(2) {
+      left: 20px;
+    }
+
+    > input {
+      display: none;
+    }
   }
 }
 

@@ -1,0 +1,1 @@
+export { type BadgeProps, default } from './Badge';

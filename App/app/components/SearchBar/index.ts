@@ -1,0 +1,1 @@
+export { default, type SearchBarProps } from './SearchBar';

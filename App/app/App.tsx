@@ -13,6 +13,7 @@ import createRouter from '@app/navigation/createRouter';
 import RootNavigator from '@app/navigation/RootNavigator';
 import createRuntime from '@app/redux/createRuntime';
 import CrashBoundary from '@app/components/CrashBoundary';
+import DoubleTapProvider from '@app/components/DoubleTapProvider';
 import createQueryClient from '@app/api/createQueryClient';
 import { DARK_THEME, LIGHT_THEME } from '@app/theme/themes';
 import type { DeviceServices } from '@app/services';
@@ -40,9 +41,11 @@ function App({ services: device }: Props): ReactElement {
                 <StatusBar
                   barStyle={isDark ? 'light-content' : 'dark-content'}
                 />
-                <CrashBoundary onCrash={services.crashReports.report}>
-                  <RootNavigator router={router} />
-                </CrashBoundary>
+                <DoubleTapProvider>
+                  <CrashBoundary onCrash={services.crashReports.report}>
+                    <RootNavigator router={router} />
+                  </CrashBoundary>
+                </DoubleTapProvider>
               </PaperProvider>
             </SafeAreaProvider>
           </QueryClientProvider>

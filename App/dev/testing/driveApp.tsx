@@ -96,3 +96,25 @@ export function button(name: string | RegExp) {
 export function heading(name: string) {
   return screen.queryByRole('heading', { name });
 }
+
+/** On iOS a choice is a button that can be selected. */
+const CHOICE =
+  Platform.OS === 'ios'
+    ? { role: 'button', state: 'selected' }
+    : { role: 'radio', state: 'checked' };
+
+export async function choose(name: string | RegExp) {
+  await press(name, CHOICE.role);
+}
+
+export function choices() {
+  return screen
+    .getAllByRole(CHOICE.role)
+    .filter(
+      choice => choice.props.accessibilityState[CHOICE.state] !== undefined,
+    );
+}
+
+export function selectedChoice() {
+  return screen.getByRole(CHOICE.role, { [CHOICE.state]: true });
+}

@@ -82,7 +82,7 @@ test('focus stays put while a memo plays', async () => {
   expect(await nextFocusMoves(phone)).toEqual([]);
 });
 
-test('focus lands on the heading once the memo has ended', async () => {
+test('focus lands on the pill once the memo has ended', async () => {
   const phone = await openApp();
   await scan(phone, await labelTag(phone, 'Lentil soup'));
   await wait(SETTLED_MS);
@@ -90,7 +90,7 @@ test('focus lands on the heading once the memo has ended', async () => {
 
   await happen(phone.finishPlaying);
 
-  expect(phone.focused.map(describeView)).toEqual(['heading Lentil soup']);
+  expect(phone.focused.map(describeView)).toEqual(['button Play']);
 });
 
 test('focus stays put once the microphone is open, however soon that is', async () => {

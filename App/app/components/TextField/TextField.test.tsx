@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { blankTag } from '@dev/standIns/tags';
 import { press, type } from '@dev/testing/driveApp';
-import { openApp, scan } from '@dev/testing/journeys';
+import { lastAnnouncement, openApp, scan } from '@dev/testing/journeys';
 
 test('a line break pasted into a title becomes a space', async () => {
   await scan(await openApp(), blankTag());
@@ -25,4 +25,27 @@ test('a typed memo keeps its line breaks', async () => {
     'value',
     'Lentil\nsoup',
   );
+});
+
+test('text beyond the limit is cut, but not through an emoji', async () => {
+  await scan(await openApp(), blankTag());
+
+  await type('Title (optional)', `${'a'.repeat(59)}💊`);
+
+  expect(screen.getByLabelText('Title (optional)')).toHaveProp(
+    'value',
+    'a'.repeat(59),
+  );
+});
+
+test('a field shows and announces that its text was cut', async () => {
+  const phone = await openApp();
+  await scan(phone, blankTag());
+
+  await type('Title (optional)', 'a'.repeat(61));
+
+  expect(
+    screen.getByText('The text was cut at 60 characters.'),
+  ).toBeOnTheScreen();
+  expect(lastAnnouncement(phone)).toBe('The text was cut at 60 characters.');
 });

@@ -5,6 +5,7 @@ import { blankTag } from '@dev/standIns/tags';
 import { leaveSettings, makeBackup, restore } from '@dev/testing/backup';
 import {
   act,
+  choices,
   kill,
   launch,
   newPhone,
@@ -99,7 +100,7 @@ test('prices that could not be loaded offline come with Try again', async () => 
 
   await press('Try again');
 
-  expect(screen.getAllByRole('radio')).toHaveLength(2);
+  expect(choices()).toHaveLength(2);
 });
 
 test('a backup brings the plan to a new phone', async () => {

@@ -5,13 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@app/redux/hooks';
 import MemoListPage from '@app/features/memos/components/MemoListPage';
 import { selectLibraryStatus, selectMemos } from '@app/features/memos/slice';
-import usePlanStatus from '@app/features/plans/hooks/usePlanStatus';
 import { labelSeveral } from '@app/features/recording/openRecord';
 import ScanButton from '@app/features/scan/components/ScanButton';
 import { selectNfcAvailability } from '@app/features/tags/slice';
-import AppText from '@app/components/AppText';
-import OutlineButton from '@app/components/OutlineButton';
-import SideBySide from '@app/components/SideBySide';
+import Button from '@app/components/Button';
 import useAction from '@app/hooks/useAction';
 
 import LibrarySummary from './LibrarySummary';
@@ -24,31 +21,33 @@ function HomeScreen(): ReactElement {
   const memos = useAppSelector(selectMemos);
   const canScan = useAppSelector(selectNfcAvailability) === 'on';
   const hasFailed = useAppSelector(selectLibraryStatus) === 'failed';
-  const planStatus = usePlanStatus();
 
   return (
-    <MemoListPage title={t('tabs.Home')} exit="tabs" memos={memos}>
-      <ScanButton />
-      <AppText variant="detail" ink="secondary" centered>
-        {planStatus}
-      </AppText>
+    <MemoListPage
+      title={t('tabs.Home')}
+      exit="tabs"
+      memos={memos}
+      pill={<ScanButton />}
+      buttons={
+        <>
+          {canScan && !hasFailed && (
+            <Button
+              icon="several"
+              label={t('several.title')}
+              onPress={() => action.run(labelSeveral())}
+            />
+          )}
+          {memos.length > 0 && (
+            <Button
+              icon="find"
+              label={t('find.title')}
+              onPress={() => navigation.navigate('Find')}
+            />
+          )}
+        </>
+      }
+    >
       <Reminders />
-      <SideBySide>
-        {canScan && !hasFailed && (
-          <OutlineButton
-            icon="several"
-            label={t('several.title')}
-            onPress={() => action.run(labelSeveral())}
-          />
-        )}
-        {memos.length > 0 && (
-          <OutlineButton
-            icon="find"
-            label={t('find.title')}
-            onPress={() => navigation.navigate('Find')}
-          />
-        )}
-      </SideBySide>
       <LibrarySummary count={memos.length} />
     </MemoListPage>
   );

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@app/redux/hooks';
 import { loadLibrary } from '@app/features/memos/library';
 import { selectLibraryStatus } from '@app/features/memos/slice';
+import usePlanStatus from '@app/features/plans/hooks/usePlanStatus';
+import AppText from '@app/components/AppText';
+import Button from '@app/components/Button';
 import Heading from '@app/components/Heading';
 import Notice from '@app/components/Notice';
-import OutlineButton from '@app/components/OutlineButton';
 import Placeholder from '@app/components/Placeholder';
 import useAction from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
@@ -18,14 +20,15 @@ function LibrarySummary({ count }: Props): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
   const status = useAppSelector(selectLibraryStatus);
+  const planStatus = usePlanStatus();
   const failure = status === 'failed' ? t('errors.libraryUnreadable') : null;
   useAnnouncement(failure);
 
   if (failure) {
     return (
       <>
-        <Notice message={failure} />
-        <OutlineButton
+        <Notice tone="error" message={failure} />
+        <Button
           label={t('common.tryAgain')}
           onPress={() => action.run(loadLibrary())}
         />
@@ -33,9 +36,17 @@ function LibrarySummary({ count }: Props): ReactElement {
     );
   }
   if (status === 'loading') return <Heading>{t('common.loading')}</Heading>;
-  if (count === 0)
-    return <Placeholder icon="tagOutline" message={t('home.empty')} />;
-  return <Heading>{t('home.count', { count })}</Heading>;
+  if (count === 0) {
+    return (
+      <>
+        <Placeholder icon="tagOutline" message={t('home.empty')} />
+        <AppText variant="detail" color="secondary" centered>
+          {planStatus}
+        </AppText>
+      </>
+    );
+  }
+  return <Heading note={planStatus}>{t('home.count', { count })}</Heading>;
 }
 
 export default LibrarySummary;

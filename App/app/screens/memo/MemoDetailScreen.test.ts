@@ -100,7 +100,7 @@ describe('the player', () => {
       { deep: false },
     );
     expect(bar).toHaveAccessibilityValue({ now: 50 });
-    expect(redrawn.map(node => node.type.name)).toEqual(['ProgressTrack']);
+    expect(redrawn.map(node => node.type.name)).toEqual(['ProgressBar']);
   });
 
   test('leaving the screen stops the memo', async () => {

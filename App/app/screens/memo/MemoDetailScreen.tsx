@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
 import AudioPlayer from '@app/features/memos/components/AudioPlayer';
+import PlayPill from '@app/features/memos/components/PlayPill';
 import { deleteMemo } from '@app/features/memos/deleteMemo';
 import { memoName } from '@app/features/memos/describeMemo';
 import useDateWarning from '@app/features/memos/hooks/useDateWarning';
@@ -37,28 +38,37 @@ function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
     void run(async dispatch => dispatch(playMemo(memo)));
   }
 
+  const speechPill = sound ? (
+    <Pill icon="stop" label={t('common.stop')} onPress={speaker.stop} />
+  ) : (
+    <Pill icon="play" label={t('player.play')} onPress={play} />
+  );
+
   return (
-    <Page title={memoName(memo, i18n)} error={error}>
+    <Page
+      title={memoName(memo, i18n)}
+      error={error}
+      initialFocus="pill"
+      pill={
+        memo.text === null ? (
+          <PlayPill sound={sound} onPlay={play} />
+        ) : (
+          speechPill
+        )
+      }
+    >
       <MemoFacts memo={memo} />
       <Notice message={warning} />
       {memo.text === null ? (
         <AudioPlayer sound={sound} onPlay={play} />
       ) : (
-        <>
-          <ReadingCard text={memo.text} />
-          {sound ? (
-            <Pill icon="stop" label={t('common.stop')} onPress={speaker.stop} />
-          ) : (
-            <Pill icon="play" label={t('player.play')} onPress={play} />
-          )}
-        </>
+        <ReadingCard text={memo.text} />
       )}
       <SharingNotices memo={memo} run={run} />
       <MemoActions memo={memo} run={run} />
       <Card>
         <Row
           destructive
-          icon="delete"
           label={t('memo.delete')}
           onPress={() => run(deleteMemo(memo.id))}
         />

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 
 import { memoLength } from '@app/features/memos/describeMemo';
 import AppText from '@app/components/AppText';
-import Glyph from '@app/components/Glyph';
+import Badge from '@app/components/Badge';
+import BadgeRow from '@app/components/BadgeRow';
 import { dayForm, formatDate, formatFullDate } from '@app/i18n/formats';
-import type { IconName } from '@app/theme/icons';
 
 type Props = { memo: Memo };
 
@@ -21,48 +21,35 @@ function MemoFacts({ memo }: Props): ReactElement {
 
   function line(...facts: (string | false)[]): ReactElement {
     return (
-      <AppText variant="detail" ink="secondary">
+      <AppText variant="detail" color="secondary">
         {facts.filter(Boolean).join(' · ')}
       </AppText>
     );
   }
 
-  function badge(icon: IconName, words: string): ReactElement {
-    return (
-      <View style={styles.badge}>
-        <Glyph icon={icon} size={20} ink="secondary" />
-        <AppText
-          variant="strongDetail"
-          ink="secondary"
-          style={styles.badgeWords}
-        >
-          {words}
-        </AppText>
-      </View>
-    );
-  }
-
   return (
-    <View accessible>
-      {line(memo.label, memoLength(memo, i18n))}
-      {line(
-        when('created', memo.createdAt),
-        memo.updatedAt !== memo.createdAt && when('changed', memo.updatedAt),
-      )}
-      {memo.useBy &&
-        badge(
-          'useBy',
-          t('useBy.badge', { date: formatFullDate(memo.useBy, i18n) }),
+    <>
+      <BadgeRow>
+        {memo.useBy && (
+          <Badge
+            icon="useBy"
+            label={t('useBy.badge', { date: formatFullDate(memo.useBy, i18n) })}
+          />
         )}
-      {memo.locked && badge('lock', t('memo.locked'))}
-      {memo.shareState === 'shared' && badge('link', t('memo.shared'))}
-    </View>
+        {memo.locked && <Badge icon="lock" label={t('memo.locked')} />}
+        {memo.shareState === 'shared' && (
+          <Badge icon="link" label={t('memo.shared')} />
+        )}
+      </BadgeRow>
+      <View accessible>
+        {line(memo.label, memoLength(memo, i18n))}
+        {line(
+          when('created', memo.createdAt),
+          memo.updatedAt !== memo.createdAt && when('changed', memo.updatedAt),
+        )}
+      </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingTop: 4 },
-  badgeWords: { flex: 1 },
-});
 
 export default MemoFacts;

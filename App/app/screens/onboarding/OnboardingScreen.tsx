@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '@app/redux/hooks';
 import AppText from '@app/components/AppText';
-import OutlineButton from '@app/components/OutlineButton';
+import Button from '@app/components/Button';
+import IconCircle from '@app/components/IconCircle';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
 import { useServices } from '@app/services/context';
@@ -11,7 +12,7 @@ import { useServices } from '@app/services/context';
 import restoreInstead from './restoreInstead';
 import useOnboarding, { STEPS } from './useOnboarding';
 
-const EMBLEMS = {
+const STEP_ICONS = {
   scan: 'phone',
   record: 'microphone',
   places: 'place',
@@ -23,37 +24,39 @@ function OnboardingScreen(): ReactElement {
   const { nfc } = useServices();
   const { step, goOn } = useOnboarding();
 
-  const footer = (
-    <>
-      <AppText variant="detail" ink="secondary" centered>
-        {t('onboarding.step', {
-          step: STEPS.indexOf(step) + 1,
-          steps: STEPS.length,
-        })}
-      </AppText>
-      <Pill
-        icon="next"
-        label={step === 'places' ? t('onboarding.start') : t('onboarding.next')}
-        onPress={goOn}
-      />
-      <OutlineButton
-        label={t('restore.offer')}
-        onPress={() => dispatch(restoreInstead())}
-      />
-    </>
-  );
-
   return (
     <Page
       title={t(`onboarding.${step}.title`)}
-      emblem={EMBLEMS[step]}
+      hero={<IconCircle icon={STEP_ICONS[step]} />}
       exit="none"
-      footer={footer}
+      pill={
+        <Pill
+          icon="next"
+          label={
+            step === 'places' ? t('onboarding.start') : t('onboarding.next')
+          }
+          onPress={goOn}
+        />
+      }
+      buttons={
+        <Button
+          variant="text"
+          label={t('restore.offer')}
+          onPress={() => dispatch(restoreInstead())}
+        />
+      }
     >
       {step === 'scan' && (
         <AppText centered>{t(`onboarding.scan.${nfc.reading}`)}</AppText>
       )}
       <AppText centered>{t(`onboarding.${step}.text`)}</AppText>
+
+      <AppText variant="detail" color="secondary" centered>
+        {t('onboarding.step', {
+          step: STEPS.indexOf(step) + 1,
+          steps: STEPS.length,
+        })}
+      </AppText>
     </Page>
   );
 }

@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  choices,
+  choose,
   heading,
   launch,
   newPhone,
   openTab,
   press,
   restart,
+  selectedChoice,
   wait,
 } from '@dev/testing/driveApp';
 import { openApp } from '@dev/testing/journeys';
@@ -55,7 +58,7 @@ test('choosing a speech rate speaks a sample at that rate', async () => {
   const speak = jest.spyOn(phone.services.speech, 'speak');
   await press('Speech rate, Normal');
 
-  await press('Very fast', 'radio');
+  await choose('Very fast');
 
   expect(speak).toHaveBeenCalledWith('This is how fast Tapeko reads aloud.', {
     lang: 'en',
@@ -67,9 +70,9 @@ test('the chosen speech rate is marked', async () => {
   await openSettings();
   await press('Speech rate, Normal');
 
-  await press('Very fast', 'radio');
+  await choose('Very fast');
 
-  expect(screen.getByRole('radio', { name: 'Very fast' })).toBeChecked();
+  expect(selectedChoice()).toHaveAccessibleName('Very fast');
 });
 
 describe('the language', () => {
@@ -78,7 +81,7 @@ describe('the language', () => {
 
     await press('Language, System');
 
-    expect(screen.getAllByRole('radio')).toHaveLength(12);
+    expect(choices()).toHaveLength(12);
   });
 
   test('is the first of the phone’s that the app speaks', async () => {
@@ -94,7 +97,7 @@ describe('the language', () => {
     await openSettings();
     await press(/^Language/);
 
-    await press('Deutsch', 'radio');
+    await choose('Deutsch');
 
     expect(heading('Sprache')).toBeOnTheScreen();
   });
@@ -102,7 +105,7 @@ describe('the language', () => {
   test('stays as chosen after a restart', async () => {
     const phone = await openSettings();
     await press(/^Language/);
-    await press('Deutsch', 'radio');
+    await choose('Deutsch');
     await wait(100);
 
     await restart(phone);
@@ -113,9 +116,9 @@ describe('the language', () => {
   test('goes back to the phone’s with System', async () => {
     await openSettings();
     await press(/^Language/);
-    await press('Deutsch', 'radio');
+    await choose('Deutsch');
 
-    await press(TRANSLATIONS.de.settings.system, 'radio');
+    await choose(TRANSLATIONS.de.settings.system);
 
     expect(heading('Language')).toBeOnTheScreen();
   });

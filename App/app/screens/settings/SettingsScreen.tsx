@@ -32,7 +32,7 @@ function SettingsScreen(): ReactElement {
           opens
           icon="language"
           label={t('settings.language')}
-          detail={
+          value={
             uiLang === 'system' ? t('settings.system') : languageName(uiLang)
           }
           onPress={() => navigation.navigate('Language')}
@@ -41,7 +41,7 @@ function SettingsScreen(): ReactElement {
           opens
           icon="speed"
           label={t('settings.speechRate')}
-          detail={t(`settings.rates.${nameOfRate(speechRate)}`)}
+          value={t(`settings.rates.${nameOfRate(speechRate)}`)}
           onPress={() => navigation.navigate('SpeechRate')}
         />
         <SettingSwitch

@@ -102,7 +102,7 @@ export const SETTINGS: Stop[] = [
 ];
 
 function reopenPaywall(switches: Partial<PhoneSwitches>) {
-  return inTurn(press('plans.notNow'), set(switches), hold(blankTag()));
+  return inTurn(press('common.notNow'), set(switches), hold(blankTag()));
 }
 
 export const PAYING: Stop[] = [

@@ -37,7 +37,7 @@ export const VISITING: Stop[] = [
   {
     screen: 'PlacePlayer',
     state: 'short text',
-    shows: 'reader.replay',
+    shows: 'settings.language',
     reach: inTurn(press('common.backTo'), holdLink('/p/lens')),
   },
   {

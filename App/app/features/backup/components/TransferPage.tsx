@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '@app/components/AppText';
+import KeepInView from '@app/components/KeepInView';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
-import ProgressTrack from '@app/components/ProgressTrack';
+import ProgressBar from '@app/components/ProgressBar';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 
 import useTransfer, { type TransferJob } from '../hooks/useTransfer';
@@ -22,24 +23,27 @@ function TransferPage({ kind, job, children }: Props): ReactElement {
   const working = t(`${kind}.working`);
   useAnnouncement(fraction === null ? null : working);
 
-  const footer = (
-    <>
-      {fraction !== null && (
-        <ProgressTrack label={working} fraction={fraction} />
-      )}
-      <Pill
-        icon={kind}
-        label={fraction === null ? t(`${kind}.start`) : working}
-        onPress={start}
-      />
-    </>
-  );
-
   return (
-    <Page title={t(`${kind}.title`)} error={error} footer={footer}>
+    <Page
+      title={t(`${kind}.title`)}
+      error={error}
+      pill={
+        <Pill
+          icon={kind}
+          label={fraction === null ? t(`${kind}.start`) : working}
+          busy={fraction !== null}
+          onPress={start}
+        />
+      }
+    >
       <Notice tone="done" message={summary} />
       <AppText>{t(`${kind}.explanation`)}</AppText>
       {children}
+      {fraction !== null && (
+        <KeepInView>
+          <ProgressBar label={working} fraction={fraction} />
+        </KeepInView>
+      )}
     </Page>
   );
 }

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Memo } from '@tapeko/data/memos/memo';
 
 import ListPage from '@app/components/ListPage';
-import type { PageTopProps } from '@app/components/Page/PageTop';
+import type { PageProps } from '@app/components/Page';
+import type { SearchBarProps } from '@app/components/SearchBar';
 import useAction from '@app/hooks/useAction';
 import useSound from '@app/hooks/useSound';
 
@@ -12,7 +13,8 @@ import { dateWarning } from '../describeMemo';
 import playMemo from '../playMemo';
 import MemoRow from './MemoRow';
 
-type Props = Pick<PageTopProps, 'title' | 'exit'> & {
+type Props = Pick<PageProps, 'title' | 'exit' | 'pill' | 'buttons'> & {
+  search?: SearchBarProps;
   memos: Memo[];
   children: ReactNode;
 };

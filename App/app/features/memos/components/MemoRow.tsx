@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 
-import Glyph from '@app/components/Glyph';
+import Icon from '@app/components/Icon';
 import Row from '@app/components/Row';
 import { dayForm, formatClock, formatDate } from '@app/i18n/formats';
+import { tileColorForLabel } from '@app/theme/tileColors';
 
 import { memoLength, memoName } from '../describeMemo';
 import useDateWarning from '../hooks/useDateWarning';
@@ -43,13 +44,14 @@ function MemoRow({ memo, onPlay }: Props): ReactElement {
       opens
       icon={memo.audioPath ? 'microphone' : 'text'}
       label={name}
-      warning={warning}
+      tileColor={tileColorForLabel(memo.label)}
+      badge={warning ? { icon: 'clock', label: warning, tone: 'soon' } : null}
       detail={shown.filter(Boolean).join(' · ')}
       spokenLabel={spoken.filter(Boolean).join(', ')}
       accessory={
         <>
-          {isShared && <Glyph icon="link" ink="secondary" />}
-          {memo.locked && <Glyph icon="lock" ink="secondary" />}
+          {isShared && <Icon name="link" color="secondary" />}
+          {memo.locked && <Icon name="lock" color="secondary" />}
         </>
       }
       onPress={() => navigation.navigate('MemoDetail', { memoId: memo.id })}

@@ -5,9 +5,8 @@ import { MAX_LABEL_LENGTH, MAX_TITLE_LENGTH } from '@tapeko/data/limits';
 
 import { useAppSelector } from '@app/redux/hooks';
 import Card from '@app/components/Card';
-import FieldRow from '@app/components/FieldRow';
-import OutlineButton from '@app/components/OutlineButton';
-import SideBySide from '@app/components/SideBySide';
+import ChoiceRow from '@app/components/ChoiceRow';
+import TextField from '@app/components/TextField';
 
 import { selectLabels } from '../slice';
 
@@ -26,36 +25,33 @@ function NameFields({ title, label, onChange }: Props): ReactElement {
 
   return (
     <>
-      <Card>
-        {title !== undefined && (
-          <FieldRow
-            label={t('memo.titleField')}
-            maxLength={MAX_TITLE_LENGTH}
-            value={title}
-            onChangeText={text => onChange({ title: text })}
-          />
-        )}
-        <FieldRow
-          label={t('memo.labelField')}
-          maxLength={MAX_LABEL_LENGTH}
-          value={label}
-          onChangeText={text => onChange({ label: text })}
+      {title !== undefined && (
+        <TextField
+          label={t('memo.titleField')}
+          hint={t('memo.titleHint')}
+          maxLength={MAX_TITLE_LENGTH}
+          value={title}
+          onChangeText={text => onChange({ title: text })}
         />
-      </Card>
-      {recentLabels.length > 0 && (
-        <SideBySide>
-          {recentLabels.map(recent => (
-            <OutlineButton
-              key={recent}
-              label={recent}
-              chosen={recent === label}
-              onPress={() =>
-                onChange({ label: recent === label ? '' : recent })
-              }
-            />
-          ))}
-        </SideBySide>
       )}
+      <TextField
+        label={t('memo.labelField')}
+        hint={t('memo.labelHint')}
+        maxLength={MAX_LABEL_LENGTH}
+        value={label}
+        onChangeText={text => onChange({ label: text })}
+      />
+
+      <Card>
+        {recentLabels.map(recent => (
+          <ChoiceRow
+            key={recent}
+            label={recent}
+            selected={recent === label}
+            onPress={() => onChange({ label: recent === label ? '' : recent })}
+          />
+        ))}
+      </Card>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ProgressTrack from '@app/components/ProgressTrack';
+import ProgressBar from '@app/components/ProgressBar';
 import { useServices } from '@app/services/context';
 
 type Props = { isLoaded: boolean };
@@ -20,7 +20,7 @@ function PlaybackProgress({ isLoaded }: Props): ReactElement {
     );
   }, [isLoaded, player]);
 
-  return <ProgressTrack label={t('player.progress')} fraction={fraction} />;
+  return <ProgressBar label={t('player.progress')} fraction={fraction} />;
 }
 
 export default PlaybackProgress;

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { hold, openTab, press, restart, type } from '@dev/testing/driveApp';
+import {
+  choose,
+  hold,
+  openTab,
+  press,
+  restart,
+  type,
+} from '@dev/testing/driveApp';
 import { lastAnnouncement } from '@dev/testing/journeys';
 import { memoRows, openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
@@ -24,7 +31,7 @@ test('a new title is stored, and puts its memo first', async () => {
 test('a recent tag label is picked without typing', async () => {
   await typeNewTitle();
 
-  await press('Freezer', 'radio');
+  await choose('Freezer');
   await press('Save');
 
   expect(screen.getByText('Freezer · 10 seconds')).toBeOnTheScreen();

@@ -21,7 +21,7 @@ function EditMemoScreen({ route }: ScreenProps<'EditMemo'>): ReactElement {
       title={t('memo.editTitle')}
       exit="cancel"
       error={error}
-      pinned={
+      pill={
         <Pill icon="done" label={t('common.save')} onPress={() => save()} />
       }
     >

@@ -4,7 +4,7 @@ import { button, press, type, wait } from '@dev/testing/driveApp';
 import { lastAnnouncement } from '@dev/testing/journeys';
 import { memoRows, openAppWith, PILLS, SOUP } from '@dev/testing/memos';
 
-const FIELD = 'Search titles, tag labels and text';
+const FIELD = 'Search memos';
 const PEAS = sampleMemo(3, { title: 'Purée of peas', label: 'Freezer' });
 
 async function openFind() {

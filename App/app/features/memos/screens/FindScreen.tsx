@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_TITLE_LENGTH } from '@tapeko/data/limits';
-
 import Card from '@app/components/Card';
-import FieldRow from '@app/components/FieldRow';
+import ChoiceRow from '@app/components/ChoiceRow';
 import Heading from '@app/components/Heading';
-import OutlineButton from '@app/components/OutlineButton';
 import Placeholder from '@app/components/Placeholder';
-import SideBySide from '@app/components/SideBySide';
 
 import MemoListPage from '../components/MemoListPage';
 import useFindMemos from '../hooks/useFindMemos';
@@ -19,28 +15,22 @@ function FindScreen(): ReactElement {
     useFindMemos();
 
   return (
-    <MemoListPage title={t('find.title')} memos={found}>
-      <Card>
-        <FieldRow
-          label={t('find.field')}
-          returnKeyType="search"
-          autoCorrect={false}
-          maxLength={MAX_TITLE_LENGTH}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </Card>
+    <MemoListPage
+      title={t('find.title')}
+      memos={found}
+      search={{ label: t('find.field'), value: query, onChangeText: setQuery }}
+    >
       {labels.length > 0 && (
-        <SideBySide>
+        <Card>
           {[null, ...labels].map(choice => (
-            <OutlineButton
+            <ChoiceRow
               key={choice ?? ''}
               label={choice ?? t('find.allLabels')}
-              chosen={choice === label}
+              selected={choice === label}
               onPress={() => setLabel(choice)}
             />
           ))}
-        </SideBySide>
+        </Card>
       )}
       {found.length > 0 ? (
         <Heading>{summary}</Heading>

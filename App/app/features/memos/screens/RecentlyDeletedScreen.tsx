@@ -32,19 +32,21 @@ function RecentlyDeletedScreen(): ReactElement {
           onPress={() => action.run(undeleteMemo(memo.id))}
         />
       )}
+      footer={
+        memos.length > 0 && (
+          <Card>
+            <Row
+              destructive
+              label={t('deleted.eraseAll')}
+              onPress={() => action.run(eraseAllDeleted())}
+            />
+          </Card>
+        )
+      }
     >
       <AppText>{t('deleted.explanation')}</AppText>
-      {memos.length === 0 ? (
+      {memos.length === 0 && (
         <Placeholder icon="delete" message={t('deleted.empty')} />
-      ) : (
-        <Card>
-          <Row
-            destructive
-            icon="delete"
-            label={t('deleted.eraseAll')}
-            onPress={() => action.run(eraseAllDeleted())}
-          />
-        </Card>
       )}
     </ListPage>
   );

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { act, button, heading, hold, press } from '@dev/testing/driveApp';
 import { goHome, heard, scan } from '@dev/testing/journeys';
@@ -12,7 +12,13 @@ test('each step says the whole date', async () => {
   await press('Use-by date');
 
   await press('In a month');
-  await press('A day earlier');
+  await act(() =>
+    fireEvent(
+      screen.getByRole('adjustable', { name: 'Day' }),
+      'accessibilityAction',
+      { nativeEvent: { actionName: 'decrement' } },
+    ),
+  );
 
   expect(phone.output.slice(-2)).toEqual([
     'Announced: 7 February 2027',

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Duration } from 'date-fns';
+import { type Duration, parseISO } from 'date-fns';
 
 import { shiftedDay } from '@tapeko/data/memos/useBy';
 
@@ -8,16 +8,14 @@ import { useAppSelector } from '@app/redux/hooks';
 import AppText from '@app/components/AppText';
 import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
-import OutlineButton from '@app/components/OutlineButton';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
 import Row from '@app/components/Row';
-import SideBySide from '@app/components/SideBySide';
+import StepperRow from '@app/components/StepperRow';
 import { formatFullDate } from '@app/i18n/formats';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
 
-import DateStepper from '../components/DateStepper';
 import useEditDetails from '../hooks/useEditDetails';
 import { getMemo } from '../slice';
 
@@ -28,15 +26,21 @@ const SHORTCUTS = [
   { name: 'year', shift: { years: 1 } },
 ] as const;
 
-const UNITS = ['days', 'months', 'years'] as const;
+const UNITS = [
+  { unit: 'days', format: { day: 'numeric' } },
+  { unit: 'months', format: { month: 'long' } },
+  { unit: 'years', format: { year: 'numeric' } },
+] as const;
 
-/** Buttons that say the whole date after each press, in place of a calendar grid. */
+/** Rows that say the whole date after each press, in place of a calendar grid. */
 function UseByScreen({ route }: ScreenProps<'UseBy'>): ReactElement {
   const { t, i18n } = useTranslation();
   const { speaker } = useServices();
   const { memoId } = route.params;
   const { details, error, change, save } = useEditDetails(memoId);
   const { shareKey } = useAppSelector(state => getMemo(state, memoId));
+
+  const date = details.useBy ? parseISO(details.useBy) : null;
 
   function setDay(from: string | null, shift: Duration): void {
     const useBy = shiftedDay(from, shift, new Date());
@@ -49,7 +53,7 @@ function UseByScreen({ route }: ScreenProps<'UseBy'>): ReactElement {
       title={t('useBy.title')}
       exit="cancel"
       error={error}
-      pinned={
+      pill={
         <Pill icon="done" label={t('common.save')} onPress={() => save()} />
       }
     >
@@ -57,20 +61,23 @@ function UseByScreen({ route }: ScreenProps<'UseBy'>): ReactElement {
       <AppText variant="pill" centered>
         {details.useBy ? formatFullDate(details.useBy, i18n) : t('useBy.none')}
       </AppText>
-      <SideBySide>
+      <Card>
         {SHORTCUTS.map(({ name, shift }) => (
-          <OutlineButton
+          <Row
             key={name}
             label={t(`useBy.in.${name}`)}
             onPress={() => setDay(null, shift)}
           />
         ))}
-      </SideBySide>
+      </Card>
       <Card>
-        {UNITS.map(unit => (
-          <DateStepper
+        {UNITS.map(({ unit, format }) => (
+          <StepperRow
             key={unit}
-            unit={unit}
+            label={t(`useBy.${unit}`)}
+            value={
+              date?.toLocaleDateString(i18n.language, format) ?? t('useBy.none')
+            }
             onStep={amount => setDay(details.useBy, { [unit]: amount })}
           />
         ))}
@@ -79,7 +86,6 @@ function UseByScreen({ route }: ScreenProps<'UseBy'>): ReactElement {
         {details.useBy && (
           <Row
             destructive
-            icon="delete"
             label={t('useBy.remove')}
             onPress={() => save({ useBy: null })}
           />

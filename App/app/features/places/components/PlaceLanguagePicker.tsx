@@ -38,7 +38,7 @@ function PlaceLanguagePicker({
         opens={!isOpen}
         icon="language"
         label={t('settings.language')}
-        detail={languageName(current)}
+        value={languageName(current)}
         aria-expanded={isOpen}
         onPress={toggle}
       />
@@ -48,7 +48,7 @@ function PlaceLanguagePicker({
             key={lang}
             lang={lang}
             label={languageName(lang)}
-            chosen={lang === current}
+            selected={lang === current}
             onPress={() => choose(lang)}
           />
         ))}

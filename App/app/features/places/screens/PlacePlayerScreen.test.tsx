@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { blankTag, textTag } from '@dev/standIns/tags';
 import {
   act,
+  choose,
   hold,
   launch,
   newPhone,
@@ -88,7 +89,7 @@ describe('languages', () => {
     await scan(phone, placeTag(BELL));
 
     await press(/^Language/);
-    await press('Deutsch', 'radio');
+    await choose('Deutsch');
 
     expect(heard(phone)).toEqual([IN_ENGLISH, IN_GERMAN]);
     expect(phone.isSpeaking()).toBe(true);
@@ -117,6 +118,7 @@ describe('controls', () => {
   test('Replay speaks the text again', async () => {
     const { phone } = await enterMuseum();
     await scan(phone, placeTag(BELL));
+    await press('Stop');
 
     await press('Replay');
 

@@ -25,13 +25,14 @@ function PlacePlayerScreen({
         title={t('places.place')}
         icon={reason === 'placeOffline' ? 'offline' : 'place'}
         error={error}
-      >
-        {reason === 'placeGone' ? (
-          <ScanButton />
-        ) : (
-          <Pill icon="replay" label={t('common.tryAgain')} onPress={retry} />
-        )}
-      </WaitingPage>
+        pill={
+          reason === 'placeGone' ? (
+            <ScanButton />
+          ) : (
+            <Pill icon="replay" label={t('common.tryAgain')} onPress={retry} />
+          )
+        }
+      />
     );
   }
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openTab, press, restart } from '@dev/testing/driveApp';
+import { choose, openTab, press, restart } from '@dev/testing/driveApp';
 import { goHome, heard, scan } from '@dev/testing/journeys';
 import { BELL, enterMuseum, placeTag, visitEarlier } from '@dev/testing/places';
 
@@ -27,7 +27,7 @@ test('a place heard in two languages is listed once, in the later', async () => 
   const { phone } = await enterMuseum();
   await scan(phone, placeTag(BELL));
   await press(/^Language/);
-  await press('Deutsch', 'radio');
+  await choose('Deutsch');
   await goHome();
 
   await openTab('Places');

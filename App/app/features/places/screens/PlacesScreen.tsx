@@ -22,6 +22,7 @@ function PlacesScreen(): ReactElement {
     <ListPage
       title={t('tabs.Places')}
       exit="tabs"
+      pill={<ScanButton />}
       items={places}
       keyOf={place => place.placeTagId}
       renderRow={place => (
@@ -40,8 +41,7 @@ function PlacesScreen(): ReactElement {
         />
       )}
     >
-      <ScanButton />
-      <AppText variant="detail" ink="secondary" centered>
+      <AppText variant="detail" color="secondary" centered>
         {t('places.free')}
       </AppText>
       {places.length > 0 ? (

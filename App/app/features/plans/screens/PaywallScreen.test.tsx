@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { TestPhoneOptions } from '@dev/standIns/createTestPhone';
-import { openTab, press } from '@dev/testing/driveApp';
+import { choose, openTab, press, selectedChoice } from '@dev/testing/driveApp';
 import { openApp } from '@dev/testing/journeys';
 
 async function manageSubscription(options: TestPhoneOptions = {}) {
@@ -20,17 +20,15 @@ test('the Paywall shows the trial’s terms', async () => {
 test('the Paywall offers both plans, with the yearly one chosen', async () => {
   await manageSubscription();
 
+  expect(selectedChoice()).toHaveAccessibleName('Yearly, €19.99 per year');
   expect(
-    screen.getByRole('radio', { name: 'Yearly, €19.99 per year' }),
-  ).toBeChecked();
-  expect(
-    screen.getByRole('radio', { name: 'Lifetime, €59.99, paid once' }),
-  ).not.toBeChecked();
+    screen.getByLabelText('Lifetime, €59.99, paid once'),
+  ).toBeOnTheScreen();
 });
 
 test('Continue buys the chosen plan', async () => {
   const phone = await manageSubscription();
-  await press(/^Lifetime/, 'radio');
+  await choose(/^Lifetime/);
 
   await press('Continue');
 

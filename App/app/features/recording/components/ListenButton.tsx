@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { audioFile } from '@app/features/memos/audioFiles';
-import OutlineButton from '@app/components/OutlineButton';
+import Button from '@app/components/Button';
 import useSound from '@app/hooks/useSound';
 import { useServices } from '@app/services/context';
 
@@ -19,7 +19,7 @@ function ListenButton({ audioPath, onFailure }: Props): ReactElement {
   }
 
   return (
-    <OutlineButton
+    <Button
       icon={isPlaying ? 'stop' : 'play'}
       label={isPlaying ? t('record.stopListening') : t('record.listen')}
       onPress={isPlaying ? speaker.stop : listen}

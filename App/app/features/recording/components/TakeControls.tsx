@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import OutlineButton from '@app/components/OutlineButton';
-import SideBySide from '@app/components/SideBySide';
+import Button from '@app/components/Button';
 
 import type { DraftEditor } from '../hooks/useDraftEditor';
 import ListenButton from './ListenButton';
-import TakeMeter from './TakeMeter';
 
 type Props = { editor: DraftEditor; onRecordAgain: () => void };
 
-/** The meter, and whatever can be done beside the big button. */
+/** The secondary buttons that go with the record pill at each stage. */
 function TakeControls({ editor, onRecordAgain }: Props): ReactElement {
   const { t } = useTranslation();
   const { action, draft, edit } = editor;
@@ -18,35 +16,32 @@ function TakeControls({ editor, onRecordAgain }: Props): ReactElement {
 
   return (
     <>
-      {draft.text === null && (
-        <TakeMeter stage={stage} durationMs={draft.durationMs} />
-      )}
       {(stage === 'ready' || stage === 'denied') && (
-        <OutlineButton
+        <Button
           icon="typed"
           label={t('record.typeInstead')}
           onPress={() => edit({ text: '' })}
         />
       )}
       {draft.text === '' && (
-        <OutlineButton
+        <Button
           icon="microphone"
           label={t('record.speakInstead')}
           onPress={() => edit({ text: null })}
         />
       )}
       {stage === 'unsaved' && draft.audioPath !== null && (
-        <SideBySide>
+        <>
           <ListenButton
             audioPath={draft.audioPath}
             onFailure={action.showError}
           />
-          <OutlineButton
+          <Button
             icon="microphone"
             label={t('record.again')}
             onPress={onRecordAgain}
           />
-        </SideBySide>
+        </>
       )}
     </>
   );

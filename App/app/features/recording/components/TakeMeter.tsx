@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '@app/components/AppText';
+import Card from '@app/components/Card';
+import KeepInView from '@app/components/KeepInView';
 import Placeholder from '@app/components/Placeholder';
 import { formatClock, formatDuration } from '@app/i18n/formats';
 import type { RecorderTick } from '@app/services/audio';
@@ -33,30 +35,29 @@ function TakeMeter({ stage, durationMs }: Props): ReactElement {
     );
 
   return (
-    <View style={styles.meter}>
-      {/* Hidden, so that the screen reader never reads the time into the take. */}
-      <AppText aria-hidden variant="clock">
-        {formatClock(isRecording ? tick.elapsedMs : durationMs)}
-      </AppText>
-      <AppText variant="detail" ink="secondary" centered>
-        {stage === 'unsaved'
-          ? t('record.unsaved', { length: formatDuration(durationMs, i18n) })
-          : t('record.limit')}
-      </AppText>
-      {stage !== 'unsaved' && (
-        <LevelBars level={isRecording ? tick.level : null} />
-      )}
-    </View>
+    <Card padded fill={stage !== 'unsaved'}>
+      <View style={styles.meter}>
+        <KeepInView enabled={isRecording}>
+          {/* Hidden, so that the screen reader never reads the time into the take. */}
+          <AppText aria-hidden variant="clock">
+            {formatClock(isRecording ? tick.elapsedMs : durationMs)}
+          </AppText>
+        </KeepInView>
+        <AppText variant="detail" color="secondary" centered>
+          {stage === 'unsaved'
+            ? t('record.unsaved', { length: formatDuration(durationMs, i18n) })
+            : t('record.limit')}
+        </AppText>
+        {stage !== 'unsaved' && (
+          <LevelBars level={isRecording ? tick.level : null} />
+        )}
+      </View>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  meter: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 8,
-  },
+  meter: { alignItems: 'center', gap: 8 },
 });
 
 export default TakeMeter;

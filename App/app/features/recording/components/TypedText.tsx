@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_TYPED_MEMO_LENGTH } from '@tapeko/data/limits';
 
-import Card from '@app/components/Card';
-import FieldRow from '@app/components/FieldRow';
+import TextField from '@app/components/TextField';
 
 import type { DraftEditor } from '../hooks/useDraftEditor';
 
@@ -16,16 +15,15 @@ function TypedText({ editor: { draft, edit } }: Props): ReactElement | null {
   if (draft.text === null) return null;
 
   return (
-    <Card>
-      <FieldRow
-        multiline
-        autoFocus
-        label={t('record.text')}
-        maxLength={MAX_TYPED_MEMO_LENGTH}
-        value={draft.text}
-        onChangeText={text => edit({ text })}
-      />
-    </Card>
+    <TextField
+      multiline
+      autoFocus
+      label={t('record.text')}
+      hint={t('record.textHint')}
+      maxLength={MAX_TYPED_MEMO_LENGTH}
+      value={draft.text}
+      onChangeText={text => edit({ text })}
+    />
   );
 }
 

@@ -5,13 +5,13 @@ import NameFields from '@app/features/memos/components/NameFields';
 import AppText from '@app/components/AppText';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
-import useIgnoreDoubleTap from '@app/hooks/useIgnoreDoubleTap';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
 
 import RecordPill from '../components/RecordPill';
 import SaveFallbacks from '../components/SaveFallbacks';
 import TakeControls from '../components/TakeControls';
+import TakeMeter from '../components/TakeMeter';
 import TypedText from '../components/TypedText';
 import useLabelSeveral from '../hooks/useLabelSeveral';
 
@@ -19,7 +19,6 @@ function LabelSeveralScreen({
   route,
 }: ScreenProps<'LabelSeveral'>): ReactElement {
   const { t } = useTranslation();
-  const ignoreDoubleTap = useIgnoreDoubleTap();
   const { nfc } = useServices();
   const { editor, savedCount, touchError, record, stopAndSave, save } =
     useLabelSeveral(route.params.draftId);
@@ -30,13 +29,15 @@ function LabelSeveralScreen({
       title={t('several.title')}
       exit="done"
       error={action.error}
-      pinned={
+      initialFocus="pill"
+      buttons={<TakeControls editor={editor} onRecordAgain={record} />}
+      pill={
         <RecordPill
           editor={editor}
           stopLabel={t('several.stop')}
-          onRecord={ignoreDoubleTap(record)}
-          onStop={ignoreDoubleTap(stopAndSave)}
-          onSave={ignoreDoubleTap(save)}
+          onRecord={record}
+          onStop={stopAndSave}
+          onSave={save}
         />
       }
     >
@@ -51,8 +52,13 @@ function LabelSeveralScreen({
       )}
       <Notice message={touchError} />
       <TypedText editor={editor} />
+      {draft.text === null && (
+        <TakeMeter
+          stage={editor.recorder.stage}
+          durationMs={draft.durationMs}
+        />
+      )}
       <NameFields label={draft.label} onChange={edit} />
-      <TakeControls editor={editor} onRecordAgain={ignoreDoubleTap(record)} />
       <SaveFallbacks editor={editor} />
     </Page>
   );

@@ -11,13 +11,13 @@ import { getMemo } from '@app/features/memos/slice';
 import describeTagContent from '@app/features/tags/describeTagContent';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
-import useIgnoreDoubleTap from '@app/hooks/useIgnoreDoubleTap';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
 
 import RecordPill from '../components/RecordPill';
 import SaveFallbacks from '../components/SaveFallbacks';
 import TakeControls from '../components/TakeControls';
+import TakeMeter from '../components/TakeMeter';
 import TypedText from '../components/TypedText';
 import useDraftEditor from '../hooks/useDraftEditor';
 
@@ -33,7 +33,6 @@ function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const services = useServices();
-  const ignoreDoubleTap = useIgnoreDoubleTap();
   const editor = useDraftEditor(route.params.draftId);
   const { action, draft, edit, recorder } = editor;
   const content =
@@ -52,27 +51,28 @@ function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
       title={draft.replaces ? replaceTitle : t('record.title')}
       exit="cancel"
       error={action.error}
-      pinned={
+      initialFocus="pill"
+      buttons={<TakeControls editor={editor} onRecordAgain={recorder.start} />}
+      pill={
         <RecordPill
           editor={editor}
           stopLabel={t('common.stop')}
-          onRecord={ignoreDoubleTap(recorder.start)}
-          onStop={ignoreDoubleTap(recorder.stopAndAnnounce)}
-          onSave={ignoreDoubleTap(save)}
+          onRecord={recorder.start}
+          onStop={recorder.stopAndAnnounce}
+          onSave={save}
         />
       }
     >
       <Notice message={content && t('record.willErase', { content })} />
       <TypedText editor={editor} />
+      {draft.text === null && (
+        <TakeMeter
+          stage={editor.recorder.stage}
+          durationMs={draft.durationMs}
+        />
+      )}
       <NameFields title={draft.title} label={draft.label} onChange={edit} />
-      <TakeControls
-        editor={editor}
-        onRecordAgain={ignoreDoubleTap(recorder.start)}
-      />
-      <SaveFallbacks
-        editor={editor}
-        onUseAnotherTag={ignoreDoubleTap(() => save(true))}
-      />
+      <SaveFallbacks editor={editor} onUseAnotherTag={() => save(true)} />
     </Page>
   );
 }

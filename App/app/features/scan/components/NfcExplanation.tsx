@@ -26,7 +26,7 @@ function NfcExplanation({ availability }: Props): ReactElement {
           onPress={() => action.run(() => nfc.openSettings())}
         />
       )}
-      <Notice message={action.error} />
+      <Notice tone="error" message={action.error} />
     </>
   );
 }

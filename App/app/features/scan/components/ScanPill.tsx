@@ -18,7 +18,7 @@ function ScanPill(): ReactElement {
         label={t('scan.button')}
         onPress={() => action.run(scanTag())}
       />
-      <Notice message={action.error} />
+      <Notice tone="error" message={action.error} />
     </>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '@app/components/AppText';
-import OutlineButton from '@app/components/OutlineButton';
+import Button from '@app/components/Button';
+import IconCircle from '@app/components/IconCircle';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
 import useAction from '@app/hooks/useAction';
@@ -23,26 +24,26 @@ function TagNoticeScreen({
   const backupMayHelp =
     notice.kind === 'failed' ? notice.backupMayHelp : isOtherPhones;
 
-  const actions = (
+  const pill = record ? (
+    <Pill
+      icon="microphone"
+      label={isOtherPhones ? t('notice.replace') : t('notice.record')}
+      onPress={() => action.run(record)}
+    />
+  ) : (
+    <ScanButton />
+  );
+  const buttons = (bringBack || backupMayHelp) && (
     <>
-      {record ? (
-        <Pill
-          icon="microphone"
-          label={isOtherPhones ? t('notice.replace') : t('notice.record')}
-          onPress={() => action.run(record)}
-        />
-      ) : (
-        <ScanButton />
-      )}
       {bringBack && (
-        <OutlineButton
+        <Button
           icon="undo"
           label={t('deleted.undo')}
           onPress={() => action.run(bringBack)}
         />
       )}
       {backupMayHelp && (
-        <OutlineButton
+        <Button
           label={t('restore.offer')}
           onPress={() => navigation.navigate('Restore')}
         />
@@ -53,9 +54,10 @@ function TagNoticeScreen({
   return (
     <Page
       title={title}
-      emblem="tagProblem"
+      hero={<IconCircle icon="tagProblem" />}
       error={action.error}
-      footer={actions}
+      pill={pill}
+      buttons={buttons}
     >
       <AppText centered>{message}</AppText>
     </Page>

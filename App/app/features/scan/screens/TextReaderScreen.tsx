@@ -9,8 +9,9 @@ import {
 import { recordOverTag } from '@app/features/recording/openRecord';
 import describeTagContent from '@app/features/tags/describeTagContent';
 import ReadingPage from '@app/features/text-reader/components/ReadingPage';
+import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
-import OutlineButton from '@app/components/OutlineButton';
+import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
@@ -27,6 +28,7 @@ function TextReaderScreen({ route }: ScreenProps<'TextReader'>): ReactElement {
   return (
     <ReadingPage
       title={t('reader.title')}
+      quietTitle
       error={action.error}
       soundId={scanId}
       reading={route.params}
@@ -40,11 +42,14 @@ function TextReaderScreen({ route }: ScreenProps<'TextReader'>): ReactElement {
         />
       )}
       {tag && !unwritableReason(tag, linkOrigin) && (
-        <OutlineButton
-          icon="microphone"
-          label={t('reader.useForMemo')}
-          onPress={() => action.run(recordOverTag(tag, 'overwriteText'))}
-        />
+        <Card>
+          <Row
+            opens
+            icon="microphone"
+            label={t('reader.useForMemo')}
+            onPress={() => action.run(recordOverTag(tag, 'overwriteText'))}
+          />
+        </Card>
       )}
     </ReadingPage>
   );

@@ -21,7 +21,7 @@ function LanguageScreen(): ReactElement {
       <Card footnote={t('settings.machineMade')}>
         <ChoiceRow
           label={t('settings.system')}
-          chosen={uiLang === 'system'}
+          selected={uiLang === 'system'}
           onPress={() => dispatch(settingsChanged({ uiLang: 'system' }))}
         />
         {UI_LANGUAGES.map(lang => (
@@ -29,7 +29,7 @@ function LanguageScreen(): ReactElement {
             key={lang}
             lang={lang}
             label={languageName(lang)}
-            chosen={uiLang === lang}
+            selected={uiLang === lang}
             onPress={() => dispatch(settingsChanged({ uiLang: lang }))}
           />
         ))}

@@ -34,7 +34,7 @@ function SpeechRateScreen(): ReactElement {
           <ChoiceRow
             key={name}
             label={t(`settings.rates.${name}`)}
-            chosen={name === nameOfRate(speechRate)}
+            selected={name === nameOfRate(speechRate)}
             onPress={() => choose(rate)}
           />
         ))}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
-import ProgressTrack from '@app/components/ProgressTrack';
+import ProgressBar from '@app/components/ProgressBar';
 
 import { selectUploadFraction } from '../slice';
 
@@ -13,7 +13,7 @@ function UploadProgress({ shareKey }: Props): ReactElement {
   const fraction = useAppSelector(state =>
     selectUploadFraction(state, shareKey),
   );
-  return <ProgressTrack label={t('share.uploading')} fraction={fraction} />;
+  return <ProgressBar label={t('share.uploading')} fraction={fraction} />;
 }
 
 export default UploadProgress;

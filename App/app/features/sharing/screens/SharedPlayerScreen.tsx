@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { unwritableReason } from '@tapeko/data/tags/inspectTag';
 
 import AudioPlayer from '@app/features/memos/components/AudioPlayer';
+import PlayPill from '@app/features/memos/components/PlayPill';
 import { recordOverTag } from '@app/features/recording/openRecord';
 import ScanButton from '@app/features/scan/components/ScanButton';
 import Page from '@app/components/Page';
@@ -46,9 +47,8 @@ function SharedPlayerScreen({
         title={t('share.sharedMemo')}
         icon={getErrorCode(error) === 'shareOffline' ? 'offline' : 'link'}
         error={error}
-      >
-        {remedy()}
-      </WaitingPage>
+        pill={remedy()}
+      />
     );
   }
 
@@ -57,6 +57,8 @@ function SharedPlayerScreen({
       title={title}
       overline={t('share.sharedWithYou')}
       error={sound?.status === 'failed' ? action.error : null}
+      initialFocus="pill"
+      pill={<PlayPill sound={sound} onPlay={play} />}
     >
       <AudioPlayer sound={sound} onPlay={play} />
     </Page>

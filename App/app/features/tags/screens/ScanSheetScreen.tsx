@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import AppText from '@app/components/AppText';
-import Emblem from '@app/components/Emblem';
-import OutlineButton from '@app/components/OutlineButton';
+import Button from '@app/components/Button';
+import IconCircle from '@app/components/IconCircle';
 import usePageFocus from '@app/components/Page/usePageFocus';
-import useIgnoreDoubleTap from '@app/hooks/useIgnoreDoubleTap';
+import Title from '@app/components/Title';
 import { MARGIN } from '@app/theme/metrics';
 import { usePalette } from '@app/theme/themes';
 import type { ScreenProps } from '@app/routes';
@@ -22,8 +22,6 @@ function ScanSheetScreen({
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const { titleRef } = usePageFocus(t('scanSheet.title'));
-  // Cancel appears right under the finger that pressed Save.
-  const ignoreDoubleTap = useIgnoreDoubleTap({ isOpenedByPress: true });
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => nfc.cancel()),
@@ -53,21 +51,15 @@ function ScanSheetScreen({
             { paddingBottom: MARGIN + insets.bottom },
           ]}
         >
-          <AppText
-            ref={titleRef}
-            accessible
-            role="heading"
-            variant="title"
-            centered
-          >
+          <Title ref={titleRef} centered>
             {t('scanSheet.title')}
-          </AppText>
-          <Emblem icon="phone" />
+          </Title>
+          <IconCircle icon="phone" />
           <AppText centered>{t(`scanSheet.${route.params.purpose}`)}</AppText>
-          <OutlineButton
+          <Button
             label={t('common.cancel')}
             spokenLabel={t('scanSheet.cancel')}
-            onPress={ignoreDoubleTap(cancel)}
+            onPress={cancel}
           />
         </ScrollView>
       </View>

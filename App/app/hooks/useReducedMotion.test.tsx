@@ -1,7 +1,7 @@
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { renderHook, screen } from '@testing-library/react-native';
 
-import { happen, press, wait } from '@dev/testing/driveApp';
+import { act, press, wait } from '@dev/testing/driveApp';
 import { openApp } from '@dev/testing/journeys';
 import LevelBars from '@app/features/recording/components/LevelBars';
 
@@ -10,7 +10,7 @@ import useReducedMotion from './useReducedMotion';
 function turnOnReducedMotion() {
   const { calls } = jest.mocked(AccessibilityInfo.addEventListener).mock;
   const listeners = calls.filter(([event]) => event === 'reduceMotionChanged');
-  return happen(() => listeners.forEach(([, listener]) => listener(true)));
+  return act(() => listeners.forEach(([, listener]) => listener(true)));
 }
 
 function heightsOfLevelBars() {
@@ -34,7 +34,7 @@ test('the level bars stand still when motion is reduced', async () => {
   await turnOnReducedMotion();
   const inSilence = heightsOfLevelBars();
 
-  await happen(() => phone.speakIntoMicrophone('Lentil soup'));
+  await act(() => phone.speakIntoMicrophone('Lentil soup'));
 
   expect(heightsOfLevelBars()).toEqual(inSilence);
 });

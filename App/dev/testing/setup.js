@@ -7,3 +7,6 @@ MockNativeMethods.measureLayout.mockImplementation(function (_parent, report) {
 
 // React captures a stack for each element, and Jest's 100 frames make that slow.
 Error.stackTraceLimit = 12;
+
+// Real views have a tag. Without one, StrictMode warns about every native animation.
+MockNativeMethods._nativeTag = 1;

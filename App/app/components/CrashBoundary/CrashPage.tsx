@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -19,8 +19,11 @@ function CrashPage({ onRestart }: Props): ReactElement {
   const { t } = useTranslation();
   const { speaker } = useServices();
   const palette = usePalette();
+  const hasAnnounced = useRef(false);
 
   useEffect(() => {
+    if (hasAnnounced.current) return;
+    hasAnnounced.current = true;
     speaker.silence();
     speaker.announceError(`${t('crash.title')}. ${t('crash.message')}`);
   }, [speaker, t]);

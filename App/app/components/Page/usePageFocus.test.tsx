@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { blankTag } from '@dev/standIns/tags';
 import {
-  happen,
+  act,
   launch,
   newPhone,
   openTab,
@@ -88,7 +88,7 @@ test('focus lands on the pill once the memo has ended', async () => {
   await wait(SETTLED_MS);
   phone.focused.length = 0;
 
-  await happen(phone.finishPlaying);
+  await act(phone.finishPlaying);
 
   expect(phone.focused.map(describeView)).toEqual(['button Play']);
 });
@@ -97,7 +97,7 @@ test('focus stays put once the microphone is open, however soon that is', async 
   const phone = await openApp();
   await scan(phone, blankTag());
 
-  await happen(() =>
+  await act(() =>
     fireEvent.press(screen.getByRole('button', { name: 'Record' })),
   );
 

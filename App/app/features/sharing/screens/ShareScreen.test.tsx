@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { strFromU8 } from 'fflate';
 
 import { press } from '@dev/testing/driveApp';
-import { openMemo, PILLS } from '@dev/testing/memos';
-import { openMemo, SOUP } from '@dev/testing/memos';
+import { openMemo, PILLS, SOUP } from '@dev/testing/memos';
 import { openShareScreen } from '@dev/testing/sharing';
 
 test('Send audio file hands over an m4a named after the memo', async () => {

@@ -74,7 +74,7 @@ test('a recent place can be heard in another of its languages', async ({
   await phone.press(/^The fog bell/);
 
   await phone.press(/^Language/);
-  await phone.app.getByRole('radio', { name: 'Français' }).click();
+  await phone.tap(phone.app.getByRole('radio', { name: 'Français' }));
 
   await expect(phone.lines('Spoke [fr]: Les marins')).toHaveCount(1);
 });

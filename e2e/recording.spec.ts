@@ -9,12 +9,13 @@ import {
   recordTake,
   scan,
 } from './support/journeys';
+import { typeWithLeastRoom, WHOLLY } from './support/keyboard';
 import type { Phone } from './support/Phone';
 
 const TITLE = 'Blood pressure pills';
 const ROW = /^Blood pressure pills/;
 
-/** Router show only the day of a change, so this reads the phone's storage. */
+/** Screens show only the day of a change, so this reads the phone's storage. */
 function storedMemo(phone: Phone): Promise<{ updatedAt: string }> {
   return phone.page.evaluate(async () => {
     const answerTo = request =>
@@ -91,27 +92,6 @@ test.describe('after Replace', () => {
       Date.parse(before.updatedAt),
     );
   });
-});
-
-test('a locked tag is reported read-only and fails a later write', async ({
-  phone,
-}) => {
-  const tag = await labelTag(phone, TITLE);
-  await phone.press(ROW);
-  await phone.press('Lock tag');
-  await phone.answerAlert('Lock');
-  await holdWhenAsked(phone, tag);
-  await expect(phone.lines(/^Announced: .*now read-only/)).toBeVisible();
-  await goHome(phone);
-  await scan(phone, await phone.panel.newBlankTag());
-  await recordTake(phone);
-
-  await phone.press('Save');
-  await holdWhenAsked(phone, tag);
-
-  await expect(
-    phone.app.getByText('Write failed, hold still and try again'),
-  ).toBeVisible();
 });
 
 test('every control from Home to Save has a name', async ({ phone }) => {
@@ -196,3 +176,31 @@ test.describe('Label several', () => {
     await expect(phone.panel.tag(TAGS.spareKeys)).toContainText('Spare keys');
   });
 });
+
+for (const name of ['Memo text', 'Title (optional)', 'Tag label']) {
+  test(`in New memo, the keyboard hides neither Save nor ${name}`, async ({
+    phone,
+  }) => {
+    await scan(phone, await phone.panel.newBlankTag());
+    await phone.press('Type instead');
+
+    const field = await typeWithLeastRoom(phone, name);
+
+    await expect(field).toBeInViewport(WHOLLY);
+    await expect(phone.button('Save')).toBeInViewport(WHOLLY);
+  });
+}
+
+for (const name of ['Memo text', 'Tag label']) {
+  test(`in Label several, the keyboard hides neither Save nor ${name}`, async ({
+    phone,
+  }) => {
+    await phone.press('Label several');
+    await phone.press('Type instead');
+
+    const field = await typeWithLeastRoom(phone, name);
+
+    await expect(field).toBeInViewport(WHOLLY);
+    await expect(phone.button('Save')).toBeInViewport(WHOLLY);
+  });
+}

@@ -3,28 +3,28 @@ import type { Phone } from '../support/Phone';
 export type Box = { left: number; top: number; right: number; bottom: number };
 
 /** A text, an icon or a control. */
-export type Thing = {
+export type MeasuredView = {
   name: string;
   box: Box;
   /** The views that clip it. One that scrolls counts at its full length. */
   bounds: Box[];
-  /** What scrolls may pass behind what does not. */
+  /** A view that scrolls may pass behind a fixed one without overlapping it. */
   scrolls: boolean;
 };
 
 export type Measures = {
-  texts: (Thing & { isIcon: boolean; ink: number[]; ground: number[] })[];
-  controls: (Thing & { ground: number[] })[];
-  /** The height of the part that scrolls, as a share of the screen's. */
-  scrollingShare: number;
+  texts: (MeasuredView & {
+    isIcon: boolean;
+    color: number[];
+    background: number[];
+  })[];
+  controls: (MeasuredView & { background: number[] })[];
+  /** The height of the part that scrolls, as a fraction of the screen's. */
+  scrollingFraction: number;
 };
 
 /** Runs in the browser, so it can use nothing from outside itself. */
-async function measure(frame: HTMLElement): Promise<Measures> {
-  await document.fonts.ready;
-  await new Promise(requestAnimationFrame);
-  for (const fade of document.getAnimations()) fade.finish();
-
+function measure(frame: HTMLElement): Measures {
   const COVERED_SCREEN = '[aria-hidden=true]:has(h1)';
   const rgb = (color: string) => (color.match(/[\d.]+/g) ?? []).map(Number);
   const boxOf = (part: Element | Range): Box =>
@@ -40,35 +40,37 @@ async function measure(frame: HTMLElement): Promise<Measures> {
   const isText = (view: Element) =>
     textsOf(view).some(text => text.data.trim());
 
-  function upFrom(view: Element): Element[] {
+  function selfAndAncestors(view: Element): Element[] {
     const parent = view.parentElement;
-    return view === frame || !parent ? [view] : [view, ...upFrom(parent)];
+    return view === frame || !parent
+      ? [view]
+      : [view, ...selfAndAncestors(parent)];
   }
 
-  function scrolledOut(scroller: Element): Box {
+  function boxOfScrollContent(scroller: Element): Box {
     const { left, right, top } = boxOf(scroller);
     const start = top - scroller.scrollTop;
     return { left, right, top: start, bottom: start + scroller.scrollHeight };
   }
 
   function boundsOf(view: Element): Box[] {
-    const clippers = upFrom(view).filter(clips);
+    const clippers = selfAndAncestors(view).filter(clips);
     const scroller = clippers.find(scrolls);
     if (!scroller) return clippers.map(boxOf);
     const inner = clippers.slice(0, clippers.indexOf(scroller));
-    return [...inner.map(boxOf), scrolledOut(scroller)];
+    return [...inner.map(boxOf), boxOfScrollContent(scroller)];
   }
 
   function describe(view: Element) {
-    const grounds = upFrom(view).map(under =>
+    const backgrounds = selfAndAncestors(view).map(under =>
       rgb(getComputedStyle(under).backgroundColor),
     );
     return {
       name: view.ariaLabel ?? view.textContent,
       box: boxOf(view),
       bounds: boundsOf(view),
-      scrolls: upFrom(view).some(scrolls),
-      ground: grounds.find(([, , , alpha = 1]) => alpha === 1) ?? [],
+      scrolls: selfAndAncestors(view).some(scrolls),
+      background: backgrounds.find(([, , , alpha = 1]) => alpha === 1) ?? [],
     };
   }
 
@@ -110,12 +112,39 @@ async function measure(frame: HTMLElement): Promise<Measures> {
         ...describe(view),
         box: boxOfLetters(view),
         isIcon: getComputedStyle(view).fontFamily.includes('Icons'),
-        ink: rgb(getComputedStyle(view).color),
+        color: rgb(getComputedStyle(view).color),
       })),
-    scrollingShare: (scroller ?? frame).clientHeight / frame.clientHeight,
+    scrollingFraction: (scroller ?? frame).clientHeight / frame.clientHeight,
   };
 }
 
 export function measureScreen(phone: Phone) {
   return phone.app.evaluate(measure);
+}
+
+/**
+ * Waits until nothing in the app has moved for a few frames. Layout reaches the
+ * app through timers and frames, so counting them holds on a slow machine too.
+ */
+export function waitUntilStill(phone: Phone) {
+  return phone.app.evaluate(async frame => {
+    const STILL_FRAMES = 4;
+    let lastLayout = '';
+    let stillFrames = 0;
+
+    while (stillFrames < STILL_FRAMES) {
+      await document.fonts.ready;
+      await new Promise(requestAnimationFrame);
+      await new Promise(resolve => setTimeout(resolve));
+      for (const animation of document.getAnimations()) {
+        if (animation instanceof CSSTransition) animation.finish();
+      }
+
+      const layout = [...frame.querySelectorAll('.app [dir], .app button')]
+        .map(view => view.getBoundingClientRect().bottom)
+        .join();
+      stillFrames = layout === lastLayout ? stillFrames + 1 : 0;
+      lastLayout = layout;
+    }
+  });
 }

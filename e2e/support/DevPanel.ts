@@ -5,6 +5,8 @@ type Toggle =
   | 'Microphone denied'
   | 'No voice'
   | 'Disk full'
+  | 'Show a keyboard'
+  | 'Sounds never end'
   | 'Tag slips on the next write'
   | 'Record a spoken sample';
 
@@ -43,6 +45,13 @@ export class DevPanel {
   /** The tag's row, which shows what it holds and whether it is locked. */
   tag(number: number): Locator {
     return this.region.getByRole('listitem').nth(number - 1);
+  }
+
+  /** Resolves the number of the tag whose row shows this text. */
+  async findTag(text: string): Promise<number> {
+    const row = this.region.getByRole('listitem').filter({ hasText: text });
+    const button = await row.getByRole('button').innerText();
+    return Number(button.replace('Hold tag ', ''));
   }
 
   newBlankTag(): Promise<number> {

@@ -1,8 +1,14 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { expect, type Locator, type Page, test } from '@playwright/test';
 
 import { DevPanel } from './DevPanel';
 
-/** One phone of the preview: the app, its dev panel and what it puts out. */
+/** The app ignores a second tap within 500 ms, and the same tag within a second. */
+const BETWEEN_TAPS_MS = 550;
+const BETWEEN_HOLDS_MS = 1100;
+
+/** One phone of the preview: the app, its dev panel and its output log. */
 export class Phone {
   readonly page: Page;
   /** The phone's screen, with the system's dialogs. */
@@ -12,7 +18,10 @@ export class Phone {
   /** Every line of output since the page was loaded. */
   readonly output: Locator;
 
-  private constructor(page: Page) {
+  private lastTapAt = -Infinity;
+  private lastHeldTag: number | null = null;
+
+  constructor(page: Page) {
     this.page = page;
     this.app = page.getByRole('main', { name: 'Phone' });
     this.alert = this.app.getByRole('alertdialog');
@@ -22,11 +31,9 @@ export class Phone {
       .getByRole('paragraph');
   }
 
-  static async open(page: Page, number: number): Promise<Phone> {
-    const phone = new Phone(page);
-    await page.goto(`/?phone=${number}`);
-    await phone.waitForApp();
-    return phone;
+  async load(number: number) {
+    await this.page.goto(`/?phone=${number}`);
+    await this.waitForApp();
   }
 
   /** A string is the button's whole name. */
@@ -35,9 +42,21 @@ export class Phone {
   }
 
   async press(name: string | RegExp) {
+    await this.tap(this.button(name));
+  }
+
+  /**
+   * Use this in place of `click`, which the app may take for a double tap. The
+   * pause counts from the end of the last tap, so a slow machine only lengthens it.
+   */
+  async tap(control: Locator) {
+    await sleep(
+      Math.max(0, this.lastTapAt + BETWEEN_TAPS_MS - performance.now()),
+    );
     // Chromium slows down a tab that lies behind the other phone's.
     await this.page.bringToFront();
-    await this.button(name).click();
+    await control.click();
+    this.lastTapAt = performance.now();
   }
 
   async answerAlert(name: string) {
@@ -45,7 +64,20 @@ export class Phone {
   }
 
   async hold(tag: number) {
+    if (tag === this.lastHeldTag) await sleep(BETWEEN_HOLDS_MS);
     await this.panel.press(`Hold tag ${tag}`);
+    this.lastHeldTag = tag;
+  }
+
+  async openLink(url: string) {
+    await this.panel.region.getByLabel('Link from a message').fill(url);
+    await this.panel.press('Open on this phone');
+  }
+
+  async addSampleMemos() {
+    await this.panel.press('Add sample memos');
+    await expect(this.lines(/^Sample memos added/)).toBeVisible();
+    await this.waitForApp();
   }
 
   /** Opens the link that a phone last sent through the share sheet. */

@@ -1,4 +1,4 @@
-import { expect, test as base } from '@playwright/test';
+import { expect, type Page, test as base } from '@playwright/test';
 
 import { Phone } from './Phone';
 
@@ -10,7 +10,14 @@ type Fixtures = {
   phone: Phone;
   /** Another fresh install, with its own storage and the same tags. */
   secondPhone: Phone;
+  thirdPhone: Phone;
 };
+
+async function openPhone(page: Page, number: number) {
+  const phone = new Phone(page);
+  await phone.load(number);
+  return phone;
+}
 
 export const test = base.extend<Fixtures>({
   async context({ context }, use) {
@@ -20,9 +27,12 @@ export const test = base.extend<Fixtures>({
     expect(uncaught, 'errors that the app left uncaught').toEqual([]);
   },
   async phone({ page }, use) {
-    await use(await Phone.open(page, 1));
+    await use(await openPhone(page, 1));
   },
   async secondPhone({ context }, use) {
-    await use(await Phone.open(await context.newPage(), 2));
+    await use(await openPhone(await context.newPage(), 2));
+  },
+  async thirdPhone({ context }, use) {
+    await use(await openPhone(await context.newPage(), 3));
   },
 });

@@ -2,18 +2,17 @@ import { expect } from '@playwright/test';
 
 import type { Phone } from './Phone';
 
-/** Some buttons take a second press within half a second for a tremor. */
-export const STEADY_PRESS_MS = 600;
-
 export async function finishOnboarding(phone: Phone) {
   await phone.press('Next');
-  await expect(phone.app.getByText('Step 2 of 3')).toBeVisible();
   await phone.press('Next');
   await phone.press('Get started');
+  await expect(
+    phone.app.getByRole('heading', { name: 'My tags' }),
+  ).toBeVisible();
 }
 
 export async function openTab(phone: Phone, name: string) {
-  await phone.app.getByRole('tab', { name }).click();
+  await phone.tap(phone.app.getByRole('tab', { name }));
 }
 
 export async function goHome(phone: Phone) {
@@ -40,7 +39,6 @@ export async function recordTake(phone: Phone, seconds = 1) {
     })
     .toBeGreaterThanOrEqual(seconds);
   await phone.press('Stop');
-  await phone.page.waitForTimeout(STEADY_PRESS_MS);
 }
 
 /** From Home to Home. Resolves the new memo's tag. */

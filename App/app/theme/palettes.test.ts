@@ -1,4 +1,4 @@
-import { contrast, rgbOf } from '@dev/testing/sweep/contrast';
+import { contrast, rgbOf } from '@dev/testing/accessibilityAudit/contrast';
 
 import { DARK, LIGHT } from './palettes';
 import { TILE_COLORS } from './tileColors';

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import consoleLogger from '@dev/consoleLogger';
 import { createDisk, type DiskEntry } from '@dev/standIns/disk';
 import { createFakeEntitlements } from '@dev/standIns/entitlements';
@@ -7,13 +9,20 @@ import sendRequest from '@app/modules/sendRequest';
 
 import { version } from '../../package.json';
 import { cueSounds } from './browser/cueSounds';
-import { dialogUser } from './browser/dialogUser';
 import { createIndexedTable } from './browser/indexedTable';
 import { createPlayer } from './browser/player';
 import { soundInput } from './browser/soundInput';
 import { synthesizer } from './browser/synthesizer';
 import { alerts, locale, screenReader, systemSheet } from './browser/system';
-import { display, PHONE_ID, print, SERVER_URL, switches } from './state';
+import { systemDialogs } from './browser/systemDialogs';
+import {
+  display,
+  PHONE_ID,
+  previewSwitches,
+  print,
+  SERVER_URL,
+  switches,
+} from './state';
 
 const tables = {
   storage: createIndexedTable<string>(`phone-${PHONE_ID}/storage`),
@@ -21,6 +30,8 @@ const tables = {
   secrets: createIndexedTable<string>(`phone-${PHONE_ID}/secrets`),
   disk: createIndexedTable<DiskEntry>(`phone-${PHONE_ID}/disk`),
 };
+
+export const disk = createDisk(tables.disk, switches);
 
 export const phone = createSimulatedPhone({
   switches,
@@ -30,15 +41,20 @@ export const phone = createSimulatedPhone({
   build: { linkOrigin: SERVER_URL, serverUrl: SERVER_URL, version },
   crashReports: { setEnabled() {}, report: console.error },
   cueSounds,
-  dialogUser,
+  systemDialogs,
   entitlements: createFakeEntitlements(switches, print),
   haptics: { trigger() {} },
   keepAwake: { set() {} },
   locale,
   logger: consoleLogger,
-  player: createPlayer(createDisk(tables.disk, switches)),
+  player: createPlayer(disk),
   screenReader,
-  server: sendRequest,
+  server(request) {
+    const { noTimeouts } = previewSwitches.get();
+    return sendRequest(
+      noTimeouts ? { ...request, timeoutMs: millisecondsInDay } : request,
+    );
+  },
   soundInput,
   synthesizer,
   systemSheet,

@@ -1,7 +1,8 @@
-import { createSwitchboard, DEFAULT_SWITCHES } from '@dev/standIns/switches';
+import { createObservableState } from '@dev/standIns/observableState';
+import { DEFAULT_SWITCHES } from '@dev/standIns/switches';
 import type { Question } from '@app/services/system';
 
-import { createSavedSwitchboard } from './savedSwitchboard';
+import { createSavedState } from './savedState';
 
 export const SERVER_URL: string = import.meta.env.SERVER_URL;
 
@@ -9,26 +10,31 @@ export const SERVER_URL: string = import.meta.env.SERVER_URL;
 export const PHONE_ID =
   new URLSearchParams(location.search).get('phone') ?? '1';
 
-export const switches = createSavedSwitchboard(
+export const switches = createSavedState(
   `phone-${PHONE_ID}/switches`,
   DEFAULT_SWITCHES,
 );
 
-type PreviewSwitches = {
+export type PreviewSwitches = {
   textSize: 'normal' | 'double';
   screenSize: 'regular' | 'small';
   recordsSample: boolean;
   showsKeyboard: boolean;
+  /** Playback and speech go on until the panel finishes them. */
+  endlessSounds: boolean;
+  noTimeouts: boolean;
 };
 
 /** The switches that only a phone in a browser has. */
-export const previewSwitches = createSavedSwitchboard<PreviewSwitches>(
+export const previewSwitches = createSavedState<PreviewSwitches>(
   `phone-${PHONE_ID}/preview`,
   {
     textSize: 'normal',
     screenSize: 'regular',
     recordsSample: false,
     showsKeyboard: false,
+    endlessSounds: false,
+    noTimeouts: false,
   },
 );
 
@@ -46,14 +52,14 @@ type Display = {
 };
 
 /** What the phone's system has on screen. */
-export const display = createSwitchboard<Display>({
+export const display = createObservableState<Display>({
   isAppOpen: true,
   launchCount: 1,
   alerts: [],
   scanPrompt: null,
 });
 
-export const output = createSwitchboard<{ lines: string[] }>({ lines: [] });
+export const output = createObservableState<{ lines: string[] }>({ lines: [] });
 
 export function print(line: string): void {
   output.set({ lines: [...output.get().lines, line] });

@@ -3,16 +3,16 @@ const SUBSCRIPTION = /^on[A-Z]/;
 /** One run of the app, from its launch until the system kills it. */
 export type AppProcess = {
   /**
-   * Ties a service to this run. Once it is killed, calls change nothing and
-   * never settle, those under way included, and listeners hear nothing more.
+   * Wraps a service so that it stops working when the app is killed: new calls
+   * do nothing, no promise settles, and its listeners are removed.
    */
-  own<Service extends object>(service: Service): Service;
+  untilKilled<Service extends object>(service: Service): Service;
   kill(): void;
 };
 
 export function createAppProcess(): AppProcess {
   const unsubscribes: (() => void)[] = [];
-  const never = new Promise<never>(() => {});
+  const neverSettles = new Promise<never>(() => {});
   let alive = true;
 
   function subscribe(start: () => () => void): () => void {
@@ -23,20 +23,20 @@ export function createAppProcess(): AppProcess {
   }
 
   function call(start: () => unknown): unknown {
-    if (!alive) return never;
+    if (!alive) return neverSettles;
     const result = start();
     if (!(result instanceof Promise)) return result;
-    return result.finally(() => (alive ? undefined : never));
+    return result.finally(() => (alive ? undefined : neverSettles));
   }
 
   return {
-    own: service =>
+    untilKilled: service =>
       new Proxy(service, {
         get(target, name) {
           const member = Reflect.get(target, name);
           if (typeof member !== 'function') return member;
           const run = SUBSCRIPTION.test(String(name)) ? subscribe : call;
-          // A proxy, unlike a wrapper, leaves a test's spy recognisable.
+          // Unlike a wrapper function, a proxy keeps the properties of a Jest spy.
           return new Proxy(member, {
             apply: (_member, _this, args) =>
               run(() => Reflect.apply(member, target, args)),

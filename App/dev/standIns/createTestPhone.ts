@@ -7,16 +7,16 @@ import { createDisk, type DiskEntry } from './disk';
 import { createFakeEntitlements } from './entitlements';
 import type { Server } from './network';
 import { createSilentPlayer, type Playback, type Sound } from './player';
-import { createScriptedUser, type UserControls } from './scriptedUser';
+import { createScriptedDialogs, type DialogControls } from './scriptedDialogs';
 import { createSimulatedPhone, type SimulatedPhone } from './simulatedPhone';
-import { createSpokenWords, USUAL_DURATION_MS } from './spokenWords';
 import {
-  createSwitchboard,
+  createSwitches,
   DEFAULT_SWITCHES,
   type PhoneSwitches,
 } from './switches';
 import { createSystem, type SystemControls } from './system';
 import { createMemoryTable } from './table';
+import { createTextSoundInput, DEFAULT_DURATION_MS } from './textSoundInput';
 
 export const TEST_ORIGIN = 'https://tapeko.test';
 
@@ -43,7 +43,7 @@ type Controls = {
 };
 
 export type TestPhone = SimulatedPhone &
-  UserControls &
+  DialogControls &
   SystemControls &
   Controls;
 
@@ -51,7 +51,7 @@ async function noServer(): Promise<HttpResponse> {
   throw new Error('The server cannot be reached');
 }
 
-function askInTime(
+function sendWithTimeout(
   server: Server,
   request: HttpRequest,
 ): Promise<HttpResponse> {
@@ -72,8 +72,7 @@ export function createTestPhone({
   const output: string[] = [];
   const requests: HttpRequest[] = [];
   const print = (line: string): void => void output.push(line);
-  const switches = createSwitchboard({
-    ...DEFAULT_SWITCHES,
+  const switches = createSwitches({
     ...others,
     reading,
   });
@@ -84,20 +83,20 @@ export function createTestPhone({
     disk: createMemoryTable<DiskEntry>(),
   };
   const disk = createDisk(tables.disk, switches);
-  const spokenWords = createSpokenWords();
+  const soundInput = createTextSoundInput();
   const player = createSilentPlayer(loadSound, print);
   const system = createSystem(print);
-  const user = createScriptedUser();
+  const dialogs = createScriptedDialogs();
   let endSpeech: ((result: SpeechResult) => void) | null = null;
 
-  /** A stream is known by its address, a file by its words. */
+  /** The output names a stream by its URL, and a file by the words in it. */
   async function loadSound(source: string): Promise<Sound> {
     if (source.startsWith('http')) {
       if (switches.get().offline) throw new Error('The phone is offline');
-      return { words: source, durationMs: USUAL_DURATION_MS };
+      return { words: source, durationMs: DEFAULT_DURATION_MS };
     }
     const bytes = await disk.read(source);
-    const durationMs = await spokenWords.measure(bytes);
+    const durationMs = await soundInput.measure(bytes);
     return { words: strFromU8(bytes), durationMs };
   }
 
@@ -111,14 +110,14 @@ export function createTestPhone({
       serverUrl: TEST_ORIGIN,
       version: '1.0.0',
     },
-    alerts: user.alerts,
-    dialogUser: user.dialogUser,
+    alerts: dialogs.alerts,
+    systemDialogs: dialogs.systemDialogs,
     entitlements: createFakeEntitlements(switches, print),
     player: player.service,
-    soundInput: spokenWords,
+    soundInput,
     server(request) {
       requests.push(request);
-      return askInTime(server, request);
+      return sendWithTimeout(server, request);
     },
     synthesizer: {
       say(_text, _voice, onEnd) {
@@ -140,8 +139,8 @@ export function createTestPhone({
     output,
     requests,
     set: switches.set,
-    speakIntoMicrophone: spokenWords.speak,
-    isRecording: spokenWords.isOpen,
+    speakIntoMicrophone: soundInput.speak,
+    isRecording: soundInput.isOpen,
     playback: player.playback,
     playFor: player.playFor,
     finishPlaying: () => player.playFor(Infinity),
@@ -157,6 +156,6 @@ export function createTestPhone({
     isSpeaking: () => endSpeech !== null,
   };
 
-  // Spreading `phone` would freeze its `services`.
-  return Object.assign(phone, user.controls, system.controls, controls);
+  // Spreading `phone` would turn its `services` getter into a stale value.
+  return Object.assign(phone, dialogs.controls, system.controls, controls);
 }

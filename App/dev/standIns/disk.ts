@@ -1,4 +1,4 @@
-import type { Switchboard } from './switches';
+import type { Switches } from './switches';
 import type { Table } from './table';
 
 export const DOCUMENTS_FOLDER = '/documents';
@@ -28,16 +28,13 @@ export function nameOf(path: string): string {
   return path.slice(path.lastIndexOf('/') + 1);
 }
 
-export function requireSpace(switches: Switchboard): void {
+export function requireSpace(switches: Switches): void {
   if (switches.get().diskFull) {
     throw new Error('ENOSPC: No space left on device');
   }
 }
 
-export function createDisk(
-  table: Table<DiskEntry>,
-  switches: Switchboard,
-): Disk {
+export function createDisk(table: Table<DiskEntry>, switches: Switches): Disk {
   async function find(path: string): Promise<DiskEntry | undefined> {
     if (nameOf(path) === switches.get().lostFile) return undefined;
     const isRoot = path === DOCUMENTS_FOLDER || path === CACHE_FOLDER;

@@ -6,10 +6,9 @@ import type { EntitlementService, Offer } from '@app/services/entitlements';
 
 import type { Print } from './output';
 import {
-  createSwitchboard,
-  DEFAULT_SWITCHES,
+  createSwitches,
   type PhoneSwitches,
-  type Switchboard,
+  type Switches,
   watchSwitch,
 } from './switches';
 
@@ -46,7 +45,7 @@ export type FakeEntitlements = EntitlementService & {
 
 /** Starts on the first day of the trial, unless the switches say otherwise. */
 export function createFakeEntitlements(
-  switches: Switchboard = createSwitchboard(DEFAULT_SWITCHES),
+  switches: Switches = createSwitches(),
   print: Print = console.log,
 ): FakeEntitlements {
   const firstStart = Date.now();

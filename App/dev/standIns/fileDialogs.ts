@@ -14,8 +14,8 @@ export function zipFile(bytes: Uint8Array): OutsideFile {
   };
 }
 
-/** What the user does in the system's dialogs. Null or false means Cancel. */
-export type DialogUser = {
+/** The file picker, save dialog and share sheet. Null or false means Cancel. */
+export type SystemDialogs = {
   pick(): Promise<OutsideFile | null>;
   save(file: OutsideFile): Promise<boolean>;
   sendFile(file: OutsideFile): Promise<boolean>;
@@ -24,7 +24,7 @@ export type DialogUser = {
 
 export function createFileDialogs(
   disk: Disk,
-  user: DialogUser,
+  dialogs: SystemDialogs,
   print: Print,
 ): Pick<DeviceServices, 'documents' | 'shareSheet'> {
   async function copyOut(path: string, mimeType: string): Promise<OutsideFile> {
@@ -34,12 +34,14 @@ export function createFileDialogs(
   return {
     documents: {
       async pickZip(to) {
-        const file = await user.pick();
+        const file = await dialogs.pick();
         if (file) await disk.write(to, file.bytes);
         return file !== null;
       },
       async saveZip(path) {
-        const saved = await user.save(await copyOut(path, 'application/zip'));
+        const saved = await dialogs.save(
+          await copyOut(path, 'application/zip'),
+        );
         if (saved) print(`Saved: ${nameOf(path)}`);
         return saved;
       },
@@ -49,12 +51,12 @@ export function createFileDialogs(
         if (!path.startsWith(`${CACHE_FOLDER}/`)) {
           throw new Error('Other apps can read only the cache folder');
         }
-        const sent = await user.sendFile(await copyOut(path, mimeType));
+        const sent = await dialogs.sendFile(await copyOut(path, mimeType));
         if (sent) print(`Sent: ${nameOf(path)}`);
         return sent;
       },
       async sendText(text) {
-        const sent = await user.sendText(text);
+        const sent = await dialogs.sendText(text);
         if (sent) print(`Sent: ${text}`);
         return sent;
       },

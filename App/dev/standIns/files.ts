@@ -4,14 +4,14 @@ import { strToU8 } from 'fflate';
 import type { FileService } from '@app/services/files';
 
 import { CACHE_FOLDER, type Disk, DOCUMENTS_FOLDER } from './disk';
-import type { Switchboard } from './switches';
+import type { Switches } from './switches';
 
 const FREE_BYTES = 2 * 1024 ** 3;
 
 // A phone leaves a byte-order mark in the text.
 const utf8 = new TextDecoder('utf-8', { ignoreBOM: true });
 
-export function createFiles(disk: Disk, switches: Switchboard): FileService {
+export function createFiles(disk: Disk, switches: Switches): FileService {
   async function requireUnused(path: string): Promise<void> {
     if (await disk.exists(path)) throw new Error(`EEXIST: ${path} exists`);
   }

@@ -1,7 +1,7 @@
 import { readContent } from '@tapeko/data/tags/content';
 
 import { createHeldTag } from './heldTag';
-import { createSwitchboard, DEFAULT_SWITCHES } from './switches';
+import { createSwitches } from './switches';
 import {
   blankTag,
   linkTag,
@@ -14,10 +14,7 @@ import {
 const url = 'https://tapeko.test/m/6f1c2a0e-8f43-4c55-9d0b-2f6f6f1a7c11';
 
 function hold(tag, switches = {}) {
-  return createHeldTag(
-    tag,
-    createSwitchboard({ ...DEFAULT_SWITCHES, ...switches }),
-  );
+  return createHeldTag(tag, createSwitches({ ...switches }));
 }
 
 test('a written tag reads back its link and title', async () => {

@@ -4,7 +4,7 @@ import type { AppStateStatus } from '@app/services/system';
 
 import { type AppProcess, createAppProcess } from './appProcess';
 import { createDisk, type DiskEntry } from './disk';
-import { createFileDialogs, type DialogUser } from './fileDialogs';
+import { createFileDialogs, type SystemDialogs } from './fileDialogs';
 import { createFiles } from './files';
 import { createLinks, type Links } from './links';
 import { createMicrophone } from './microphone';
@@ -14,13 +14,13 @@ import type { Print } from './output';
 import { createRecorder, type Recorder, type SoundInput } from './recorder';
 import { createSpeech, type Synthesizer } from './speech';
 import { createSecrets, createStorage } from './storage';
-import type { Switchboard } from './switches';
+import type { Switches } from './switches';
 import type { Table } from './table';
 import { createZip } from './zip';
 
 /** The parts in which a test's phone and the preview's differ. */
 export type Hardware = {
-  switches: Switchboard;
+  switches: Switches;
   print: Print;
   tables: {
     storage: Table<string>;
@@ -28,7 +28,7 @@ export type Hardware = {
     secrets: Table<string>;
     disk: Table<DiskEntry>;
   };
-  dialogUser: DialogUser;
+  systemDialogs: SystemDialogs;
   server: Server;
   soundInput: SoundInput;
   synthesizer: Synthesizer;
@@ -62,7 +62,7 @@ export type Launch = {
 export function prepareLaunch(hardware: Hardware): Launch {
   const { switches, print, tables } = hardware;
   const appProcess = createAppProcess();
-  const { own } = appProcess;
+  const { untilKilled } = appProcess;
 
   const appState = createEmitter<AppStateStatus>();
   // An iPhone's app is inactive under the system's scan sheet.
@@ -77,9 +77,9 @@ export function prepareLaunch(hardware: Hardware): Launch {
     },
   };
 
-  // Owning the table stops a file operation halfway when the app is killed.
-  const disk = createDisk(own(tables.disk), switches);
-  const dialogs = createFileDialogs(disk, hardware.dialogUser, print);
+  // The table is wrapped too, so that a kill stops a file operation halfway.
+  const disk = createDisk(untilKilled(tables.disk), switches);
+  const dialogs = createFileDialogs(disk, hardware.systemDialogs, print);
   const reader = createNfcReader(switches, sheet, print);
   const links = createLinks(print);
   const recorder = createRecorder(hardware.soundInput, disk, switches);
@@ -87,30 +87,30 @@ export function prepareLaunch(hardware: Hardware): Launch {
 
   const services: DeviceServices = {
     build: hardware.build,
-    alerts: own(hardware.alerts),
-    cache: own(createStorage(tables.cache, switches)),
-    crashReports: own(hardware.crashReports),
-    cueSounds: own(hardware.cueSounds),
-    documents: own(dialogs.documents),
-    entitlements: own(hardware.entitlements),
-    files: own(createFiles(disk, switches)),
-    haptics: own(hardware.haptics),
-    keepAwake: own(hardware.keepAwake),
-    lifecycle: own({ onChange: appState.subscribe }),
-    links: own(links.service),
+    alerts: untilKilled(hardware.alerts),
+    cache: untilKilled(createStorage(tables.cache, switches)),
+    crashReports: untilKilled(hardware.crashReports),
+    cueSounds: untilKilled(hardware.cueSounds),
+    documents: untilKilled(dialogs.documents),
+    entitlements: untilKilled(hardware.entitlements),
+    files: untilKilled(createFiles(disk, switches)),
+    haptics: untilKilled(hardware.haptics),
+    keepAwake: untilKilled(hardware.keepAwake),
+    lifecycle: untilKilled({ onChange: appState.subscribe }),
+    links: untilKilled(links.service),
     locale: hardware.locale,
     logger: hardware.logger,
-    microphone: own(createMicrophone(switches, print)),
-    network: own(createNetwork(hardware.server, switches)),
-    nfc: own(reader.service),
-    player: own(hardware.player),
-    recorder: own(recorder.service),
-    screenReader: own(hardware.screenReader),
-    secrets: own(createSecrets(tables.secrets)),
-    shareSheet: own(dialogs.shareSheet),
-    speech: own(speech),
-    storage: own(createStorage(tables.storage, switches)),
-    zip: own(createZip(disk, switches)),
+    microphone: untilKilled(createMicrophone(switches, print)),
+    network: untilKilled(createNetwork(hardware.server, switches)),
+    nfc: untilKilled(reader.service),
+    player: untilKilled(hardware.player),
+    recorder: untilKilled(recorder.service),
+    screenReader: untilKilled(hardware.screenReader),
+    secrets: untilKilled(createSecrets(tables.secrets)),
+    shareSheet: untilKilled(dialogs.shareSheet),
+    speech: untilKilled(speech),
+    storage: untilKilled(createStorage(tables.storage, switches)),
+    zip: untilKilled(createZip(disk, switches)),
   };
 
   function kill(): void {

@@ -1,10 +1,10 @@
 import type { MicrophoneService } from '@app/services/audio';
 
 import type { Print } from './output';
-import type { Switchboard } from './switches';
+import type { Switches } from './switches';
 
 export function createMicrophone(
-  switches: Switchboard,
+  switches: Switches,
   print: Print,
 ): MicrophoneService {
   return {

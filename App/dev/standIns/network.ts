@@ -1,12 +1,12 @@
 import type { NetworkService } from '@app/services/network';
 
-import { type Switchboard, watchSwitch } from './switches';
+import { type Switches, watchSwitch } from './switches';
 
 export type Server = NetworkService['send'];
 
 export function createNetwork(
   server: Server,
-  switches: Switchboard,
+  switches: Switches,
 ): NetworkService {
   const onOfflineChange = watchSwitch(switches, 'offline');
 

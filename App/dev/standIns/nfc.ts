@@ -9,7 +9,7 @@ import {
 import { createEmitter } from '@app/services/subscription';
 
 import type { Print } from './output';
-import { type Switchboard, watchSwitch } from './switches';
+import { type Switches, watchSwitch } from './switches';
 
 const WAIT_MS = 60_000;
 
@@ -35,7 +35,7 @@ export type NfcReader = {
 type Request = { resolve(held: HeldTag): void; reject(error: AppError): void };
 
 export function createNfcReader(
-  switches: Switchboard,
+  switches: Switches,
   sheet: SystemSheet,
   print: Print,
 ): NfcReader {

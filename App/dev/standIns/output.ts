@@ -1,2 +1,2 @@
-/** Adds a line, such as `Played: …`, to the log of what the phone put out. */
+/** Adds a line, such as `Played: …`, to the phone's output log. */
 export type Print = (line: string) => void;

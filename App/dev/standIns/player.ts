@@ -52,15 +52,15 @@ export function createSilentPlayer(
     service: {
       async play(source) {
         unload();
-        const mine = load(source);
-        loading = mine;
+        const thisLoad = load(source);
+        loading = thisLoad;
         try {
-          const loaded = await mine;
-          if (loading !== mine) return;
+          const loaded = await thisLoad;
+          if (loading !== thisLoad) return;
           sound = loaded;
           print(`Played: ${loaded.words}`);
         } catch (error) {
-          if (loading === mine) throw error;
+          if (loading === thisLoad) throw error;
         }
       },
       async pause() {
@@ -76,7 +76,7 @@ export function createSilentPlayer(
       },
       onProgress: progressed.subscribe,
       onEnd: ended.subscribe,
-      // It loads each source whole, so none can break off.
+      // Each source is loaded whole, so playback cannot fail halfway.
       onError: createEmitter().subscribe,
       onInterruption: interrupted.subscribe,
     },

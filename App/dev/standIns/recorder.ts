@@ -2,7 +2,7 @@ import type { RecorderService, RecorderTick } from '@app/services/audio';
 import { createEmitter } from '@app/services/subscription';
 
 import type { Bytes, Disk } from './disk';
-import type { Switchboard } from './switches';
+import type { Switches } from './switches';
 
 export type Take = { bytes: Bytes; durationMs: number };
 
@@ -10,13 +10,13 @@ export type Take = { bytes: Bytes; durationMs: number };
 export type SoundInput = {
   /** Opens the microphone, and resolves the function that closes it. */
   open(onTick: (tick: RecorderTick) => void): Promise<() => Promise<Take>>;
-  /** Rejects if the bytes are no finished recording. */
+  /** Rejects if the bytes are not a finished recording. */
   measure(bytes: Bytes): Promise<number>;
 };
 
 export type Recorder = {
   service: RecorderService;
-  /** Closes the microphone behind the app's back. `stop` still gets the take. */
+  /** Closes the microphone as a phone call does. `stop` still gets the take. */
   interrupt(): void;
 };
 
@@ -25,7 +25,7 @@ type Recording = { path: string; close(): Promise<Take>; take?: Promise<Take> };
 export function createRecorder(
   input: SoundInput,
   disk: Disk,
-  switches: Switchboard,
+  switches: Switches,
 ): Recorder {
   const ticked = createEmitter<RecorderTick>();
   const interrupted = createEmitter();

@@ -9,7 +9,7 @@ import { type Hardware, prepareLaunch } from './launch';
 import { watchSwitch } from './switches';
 import type { SimulatedTag } from './tags';
 
-/** To a tag, the app counts as closed until it calls `nfc.start()`. */
+/** A tag that is held before the app calls `nfc.start()` is the one that launched it. */
 export type SimulatedPhone = {
   /** For the current run of the app. `close` replaces them. */
   readonly services: DeviceServices;
@@ -53,7 +53,7 @@ export function createSimulatedPhone(hardware: Hardware): SimulatedPhone {
 
       const held = createHeldTag(tag, switches);
       if (reader.isWaiting()) {
-        reader.answer(appProcess.own(held));
+        reader.answer(appProcess.untilKilled(held));
         return true;
       }
 

@@ -3,7 +3,7 @@ import { closestLanguage, UI_LANGUAGES } from '@tapeko/data/languages';
 import type { SpeechResult, SpeechService } from '@app/services/audio';
 
 import type { Print } from './output';
-import type { Switchboard } from './switches';
+import type { Switches } from './switches';
 
 const VOICES = [...UI_LANGUAGES, 'ar', 'ko', 'ru', 'sv', 'tr', 'zh'];
 
@@ -19,7 +19,7 @@ export type Synthesizer = {
 
 export function createSpeech(
   synthesizer: Synthesizer,
-  switches: Switchboard,
+  switches: Switches,
   print: Print,
 ): SpeechService {
   let endUtterance = (): void => {};

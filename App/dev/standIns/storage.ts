@@ -1,14 +1,14 @@
 import type { SecretsService, StorageService } from '@app/services/storage';
 
 import { requireSpace } from './disk';
-import type { Switchboard } from './switches';
+import type { Switches } from './switches';
 import type { Table } from './table';
 
 export function createStorage(
   table: Table<string>,
-  switches: Switchboard,
+  switches: Switches,
 ): StorageService {
-  function asRead(key: string, value: string | undefined): string | null {
+  function applyDamage(key: string, value: string | undefined): string | null {
     if (value === undefined) return null;
     // A damaged record has lost its end.
     return switches.get().damagedKeys.includes(key)
@@ -17,11 +17,11 @@ export function createStorage(
   }
 
   return {
-    get: async key => asRead(key, await table.get(key)),
+    get: async key => applyDamage(key, await table.get(key)),
     async getMany(keys) {
       const values = await table.getMany(keys);
       return Object.fromEntries(
-        keys.map((key, index) => [key, asRead(key, values[index])]),
+        keys.map((key, index) => [key, applyDamage(key, values[index])]),
       );
     },
     async keys() {

@@ -1,7 +1,9 @@
 import type { Entitlement, Plan } from '@tapeko/data/entitlement';
 
 import type { NfcAvailability, NfcService } from '@app/services/nfc';
-import { createEmitter, type Subscribe } from '@app/services/subscription';
+import type { Subscribe } from '@app/services/subscription';
+
+import { createObservableState, type ObservableState } from './observableState';
 
 /** What becomes of a tag that slips away. Each kind is reported as a failure. */
 type Slip = 'unchanged' | 'erased' | 'written';
@@ -11,7 +13,7 @@ export type PhoneSwitches = {
   /** Change it only while the app is closed. */
   reading: NfcService['reading'];
   nfc: NfcAvailability;
-  /** Spoils the next write or lock, then resets. */
+  /** Makes the next write or lock fail, then resets. */
   slip: Slip | 'none';
   /** No language has a voice, so the phone's default one speaks. */
   noVoice: boolean;
@@ -21,7 +23,7 @@ export type PhoneSwitches = {
   diskFull: boolean;
   /** The name of a file that the disk no longer finds. */
   lostFile: string | null;
-  /** Keys whose stored values read as nonsense. */
+  /** Keys whose stored values are read back as invalid JSON. */
   damagedKeys: string[];
   /** Storage cannot list its keys, so no library loads. */
   listingFails: boolean;
@@ -55,32 +57,17 @@ export const DEFAULT_SWITCHES: PhoneSwitches = {
   ownedPlan: 'none',
 };
 
-export type Switchboard<Switches = PhoneSwitches> = {
-  get(): Switches;
-  set(changes: Partial<Switches>): void;
-  subscribe: Subscribe;
-};
+export type Switches = ObservableState<PhoneSwitches>;
 
-export function createSwitchboard<Switches>(
-  initial: Switches,
-): Switchboard<Switches> {
-  const changed = createEmitter();
-  let current = initial;
-  return {
-    get: () => current,
-    set(changes) {
-      current = { ...current, ...changes };
-      changed.emit();
-    },
-    subscribe: changed.subscribe,
-  };
+export function createSwitches(changes: Partial<PhoneSwitches> = {}): Switches {
+  return createObservableState({ ...DEFAULT_SWITCHES, ...changes });
 }
 
-/** Reports each new position of one switch. */
-export function watchSwitch<Switches, Name extends keyof Switches>(
-  switches: Switchboard<Switches>,
+/** Reports each new value of one switch. */
+export function watchSwitch<Name extends keyof PhoneSwitches>(
+  switches: Switches,
   name: Name,
-): Subscribe<Switches[Name]> {
+): Subscribe<PhoneSwitches[Name]> {
   return listener => {
     let known = switches.get()[name];
     return switches.subscribe(() => {

@@ -53,7 +53,7 @@ export function linkTag(url: string): SimulatedTag {
   return tagHolding(encodeMessage({ url }));
 }
 
-/** Takes bytes as services print them: `D1 01`, `d1:01` or `0xD1, 0x01`. */
+/** Accepts the usual ways of writing bytes: `D1 01`, `d1:01` or `0xD1, 0x01`. */
 export function tagFromHex(hex: string): SimulatedTag {
   const digits = hex.replace(/\b0x|[\s:,-]/gi, '');
   if (/[^0-9a-f]/i.test(digits) || digits.length % 2 !== 0) {
@@ -75,7 +75,7 @@ export function unformattedTag(): SimulatedTag {
   return { ...blankTag(), format: 'unformatted' };
 }
 
-/** A bank card, for one. */
+/** A tag that cannot hold NDEF, such as a bank card. */
 export function unsupportedTag(): SimulatedTag {
   return { ...blankTag(), format: 'unsupported' };
 }

@@ -3,10 +3,10 @@ import { unzipSync, type Zippable, zipSync } from 'fflate';
 import type { ZipEntry, ZipService } from '@app/services/files';
 
 import { type Disk, parentOf } from './disk';
-import type { Switchboard } from './switches';
+import type { Switches } from './switches';
 import { checksumOf, listedChecksums } from './zipChecksums';
 
-async function waitWhileStalled(switches: Switchboard): Promise<void> {
+async function waitWhileStalled(switches: Switches): Promise<void> {
   if (!switches.get().zipStalls) return;
   await new Promise<void>(resolve => {
     const unsubscribe = switches.subscribe(() => {
@@ -17,7 +17,7 @@ async function waitWhileStalled(switches: Switchboard): Promise<void> {
   });
 }
 
-export function createZip(disk: Disk, switches: Switchboard): ZipService {
+export function createZip(disk: Disk, switches: Switches): ZipService {
   return {
     async pack(folder, zipPath, onProgress) {
       await waitWhileStalled(switches);

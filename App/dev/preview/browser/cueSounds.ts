@@ -14,6 +14,10 @@ export const cueSounds: CueSoundService = {
       const audio = new Audio(SOUNDS[cue]);
       audio.addEventListener('ended', () => resolve());
       audio.addEventListener('error', () => resolve());
-      audio.play().catch(() => resolve());
+      audio.play().catch(error => {
+        // A browser refuses to play before the first click, and the app can go on without a cue.
+        console.warn('A cue was not played', error);
+        resolve();
+      });
     }),
 };

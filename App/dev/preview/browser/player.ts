@@ -2,7 +2,8 @@ import { type Disk, nameOf } from '@dev/standIns/disk';
 import type { PlayerService } from '@app/services/audio';
 import { createEmitter } from '@app/services/subscription';
 
-import { print, switches } from '../state';
+import { previewSwitches, print, switches } from '../state';
+import { endlessSounds } from './endlessSounds';
 
 const STREAM = /^https?:/;
 
@@ -12,13 +13,13 @@ export function createPlayer(disk: Disk): PlayerService {
     durationMs: number;
   }>();
   const ended = createEmitter();
-  const brokeOff = createEmitter();
+  const failed = createEmitter();
   // Each source gets its own element, so a late event is known to be stale.
   let current: HTMLAudioElement | null = null;
   let paused = false;
   let speed = 1;
 
-  async function addressOf(source: string): Promise<string> {
+  async function urlOf(source: string): Promise<string> {
     if (STREAM.test(source)) {
       if (switches.get().offline) throw new Error('The phone is offline');
       return source;
@@ -29,7 +30,7 @@ export function createPlayer(disk: Disk): PlayerService {
 
   async function load(audio: HTMLAudioElement, source: string): Promise<void> {
     audio.crossOrigin = 'anonymous';
-    audio.src = await addressOf(source);
+    audio.src = await urlOf(source);
     await new Promise((resolve, reject) => {
       audio.addEventListener('loadedmetadata', resolve);
       audio.addEventListener('error', () =>
@@ -44,12 +45,10 @@ export function createPlayer(disk: Disk): PlayerService {
       });
     });
     audio.addEventListener('ended', () => {
-      if (audio !== current) return;
-      unload();
-      ended.emit();
+      if (audio === current) finish();
     });
     audio.addEventListener('error', () => {
-      if (audio === current) brokeOff.emit();
+      if (audio === current) failed.emit();
     });
   }
 
@@ -58,12 +57,18 @@ export function createPlayer(disk: Disk): PlayerService {
     current.pause();
     URL.revokeObjectURL(current.src);
     current = null;
+    endlessSounds.set({ finishPlayback: null });
   }
 
-  async function sound(audio: HTMLAudioElement): Promise<void> {
+  function finish(): void {
+    unload();
+    ended.emit();
+  }
+
+  async function startPlaying(audio: HTMLAudioElement): Promise<void> {
     audio.playbackRate = speed;
     await audio.play().catch((error: DOMException) => {
-      // A pause or a stop came first, which is no failure.
+      // An AbortError only means that a pause or a stop came first.
       if (error.name !== 'AbortError') throw error;
     });
   }
@@ -78,7 +83,11 @@ export function createPlayer(disk: Disk): PlayerService {
         if (audio === current) throw error;
       });
       if (audio !== current) return;
-      if (!paused) await sound(audio);
+      if (previewSwitches.get().endlessSounds) {
+        audio.loop = true;
+        endlessSounds.set({ finishPlayback: finish });
+      }
+      if (!paused) await startPlaying(audio);
       const name = STREAM.test(source) ? source : nameOf(source);
       print(`Played: ${name} (${audio.duration.toFixed(1)} s)`);
     },
@@ -88,7 +97,7 @@ export function createPlayer(disk: Disk): PlayerService {
     },
     async resume() {
       paused = false;
-      if (current?.readyState) await sound(current);
+      if (current?.readyState) await startPlaying(current);
     },
     stop: async () => unload(),
     async seekTo(positionMs) {
@@ -100,7 +109,7 @@ export function createPlayer(disk: Disk): PlayerService {
     },
     onProgress: progressed.subscribe,
     onEnd: ended.subscribe,
-    onError: brokeOff.subscribe,
+    onError: failed.subscribe,
     // Nothing interrupts a browser's playback.
     onInterruption: createEmitter().subscribe,
   };

@@ -1,5 +1,8 @@
 import type { Synthesizer } from '@dev/standIns/speech';
 
+import { previewSwitches } from '../state';
+import { endlessSounds } from './endlessSounds';
+
 const MS_PER_CHARACTER = 65;
 
 let silentReading: ReturnType<typeof setTimeout> | undefined;
@@ -10,6 +13,15 @@ speechSynthesis.getVoices();
 /** A browser without voices stays silent for as long as reading would take. */
 export const synthesizer: Synthesizer = {
   say(text, { lang, rate }, onEnd) {
+    if (previewSwitches.get().endlessSounds) {
+      endlessSounds.set({
+        finishSpeech() {
+          endlessSounds.set({ finishSpeech: null });
+          onEnd('finished');
+        },
+      });
+      return;
+    }
     if (speechSynthesis.getVoices().length === 0) {
       silentReading = setTimeout(
         () => onEnd('finished'),
@@ -25,6 +37,7 @@ export const synthesizer: Synthesizer = {
     speechSynthesis.speak(utterance);
   },
   stop() {
+    endlessSounds.set({ finishSpeech: null });
     clearTimeout(silentReading);
     speechSynthesis.cancel();
   },

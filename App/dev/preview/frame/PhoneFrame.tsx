@@ -7,7 +7,7 @@ import App from '@app/App';
 import icon from '../../../assets/icon.svg';
 import { openApp, phone } from '../phone';
 import { display, PHONE_ID, previewSwitches, switches } from '../state';
-import useSwitchboard from '../useSwitchboard';
+import useObservableState from '../useObservableState';
 import AlertDialog from './AlertDialog';
 import Keyboard from './Keyboard';
 import { SCREEN_SIZES } from './screen';
@@ -15,9 +15,9 @@ import SystemScanSheet from './SystemScanSheet';
 
 export default function PhoneFrame(): ReactElement {
   const { isAppOpen, launchCount, alerts, scanPrompt } =
-    useSwitchboard(display);
-  const { screenSize, showsKeyboard } = useSwitchboard(previewSwitches);
-  const { offline } = useSwitchboard(switches);
+    useObservableState(display);
+  const { screenSize, showsKeyboard } = useObservableState(previewSwitches);
+  const { offline } = useObservableState(switches);
   const [alert] = alerts;
 
   return (

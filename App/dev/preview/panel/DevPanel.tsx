@@ -3,13 +3,14 @@ import './panel.css';
 import type { ReactElement } from 'react';
 
 import { PHONE_ID } from '../state';
+import FailuresCard from './FailuresCard';
 import OutputCard from './OutputCard';
 import PhoneCard from './PhoneCard';
 import SentCard from './SentCard';
 import TagsCard from './TagsCard';
-import TroubleCard from './TroubleCard';
+import TimeCard from './TimeCard';
 
-const OTHER_PHONE_ID = PHONE_ID === '1' ? '2' : '1';
+const OTHER_PHONE_IDS = ['1', '2', '3'].filter(id => id !== PHONE_ID);
 
 export default function DevPanel(): ReactElement {
   return (
@@ -19,18 +20,21 @@ export default function DevPanel(): ReactElement {
           <strong>Dev panel.</strong> A browser has no NFC, so the tags are
           here. Make a blank one and hold it to the phone.
         </p>
-        <a href={`?phone=${OTHER_PHONE_ID}`} target="_blank">
-          Open phone {OTHER_PHONE_ID}
-        </a>
+        {OTHER_PHONE_IDS.map(id => (
+          <a key={id} href={`?phone=${id}`} target="_blank">
+            Open phone {id}
+          </a>
+        ))}
       </div>
       <div className="column">
         <TagsCard />
         <SentCard />
+        <TimeCard />
       </div>
       <div className="column">
         <OutputCard />
         <PhoneCard />
-        <TroubleCard />
+        <FailuresCard />
       </div>
     </aside>
   );

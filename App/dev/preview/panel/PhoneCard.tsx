@@ -2,17 +2,19 @@ import type { ReactElement } from 'react';
 
 import type { PhoneSwitches } from '@dev/standIns/switches';
 
+import addSampleMemos from '../addSampleMemos';
 import { closeApp, openApp, reinstallApp } from '../phone';
 import { display, previewSwitches, switches } from '../state';
-import useSwitchboard from '../useSwitchboard';
-import Card from './Card';
+import useObservableState from '../useObservableState';
 import Choice from './Choice';
+import OpenLinkForm from './OpenLinkForm';
+import PanelCard from './PanelCard';
 import Toggle from './Toggle';
 
 export default function PhoneCard(): ReactElement {
-  const current = useSwitchboard(switches);
-  const preview = useSwitchboard(previewSwitches);
-  const { isAppOpen } = useSwitchboard(display);
+  const current = useObservableState(switches);
+  const preview = useObservableState(previewSwitches);
+  const { isAppOpen } = useObservableState(display);
 
   function changeReading(reading: PhoneSwitches['reading']): void {
     closeApp();
@@ -21,7 +23,7 @@ export default function PhoneCard(): ReactElement {
   }
 
   return (
-    <Card title="This phone">
+    <PanelCard title="This phone">
       <Choice
         label="Reads tags like"
         options={{ always: 'Android', systemSheet: 'iPhone' }}
@@ -74,6 +76,10 @@ export default function PhoneCard(): ReactElement {
         </button>
         <button onClick={reinstallApp}>Reinstall</button>
       </div>
-    </Card>
+      <button disabled={!isAppOpen} onClick={addSampleMemos}>
+        Add sample memos
+      </button>
+      <OpenLinkForm />
+    </PanelCard>
   );
 }

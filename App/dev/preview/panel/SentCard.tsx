@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 
-import { lastSent, picker } from '../browser/dialogUser';
+import { lastSent, picker } from '../browser/systemDialogs';
 import { openLink } from '../phone';
-import useSwitchboard from '../useSwitchboard';
-import Card from './Card';
+import useObservableState from '../useObservableState';
+import PanelCard from './PanelCard';
 import Toggle from './Toggle';
 
 export default function SentCard(): ReactElement | null {
-  const { link, fileName } = useSwitchboard(lastSent);
-  const { takesSentFile } = useSwitchboard(picker);
+  const { link, fileName } = useObservableState(lastSent);
+  const { takesSentFile } = useObservableState(picker);
   if (!link && !fileName) return null;
 
   return (
-    <Card title="Last sent from any phone">
+    <PanelCard title="Last sent from any phone">
       {link && (
         <div className="row">
           <small>{link}</small>
@@ -26,6 +26,6 @@ export default function SentCard(): ReactElement | null {
           onChange={isOn => picker.set({ takesSentFile: isOn })}
         />
       )}
-    </Card>
+    </PanelCard>
   );
 }

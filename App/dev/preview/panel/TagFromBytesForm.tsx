@@ -2,20 +2,20 @@ import { type ReactElement, type SyntheticEvent, useState } from 'react';
 
 import { tagFromHex } from '@dev/standIns/tags';
 
-import { addTag } from '../tagShelf';
+import { addTag } from '../savedTags';
 
 export default function TagFromBytesForm(): ReactElement {
   const [hex, setHex] = useState('');
-  const [fault, setFault] = useState<string | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
 
   function submit(event: SyntheticEvent): void {
     event.preventDefault();
     try {
       addTag(tagFromHex(hex));
       setHex('');
-      setFault(null);
+      setProblem(null);
     } catch (error) {
-      setFault((error as Error).message);
+      setProblem((error as Error).message);
     }
   }
 
@@ -29,13 +29,13 @@ export default function TagFromBytesForm(): ReactElement {
           required
           placeholder="D1 01 05 54 …"
           spellCheck={false}
-          aria-invalid={fault !== null}
+          aria-invalid={problem !== null}
           value={hex}
           onChange={event => setHex(event.target.value)}
         />
         <button>New tag from bytes</button>
       </div>
-      {fault && <p role="alert">{fault}</p>}
+      {problem && <p role="alert">{problem}</p>}
     </form>
   );
 }

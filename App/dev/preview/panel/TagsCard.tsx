@@ -3,19 +3,19 @@ import type { ReactElement } from 'react';
 import { blankTag } from '@dev/standIns/tags';
 
 import { holdTag } from '../phone';
-import { addTag, selfSaving, tagShelf } from '../tagShelf';
-import useSwitchboard from '../useSwitchboard';
-import Card from './Card';
+import { addTag, savedTags, withAutoSave } from '../savedTags';
+import useObservableState from '../useObservableState';
 import describeTag from './describeTag';
+import PanelCard from './PanelCard';
 import TagFromBytesForm from './TagFromBytesForm';
 import useScrollToEnd from './useScrollToEnd';
 
 export default function TagsCard(): ReactElement {
-  const { tags } = useSwitchboard(tagShelf);
+  const { tags } = useObservableState(savedTags);
   const list = useScrollToEnd<HTMLOListElement>(tags.length);
 
   return (
-    <Card title="Tags">
+    <PanelCard title="Tags">
       <ol ref={list} className="tags">
         {tags.map((tag, index) => {
           const { kind, content } = describeTag(tag);
@@ -27,12 +27,12 @@ export default function TagsCard(): ReactElement {
             >
               <div>
                 <strong>
-                  {kind}
+                  {tag.name ?? kind}
                   {tag.locked && ', locked'}
                 </strong>
                 <small>{content}</small>
               </div>
-              <button onClick={() => holdTag(selfSaving(tag, index))}>
+              <button onClick={() => holdTag(withAutoSave(tag, index))}>
                 Hold tag {index + 1}
               </button>
             </li>
@@ -43,6 +43,6 @@ export default function TagsCard(): ReactElement {
         New blank tag
       </button>
       <TagFromBytesForm />
-    </Card>
+    </PanelCard>
   );
 }

@@ -7,15 +7,15 @@ import {
   type SimulatedTag,
 } from '@dev/standIns/tags';
 
+import { OTHER_PHONES_TOKEN } from '../savedTags';
 import { SERVER_URL } from '../state';
-import { STRANGERS_TOKEN } from '../tagShelf';
 
 const LINK_KINDS = { memo: 'Memo', share: 'Shared memo', place: 'Place' };
 
 function kindOfLink(url: string): string {
   const link = parseLink(url, SERVER_URL);
   if (!link) return 'Other link';
-  return link.id === STRANGERS_TOKEN
+  return link.id === OTHER_PHONES_TOKEN
     ? "Another phone's"
     : LINK_KINDS[link.kind];
 }

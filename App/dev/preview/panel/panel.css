@@ -34,7 +34,8 @@
 
   button,
   select,
-  [type='text'] {
+  [type='text'],
+  [type='url'] {
     box-sizing: border-box;
     min-height: 28px;
     padding: 0 10px;
@@ -68,7 +69,8 @@
     width: 136px;
   }
 
-  [type='text'] {
+  [type='text'],
+  [type='url'] {
     flex: 1;
     min-width: 0;
     background: none;

@@ -5,14 +5,14 @@ import type { HttpRequest, HttpResponse } from '@app/services/network';
 import { TEST_ORIGIN } from '../createTestPhone';
 import type { Server } from '../network';
 import { json, NO_CONTENT, problem } from './answers';
-import { createPlaceStore } from './places';
-import { createShareStore, type LiveShare } from './shares';
+import { createPlaceStore } from './placeStore';
+import { createShareStore, type LiveShare } from './shareStore';
 
 /**
- * Each `…Next` spoils one request: the next whose method and path begin with
+ * Each `…Next` affects one request: the next whose method and path begin with
  * `route`, such as `POST /shares`, or else the very next. Calls add up.
  */
-type Troubles = {
+type Failures = {
   /** Refuses with this status, and changes nothing. */
   failNext(status: number, route?: string): void;
   /** Something other than our server answers. */
@@ -35,27 +35,30 @@ type Controls = {
   forgetDevices(): void;
 };
 
-export type TestServer = Server & Troubles & Controls;
+export type TestServer = Server & Failures & Controls;
 
 /** Our server in memory, for test phones. It sells nothing and counts nothing. */
 export function createTestServer(): TestServer {
   const places = createPlaceStore();
   const shares = createShareStore(TEST_ORIGIN);
-  const bearers = new Set<string | undefined>();
-  const troubles: { route: string; serve: Server }[] = [];
+  const validAuthorizations = new Set<string | undefined>();
+  const interceptors: { route: string; serve: Server }[] = [];
   let deviceCount = 0;
 
   function addDevice(): HttpResponse {
     deviceCount += 1;
     const token = `device-${deviceCount}`;
-    bearers.add(`Bearer ${token}`);
+    validAuthorizations.add(`Bearer ${token}`);
     return json({ token }, 201);
   }
 
   async function serve(request: HttpRequest): Promise<HttpResponse> {
     const { pathname, searchParams } = new URL(request.url);
     const [, subject, id = ''] = pathname.split('/');
-    if (subject === 'shares' && !bearers.has(request.headers.Authorization))
+    if (
+      subject === 'shares' &&
+      !validAuthorizations.has(request.headers.Authorization)
+    )
       return problem(401);
 
     switch (`${request.method} /${subject}`) {
@@ -83,28 +86,31 @@ export function createTestServer(): TestServer {
   }
 
   function receive(request: HttpRequest): Promise<HttpResponse> {
-    const asked = `${request.method} ${new URL(request.url).pathname}`;
-    const trouble = troubles.find(({ route }) => asked.startsWith(route));
-    if (!trouble) return serve(request);
-    troubles.splice(troubles.indexOf(trouble), 1);
-    return trouble.serve(request);
+    const requestLine = `${request.method} ${new URL(request.url).pathname}`;
+    const interceptor = interceptors.find(({ route }) =>
+      requestLine.startsWith(route),
+    );
+    if (!interceptor) return serve(request);
+    interceptors.splice(interceptors.indexOf(interceptor), 1);
+    return interceptor.serve(request);
   }
 
-  function spoilNext(spoilt: Server, route = ''): void {
-    troubles.push({ route, serve: spoilt });
+  function interceptNext(handler: Server, route = ''): void {
+    interceptors.push({ route, serve: handler });
   }
 
-  const controls: Troubles & Controls = {
-    failNext: (status, route) => spoilNext(async () => problem(status), route),
-    answerNext: (answer, route) => spoilNext(async () => answer, route),
+  const controls: Failures & Controls = {
+    failNext: (status, route) =>
+      interceptNext(async () => problem(status), route),
+    answerNext: (answer, route) => interceptNext(async () => answer, route),
     hangNext(route) {
       let letArrive = (): void => {};
       const arrived = new Promise<void>(resolve => (letArrive = resolve));
-      spoilNext(request => arrived.then(() => serve(request)), route);
+      interceptNext(request => arrived.then(() => serve(request)), route);
       return letArrive;
     },
     loseNextAnswer: route =>
-      spoilNext(async request => {
+      interceptNext(async request => {
         await serve(request);
         throw new Error('The answer was lost');
       }, route),
@@ -112,7 +118,7 @@ export function createTestServer(): TestServer {
     liveShares: shares.live,
     wordsAt: shares.wordsAt,
     takeDown: shares.takeDown,
-    forgetDevices: () => bearers.clear(),
+    forgetDevices: () => validAuthorizations.clear(),
   };
 
   return Object.assign(receive, controls);

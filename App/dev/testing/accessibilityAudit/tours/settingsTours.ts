@@ -1,0 +1,93 @@
+import { blankTag } from '@dev/standIns/tags';
+
+import type { Driver } from '../driver';
+
+export async function introduction(driver: Driver) {
+  await driver.launchFirstTime();
+  await driver.check('Onboarding', 'scanning', {
+    shows: 'onboarding.scan.text',
+  });
+
+  await driver.press('onboarding.next');
+  await driver.check('Onboarding', 'recording', {
+    shows: 'onboarding.record.text',
+  });
+
+  await driver.press('onboarding.next');
+  await driver.check('Onboarding', 'places', {
+    shows: 'onboarding.places.text',
+  });
+}
+
+export async function preferences(driver: Driver) {
+  await driver.launch();
+  await driver.press('tabs.Settings');
+  await driver.check('Settings', 'as installed', {
+    shows: 'settings.autoPlay',
+  });
+
+  await driver.press('settings.language');
+  await driver.check('Language', 'system', { shows: 'settings.machineMade' });
+
+  await driver.press('common.backTo');
+  await driver.press('settings.speechRate');
+  await driver.check('SpeechRate', 'normal', {
+    shows: 'settings.speechRateDetail',
+  });
+
+  await driver.press('common.backTo');
+  await driver.press('features.title');
+  await driver.check('Features', 'all', { shows: 'features.scan.text' });
+}
+
+export async function plans(driver: Driver) {
+  await driver.launch();
+  await driver.set({ entitlement: 'none' });
+  await driver.hold(blankTag());
+  await driver.check('Paywall', 'before the trial', { shows: 'plans.terms' });
+
+  await driver.press('common.notNow');
+  await driver.set({ entitlement: 'expired' });
+  await driver.hold(blankTag());
+  await driver.check('Paywall', 'after the trial', {
+    shows: 'plans.lifetime.name',
+  });
+
+  await driver.press('plans.restore');
+  await driver.check('Paywall', 'nothing to restore', {
+    inView: 'errors.nothingToRestore',
+  });
+
+  await driver.set({ nextPurchase: 'fails' });
+  await driver.press('plans.continue');
+  await driver.check('Paywall', 'purchase failed', {
+    inView: 'errors.purchaseFailed',
+  });
+
+  await driver.press('common.notNow');
+  await driver.set({ offer: 'orderPending' });
+  await driver.hold(blankTag());
+  await driver.check('Paywall', 'order pending', { shows: 'plans.pending' });
+
+  await driver.press('common.notNow');
+  await driver.set({ offer: 'nothingOnSale' });
+  await driver.hold(blankTag());
+  await driver.check('Paywall', 'nothing on sale', {
+    shows: 'plans.nothingOnSale',
+  });
+
+  await driver.press('common.notNow');
+  await driver.set({ offline: true });
+  await driver.hold(blankTag());
+  await driver.check('Paywall', 'offline', {
+    inView: 'errors.pricesOutOfReach',
+  });
+}
+
+export async function crash(driver: Driver) {
+  await driver.launch();
+  await driver.set({ offer: 'garbled' });
+  await driver.press('tabs.Settings');
+  await driver.press('plans.manage');
+  await driver.check('CrashPage', 'crashed', { shows: 'crash.message' });
+}

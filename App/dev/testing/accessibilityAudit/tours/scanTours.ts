@@ -64,4 +64,9 @@ export async function notices(driver: Driver) {
   await driver.check('TagNotice', 'deleted memo', {
     shows: 'notice.deletedMemo.title',
   });
+
+  await driver.set({ damagedKeys: [`memo/${moved.id}`] });
+  await driver.restart();
+  await driver.holdLink(`/m/${moved.tagToken}`);
+  await driver.check('TagNotice', 'failed', { shows: 'notice.failed.title' });
 }

@@ -19,6 +19,7 @@ const FEATURES = [
   'sharing',
   'places',
   'scan',
+  'family',
   'recording',
   'text-reader',
   'memos',

@@ -4,6 +4,7 @@ const PUBLISHED_AS_ES_MODULES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@exodus/bytes',
+  '@noble',
   '@reduxjs',
   '@sentry',
   'react-redux',

@@ -18,6 +18,9 @@ export type TagNotice =
   | { kind: 'deletedMemo'; memoId: string }
   | { kind: 'failed'; message: string; backupMayHelp: boolean };
 
+/** Whose use-by date is being chosen. */
+export type DateOwner = { memoId: string } | { draftId: string };
+
 export type TabRoutes = {
   Home: undefined;
   Places: undefined;
@@ -37,6 +40,14 @@ export type Routes = {
   MemoDetail: { memoId: string };
   EditMemo: { memoId: string };
   UseBy: { memoId: string };
+  AnotherDate: DateOwner;
+  UseSoon: undefined;
+  TagLabel: { label: string };
+  UnsavedMemos: undefined;
+  ChooseLabel: { draftId: string };
+  Family: undefined;
+  JoinFamily: { url: string };
+  LeaveFamily: undefined;
   Share: { memoId: string };
   Find: undefined;
   RecentlyDeleted: undefined;

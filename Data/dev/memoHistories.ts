@@ -3,30 +3,37 @@ import fc from 'fast-check';
 import {
   asDeleted,
   asErased,
-  withContent,
+  asUndeleted,
   withDetails,
   withNextTag,
+  withoutTag,
   withShareEnded,
+  withVersion,
 } from '../lib/memos/changes';
 import { type Memo, NO_CONTENT } from '../lib/memos/memo';
+import { withShareCreated } from '../lib/memos/shareJobs';
 import { numberedId, sampleMemo } from './sampleMemo';
 
 /** `id` is a UUID that no other step has. */
 type Step = (memo: Memo, id: string, now: Date) => Memo;
 
 const STEPS = {
+  relabel: (memo, id, now) => withDetails(memo, { label: id }, now),
+  setDate: (memo, _id, now) =>
+    withDetails(memo, { useBy: now.toISOString().slice(0, 10) }, now),
+  undo: (memo, _id, now) =>
+    memo.previous ? withVersion(memo, memo.previous, now) : memo,
+  deleteAndUndo: (memo, _id, now) => asUndeleted(asDeleted(memo, now), now),
   rename: (memo, id, now) => withDetails(memo, { title: id }, now),
   record: (memo, id, now) =>
-    withContent(memo, { ...NO_CONTENT, audioPath: `${id}.m4a` }, now),
-  type: (memo, id, now) => withContent(memo, { ...NO_CONTENT, text: id }, now),
+    withVersion(memo, { ...memo, ...NO_CONTENT, audioPath: `${id}.m4a` }, now),
+  type: (memo, id, now) =>
+    withVersion(memo, { ...memo, ...NO_CONTENT, text: id }, now),
   beginMove: (memo, id) => ({
     ...memo,
     nextTag: { tagToken: id, tagUid: id, reason: 'move' },
   }),
-  beginRenewal: (memo, id) => ({
-    ...memo,
-    nextTag: { tagToken: id, tagUid: memo.tagUid, reason: 'renew' },
-  }),
+  loseTag: withoutTag,
   finishWrite: (memo, _id, now) => withNextTag(memo, now),
   lock: memo => ({ ...memo, locked: true }),
   beginUpload: (memo, id) =>
@@ -35,8 +42,11 @@ const STEPS = {
       : memo,
   // The server gives one share for one key.
   finishUpload: memo =>
-    memo.shareKey
-      ? { ...memo, shareId: memo.shareKey, shareState: 'shared' }
+    memo.shareKey && !memo.shareId
+      ? withShareCreated(memo, memo, {
+          shareId: memo.shareKey,
+          url: memo.shareKey,
+        })
       : memo,
   writeShareLink: memo =>
     memo.shareId ? { ...memo, tagShareId: memo.shareId } : memo,
@@ -52,19 +62,17 @@ const ENDINGS = {
 
 type Event = { step: keyof typeof STEPS | keyof typeof ENDINGS; at: Date };
 
-/** In any order, as a phone's clock can be wrong. */
-const times = fc.date({
-  min: new Date('2027-01-01'),
-  max: new Date('2027-03-01'),
-  noInvalidDate: true,
-});
+/** In any order, as a phone's clock can be wrong, and few enough for ties. */
+const times = fc
+  .integer({ min: 1, max: 12 })
+  .map(day => new Date(Date.UTC(2027, 0, day)));
 
 function eventOf(steps: Record<string, Step>): fc.Arbitrary<Event> {
   const names = Object.keys(steps) as Event['step'][];
   return fc.record({ step: fc.constantFrom(...names), at: times });
 }
 
-function after(events: Event[], start: Memo, idGroup: number): Memo {
+function applyEvents(events: Event[], start: Memo, idGroup: number): Memo {
   const steps: Record<Event['step'], Step> = { ...STEPS, ...ENDINGS };
   return events.reduce(
     (memo, { step, at }, index) =>
@@ -73,15 +81,15 @@ function after(events: Event[], start: Memo, idGroup: number): Memo {
   );
 }
 
-const commonPast = fc.array(eventOf(STEPS), { maxLength: 25, size: 'max' });
+const commonPast = fc.array(eventOf(STEPS), { maxLength: 15, size: 'max' });
 const ownPast = fc
   .tuple(commonPast, eventOf(ENDINGS))
   .map(([events, ending]) => [...events, ending]);
 
-/** One memo as two phones hold it, after each has changed it in its own way. */
-export const twoCopiesOfAMemo = fc
-  .tuple(commonPast, ownPast, ownPast)
-  .map(([common, one, other]): [Memo, Memo] => {
-    const original = after(common, sampleMemo(), 10);
-    return [after(one, original, 11), after(other, original, 12)];
+/** One memo as three phones hold it, after each has changed it in its own way. */
+export const threeCopiesOfAMemo = fc
+  .tuple(commonPast, ownPast, ownPast, ownPast)
+  .map(([common, ...pasts]) => {
+    const original = applyEvents(common, sampleMemo(), 10);
+    return pasts.map((past, index) => applyEvents(past, original, 11 + index));
   });

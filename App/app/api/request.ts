@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { problemSchema } from '@tapeko/data/api/problem';
+import { type Problem, problemSchema } from '@tapeko/data/api/problem';
 import { parseJson } from '@tapeko/data/parseJson';
 
 import type { DeviceServices } from '@app/services';
@@ -18,13 +18,16 @@ export type RequestOptions = Partial<Omit<HttpRequest, 'url'>> & {
 
 const DEFAULT_TIMEOUT_MS = 8000;
 
-class ApiError extends Error {
+/** A refusal by our server. */
+export class ApiError extends Error {
   readonly status: number;
+  readonly code?: string;
 
-  constructor(status: number, detail: string) {
+  constructor({ status, code, detail }: Problem) {
     super(`The server answered ${status}: ${detail}`);
     this.name = 'ApiError';
     this.status = status;
+    this.code = code;
   }
 }
 
@@ -56,7 +59,7 @@ export async function request<Response>(
   });
   if (status >= 300) {
     const problem = parseJson(problemSchema, body);
-    if (problem) throw new ApiError(status, problem.detail);
+    if (problem) throw new ApiError(problem);
     throw new Error(`Something other than our server answered ${status}`);
   }
   return schema.parse(status === 204 ? null : JSON.parse(body));

@@ -20,7 +20,7 @@ export type Action = {
 /** Runs what the user asked for, and tells them if it failed. */
 export default function useAction(): Action {
   const dispatch = useAppDispatch();
-  const { i18n, logger, speaker } = useServices();
+  const { i18n, logger, scans, speaker } = useServices();
   const [error, setError] = useState<string | null>(null);
   const [isRunning, setIsRunning] = useState(false);
   // Two presses can arrive before the state above has rendered.
@@ -32,8 +32,10 @@ export default function useAction(): Action {
       const message = describeError(cause, i18n);
       setError(message);
       speaker.announceError(message);
+      // After the next scan the user has moved on, and the error is stale.
+      scans.getSignal().addEventListener('abort', () => setError(null));
     },
-    [i18n, logger, speaker],
+    [i18n, logger, scans, speaker],
   );
 
   const run = useCallback<Action['run']>(

@@ -25,6 +25,11 @@ export function formatDate(iso: string, i18n: I18n): string {
   });
 }
 
+/** "Tuesday" */
+export function formatWeekday(iso: string, i18n: I18n): string {
+  return parseISO(iso).toLocaleDateString(localeOf(i18n), { weekday: 'long' });
+}
+
 export function formatTime(iso: string, i18n: I18n): string {
   return parseISO(iso).toLocaleTimeString(localeOf(i18n), {
     hour: 'numeric',

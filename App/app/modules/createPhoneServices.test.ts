@@ -67,6 +67,8 @@ async function touch(tag) {
   // An iPhone pauses between two sheets.
   await wait(1000);
   await act(() => chip.touch(tag));
+  // An iPhone leaves room for the system's chime.
+  await wait(500);
 }
 
 async function scan(tag) {

@@ -1,9 +1,13 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
 
-import { appReady, appStarted } from '@app/features/app/slice';
+import { appReady, appStarted, dayChanged } from '@app/features/app/slice';
+import watchDay from '@app/features/app/watchDay';
 import watchDevice from '@app/features/app/watchDevice';
+import { addReplayListener } from '@app/features/family/freshness';
+import { loadFamily } from '@app/features/family/pull';
+import { addFamilySyncListener } from '@app/features/family/sync';
 import { eraseExpiredMemos } from '@app/features/memos/deleteMemo';
-import { loadLibrary } from '@app/features/memos/library';
+import { loadLibrary, nameUntitledMemos } from '@app/features/memos/library';
 import watchPlan from '@app/features/plans/watchPlan';
 import {
   addScanListeners,
@@ -45,6 +49,7 @@ export type Runtime = {
 
 function launch(): AppThunk {
   return async (dispatch, _getState, services) => {
+    void removeAllTempFolders(services);
     await dispatch(openLaunchTag());
     await dispatch(loadPersistedSlices());
     dispatch(appReady());
@@ -52,8 +57,9 @@ function launch(): AppThunk {
 
     try {
       await dispatch(loadLibrary());
+      await dispatch(loadFamily());
+      await dispatch(nameUntitledMemos());
       await dispatch(eraseExpiredMemos());
-      await removeAllTempFolders(services);
       await getDeviceToken(services);
     } catch (error) {
       // My tags shows a library that failed to load. The rest is tried again later.
@@ -84,9 +90,16 @@ export default function createRuntime(
     addPersistenceListeners(listeners.startListening);
     addSettingsListeners(listeners.startListening);
     addScanListeners(listeners.startListening);
+    addFamilySyncListener(listeners.startListening);
+    addReplayListener(listeners.startListening);
     addOutboxListeners(listeners.startListening);
+    listeners.startListening({
+      actionCreator: dayChanged,
+      effect: (_action, { dispatch }) => dispatch(eraseExpiredMemos()),
+    });
     const stop = combineUnsubscribes(
       listeners.clearListeners,
+      store.dispatch(watchDay()),
       store.dispatch(watchDevice()),
       store.dispatch(watchNfc()),
       store.dispatch(watchPlan()),

@@ -12,6 +12,7 @@ import {
 
 import { appSlice } from '@app/features/app/slice';
 import { backupSlice } from '@app/features/backup/slice';
+import { familySlice } from '@app/features/family/slice';
 import { draftsSlice } from '@app/features/memos/draftsSlice';
 import { memosSlice } from '@app/features/memos/slice';
 import { placesSlice } from '@app/features/places/slice';
@@ -27,6 +28,7 @@ const rootReducer = combineSlices(
   appSlice,
   backupSlice,
   draftsSlice,
+  familySlice,
   memosSlice,
   placesSlice,
   plansSlice,

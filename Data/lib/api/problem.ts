@@ -6,5 +6,7 @@ export const problemSchema = z.object({
   title: z.string(),
   /** The cause, in English, for a developer or operator. */
   detail: z.string(),
+  /** Names the cause, where the app has its own words for it. */
+  code: z.string().optional(),
 });
 export type Problem = z.infer<typeof problemSchema>;

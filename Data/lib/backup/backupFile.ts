@@ -13,6 +13,8 @@ export type Backup = {
   schemaVersion: typeof SCHEMA_VERSION;
   memos: Memo[];
   orderKeys: string[];
+  /** When a family phone last checked for changes. Null if it is in no family. */
+  familyCheckedAt: string | null;
 };
 
 type BackupErrorCode =
@@ -23,8 +25,7 @@ type BackupErrorCode =
   | 'backupLacksAudio'
   | 'backupEscapes'
   | 'backupOverLimit'
-  | 'backupTooLarge'
-  | 'backupConflicts';
+  | 'backupTooLarge';
 
 /** Why a zip cannot be restored. */
 export class BackupError extends Error {

@@ -30,6 +30,7 @@ const outlineSchema = z.object({
   schemaVersion: z.literal(SCHEMA_VERSION),
   memos: z.array(z.unknown()),
   orderKeys: z.array(z.unknown()).max(MAX_ORDER_KEYS).default([]),
+  familyCheckedAt: z.iso.datetime().nullable().default(null),
 });
 const wholeMemoSchema = memoSchema.refine(
   memo => memo.deletedAt !== null || hasContent(memo),
@@ -95,7 +96,7 @@ export function parseIndex(text: string): Backup {
   const audioNames = memos.flatMap(memo => memo.audioPath?.toLowerCase() ?? []);
   if (hasRepeats(ids) || hasRepeats(audioNames))
     throw new BackupError('backupDamaged');
-  return { schemaVersion: SCHEMA_VERSION, memos, orderKeys };
+  return { ...outline, memos, orderKeys };
 }
 
 /** Each recording's place in the zip, by its memo's id. */

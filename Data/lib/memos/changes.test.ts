@@ -1,14 +1,17 @@
+import { addDays } from 'date-fns/addDays';
+
 import { numberedId, sampleMemo } from '../../dev/sampleMemo';
 import { uriRecord } from '../../dev/sampleRecords';
 import {
   asDeleted,
   asErased,
-  withContent,
+  withDeletedDaysCounted,
   withDetails,
   withNextTag,
   withScannedTag,
+  withVersion,
 } from './changes';
-import { contentOf } from './memo';
+import { versionOf } from './memo';
 import { playingLinks } from './memoLinks';
 
 const NOW = new Date('2027-01-07T10:00:00.000Z');
@@ -57,20 +60,20 @@ describe('editing details', () => {
 
 describe('replacing content', () => {
   test('the displaced content is kept for Undo', () => {
-    expect(withContent(sampleMemo(), TAKE, NOW)).toMatchObject({
+    expect(withVersion(sampleMemo(), TAKE, NOW)).toMatchObject({
       ...TAKE,
-      previous: contentOf(sampleMemo()),
+      previous: versionOf(sampleMemo()),
     });
   });
 
   test('a shared memo owes the server its new audio', () => {
-    expect(withContent(sampleMemo(1, SHARED), TAKE, NOW).shareUpdate).toBe(
+    expect(withVersion(sampleMemo(1, SHARED), TAKE, NOW).shareUpdate).toBe(
       'audio',
     );
   });
 
   test('typed text ends the share', () => {
-    expect(withContent(sampleMemo(1, SHARED), TYPED, NOW)).toMatchObject({
+    expect(withVersion(sampleMemo(1, SHARED), TYPED, NOW)).toMatchObject({
       shareState: 'none',
       keysToRevoke: [SHARED.shareKey],
     });
@@ -167,5 +170,31 @@ describe('catching up with the tag', () => {
     expect(withScannedTag(memo, tagWith(`m/${memo.tagToken}`), ORIGIN)).toBe(
       memo,
     );
+  });
+});
+
+describe('a deleted memo', () => {
+  function afterLaunchesOnDays(days) {
+    return days.reduce(
+      (memo, day) => withDeletedDaysCounted(memo, addDays(NOW, day)),
+      asDeleted(sampleMemo(), NOW),
+    );
+  }
+
+  test('is whole on day 30', () => {
+    expect(afterLaunchesOnDays([7, 14, 21, 28, 30]).audioPath).toBe(
+      'take-1.m4a',
+    );
+  });
+
+  test('is erased on day 31', () => {
+    expect(afterLaunchesOnDays([7, 14, 21, 28, 31]).audioPath).toBeNull();
+  });
+
+  test.each([
+    ['was a year behind at the deletion', [365, 366]],
+    ['is months ahead for a while', [7, 14, 21, 28, 120, 121, 29]],
+  ])('is not erased by a clock that %s', (_case, days) => {
+    expect(afterLaunchesOnDays(days).audioPath).toBe('take-1.m4a');
   });
 });

@@ -1,19 +1,28 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
 import { linkPath } from '../links';
 import { linkOnTag } from '../tags/inspectTag';
 import type { Tag } from '../tags/tag';
 import {
-  contentOf,
   hasContent,
+  isSameVersion,
   type Memo,
-  type MemoContent,
+  type MemoDetails,
+  type MemoVersion,
   NO_CONTENT,
+  versionOf,
 } from './memo';
 import { playingLinks, tokenLink } from './memoLinks';
 
-/** Backups merge by `updatedAt`, so it moves forward even if the clock does not. */
-function withUpdatedAt(memo: Memo, now: Date): Memo {
-  const time = Math.max(now.getTime(), Date.parse(memo.updatedAt) + 1);
-  return { ...memo, updatedAt: new Date(time).toISOString() };
+const DAYS_UNTIL_ERASED = 30;
+/** A longer gap between two launches may be a wrong clock, so it is not counted. */
+const LONGEST_COUNTED_GAP_DAYS = 7;
+
+/** Merges compare these times, so each is later than the last even if the clock is not. */
+export function nextTimestamp(memo: Memo, now: Date): string {
+  return new Date(
+    Math.max(now.getTime(), Date.parse(memo.updatedAt) + 1),
+  ).toISOString();
 }
 
 /** Ends the share here, and keeps its key until the server has revoked it. */
@@ -26,46 +35,75 @@ export function withShareEnded(memo: Memo): Memo {
     shareUrl: null,
     shareKey: null,
     shareUpdate: 'none',
+    tagShareId: null,
     keysToRevoke: shareKey ? [...keysToRevoke, shareKey] : keysToRevoke,
     formerShareIds: shareId ? [...formerShareIds, shareId] : formerShareIds,
   };
 }
 
-export type MemoDetails = Pick<Memo, 'title' | 'label' | 'useBy'>;
+/** Only a recording that is in use can be shared online. */
+export function withoutInvalidShare(memo: Memo): Memo {
+  return memo.deletedAt || !memo.audioPath ? withShareEnded(memo) : memo;
+}
 
+/** Returns the same memo if no detail differs. */
 export function withDetails(
   memo: Memo,
   details: Partial<MemoDetails>,
   now: Date,
 ): Memo {
-  const edited = withUpdatedAt({ ...memo, ...details }, now);
-  const shareLacksTitle =
+  const edited = { ...memo, ...details };
+  const changedFields = (['title', 'label', 'useBy'] as const).filter(
+    field => edited[field] !== memo[field],
+  );
+  if (changedFields.length === 0) return memo;
+
+  const updatedAt = nextTimestamp(memo, now);
+  const editedAt = { ...memo.editedAt };
+  for (const field of changedFields) editedAt[field] = updatedAt;
+
+  const isShareStale =
     memo.shareKey !== null &&
     memo.shareUpdate === 'none' &&
-    edited.title !== memo.title;
-  return shareLacksTitle ? { ...edited, shareUpdate: 'title' } : edited;
+    !isSameVersion(edited, memo);
+  return {
+    ...edited,
+    updatedAt,
+    editedAt,
+    shareUpdate: isShareStale ? 'title' : memo.shareUpdate,
+  };
 }
 
-/** Replace, and Undo too: the content it displaces becomes `previous`. */
-export function withContent(memo: Memo, content: MemoContent, now: Date): Memo {
-  const replaced: Memo = {
-    ...withUpdatedAt(memo, now),
-    ...contentOf(content),
-    previous: hasContent(memo) ? contentOf(memo) : null,
+/** What Undo should bring back once the memo's current version is displaced. */
+export function versionToUndoTo(memo: Memo): MemoVersion | null {
+  return hasContent(memo) && !memo.isOutdated ? versionOf(memo) : memo.previous;
+}
+
+/** Serves Replace, New contents and Undo. The displaced version stays for Undo. */
+export function withVersion(memo: Memo, version: MemoVersion, now: Date): Memo {
+  const time = nextTimestamp(memo, now);
+  return withoutInvalidShare({
+    ...memo,
+    ...versionOf(version),
+    updatedAt: time,
+    versionAt: time,
+    editedAt: { ...memo.editedAt, title: time, useBy: time },
+    previous: versionToUndoTo(memo),
+    isOutdated: false,
     shareUpdate: memo.shareKey ? 'audio' : 'none',
-  };
-  // Only audio can be shared online.
-  return content.audioPath ? replaced : withShareEnded(replaced);
+  });
 }
 
 /** Makes `nextTag` the memo's tag, once a tag is known to hold its token. */
 export function withNextTag(memo: Memo, now: Date): Memo {
   if (!memo.nextTag) return memo;
 
-  const { reason, ...claim } = memo.nextTag;
+  const { reason, ...assignment } = memo.nextTag;
   const renewed: Memo = {
-    ...withUpdatedAt(memo, now),
-    ...claim,
+    ...memo,
+    ...assignment,
+    updatedAt: nextTimestamp(memo, now),
+    moveCount: memo.moveCount + 1,
     nextTag: null,
     tagShareId: null,
     retiredLinks: [...memo.retiredLinks, tokenLink(memo.tagToken)],
@@ -80,12 +118,31 @@ export function withNextTag(memo: Memo, now: Date): Memo {
   };
 }
 
-export function asDeleted(memo: Memo, now: Date): Memo {
-  return { ...withShareEnded(memo), deletedAt: now.toISOString() };
+/** For a memo whose tag has been given to another memo. */
+export function withoutTag(memo: Memo): Memo {
+  const link = tokenLink(memo.tagToken);
+  if (memo.retiredLinks.includes(link)) return memo;
+  return { ...memo, retiredLinks: [...memo.retiredLinks, link] };
 }
 
-export function asUndeleted(memo: Memo): Memo {
-  return { ...memo, deletedAt: null };
+export function asDeleted(memo: Memo, now: Date): Memo {
+  const time = nextTimestamp(memo, now);
+  return {
+    ...withShareEnded(memo),
+    updatedAt: time,
+    deletedAt: time,
+    timeDeleted: { days: 0, countedAt: now.toISOString() },
+  };
+}
+
+export function asUndeleted(memo: Memo, now: Date): Memo {
+  if (!memo.deletedAt) return memo;
+  return {
+    ...memo,
+    updatedAt: nextTimestamp(memo, now),
+    deletedAt: null,
+    timeDeleted: null,
+  };
 }
 
 /** Keeps only what is needed to recognise the memo's tag and revoke its shares. */
@@ -93,11 +150,31 @@ export function asErased(memo: Memo): Memo {
   return {
     ...memo,
     ...NO_CONTENT,
-    previous: null,
     title: '',
     label: '',
     useBy: null,
+    autoName: null,
+    previous: null,
+    isOutdated: false,
+    timeDeleted: null,
   };
+}
+
+/**
+ * Counts the days since a deleted memo was last counted, and erases it once its
+ * time is up. Returns the same memo if it has been counted today.
+ */
+export function withDeletedDaysCounted(memo: Memo, now: Date): Memo {
+  const countedAt = now.toISOString();
+  if (!memo.timeDeleted)
+    return { ...memo, timeDeleted: { days: 0, countedAt } };
+
+  const gap = differenceInCalendarDays(now, memo.timeDeleted.countedAt);
+  if (gap === 0) return memo;
+  const isPlausible = gap > 0 && gap <= LONGEST_COUNTED_GAP_DAYS;
+  const days = memo.timeDeleted.days + (isPlausible ? gap : 0);
+  if (days > DAYS_UNTIL_ERASED) return asErased(memo);
+  return { ...memo, timeDeleted: { days, countedAt } };
 }
 
 /**
@@ -105,10 +182,10 @@ export function asErased(memo: Memo): Memo {
  * Returns the same memo if the tag shows nothing new.
  */
 export function withScannedTag(memo: Memo, tag: Tag, origin: string): Memo {
-  const link = linkOnTag(tag, origin);
-  const shareIds = [memo.shareId, ...memo.formerShareIds];
-  const tagShareId =
-    shareIds.find(id => id && linkPath({ kind: 'share', id }) === link) ?? null;
+  const holdsShareLink =
+    memo.shareId !== null &&
+    linkOnTag(tag, origin) === linkPath({ kind: 'share', id: memo.shareId });
+  const tagShareId = holdsShareLink ? memo.shareId : null;
   const locked = memo.locked || tag.access === 'readOnly';
   const isKnown = locked === memo.locked && tagShareId === memo.tagShareId;
   return isKnown ? memo : { ...memo, locked, tagShareId };

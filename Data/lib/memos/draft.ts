@@ -1,7 +1,12 @@
 import * as z from 'zod';
 
 import { tagSchema } from '../tags/tag';
-import { asUndeleted, withContent, withDetails } from './changes';
+import {
+  asUndeleted,
+  nextTimestamp,
+  withDetails,
+  withVersion,
+} from './changes';
 import {
   audioFileSchema,
   audioFilesOf,
@@ -10,73 +15,95 @@ import {
   isSameContent,
   type Memo,
   memoContentSchema,
+  type MemoDetails,
+  memoDetailsSchema,
   memoSchema,
-  NO_CONTENT,
   tagAssignmentSchema,
 } from './memo';
 
-/** An unsaved memo. It is stored, so it survives failed writes and restarts. */
+/**
+ * An unsaved memo. It is stored, so it survives failed writes and restarts. It
+ * holds only what the user changed, so saving it never reverts a later edit.
+ */
 export const draftSchema = z.object({
   /** A new memo takes this id. */
   id: z.guid(),
-  /** The memo whose content this replaces. Null for a new memo. */
-  replaces: z.guid().nullable(),
-  /** The tag first scanned. Without one, a new memo goes to any blank tag. */
+  /**
+   * `replace` says the same thing again, and `newContents` clears the title and
+   * date too. `reuseLockedTag` makes a new memo on a deleted memo's locked tag.
+   */
+  kind: z.enum(['new', 'replace', 'newContents', 'reuseLockedTag']),
+  /** The existing memo that the draft is about. Null if `kind` is `new`. */
+  memoId: z.guid().nullable(),
+  /** The tag first scanned. Without one, a new memo goes to any free tag. */
   scannedTag: tagSchema.nullable(),
   /** The token of the latest try at saving, whose write may have landed. */
   nextTag: tagAssignmentSchema.nullable(),
   ...memoContentSchema.shape,
+  /** The microphone's level never rose above silence during the take. */
+  isSilent: z.boolean().default(false),
   /** The file being recorded. It is stored first, so that a restart can find it. */
   recordingFile: audioFileSchema.nullable(),
-  title: memoSchema.shape.title,
-  label: memoSchema.shape.label,
+  details: memoDetailsSchema.partial(),
   createdAt: z.iso.datetime(),
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-/** Version 1.0 kept only the scanned tag's UID, and named two fields differently. */
+/** Version 1.0 kept only the scanned tag's UID, and arranged the fields differently. */
 const version1DraftSchema = z
   .looseObject({ target: tagSchema.pick({ uid: true }).nullable() })
-  .transform(({ target, claim, openTake, ...draft }): unknown => ({
-    ...draft,
-    scannedTag: target && {
-      uid: target.uid,
-      access: 'writable',
-      capacity: null,
-      records: [],
-    },
-    nextTag: claim,
-    recordingFile: openTake,
-  }))
+  .transform(
+    ({
+      target,
+      claim,
+      openTake,
+      replaces,
+      title,
+      label,
+      ...draft
+    }): unknown => ({
+      ...draft,
+      kind: replaces ? 'replace' : 'new',
+      memoId: replaces,
+      scannedTag: target && {
+        uid: target.uid,
+        access: 'writable',
+        capacity: null,
+        records: [],
+      },
+      nextTag: claim,
+      recordingFile: openTake,
+      details: { title, label },
+    }),
+  )
   .pipe(draftSchema);
 
 export const storedDraftSchema = z.union([draftSchema, version1DraftSchema]);
 
-function namesOf(draft: Draft): Pick<Memo, 'title' | 'label'> {
-  return { title: draft.title.trim(), label: draft.label.trim() };
+/** Whether saving changes an existing memo, rather than making a new one. */
+export function isReplacement({ kind }: Draft): boolean {
+  return kind === 'replace' || kind === 'newContents';
 }
 
-const NOTHING_SAVED = { ...NO_CONTENT, title: '', label: '' };
-
-function savedPartOf(memo: Memo | undefined): typeof NOTHING_SAVED {
-  return memo && !memo.deletedAt ? memo : NOTHING_SAVED;
-}
-
-/** The memo that the draft becomes or changes. */
+/** The id of the memo that the draft becomes or changes. */
 export function memoIdOf(draft: Draft): string {
-  return draft.replaces ?? draft.id;
+  return isReplacement(draft) && draft.memoId ? draft.memoId : draft.id;
 }
 
-/** Whether the draft holds a take or a text that its memo lacks. */
-export function hasNewContent(draft: Draft, memo: Memo | undefined): boolean {
-  return hasContent(draft) && !isSameContent(draft, savedPartOf(memo));
+/** The title, tag label and date to show for a draft: its own edits over its memo's. */
+export function detailsOf(draft: Draft, memo: Memo | undefined): MemoDetails {
+  const kept = draft.kind === 'replace' ? memo : undefined;
+  return {
+    title: kept?.title ?? '',
+    label: memo?.label ?? '',
+    useBy: kept?.useBy ?? null,
+    ...draft.details,
+  };
 }
 
-export function hasChanges(draft: Draft, memo: Memo | undefined): boolean {
-  const { title, label } = savedPartOf(memo);
-  return (
-    hasNewContent(draft, memo) || draft.title !== title || draft.label !== label
-  );
+function detailsToSave(draft: Draft, memo?: Memo): MemoDetails {
+  const { title, label, useBy } = detailsOf(draft, memo);
+  return { title: title.trim(), label: label.trim(), useBy };
 }
 
 /** Throws unless the draft has been assigned a token. */
@@ -85,28 +112,52 @@ export function memoFromDraft(draft: Draft, now: Date): Memo {
     id: draft.id,
     ...draft.nextTag,
     ...contentOf(draft),
-    ...namesOf(draft),
+    ...detailsToSave(draft),
     createdAt: now.toISOString(),
     updatedAt: now.toISOString(),
   });
 }
 
-/** A deleted memo comes back as a new thing, so without its use-by date. */
-export function replacedByDraft(memo: Memo, draft: Draft, now: Date): Memo {
-  const useBy = memo.deletedAt ? null : memo.useBy;
-  const named = withDetails(
-    asUndeleted(memo),
-    { ...namesOf(draft), useBy },
-    now,
+/**
+ * A locked tag keeps its link, so the new memo takes the deleted one's token. Of
+ * two memos with one token the later owns the tag, so this one must be later.
+ */
+export function memoOnLockedTag(
+  deletedMemo: Memo,
+  draft: Draft,
+  now: Date,
+): Memo {
+  const { tagToken, tagUid, formerShareIds } = deletedMemo;
+  const later = new Date(nextTimestamp(deletedMemo, now));
+  const memo = memoFromDraft(
+    { ...draft, nextTag: { tagToken, tagUid } },
+    later,
   );
-  return isSameContent(memo, draft) ? named : withContent(named, draft, now);
+  return { ...memo, locked: true, formerShareIds };
 }
 
-/** The app can stop after storing a memo and before removing its draft. */
+/** The memo once a replacement is saved. That also brings a deleted memo back. */
+export function replacedByDraft(memo: Memo, draft: Draft, now: Date): Memo {
+  const { title, label, useBy } = detailsToSave(draft, memo);
+  const isNewVersion =
+    hasContent(draft) &&
+    (draft.kind === 'newContents' || !isSameContent(draft, memo));
+  const live = hasContent(draft) ? asUndeleted(memo, now) : memo;
+  if (!isNewVersion) return withDetails(live, { title, label, useBy }, now);
+
+  const version = {
+    ...contentOf(draft),
+    title,
+    useBy,
+    recordedAt: now.toISOString(),
+  };
+  return withDetails(withVersion(live, version, now), { label }, now);
+}
+
+/** The app can be killed after storing a memo and before removing its draft. */
 export function isSavedAs(draft: Draft, memo: Memo | undefined): boolean {
   if (!memo) return false;
-  if (draft.replaces === null) return true;
-  return draft.audioPath
-    ? audioFilesOf(memo).includes(draft.audioPath)
-    : isSameContent(draft, savedPartOf(memo));
+  if (!isReplacement(draft)) return true;
+  if (draft.audioPath) return audioFilesOf(memo).includes(draft.audioPath);
+  return !memo.deletedAt && isSameContent(draft, memo);
 }

@@ -18,3 +18,9 @@ export function knownLinks(memo: Memo): string[] {
   const next = memo.nextTag ? [tokenLink(memo.nextTag.tagToken)] : [];
   return [...playingLinks(memo), ...next, ...memo.retiredLinks];
 }
+
+/** Two memos share a token if one took over the other's locked tag. The later one owns it. */
+export function isCreatedAfter(one: Memo, other: Memo): boolean {
+  const lead = Date.parse(one.createdAt) - Date.parse(other.createdAt);
+  return lead > 0 || (lead === 0 && one.id > other.id);
+}

@@ -1,4 +1,5 @@
-import { isSameContent, type Memo } from './memo';
+import type { ShareLink } from '../api/shares';
+import { isSameVersion, type Memo } from './memo';
 
 export type ShareJob = {
   kind: 'revoke' | 'update' | 'upload';
@@ -26,6 +27,20 @@ export function shareJobsOf(memo: Memo): ShareJob[] {
 
 /** The server now has `sent`. A change made while it was on its way is still due. */
 export function withSentConfirmed(memo: Memo, sent: Memo): Memo {
-  const isUnchanged = memo.title === sent.title && isSameContent(memo, sent);
-  return isUnchanged ? { ...memo, shareUpdate: 'none' } : memo;
+  return isSameVersion(memo, sent) ? { ...memo, shareUpdate: 'none' } : memo;
+}
+
+/** The server has made the share, from the version in `sent`. */
+export function withShareCreated(
+  memo: Memo,
+  sent: Memo,
+  { shareId, url }: ShareLink,
+): Memo {
+  return {
+    ...withSentConfirmed(memo, sent),
+    shareState: 'shared',
+    shareId,
+    shareUrl: url,
+    shareCount: memo.shareCount + 1,
+  };
 }

@@ -13,12 +13,14 @@ const DELETED_AT = '2027-01-03T09:00:00.000Z';
 const ASSIGNMENT = { tagToken: numberedId(9, 1), tagUid: '04FF' };
 const NEXT_TAG = { ...ASSIGNMENT, reason: 'move' };
 
-function outcomeOf(records, { memos = [], drafts = [] } = {}) {
+function outcomeOf(records, { memos = [], drafts = [], ownTokens = [] } = {}) {
   return classify(readContent(records), {
     origin: ORIGIN,
     appLanguage: 'en',
     findMemo: path => memos.find(memo => knownLinks(memo).includes(path)),
     drafts,
+    isDamagedLink: () => false,
+    isOwnToken: token => ownTokens.includes(token),
   });
 }
 
@@ -35,10 +37,15 @@ test('a token finds its own memo among others', () => {
   });
 });
 
+test('a token that this phone wrote and never used leaves the tag blank', () => {
+  expect(outcomeOfLink('m/abc', { ownTokens: ['abc'] })).toEqual({
+    kind: 'blank',
+  });
+});
+
 test('an unknown token is another phone’s', () => {
   expect(outcomeOfLink('m/abc', { memos: [sampleMemo()] })).toEqual({
     kind: 'otherPhone',
-    tagToken: 'abc',
   });
 });
 
@@ -90,7 +97,7 @@ test('the token that a memo is moving to is an unfinished change', () => {
   const memos = [sampleMemo(1, { nextTag: NEXT_TAG })];
 
   expect(outcomeOfLink(`m/${ASSIGNMENT.tagToken}`, { memos }).kind).toBe(
-    'unfinishedTagChange',
+    'unfinishedMove',
   );
 });
 
@@ -112,7 +119,7 @@ test('a draft’s token is an unfinished save', () => {
 });
 
 test('a blank tag has nothing to play', () => {
-  expect(outcomeOf([])).toEqual({ kind: 'nothingToPlay' });
+  expect(outcomeOf([])).toEqual({ kind: 'blank' });
 });
 
 describe('whatever a tag holds', () => {
@@ -156,7 +163,7 @@ describe('whatever a tag holds', () => {
             records,
           };
 
-          expect(['text', 'nothingToPlay']).toContain(
+          expect(['text', 'blank', 'otherContent']).toContain(
             outcomeOf(records, { memos }).kind,
           );
           expect(linkOnTag(tag, ORIGIN)).toBeNull();

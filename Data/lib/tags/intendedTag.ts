@@ -45,17 +45,6 @@ export function isTagOfMemo(tag: Tag, memo: Memo, origin: string): boolean {
   return isExpectedTag(tag, { uid: memo.tagUid, links }, origin);
 }
 
-/** Whether the tag is blank, or holds only what an earlier try wrote to it. */
-export function isFreeTag(
-  tag: Tag,
-  earlierTry: TagAssignment | null,
-  origin: string,
-): boolean {
-  if (earlierTry && linkOnTag(tag, origin) === tokenLink(earlierTry.tagToken))
-    return true;
-  return contentKindsOnTag(tag, origin).length === 0;
-}
-
 /** Whether this is the tag first scanned, or one that an earlier try began to write. */
 export function isTagOfDraft(
   tag: Tag,

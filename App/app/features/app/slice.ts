@@ -15,10 +15,15 @@ export const appSlice = createSlice({
     /** True once the settings are loaded, so that screens can be shown. */
     isReady: false,
     isOnline: true,
+    /** Such as `2027-01-08`. A component that shows a relative date selects it to stay current. */
+    today: '',
   },
   reducers: {
     appReady(state) {
       state.isReady = true;
+    },
+    dayChanged(state, { payload: today }: PayloadAction<string>) {
+      state.today = today;
     },
     networkChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
       state.isOnline = isOnline;
@@ -27,8 +32,10 @@ export const appSlice = createSlice({
   selectors: {
     selectIsAppReady: state => state.isReady,
     selectIsOnline: state => state.isOnline,
+    selectToday: state => state.today,
   },
 });
 
-export const { appReady, networkChanged } = appSlice.actions;
-export const { selectIsAppReady, selectIsOnline } = appSlice.selectors;
+export const { appReady, dayChanged, networkChanged } = appSlice.actions;
+export const { selectIsAppReady, selectIsOnline, selectToday } =
+  appSlice.selectors;

@@ -12,6 +12,7 @@ import {
 import type { Memo } from '@tapeko/data/memos/memo';
 
 import type { AppThunk } from '@app/redux/store';
+import { selectMembership } from '@app/features/family/slice';
 import { audioFile } from '@app/features/memos/audioFiles';
 import { memoName } from '@app/features/memos/describeMemo';
 import { loadLibrary } from '@app/features/memos/library';
@@ -98,6 +99,7 @@ export function makeBackup(
           ...leftOut.flatMap(memo => tombstoneIfShared(memo, now) ?? []),
         ],
         orderKeys: await readOrderKeys(storage),
+        familyCheckedAt: selectMembership(getState())?.lastCheckedAt ?? null,
       };
       await writeZip(services, backup, folder, zipPath, fraction =>
         onProgress((1 + fraction) / 2),

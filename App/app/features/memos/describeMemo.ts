@@ -1,22 +1,20 @@
 import type { i18n as I18n } from 'i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
+import { firstWords } from '@tapeko/data/memos/names';
 import { warningFor } from '@tapeko/data/memos/useBy';
 
-import { formatDate, formatDuration, formatTime } from '@app/i18n/formats';
+import { formatDate, formatDuration } from '@app/i18n/formats';
 
-/** The title or, without one, the date and time. */
+/** The title or, without one, a typed memo's first words or a name such as "Freezer 7". */
 export function memoName(
-  { title, createdAt }: Pick<Memo, 'title' | 'createdAt'>,
+  { title, text, autoName }: Pick<Memo, 'title' | 'text' | 'autoName'>,
   i18n: I18n,
 ): string {
-  return (
-    title ||
-    i18n.t('memo.untitled', {
-      date: formatDate(createdAt, i18n),
-      time: formatTime(createdAt, i18n),
-    })
-  );
+  if (title) return title;
+  if (text) return firstWords(text);
+  const noun = autoName?.label || i18n.t('memo.untitled');
+  return autoName ? `${noun} ${autoName.number}` : noun;
 }
 
 export function memoLength(memo: Memo, i18n: I18n): string {

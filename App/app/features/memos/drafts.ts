@@ -12,6 +12,7 @@ import {
   draftEdited,
   draftRemoved,
   selectDraft,
+  takeLostChanged,
 } from './draftsSlice';
 import {
   deleteDraft,
@@ -26,13 +27,14 @@ export function createDraft(fields: Partial<Draft> = {}): AppThunk<string> {
   return dispatch => {
     const draft: Draft = {
       id: uuid(),
-      replaces: null,
+      kind: 'new',
+      memoId: null,
       scannedTag: null,
       nextTag: null,
       ...NO_CONTENT,
       recordingFile: null,
-      title: '',
-      label: '',
+      isSilent: false,
+      details: {},
       createdAt: new Date().toISOString(),
       ...fields,
     };
@@ -96,6 +98,11 @@ export function loadDrafts(): AppThunk<Promise<UnreadableRecord[]>> {
       // A draft created while the library was loading is newer than its record.
       if (selectDraft(getState(), stored.id)) continue;
       const draft = await recoverAudio(services, stored);
+      const isTakeLost =
+        stored.recordingFile !== null &&
+        draft.audioPath !== stored.recordingFile;
+      if (isTakeLost) dispatch(takeLostChanged(true));
+
       const memo = selectMemo(getState(), memoIdOf(draft));
       if (hasContent(draft) && !isSavedAs(draft, memo))
         dispatch(draftAdded(draft));

@@ -1,4 +1,5 @@
-import { type MemoDetails, withDetails } from '@tapeko/data/memos/changes';
+import { withDetails } from '@tapeko/data/memos/changes';
+import type { MemoDetails } from '@tapeko/data/memos/memo';
 
 import type { AppThunk } from '@app/redux/store';
 

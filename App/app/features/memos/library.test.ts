@@ -12,7 +12,7 @@ import {
 
 describe('an unreadable record', () => {
   const KEY = `memo/${PILLS.id}`;
-  const DAMAGED = JSON.stringify(PILLS).slice(0, 150);
+  const DAMAGED = JSON.stringify(PILLS).slice(0, -1);
 
   async function openWithDamagedPills() {
     const phone = await openAppWith([PILLS, SOUP]);

@@ -1,8 +1,9 @@
 import {
   audioFilesOf,
-  isSameContent,
   type Memo,
+  soundsTheSame,
 } from '@tapeko/data/memos/memo';
+import { needsAutoName, withAutoNames } from '@tapeko/data/memos/names';
 
 import type { AppThunk, RootState } from '@app/redux/store';
 import { AppError } from '@app/errors';
@@ -11,12 +12,20 @@ import createLock from '@app/utils/createLock';
 
 import { removeAudio } from './audioFiles';
 import { loadDrafts } from './drafts';
-import { BATCH_SIZE, readMemos, writeMemos } from './memoStorage';
+import { selectUnsavedDrafts } from './draftsSlice';
+import {
+  BATCH_SIZE,
+  readMemos,
+  readOwnTokens,
+  writeMemos,
+} from './memoStorage';
+import { isSoundOfMemo } from './playMemo';
 import {
   getMemo,
   libraryFailed,
   libraryLoaded,
   memosStored,
+  ownTokensAdded,
   selectAllRecords,
   selectLibraryStatus,
   selectMemo,
@@ -33,6 +42,7 @@ export function loadLibrary(): AppThunk {
       try {
         const { records, unreadable } = await readMemos(services.storage);
         dispatch(memosStored(records));
+        dispatch(ownTokensAdded(await readOwnTokens(services.storage)));
         const unreadableDrafts = await dispatch(loadDrafts());
         dispatch(libraryLoaded([...unreadable, ...unreadableDrafts]));
       } catch (cause) {
@@ -54,10 +64,13 @@ export function storeMemos(
     withLock(services, async () => {
       const { speaker, storage } = services;
       const stateBefore = getState();
+      const changed = getChangedMemos(stateBefore);
+      if (changed.length === 0) return;
+      const memos = withAutoNames(changed, selectAllRecords(stateBefore));
 
       const written: Memo[] = [];
       try {
-        for (const batch of chunk(getChangedMemos(stateBefore), BATCH_SIZE)) {
+        for (const batch of chunk(memos, BATCH_SIZE)) {
           await writeMemos(storage, batch);
           written.push(...batch);
         }
@@ -66,18 +79,21 @@ export function storeMemos(
         if (written.length > 0) dispatch(memosStored(written));
       }
 
-      const unusedAudio: string[] = [];
+      const releasedAudio: string[] = [];
       for (const memo of written) {
         const before = selectMemo(stateBefore, memo.id) ?? memo;
-        // A scan may have started the old recording while this one was being stored.
-        if (speaker.getSound()?.id === memo.id && !isSameContent(before, memo))
+        // A scan may have started the old version while this one was being stored.
+        if (
+          isSoundOfMemo(speaker.getSound(), memo.id) &&
+          !soundsTheSame(before, memo)
+        )
           speaker.stop();
         const kept = audioFilesOf(memo);
-        unusedAudio.push(
+        releasedAudio.push(
           ...audioFilesOf(before).filter(file => !kept.includes(file)),
         );
       }
-      await removeAudio(services, unusedAudio);
+      await removeAudio(services, unusedOf(getState(), releasedAudio));
     });
 }
 
@@ -93,14 +109,30 @@ export function updateMemo(
   });
 }
 
-/** Removes these audio files, except those that a memo has taken meanwhile. */
+/** Names the untitled recordings that an older version stored, the oldest first. */
+export function nameUntitledMemos(): AppThunk {
+  return storeMemos(state =>
+    selectAllRecords(state)
+      .filter(needsAutoName)
+      .sort(
+        (one, other) => Date.parse(one.createdAt) - Date.parse(other.createdAt),
+      ),
+  );
+}
+
+/** Removes these audio files, except those that a memo or a draft holds. */
 export function removeUnusedAudio(names: string[]): AppThunk {
   return (_dispatch, getState, services) =>
-    withLock(services, async () => {
-      const used = new Set(selectAllRecords(getState()).flatMap(audioFilesOf));
-      await removeAudio(
-        services,
-        names.filter(name => !used.has(name)),
-      );
-    });
+    withLock(services, () =>
+      removeAudio(services, unusedOf(getState(), names)),
+    );
+}
+
+function unusedOf(state: RootState, audioNames: string[]): string[] {
+  if (audioNames.length === 0) return [];
+  const used = new Set([
+    ...selectAllRecords(state).flatMap(audioFilesOf),
+    ...selectUnsavedDrafts(state).map(draft => draft.audioPath),
+  ]);
+  return audioNames.filter(name => !used.has(name));
 }

@@ -10,6 +10,7 @@ import type { StorageService } from '@app/services/storage';
 
 const MEMO_PREFIX = 'memo/';
 const DRAFT_PREFIX = 'draft/';
+const TOKEN_PREFIX = 'token/';
 
 /** How many records are read or written at a time. The screen can update in between. */
 export const BATCH_SIZE = 250;
@@ -17,9 +18,13 @@ export const BATCH_SIZE = 250;
 /** A stored record that is not valid. It stays in storage, untouched. */
 export type UnreadableRecord = { id: string; text: string };
 
-type Records<Value> = { records: Value[]; unreadable: UnreadableRecord[] };
+export type Records<Value> = {
+  records: Value[];
+  unreadable: UnreadableRecord[];
+};
 
-async function readRecords<Value>(
+/** Reads every `<prefix><id>` key. */
+export async function readRecords<Value>(
   storage: StorageService,
   prefix: string,
   schema: z.ZodType<Value>,
@@ -38,7 +43,7 @@ async function readRecords<Value>(
   return { records, unreadable };
 }
 
-async function writeRecords(
+export async function writeRecords(
   storage: StorageService,
   entries: Record<string, string>,
 ): Promise<void> {
@@ -84,4 +89,23 @@ export function deleteDraft(
   id: string,
 ): Promise<void> {
   return storage.remove([DRAFT_PREFIX + id]);
+}
+
+/** Maps each token that this phone has tried to write to the memo it was for. */
+export async function readOwnTokens(
+  storage: StorageService,
+): Promise<Record<string, string>> {
+  const keys = (await storage.keys()).filter(key =>
+    key.startsWith(TOKEN_PREFIX),
+  );
+  return Object.fromEntries(keys.map(key => key.split('/').slice(1)));
+}
+
+/** The key says it all, so that loading needs no values. */
+export function writeOwnToken(
+  storage: StorageService,
+  token: string,
+  memoId: string,
+): Promise<void> {
+  return writeRecords(storage, { [`${TOKEN_PREFIX}${token}/${memoId}`]: '1' });
 }

@@ -3,31 +3,47 @@ import type { Memo } from '@tapeko/data/memos/memo';
 import type { AppThunk } from '@app/redux/store';
 import { selectSettings } from '@app/features/settings/slice';
 import { countUsage } from '@app/features/usage/slice';
-import type { SoundPart } from '@app/services/speaker';
+import { AppError } from '@app/errors';
+import type { Sound, SoundPart } from '@app/services/speaker';
 
 import { audioFile } from './audioFiles';
 
-/** Plays the recording or speaks the typed text, after a warning if there is one. */
+type Options = {
+  /** Sentences to speak before the memo. A null is left out. */
+  warnings?: (string | null)[];
+  /** The memo's id by default, which its own screen listens for. Others use `listSoundId`. */
+  soundId?: string;
+};
+
+/** The sound id of a memo that is played from a list. */
+export function listSoundId(memoId: string): string {
+  return `list/${memoId}`;
+}
+
+export function isSoundOfMemo(
+  sound: Sound | null,
+  memoId: string,
+): sound is Sound {
+  return sound?.id === memoId || sound?.id === listSoundId(memoId);
+}
+
+/** Plays the recording or speaks the typed text. Throws if the memo is known to be outdated. */
 export default function playMemo(
   memo: Memo,
-  warning: string | null = null,
-  soundId = memo.id,
+  { warnings = [], soundId = memo.id }: Options = {},
 ): AppThunk<void> {
   return (dispatch, getState, { files, i18n, speaker }) => {
-    const voice = {
-      lang: i18n.language,
-      rate: selectSettings(getState()).speechRate,
-    };
+    if (memo.isOutdated) throw new AppError('memoOutdated');
+
+    const rate = selectSettings(getState()).speechRate;
+    const spokenWarnings = warnings
+      .filter(text => text !== null)
+      .map(text => ({ text, lang: i18n.language, rate, isWarning: true }));
     const content: SoundPart = memo.audioPath
       ? { audio: audioFile(files, memo.audioPath) }
-      : { text: memo.text ?? '', ...voice };
+      : { text: memo.text ?? '', lang: memo.textLang ?? i18n.language, rate };
 
-    speaker.play(
-      soundId,
-      warning
-        ? [{ text: warning, isWarning: true, ...voice }, content]
-        : [content],
-    );
+    speaker.play(soundId, [...spokenWarnings, content]);
     dispatch(countUsage('memo_played'));
   };
 }

@@ -5,7 +5,11 @@ import {
 } from '@reduxjs/toolkit';
 
 import { hasContent, type Memo } from '@tapeko/data/memos/memo';
-import { knownLinks } from '@tapeko/data/memos/memoLinks';
+import {
+  isCreatedAfter,
+  knownLinks,
+  tokenLink,
+} from '@tapeko/data/memos/memoLinks';
 import { labelsOf } from '@tapeko/data/memos/search';
 
 import type { RootState } from '@app/redux/store';
@@ -18,6 +22,8 @@ type MemosState = {
   byId: Record<string, Memo>;
   idByLink: Record<string, string>;
   unreadable: UnreadableRecord[];
+  /** Each token that this phone has tried to write, with the id of the memo it was for. */
+  ownTokens: Record<string, string>;
   lastDeletedId: string | null;
   speed: number;
 };
@@ -27,6 +33,7 @@ const initialState: MemosState = {
   byId: {},
   idByLink: {},
   unreadable: [],
+  ownTokens: {},
   lastDeletedId: null,
   speed: 1,
 };
@@ -50,7 +57,10 @@ export const memosSlice = createSlice({
       const { byId, idByLink } = state;
       for (const memo of memos) {
         byId[memo.id] = memo;
-        for (const link of knownLinks(memo)) idByLink[link] = memo.id;
+        for (const link of knownLinks(memo)) {
+          const owner = byId[idByLink[link] ?? ''];
+          if (!owner || isCreatedAfter(memo, owner)) idByLink[link] = memo.id;
+        }
       }
     },
     libraryLoaded(
@@ -59,6 +69,9 @@ export const memosSlice = createSlice({
     ) {
       state.status = 'loaded';
       state.unreadable = unreadable;
+    },
+    ownTokensAdded(state, { payload }: PayloadAction<Record<string, string>>) {
+      state.ownTokens = { ...state.ownTokens, ...payload };
     },
     libraryFailed(state) {
       state.status = 'failed';
@@ -75,10 +88,15 @@ export const memosSlice = createSlice({
     selectSpeed: state => state.speed,
     selectUnreadableCount: state =>
       state.unreadable.filter(({ id }) => !state.byId[id]).length,
-    selectIsTokenDamaged: (state, token: string) =>
+    /** Takes a token or a share id. */
+    selectIsDamagedLink: (state, linkId: string) =>
       state.unreadable.some(
-        ({ id, text }) => !state.byId[id] && text.includes(token),
+        ({ id, text }) =>
+          !state.byId[id] &&
+          (text.includes(linkId) || state.ownTokens[linkId] === id),
       ),
+    selectIsOwnToken: (state, token: string) =>
+      Object.hasOwn(state.ownTokens, token),
     selectMemosById: state => state.byId,
     selectMemo: (state, id: string): Memo | undefined => state.byId[id],
     selectMemoByLink(state, link: string): Memo | undefined {
@@ -110,6 +128,7 @@ export const {
   memosStored,
   libraryLoaded,
   libraryFailed,
+  ownTokensAdded,
   memoDeleted,
   speedChosen,
 } = memosSlice.actions;
@@ -117,7 +136,8 @@ export const {
   selectLibraryStatus,
   selectSpeed,
   selectUnreadableCount,
-  selectIsTokenDamaged,
+  selectIsDamagedLink,
+  selectIsOwnToken,
   selectMemosById,
   selectMemo,
   selectMemoByLink,
@@ -135,4 +155,13 @@ export function getMemo(state: RootState, id: string): Memo {
   const memo = selectMemo(state, id);
   if (!memo) throw new Error('No memo has this id');
   return memo;
+}
+
+/** False once the memo's tag has been given to another memo. */
+export function selectHasTag(state: RootState, memo: Memo): boolean {
+  const link = tokenLink(memo.tagToken);
+  return (
+    !memo.retiredLinks.includes(link) &&
+    selectMemoByLink(state, link)?.id === memo.id
+  );
 }

@@ -1,8 +1,7 @@
 import { unwritableReason } from '@tapeko/data/tags/inspectTag';
-import { isFreeTag } from '@tapeko/data/tags/intendedTag';
 
 import type { AppThunk } from '@app/redux/store';
-import { getDraft } from '@app/features/memos/draftsSlice';
+import { isTagFreeFor } from '@app/features/memos/tagOwnership';
 import withTag from '@app/features/tags/withTag';
 import { type ErrorCode, getErrorCode } from '@app/errors';
 
@@ -36,8 +35,7 @@ export default function labelOnTouch(
     while (isRecording()) {
       try {
         const touchedTag = await withTag(services, 'touch', async tag => {
-          const { nextTag } = getDraft(getState(), draftId);
-          if (!isFreeTag(tag, nextTag, build.linkOrigin))
+          if (!isTagFreeFor(getState(), services, tag, draftId))
             return skipTag('used');
           if (unwritableReason(tag, build.linkOrigin))
             return skipTag('unusable');

@@ -47,13 +47,12 @@ export function replaceContent(memoId: string): AppThunk {
   return async (dispatch, getState, { i18n, router, speaker }) => {
     if (!(await dispatch(requirePlan()))) return;
 
-    const { deletedAt, title, label, text } = getMemo(getState(), memoId);
+    const { deletedAt } = getMemo(getState(), memoId);
     const unsaved = selectUnsavedDrafts(getState()).find(
-      draft => draft.replaces === memoId,
+      draft => draft.memoId === memoId,
     );
-    const kept = deletedAt ? {} : { title, label, text };
-    const draftId =
-      unsaved?.id ?? dispatch(createDraft({ ...kept, replaces: memoId }));
+    const kind = deletedAt ? 'reuseLockedTag' : 'replace';
+    const draftId = unsaved?.id ?? dispatch(createDraft({ kind, memoId }));
     router.open('Record', { draftId });
     if (unsaved) speaker.announce(i18n.t('record.takeWaits'));
   };

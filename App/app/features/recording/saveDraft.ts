@@ -1,37 +1,39 @@
-import { memoFromDraft, replacedByDraft } from '@tapeko/data/memos/draft';
-import { isFreeTag, isTagOfDraft } from '@tapeko/data/tags/intendedTag';
+import {
+  isReplacement,
+  memoFromDraft,
+  memoOnLockedTag,
+  replacedByDraft,
+} from '@tapeko/data/memos/draft';
+import { isTagOfDraft } from '@tapeko/data/tags/intendedTag';
 
 import type { AppThunk } from '@app/redux/store';
 import { removeDraft, storeDraft } from '@app/features/memos/drafts';
 import { getDraft, selectDraft } from '@app/features/memos/draftsSlice';
+import { removeUnusedAudio, storeMemos } from '@app/features/memos/library';
+import { getMemo, selectMemo } from '@app/features/memos/slice';
 import {
-  removeUnusedAudio,
-  storeMemos,
-  updateMemo,
-} from '@app/features/memos/library';
-import { selectMemo } from '@app/features/memos/slice';
-import withTag from '@app/features/tags/withTag';
-import {
-  assertWritable,
   assignToken,
-  writeLink,
-} from '@app/features/tags/writeLink';
+  isTagFreeFor,
+  memosDisplacedBy,
+} from '@app/features/memos/tagOwnership';
+import withTag from '@app/features/tags/withTag';
+import { assertWritable, writeLink } from '@app/features/tags/writeLink';
 import { countUsage } from '@app/features/usage/slice';
 import { AppError } from '@app/errors';
 import type { HeldTag } from '@app/services/nfc';
 
 /** Gives the draft a token for this tag, and writes its link. */
 export function writeDraftLink(draftId: string, tag: HeldTag): AppThunk {
-  return async (dispatch, getState, { build }) => {
+  return async (dispatch, getState) => {
     const draft = getDraft(getState(), draftId);
     // Store the token first, so that a scan can finish the save after a crash.
-    const nextTag = assignToken(tag, draft.nextTag, build.linkOrigin);
+    const nextTag = await dispatch(assignToken(draftId, tag, draft.nextTag));
     await dispatch(storeDraft(draftId, { nextTag }));
     await dispatch(
       writeLink(
         tag,
         { kind: 'memo', id: nextTag.tagToken },
-        draft.title.trim(),
+        draft.details.title?.trim() ?? '',
       ),
     );
   };
@@ -43,7 +45,11 @@ export function createMemo(draftId: string): AppThunk {
     const memo = memoFromDraft(getDraft(getState(), draftId), new Date());
     // Two quick scans of the tag can both get here. The first one counts.
     await dispatch(
-      storeMemos(state => (selectMemo(state, memo.id) ? [] : [memo])),
+      storeMemos(state =>
+        selectMemo(state, memo.id)
+          ? []
+          : [memo, ...memosDisplacedBy(state, memo)],
+      ),
     );
     await dispatch(removeDraft(draftId));
     dispatch(countUsage(memo.audioPath ? 'memo_recorded' : 'memo_typed'));
@@ -63,13 +69,15 @@ export function saveDraft(
     const draft = getDraft(getState(), draftId);
     if (draft.text?.trim() === '') throw new AppError('nothingTyped');
 
-    // A replacement writes no tag, so it works on locked ones.
-    if (draft.replaces) {
+    // A draft about an existing memo writes no tag, so it works on locked ones.
+    const { memoId } = draft;
+    if (memoId) {
       services.speaker.stop();
+      const toMemo = isReplacement(draft) ? replacedByDraft : memoOnLockedTag;
       await dispatch(
-        updateMemo(draft.replaces, (memo, now) =>
-          replacedByDraft(memo, draft, now),
-        ),
+        storeMemos(state => [
+          toMemo(getMemo(state, memoId), draft, new Date()),
+        ]),
       );
       await dispatch(removeDraft(draftId));
       dispatch(countUsage('memo_replaced'));
@@ -82,7 +90,10 @@ export function saveDraft(
       assertWritable(tag, linkOrigin);
       if (purpose === 'save' && !isTagOfDraft(tag, current, linkOrigin))
         throw new AppError('differentTag');
-      if (purpose === 'blank' && !isFreeTag(tag, current.nextTag, linkOrigin))
+      if (
+        purpose === 'blank' &&
+        !isTagFreeFor(getState(), services, tag, draftId)
+      )
         throw new AppError('notBlank');
       await dispatch(writeDraftLink(draftId, tag));
     });

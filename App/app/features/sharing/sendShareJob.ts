@@ -1,7 +1,11 @@
 import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
 import { withShareEnded } from '@tapeko/data/memos/changes';
 import type { Memo } from '@tapeko/data/memos/memo';
-import { type ShareJob, withSentConfirmed } from '@tapeko/data/memos/shareJobs';
+import {
+  type ShareJob,
+  withSentConfirmed,
+  withShareCreated,
+} from '@tapeko/data/memos/shareJobs';
 
 import type { AppThunk } from '@app/redux/store';
 import { audioFile } from '@app/features/memos/audioFiles';
@@ -54,7 +58,7 @@ function sendUpload(job: ShareJob): AppThunk {
     const { files, i18n, speaker } = services;
     const { key, memoId } = job;
     const sent = getMemo(getState(), memoId);
-    const { shareId, url } = await createShare(services, {
+    const link = await createShare(services, {
       key,
       title: sent.title,
       audio: await getAudioPart(sent, files),
@@ -68,12 +72,7 @@ function sendUpload(job: ShareJob): AppThunk {
       i18n.t('share.nowShared', { name: memoName(current, i18n) }),
     );
     await dispatch(
-      updateIfStillShared(job, memo => ({
-        ...withSentConfirmed(memo, sent),
-        shareState: 'shared',
-        shareId,
-        shareUrl: url,
-      })),
+      updateIfStillShared(job, memo => withShareCreated(memo, sent, link)),
     );
     dispatch(countUsage('share_created'));
   };

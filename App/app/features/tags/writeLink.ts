@@ -1,10 +1,6 @@
-import { v4 as uuid } from 'uuid';
-
 import { type AppLink, linkUrl } from '@tapeko/data/links';
-import type { TagAssignment } from '@tapeko/data/memos/memo';
 import { readContent } from '@tapeko/data/tags/content';
 import { unwritableReason } from '@tapeko/data/tags/inspectTag';
-import { isAssignedTag } from '@tapeko/data/tags/intendedTag';
 import { fitMessage, messageSize } from '@tapeko/data/tags/message';
 import type { Tag } from '@tapeko/data/tags/tag';
 
@@ -16,19 +12,6 @@ import type { HeldTag } from '@app/services/nfc';
 export function assertWritable(tag: Tag, origin: string): void {
   const reason = unwritableReason(tag, origin);
   if (reason) throw new AppError(reason);
-}
-
-/**
- * Chooses the token to write. A write that was reported as failed may still have
- * landed, so a token is retried only on its own tag. Two boxes never share one.
- */
-export function assignToken(
-  tag: Tag,
-  earlierTry: TagAssignment | null,
-  origin: string,
-): TagAssignment {
-  const isRetry = earlierTry && isAssignedTag(tag, earlierTry, origin);
-  return { tagToken: isRetry ? earlierTry.tagToken : uuid(), tagUid: tag.uid };
 }
 
 /** Writes the link, and checks that the tag reads it back. */

@@ -16,6 +16,8 @@ import createHeldTag from './createHeldTag';
 import { getRecords, getUid } from './tagEvents';
 import waitForTag from './waitForTag';
 
+/** The system chimes after a read, which would cover a memo's first word. */
+const CHIME_MS = 500;
 /** The sheet takes about three seconds to close, and may never report that it has. */
 const CLOSE_TIMEOUT_MS = 4000;
 /** A sheet that opens right after another can hang. */
@@ -99,9 +101,11 @@ export default function createIosNfc(log: Logger): NfcService {
     try {
       const reading = openSheetAndRead(texts.prompt, signal);
       const tag = await waitForTag(reading, signal);
+      const chimeEnded = delay(CHIME_MS);
       const result = await work(tag);
       // The memo plays while the sheet closes. Only the next session waits for it.
       sheetClosed = closeSheet();
+      await chimeEnded;
       return result;
     } catch (error) {
       const isCancel = error instanceof AppError && error.code === 'cancelled';

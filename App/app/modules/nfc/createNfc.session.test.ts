@@ -173,6 +173,15 @@ onlyOn('ios', () => {
     expect([session.value, chip.isInSession]).toEqual(['writable', true]);
   });
 
+  test('the result waits for the system’s chime', async () => {
+    const session = await begin();
+
+    chip.touch(physicalTag());
+    await advance(400);
+
+    expect(session.state).toBe('pending');
+  });
+
   test('the next sheet does not open while the last one closes', async () => {
     chip.sheetCloseMs = 3000;
     await begin();

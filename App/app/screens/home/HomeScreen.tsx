@@ -6,7 +6,8 @@ import { useAppSelector } from '@app/redux/hooks';
 import MemoListPage from '@app/features/memos/components/MemoListPage';
 import { selectLibraryStatus, selectMemos } from '@app/features/memos/slice';
 import { labelSeveral } from '@app/features/recording/openRecord';
-import ScanButton from '@app/features/scan/components/ScanButton';
+import NfcNotice from '@app/features/scan/components/NfcNotice';
+import ScanPill from '@app/features/scan/components/ScanPill';
 import { selectNfcAvailability } from '@app/features/tags/slice';
 import Button from '@app/components/Button';
 import useAction from '@app/hooks/useAction';
@@ -27,7 +28,8 @@ function HomeScreen(): ReactElement {
       title={t('tabs.Home')}
       exit="tabs"
       memos={memos}
-      pill={<ScanButton />}
+      error={action.error}
+      pill={<ScanPill run={action.run} />}
       buttons={
         <>
           {canScan && !hasFailed && (
@@ -47,6 +49,7 @@ function HomeScreen(): ReactElement {
         </>
       }
     >
+      <NfcNotice />
       <Reminders />
       <LibrarySummary count={memos.length} />
     </MemoListPage>

@@ -54,7 +54,14 @@ function Reminders(): ReactElement {
             opens
             icon="microphone"
             label={t('home.draft')}
-            detail={memoName(draft, i18n)}
+            detail={memoName(
+              {
+                title: draft.details.title ?? '',
+                text: draft.text,
+                autoName: null,
+              },
+              i18n,
+            )}
             onPress={() => navigation.navigate('Record', { draftId: draft.id })}
           />
         ))}

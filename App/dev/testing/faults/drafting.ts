@@ -23,8 +23,9 @@ function giveTitle(box: Box, draftId: string) {
 
 /** As Label several and Replace do. Returns the draft's id. */
 export function openDraft(box: Box) {
-  const replaces = memoOf(box)?.id ?? null;
-  const draftId = box.owner.dispatch(createDraft({ replaces }));
+  const memoId = memoOf(box)?.id ?? null;
+  const kind = memoId ? 'replace' : 'new';
+  const draftId = box.owner.dispatch(createDraft({ kind, memoId }));
   giveTitle(box, draftId);
   return draftId;
 }

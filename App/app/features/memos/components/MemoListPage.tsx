@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
@@ -10,33 +10,41 @@ import useAction from '@app/hooks/useAction';
 import useSound from '@app/hooks/useSound';
 
 import { dateWarning } from '../describeMemo';
-import playMemo from '../playMemo';
+import playMemo, { listSoundId } from '../playMemo';
 import MemoRow from './MemoRow';
 
-type Props = Pick<PageProps, 'title' | 'exit' | 'pill' | 'buttons'> & {
+type Props = Pick<
+  PageProps,
+  'title' | 'exit' | 'pill' | 'buttons' | 'error'
+> & {
   search?: SearchBarProps;
   memos: Memo[];
   children: ReactNode;
 };
 
-/** The list owns what its rows play, so opening any memo stops it. */
-const SOUND_ID = 'memoList';
-
 function MemoListPage({ memos, ...page }: Props): ReactElement {
   const { i18n } = useTranslation();
   const action = useAction();
-  useSound(SOUND_ID, action.showError);
+  // The list owns what its rows play, so opening any memo stops it.
+  const [soundId, setSoundId] = useState('');
+  useSound(soundId, action.showError);
 
   function play(memo: Memo): void {
+    setSoundId(listSoundId(memo.id));
     void action.run(async dispatch =>
-      dispatch(playMemo(memo, dateWarning(memo, i18n), SOUND_ID)),
+      dispatch(
+        playMemo(memo, {
+          warnings: [dateWarning(memo, i18n)],
+          soundId: listSoundId(memo.id),
+        }),
+      ),
     );
   }
 
   return (
     <ListPage
       {...page}
-      error={action.error}
+      error={action.error ?? page.error}
       items={memos}
       keyOf={memo => memo.id}
       renderRow={memo => <MemoRow memo={memo} onPlay={() => play(memo)} />}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import type { MemoDetails } from '@tapeko/data/memos/changes';
+import type { MemoDetails } from '@tapeko/data/memos/memo';
 
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import useAction from '@app/hooks/useAction';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import ScanButton from '@app/features/scan/components/ScanButton';
+import ScanPill from '@app/features/scan/components/ScanPill';
 import ReadingPage from '@app/features/text-reader/components/ReadingPage';
 import Pill from '@app/components/Pill';
 import WaitingPage from '@app/components/WaitingPage';
 import { getErrorCode } from '@app/errors';
+import useAction from '@app/hooks/useAction';
 import type { ScreenProps } from '@app/routes';
 
 import PlaceLanguagePicker from '../components/PlaceLanguagePicker';
@@ -15,6 +16,7 @@ function PlacePlayerScreen({
   route,
 }: ScreenProps<'PlacePlayer'>): ReactElement {
   const { t } = useTranslation();
+  const action = useAction();
   const { placeId, scanId } = route.params;
   const { place, error, retry, chooseLanguage } = usePlace(placeId, scanId);
 
@@ -27,7 +29,7 @@ function PlacePlayerScreen({
         error={error}
         pill={
           reason === 'placeGone' ? (
-            <ScanButton />
+            <ScanPill run={action.run} />
           ) : (
             <Pill icon="replay" label={t('common.tryAgain')} onPress={retry} />
           )

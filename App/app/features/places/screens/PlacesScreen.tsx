@@ -4,17 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 
 import { useAppSelector } from '@app/redux/hooks';
-import ScanButton from '@app/features/scan/components/ScanButton';
+import NfcNotice from '@app/features/scan/components/NfcNotice';
+import ScanPill from '@app/features/scan/components/ScanPill';
 import AppText from '@app/components/AppText';
 import Heading from '@app/components/Heading';
 import ListPage from '@app/components/ListPage';
 import Placeholder from '@app/components/Placeholder';
 import Row from '@app/components/Row';
+import useAction from '@app/hooks/useAction';
 
 import { selectRecentPlaces } from '../slice';
 
 function PlacesScreen(): ReactElement {
   const { t } = useTranslation();
+  const action = useAction();
   const navigation = useNavigation();
   const places = useAppSelector(selectRecentPlaces);
 
@@ -22,7 +25,8 @@ function PlacesScreen(): ReactElement {
     <ListPage
       title={t('tabs.Places')}
       exit="tabs"
-      pill={<ScanButton />}
+      error={action.error}
+      pill={<ScanPill run={action.run} />}
       items={places}
       keyOf={place => place.placeTagId}
       renderRow={place => (
@@ -41,6 +45,7 @@ function PlacesScreen(): ReactElement {
         />
       )}
     >
+      <NfcNotice />
       <AppText variant="detail" color="secondary" centered>
         {t('places.free')}
       </AppText>

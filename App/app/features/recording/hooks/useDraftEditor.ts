@@ -1,11 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import {
-  type Draft,
-  hasChanges,
-  hasNewContent,
-  memoIdOf,
-} from '@tapeko/data/memos/draft';
+import { detailsOf, type Draft } from '@tapeko/data/memos/draft';
+import { hasContent, type MemoDetails } from '@tapeko/data/memos/memo';
 
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import { storeDraft } from '@app/features/memos/drafts';
@@ -22,11 +18,13 @@ import useRecorder, { type Recorder } from './useRecorder';
 
 export type DraftEditor = {
   draft: Draft;
+  details: MemoDetails;
   recorder: Recorder;
   action: Action;
   /** Saving failed or was cancelled, now or on an earlier visit. */
   saveFailed: boolean;
   edit(changes: Partial<Draft>): void;
+  editDetails(changes: Partial<MemoDetails>): void;
   /** Resolves whether the draft was saved. */
   save(options?: { toAnotherTag: boolean }): Promise<boolean>;
   keepForLater(): void;
@@ -56,10 +54,10 @@ export default function useDraftEditor(
   const services = useServices();
   const action = useAction();
   const draft = useDraft(id);
-  const memo = useAppSelector(state => selectMemo(state, memoIdOf(draft)));
+  const memo = useAppSelector(state => selectMemo(state, draft.memoId ?? ''));
   const recorder = useRecorder(draft, action);
 
-  const hasTake = recorder.isRecording || hasNewContent(draft, memo);
+  const hasTake = recorder.isRecording || hasContent(draft);
   const isReadyToSave = hasTake && !recorder.isRecording;
   const [failedDraftId, setFailedDraftId] = useState(isReadyToSave ? id : null);
 
@@ -73,7 +71,7 @@ export default function useDraftEditor(
       }
     }, AUTOSAVE_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, services, id, draft.title, draft.label, draft.text]);
+  }, [dispatch, services, id, draft.details, draft.text]);
 
   const shouldIgnoreTags = hasTake || !isBatch;
   useEffect(() => {
@@ -89,7 +87,8 @@ export default function useDraftEditor(
     return nfc.onTag(() => speaker.announce(i18n.t('record.saveFirst')));
   }, [isReadyToSave, services]);
 
-  const hasUnsavedWork = hasTake || (!isBatch && hasChanges(draft, memo));
+  const hasUnsavedWork =
+    hasTake || (!isBatch && Object.keys(draft.details).length > 0);
   const leave = useLeaveGuard(hasUnsavedWork, async () => {
     await recorder.stopAndAnnounce();
     if (!(await askUser(services, 'discardDraft'))) return false;
@@ -99,6 +98,14 @@ export default function useDraftEditor(
 
   return {
     draft,
+    details: detailsOf(draft, memo),
+    editDetails: changes =>
+      dispatch(
+        draftEdited({
+          id,
+          changes: { details: { ...draft.details, ...changes } },
+        }),
+      ),
     recorder,
     action,
     leave,

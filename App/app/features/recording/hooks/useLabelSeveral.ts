@@ -24,7 +24,9 @@ type LabelSeveral = {
 function createDraftAfter(memoId: string): AppThunk<string> {
   return (dispatch, getState) => {
     const { label, text } = getMemo(getState(), memoId);
-    return dispatch(createDraft({ label, text: text === null ? null : '' }));
+    return dispatch(
+      createDraft({ details: { label }, text: text === null ? null : '' }),
+    );
   };
 }
 

@@ -22,7 +22,7 @@ function LabelSeveralScreen({
   const { nfc } = useServices();
   const { editor, savedCount, touchError, record, stopAndSave, save } =
     useLabelSeveral(route.params.draftId);
-  const { action, draft, edit } = editor;
+  const { action, draft } = editor;
 
   return (
     <Page
@@ -58,7 +58,7 @@ function LabelSeveralScreen({
           durationMs={draft.durationMs}
         />
       )}
-      <NameFields label={draft.label} onChange={edit} />
+      <NameFields label={editor.details.label} onChange={editor.editDetails} />
       <SaveFallbacks editor={editor} />
     </Page>
   );

@@ -34,7 +34,7 @@ function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
   const dispatch = useAppDispatch();
   const services = useServices();
   const editor = useDraftEditor(route.params.draftId);
-  const { action, draft, edit, recorder } = editor;
+  const { action, draft, recorder } = editor;
   const content =
     draft.scannedTag && describeTagContent(services, draft.scannedTag);
   const replaceTitle =
@@ -48,7 +48,7 @@ function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
 
   return (
     <Page
-      title={draft.replaces ? replaceTitle : t('record.title')}
+      title={draft.kind === 'replace' ? replaceTitle : t('record.title')}
       exit="cancel"
       error={action.error}
       initialFocus="pill"
@@ -71,7 +71,11 @@ function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
           durationMs={draft.durationMs}
         />
       )}
-      <NameFields title={draft.title} label={draft.label} onChange={edit} />
+      <NameFields
+        title={editor.details.title}
+        label={editor.details.label}
+        onChange={editor.editDetails}
+      />
       <SaveFallbacks editor={editor} onUseAnotherTag={() => save(true)} />
     </Page>
   );

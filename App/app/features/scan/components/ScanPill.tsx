@@ -1,25 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Notice from '@app/components/Notice';
+import { useAppSelector } from '@app/redux/hooks';
+import { selectNfcAvailability } from '@app/features/tags/slice';
 import Pill from '@app/components/Pill';
-import useAction from '@app/hooks/useAction';
+import type { Action } from '@app/hooks/useAction';
+import { useServices } from '@app/services/context';
 
 import { scanTag } from '../scanTag';
 
-function ScanPill(): ReactElement {
-  const { t } = useTranslation();
-  const action = useAction();
+type Props = { run: Action['run'] };
 
-  return (
-    <>
+/** Scan tag or, while NFC is off, Turn on NFC. A phone without NFC gets no pill. */
+function ScanPill({ run }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const { nfc } = useServices();
+  const availability = useAppSelector(selectNfcAvailability);
+
+  if (availability === 'absent') return null;
+  if (availability === 'off') {
+    return (
       <Pill
-        icon="scan"
-        label={t('scan.button')}
-        onPress={() => action.run(scanTag())}
+        icon="settings"
+        label={t('scan.turnOn')}
+        onPress={() => run(() => nfc.openSettings())}
       />
-      <Notice tone="error" message={action.error} />
-    </>
+    );
+  }
+  return (
+    <Pill icon="scan" label={t('scan.button')} onPress={() => run(scanTag())} />
   );
 }
 

@@ -9,7 +9,7 @@ import Pill from '@app/components/Pill';
 import useAction from '@app/hooks/useAction';
 import type { ScreenProps } from '@app/routes';
 
-import ScanButton from '../components/ScanButton';
+import ScanPill from '../components/ScanPill';
 import useTagNotice from '../hooks/useTagNotice';
 
 function TagNoticeScreen({
@@ -31,7 +31,7 @@ function TagNoticeScreen({
       onPress={() => action.run(record)}
     />
   ) : (
-    <ScanButton />
+    <ScanPill run={action.run} />
   );
   const buttons = (bringBack || backupMayHelp) && (
     <>

@@ -6,7 +6,7 @@ import { unwritableReason } from '@tapeko/data/tags/inspectTag';
 import AudioPlayer from '@app/features/memos/components/AudioPlayer';
 import PlayPill from '@app/features/memos/components/PlayPill';
 import { recordOverTag } from '@app/features/recording/openRecord';
-import ScanButton from '@app/features/scan/components/ScanButton';
+import ScanPill from '@app/features/scan/components/ScanPill';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
 import WaitingPage from '@app/components/WaitingPage';
@@ -31,7 +31,8 @@ function SharedPlayerScreen({
   function remedy(): ReactElement {
     if (getErrorCode(error) !== 'shareGone')
       return <Pill icon="replay" label={t('common.tryAgain')} onPress={play} />;
-    if (!tag || unwritableReason(tag, build.linkOrigin)) return <ScanButton />;
+    if (!tag || unwritableReason(tag, build.linkOrigin))
+      return <ScanPill run={action.run} />;
     return (
       <Pill
         icon="microphone"

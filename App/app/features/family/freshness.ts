@@ -1,0 +1,141 @@
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  millisecondsInWeek,
+} from 'date-fns/constants';
+import type { i18n as I18n } from 'i18next';
+
+import { isSameContent, type Memo } from '@tapeko/data/memos/memo';
+
+import type { AppStartListening, AppThunk, RootState } from '@app/redux/store';
+import { selectIsOnline } from '@app/features/app/slice';
+import { dateWarning } from '@app/features/memos/describeMemo';
+import playMemo from '@app/features/memos/playMemo';
+import { getMemo } from '@app/features/memos/slice';
+import { describeError } from '@app/errors';
+import { dayForm, formatDate, formatWeekday } from '@app/i18n/formats';
+
+import { markChangeHeard, pullChanges } from './pull';
+import {
+  playingMemoChanged,
+  selectIsFamilyMember,
+  selectMembership,
+  selectPulledRecords,
+} from './slice';
+import { fetchRecordingNow } from './sync';
+
+/** How long a scan waits for a check before it plays what the phone has. */
+export const SCAN_WAIT_MS = 1500;
+
+/** A clock that was set back makes the last check look as old as one set forward. */
+function lastCheckAge(state: RootState): number {
+  const lastCheckedAt = selectMembership(state)?.lastCheckedAt;
+  return lastCheckedAt
+    ? Math.abs(Date.now() - Date.parse(lastCheckedAt))
+    : Infinity;
+}
+
+export function canCheckFamily(state: RootState): boolean {
+  return selectIsFamilyMember(state) && selectIsOnline(state);
+}
+
+export function isFamilyCheckDue(state: RootState): boolean {
+  return canCheckFamily(state) && lastCheckAge(state) >= millisecondsInMinute;
+}
+
+/** Checks for changes, but waits no longer than `waitMs`. The check itself goes on. */
+export function checkFamily(waitMs: number): AppThunk {
+  return (dispatch, _getState, { logger }) =>
+    new Promise(resolve => {
+      const timer = setTimeout(resolve, waitMs);
+      dispatch(pullChanges())
+        // The scan goes on with what the phone has, and warns if that is old.
+        .catch(error => logger('family').warn('A scan’s check failed', error))
+        .finally(() => {
+          clearTimeout(timer);
+          resolve();
+        });
+    });
+}
+
+/** What a scan must say first: that the memo may be stale, or that someone changed it. */
+export function familyWarnings(
+  state: RootState,
+  memo: Memo,
+  i18n: I18n,
+): string[] {
+  const membership = selectMembership(state);
+  if (!membership) return [];
+  const warnings: string[] = [];
+
+  const checkedAt = membership.lastCheckedAt ?? membership.joinedAt;
+  const age = Math.abs(Date.now() - Date.parse(checkedAt));
+  if (membership.isCutOff) {
+    warnings.push(
+      i18n.t('family.notUpdatedSince', { date: formatDate(checkedAt, i18n) }),
+    );
+  } else if (age > millisecondsInWeek - millisecondsInDay) {
+    warnings.push(
+      i18n.t('family.lastCheckedOnDate', { date: formatDate(checkedAt, i18n) }),
+    );
+  } else if (age > millisecondsInDay) {
+    warnings.push(
+      i18n.t('family.lastCheckedOnWeekday', {
+        weekday: formatWeekday(checkedAt, i18n),
+      }),
+    );
+  }
+
+  const record = selectPulledRecords(state)[memo.id];
+  if (
+    record?.isChangeUnheard &&
+    record.memo &&
+    isSameContent(record.memo, memo)
+  ) {
+    warnings.push(
+      i18n.t(`family.changedBy.${dayForm(memo.versionAt)}`, {
+        name: record.changedBy,
+        date: formatDate(memo.versionAt, i18n),
+      }),
+    );
+  }
+  return warnings;
+}
+
+/** When a check changes the memo that is playing, says so and plays the new version. */
+export function addReplayListener(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: playingMemoChanged,
+    async effect(
+      { payload: { before, soundId } },
+      { dispatch, getState, extra },
+    ) {
+      const { i18n, logger, speaker } = extra;
+      const signal = speaker.getSignal();
+
+      const { id, deletedAt, isOutdated, tagToken } = getMemo(
+        getState(),
+        before.id,
+      );
+      if (deletedAt) return speaker.announceError(i18n.t('family.justDeleted'));
+      if (tagToken !== before.tagToken)
+        return speaker.announceError(i18n.t('family.justMoved'));
+
+      try {
+        if (isOutdated) await dispatch(fetchRecordingNow(id));
+        if (signal.aborted) return;
+        const memo = getMemo(getState(), id);
+        dispatch(
+          playMemo(memo, {
+            warnings: [i18n.t('family.justChanged'), dateWarning(memo, i18n)],
+            soundId,
+          }),
+        );
+        await dispatch(markChangeHeard(id));
+      } catch (error) {
+        logger('family').error('A changed memo could not be played', error);
+        if (!signal.aborted) speaker.announceError(describeError(error, i18n));
+      }
+    },
+  });
+}

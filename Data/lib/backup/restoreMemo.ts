@@ -1,0 +1,41 @@
+import {
+  asUndeleted,
+  withoutInvalidShare,
+  withVersion,
+} from '../memos/changes';
+import { hasContent, isSameContent, type Memo } from '../memos/memo';
+import { mergeMemo } from '../memos/mergeMemo';
+
+type LocalState = {
+  /** The phone's recording is missing or damaged. */
+  isUnplayable?: boolean;
+  /** The family has deleted the memo, so Restore must not put it back in use. */
+  isDeletedByFamily?: boolean;
+};
+
+/**
+ * The memo after restoring a backup's copy of it. Restore removes nothing, so on
+ * top of the merge, a whole copy beats a deleted, erased or unplayable one.
+ */
+export function restoreMemo(
+  local: Memo,
+  saved: Memo,
+  now: Date,
+  { isUnplayable = false, isDeletedByFamily = false }: LocalState = {},
+): Memo {
+  const canRepair = isUnplayable && hasContent(saved);
+  const playable = (canRepair ? [saved] : [local, saved]).filter(hasContent);
+  let memo = mergeMemo(local, saved);
+
+  const isInUse = [local, saved].some(copy => !copy.deletedAt);
+  if (isDeletedByFamily) memo = { ...memo, deletedAt: local.deletedAt };
+  else if (isInUse) memo = asUndeleted(memo, now);
+
+  const [fallback] = playable;
+  if (fallback && !playable.some(copy => isSameContent(copy, memo))) {
+    // This counts as a new version, so that it also wins any later merge.
+    memo = { ...withVersion(memo, fallback, now), previous: local.previous };
+  }
+
+  return withoutInvalidShare(memo);
+}

@@ -1,3 +1,4 @@
+import type { Draft } from '@tapeko/data/memos/draft';
 import { isSameUid } from '@tapeko/data/tags/intendedTag';
 import type { Tag } from '@tapeko/data/tags/tag';
 
@@ -7,7 +8,6 @@ import {
   draftEdited,
   selectUnsavedDrafts,
 } from '@app/features/memos/draftsSlice';
-import { getMemo } from '@app/features/memos/slice';
 import { requirePlan } from '@app/features/plans/requirePlan';
 import describeTagContent from '@app/features/tags/describeTagContent';
 import askUser, { type QuestionName } from '@app/utils/askUser';
@@ -43,19 +43,33 @@ export function recordOverTag(tag: Tag, question: QuestionName): AppThunk {
   };
 }
 
-export function replaceContent(memoId: string): AppThunk {
+/** Opens Record for an existing memo. A waiting draft is resumed only if it is of the same kind. */
+function recordForMemo(memoId: string, kind: Draft['kind']): AppThunk {
   return async (dispatch, getState, { i18n, router, speaker }) => {
     if (!(await dispatch(requirePlan()))) return;
 
-    const { deletedAt } = getMemo(getState(), memoId);
     const unsaved = selectUnsavedDrafts(getState()).find(
-      draft => draft.memoId === memoId,
+      draft => draft.memoId === memoId && draft.kind === kind,
     );
-    const kind = deletedAt ? 'reuseLockedTag' : 'replace';
     const draftId = unsaved?.id ?? dispatch(createDraft({ kind, memoId }));
     router.open('Record', { draftId });
     if (unsaved) speaker.announce(i18n.t('record.takeWaits'));
   };
+}
+
+/** The same thing, said again. The title stays. */
+export function replaceContent(memoId: string): AppThunk {
+  return recordForMemo(memoId, 'replace');
+}
+
+/** The box now holds something else, so the title and date are cleared. */
+export function newContents(memoId: string): AppThunk {
+  return recordForMemo(memoId, 'newContents');
+}
+
+/** A locked tag cannot be rewritten, so the new memo takes over the deleted one's link. */
+export function recordOnLockedTag(deletedMemoId: string): AppThunk {
+  return recordForMemo(deletedMemoId, 'reuseLockedTag');
 }
 
 export function labelSeveral(): AppThunk {

@@ -1,5 +1,6 @@
 import type { ShareLink } from '../api/shares';
 import { isSameVersion, type Memo } from './memo';
+import { tokenLink } from './memoLinks';
 
 export type ShareJob = {
   kind: 'revoke' | 'update' | 'upload';
@@ -23,6 +24,35 @@ export function shareJobsOf(memo: Memo): ShareJob[] {
   if (key && shareState === 'shared' && shareUpdate !== 'none')
     jobs.push({ kind: 'update', memoId, key });
   return jobs;
+}
+
+/** The ways in which a share can differ from what its owner wants, the most urgent first. */
+export const SHARE_PROBLEMS = [
+  'oldRecording',
+  'oldDetails',
+  'notRevoked',
+  'ended',
+  'failed',
+  'notUploaded',
+  'linkNotOnTag',
+] as const;
+export type ShareProblem = (typeof SHARE_PROBLEMS)[number];
+
+export function shareProblemOf(memo: Memo): ShareProblem | null {
+  const { shareId, shareState, shareUpdate } = memo;
+  if (shareId && shareUpdate === 'audio') return 'oldRecording';
+  if (shareId && shareUpdate === 'title') return 'oldDetails';
+  if (memo.keysToRevoke.length > 0) return 'notRevoked';
+  if (shareState === 'ended' || shareState === 'failed') return shareState;
+  if (shareState === 'uploading') return 'notUploaded';
+  return needsLinkOnTag(memo) ? 'linkNotOnTag' : null;
+}
+
+/** Whether the memo is shared, and has a tag that could hold the link but does not. */
+export function needsLinkOnTag(memo: Memo): boolean {
+  const { locked, retiredLinks, shareId, tagShareId, tagToken } = memo;
+  const hasWritableTag = !locked && !retiredLinks.includes(tokenLink(tagToken));
+  return hasWritableTag && shareId !== null && tagShareId !== shareId;
 }
 
 /** The server now has `sent`. A change made while it was on its way is still due. */

@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import type { ShareJob } from '@tapeko/data/memos/shareJobs';
+import { type ShareJob, shareJobsOf } from '@tapeko/data/memos/shareJobs';
 
 import type { AppListenerApi, AppStartListening } from '@app/redux/store';
 import {
@@ -9,12 +9,13 @@ import {
   networkChanged,
   selectIsOnline,
 } from '@app/features/app/slice';
-import { memosStored } from '@app/features/memos/slice';
+import { getMemo, memosStored } from '@app/features/memos/slice';
 
 import { handleSendError, sendShareJob } from './sendShareJob';
-import { selectOutbox } from './slice';
+import { jobsOverdue, selectOutbox } from './slice';
 
 const FIRST_BACKOFF_MS = 2000;
+const OVERDUE_AFTER_MS = 5000;
 const MAX_BACKOFF_MS = 5 * 60 * 1000;
 
 /** Sends the outbox's jobs of one kind, one at a time, for as long as the app runs. */
@@ -71,4 +72,17 @@ export function addOutboxListeners(startListening: AppStartListening): void {
       effect: (_action, listener) => runOutbox(kind, listener),
     });
   }
+
+  startListening({
+    actionCreator: memosStored,
+    async effect({ payload: memos }, { delay, dispatch, getState }) {
+      const waiting = memos.filter(memo => shareJobsOf(memo).length > 0);
+      if (waiting.length === 0) return;
+      await delay(OVERDUE_AFTER_MS);
+      const stillWaiting = waiting.filter(
+        ({ id }) => shareJobsOf(getMemo(getState(), id)).length > 0,
+      );
+      dispatch(jobsOverdue(stillWaiting.map(memo => memo.id)));
+    },
+  });
 }

@@ -4,6 +4,7 @@ import type { Memo } from '@tapeko/data/memos/memo';
 import { firstWords } from '@tapeko/data/memos/names';
 import { warningFor } from '@tapeko/data/memos/useBy';
 
+import type { BadgeProps } from '@app/components/Badge';
 import { formatDate, formatDuration } from '@app/i18n/formats';
 
 /** The title or, without one, a typed memo's first words or a name such as "Freezer 7". */
@@ -23,12 +24,37 @@ export function memoLength(memo: Memo, i18n: I18n): string {
     : i18n.t('memo.typed');
 }
 
-/** Null unless the use-by date has passed or is near. */
-export function dateWarning({ useBy }: Memo, i18n: I18n): string | null {
+/** The sentence to speak before a memo. Null unless the date has passed or is near. */
+export function dateWarning(
+  { useBy }: Pick<Memo, 'useBy'>,
+  i18n: I18n,
+): string | null {
   const warning = warningFor(useBy, new Date());
   if (!useBy || !warning) return null;
   if (warning.kind === 'near')
     return i18n.t('useBy.near', { count: warning.days });
   if (warning.kind === 'today') return i18n.t('useBy.today');
   return i18n.t('useBy.passed', { date: formatDate(useBy, i18n) });
+}
+
+/** "3 days" for a row or, if `long`, "Use in 3 days". Null unless the date has passed or is near. */
+export function dateBadge(
+  useBy: string | null,
+  i18n: I18n,
+  form: 'short' | 'long' = 'short',
+): BadgeProps | null {
+  const warning = warningFor(useBy, new Date());
+  if (!warning) return null;
+  if (warning.kind === 'passed')
+    return {
+      icon: 'useSoon',
+      label: i18n.t(`useBy.${form}.passed`),
+      tone: 'past',
+    };
+
+  const label =
+    warning.kind === 'today'
+      ? i18n.t(`useBy.${form}.today`)
+      : i18n.t(`useBy.${form}.near`, { count: warning.days });
+  return { icon: 'clock', label, tone: 'soon' };
 }

@@ -28,7 +28,7 @@ export type TabRoutes = {
 };
 
 export type Routes = {
-  Onboarding: undefined;
+  Onboarding: { step: 'scan' | 'record' | 'places' } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ScanSheet: { purpose: ScanPurpose };
   TagNotice: Scan & { notice: TagNotice };
@@ -41,7 +41,7 @@ export type Routes = {
   EditMemo: { memoId: string };
   UseBy: { memoId: string };
   AnotherDate: DateOwner;
-  UseSoon: undefined;
+  UseSoon: { dueOnly: boolean };
   TagLabel: { label: string };
   UnsavedMemos: undefined;
   ChooseLabel: { draftId: string };

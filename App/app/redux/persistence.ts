@@ -1,6 +1,10 @@
 import { settingsSchema } from '@tapeko/data/settings';
 
-import { selectIsAppReady } from '@app/features/app/slice';
+import {
+  selectIsAppReady,
+  settingsNotStored,
+  settingsStored,
+} from '@app/features/app/slice';
 import {
   backupStateLoaded,
   backupStateSchema,
@@ -73,18 +77,21 @@ export function addPersistenceListeners(
     startListening({
       predicate: (_action, state, previous) =>
         selectIsAppReady(state) && state[name] !== previous[name],
-      async effect(_action, { getState, extra: services }) {
+      async effect(_action, { dispatch, getState, extra: services }) {
         const { i18n, logger, speaker } = services;
         const text = serialize(getState()[name]);
         try {
           await services[database].set({ [`persist:${name}`]: text });
+          if (name === 'settings') dispatch(settingsStored());
         } catch (error) {
           logger('persistence').error(
             `The ${name} slice was not stored`,
             error,
           );
           // The other slices hold nothing that the user chose.
-          if (name === 'settings') speaker.announce(i18n.t('errors.notStored'));
+          if (name !== 'settings') return;
+          dispatch(settingsNotStored());
+          speaker.announceError(i18n.t('errors.notStored'));
         }
       },
     });

@@ -13,6 +13,8 @@ export type Reminder = {
   detail?: string;
   /** Announced once, when the reminder appears. */
   announcement?: string;
+  /** False if a press acts at once, and opens no screen. */
+  opens?: boolean;
   onPress: () => void;
 };
 

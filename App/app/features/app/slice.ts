@@ -17,6 +17,8 @@ export const appSlice = createSlice({
     isOnline: true,
     /** Such as `2027-01-08`. A component that shows a relative date selects it to stay current. */
     today: '',
+    /** False while the settings in use differ from the stored ones, after a failed write. */
+    areSettingsStored: true,
   },
   reducers: {
     appReady(state) {
@@ -28,14 +30,31 @@ export const appSlice = createSlice({
     networkChanged(state, { payload: isOnline }: PayloadAction<boolean>) {
       state.isOnline = isOnline;
     },
+    settingsStored(state) {
+      state.areSettingsStored = true;
+    },
+    settingsNotStored(state) {
+      state.areSettingsStored = false;
+    },
   },
   selectors: {
+    selectAreSettingsStored: state => state.areSettingsStored,
     selectIsAppReady: state => state.isReady,
     selectIsOnline: state => state.isOnline,
     selectToday: state => state.today,
   },
 });
 
-export const { appReady, dayChanged, networkChanged } = appSlice.actions;
-export const { selectIsAppReady, selectIsOnline, selectToday } =
-  appSlice.selectors;
+export const {
+  appReady,
+  dayChanged,
+  networkChanged,
+  settingsNotStored,
+  settingsStored,
+} = appSlice.actions;
+export const {
+  selectAreSettingsStored,
+  selectIsAppReady,
+  selectIsOnline,
+  selectToday,
+} = appSlice.selectors;

@@ -39,7 +39,7 @@ export type Routes = {
   LabelSeveral: { draftId: string };
   MemoDetail: { memoId: string };
   EditMemo: { memoId: string };
-  UseBy: { memoId: string };
+  UseBy: DateOwner;
   AnotherDate: DateOwner;
   UseSoon: { dueOnly: boolean };
   TagLabel: { label: string };

@@ -25,6 +25,17 @@ export function formatDate(iso: string, i18n: I18n): string {
   });
 }
 
+/** "2 Jan", with the year unless it is this one. Screen readers get `formatDate`. */
+export function formatShortDate(iso: string, i18n: I18n): string {
+  const date = parseISO(iso);
+  const isThisYear = date.getFullYear() === new Date().getFullYear();
+  return date.toLocaleDateString(localeOf(i18n), {
+    day: 'numeric',
+    month: 'short',
+    year: isThisYear ? undefined : 'numeric',
+  });
+}
+
 /** "Tuesday" */
 export function formatWeekday(iso: string, i18n: I18n): string {
   return parseISO(iso).toLocaleDateString(localeOf(i18n), { weekday: 'long' });

@@ -6,6 +6,7 @@ import { useAppSelector } from '@app/redux/hooks';
 import { selectIsAppReady } from '@app/features/app/slice';
 import BackupScreen from '@app/features/backup/screens/BackupScreen';
 import RestoreScreen from '@app/features/backup/screens/RestoreScreen';
+import AnotherDateScreen from '@app/features/memos/screens/AnotherDateScreen';
 import EditMemoScreen from '@app/features/memos/screens/EditMemoScreen';
 import FindScreen from '@app/features/memos/screens/FindScreen';
 import RecentlyDeletedScreen from '@app/features/memos/screens/RecentlyDeletedScreen';
@@ -95,6 +96,7 @@ function RootNavigator({ router }: Props): ReactElement | null {
           <Stack.Screen name="LabelSeveral" component={LabelSeveralScreen} />
           <Stack.Screen name="EditMemo" component={EditMemoScreen} />
           <Stack.Screen name="UseBy" component={UseByScreen} />
+          <Stack.Screen name="AnotherDate" component={AnotherDateScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
         <Stack.Screen

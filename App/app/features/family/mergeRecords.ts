@@ -17,7 +17,7 @@ import { createDraft, storeDraft } from '@app/features/memos/drafts';
 import { selectUnsavedDrafts } from '@app/features/memos/draftsSlice';
 import { storeMemos } from '@app/features/memos/library';
 import { isSoundOfMemo } from '@app/features/memos/playMemo';
-import { getMemo, memosStored, selectMemo } from '@app/features/memos/slice';
+import { memosStored, selectMemo } from '@app/features/memos/slice';
 
 import type { PulledRecord } from './familyStorage';
 import {
@@ -69,17 +69,16 @@ function keepIfUnsent(loser: Memo): AppThunk {
       return;
     if (audioPath && !(await files.exists(audioFile(files, audioPath)))) return;
 
-    const draftId =
-      findDraft(getState(), memoId, loser)?.id ??
-      dispatch(
-        createDraft({
-          kind: 'replace',
-          memoId,
-          ...contentOf(loser),
-          details: { title, useBy },
-        }),
-      );
-    await dispatch(storeDraft(draftId));
+    if (findDraft(getState(), memoId, loser)) return;
+
+    dispatch(
+      createDraft({
+        kind: 'replace',
+        memoId,
+        ...contentOf(loser),
+        details: { title, useBy },
+      }),
+    );
     speaker.announce(
       i18n.t('family.keptAsDraft', { name: memoName(loser, i18n) }),
     );
@@ -101,6 +100,8 @@ export default function mergeRecords(
         return { id, revision, recordingId, memo, changedBy, isChangeUnheard };
       },
     );
+    const mergeAll = (state: RootState): Memo[] =>
+      records.flatMap(record => mergedMemo(state, record) ?? []);
     const changes = records.flatMap(record => {
       const before = selectMemo(getState(), record.id);
       const after = mergedMemo(getState(), record);
@@ -122,18 +123,14 @@ export default function mergeRecords(
         record.isChangeUnheard = true;
         await dispatch(keepIfUnsent(before));
       }
-      await dispatch(
-        storeMemos(state =>
-          records.flatMap(record => mergedMemo(state, record) ?? []),
-        ),
-      );
+      for (const draft of selectUnsavedDrafts(getState())) {
+        if (records.some(({ id }) => id === draft.memoId))
+          await dispatch(storeDraft(draft.id));
+      }
+      await dispatch(storeMemos(mergeAll));
     } catch (error) {
-      // Even on a full disk, a memo that is known to have changed must not play.
-      const outdated = changes.map(({ record }) => ({
-        ...getMemo(getState(), record.id),
-        isOutdated: true,
-      }));
-      dispatch(memosStored(outdated));
+      // Even on a full disk the old version must not play, so merge in memory.
+      dispatch(memosStored(mergeAll(getState())));
       throw error;
     }
 

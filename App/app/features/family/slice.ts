@@ -156,3 +156,10 @@ export function selectIsAcceptedByFamily(
   if (!familyCopy || memo.isOutdated) return false;
   return selectIsFamilyMember(state) && isSameVersion(familyCopy, memo);
 }
+
+export function selectIsRecordUnreadable(
+  state: RootState,
+  memoId: string,
+): boolean {
+  return selectPulledRecords(state)[memoId]?.memo === null;
+}

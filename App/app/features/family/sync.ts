@@ -20,6 +20,7 @@ import {
   memoSyncFailed,
   selectHasRevision,
   selectIsFamilyMember,
+  selectIsRecordUnreadable,
   selectMembership,
   selectOutdatedMemos,
   selectPulledRecords,
@@ -158,15 +159,9 @@ function pushCopy({ id }: Memo): AppThunk {
 
 function fetchRecording(memo: Memo): AppThunk {
   return async (_dispatch, getState, services) => {
-    const record = selectPulledRecords(getState())[memo.id];
-    if (!record?.recordingId || record.memo?.audioPath !== memo.audioPath)
+    if (selectIsRecordUnreadable(getState(), memo.id))
       throw new AppError('recordingMissing');
-    await downloadRecording(
-      services,
-      await getCredentials(services),
-      memo,
-      record.recordingId,
-    );
+    await downloadRecording(services, await getCredentials(services), memo);
   };
 }
 
@@ -176,7 +171,7 @@ function markUpToDate(fetched: Memo[]): AppThunk {
     fetched.flatMap(({ id, audioPath }) => {
       const memo = getMemo(state, id);
       const isCurrent =
-        memo.audioPath === audioPath && selectPulledRecords(state)[id]?.memo;
+        memo.audioPath === audioPath && !selectIsRecordUnreadable(state, id);
       return isCurrent ? { ...memo, isOutdated: false } : [];
     }),
   );

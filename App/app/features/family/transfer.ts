@@ -64,6 +64,11 @@ export function decryptPhoneName(
   }
 }
 
+/** The same recording always gets the same id, so a repeated upload leaves no second copy. */
+function recordingIdOf({ id, audioPath }: Memo): string {
+  return nameBasedUuid(`${id}/${audioPath}`, nameBasedUuid.URL);
+}
+
 /** Binds a chunk to its place in its recording, so that none can be dropped or swapped. */
 function chunkContext(
   { id, audioPath }: Memo,
@@ -99,11 +104,7 @@ export async function uploadRecording(
     chunks.push(encrypt(key, chunkContext(memo, index, count), bytes));
   }
 
-  // The same recording always gets the same id, so a retry leaves no second copy.
-  const recordingId = nameBasedUuid(
-    `${memo.id}/${memo.audioPath}`,
-    nameBasedUuid.URL,
-  );
+  const recordingId = recordingIdOf(memo);
   await putRecording(services, secret, recordingId, { chunks });
   return recordingId;
 }
@@ -113,13 +114,12 @@ export async function downloadRecording(
   services: Services,
   { key, secret }: Credentials,
   memo: Memo,
-  recordingId: string,
 ): Promise<void> {
   const { files } = services;
   const path = audioFile(files, memo.audioPath ?? '');
   if (await files.exists(path)) return;
 
-  const { chunks } = await getRecording(services, secret, recordingId);
+  const { chunks } = await getRecording(services, secret, recordingIdOf(memo));
   let audio = '';
   try {
     for (const [index, chunk] of chunks.entries()) {

@@ -8,8 +8,13 @@ export function json(body: unknown, status = 200): HttpResponse {
   return { status, body: JSON.stringify(body) };
 }
 
-export function problem(status: number): HttpResponse {
-  const body: Problem = { status, title: 'Refused', detail: 'By a stand-in.' };
+export function problem(status: number, code?: string): HttpResponse {
+  const body: Problem = {
+    status,
+    title: 'Refused',
+    detail: 'By a stand-in.',
+    code,
+  };
   return json(body, status);
 }
 

@@ -5,6 +5,7 @@ import type { HttpRequest, HttpResponse } from '@app/services/network';
 import { TEST_ORIGIN } from '../createTestPhone';
 import type { Server } from '../network';
 import { json, NO_CONTENT, problem } from './answers';
+import { createFamilyStore, type FamilyStore } from './familyStore';
 import { createPlaceStore } from './placeStore';
 import { createShareStore, type LiveShare } from './shareStore';
 
@@ -33,12 +34,15 @@ type Controls = {
   takeDown(shareId: string): void;
   /** Every token issued so far gets 401. */
   forgetDevices(): void;
+  dumpFamilies: FamilyStore['dump'];
+  damageFamilyRecord: FamilyStore['damageRecord'];
 };
 
 export type TestServer = Server & Failures & Controls;
 
 /** Our server in memory, for test phones. It sells nothing and counts nothing. */
 export function createTestServer(): TestServer {
+  const families = createFamilyStore();
   const places = createPlaceStore();
   const shares = createShareStore(TEST_ORIGIN);
   const validAuthorizations = new Set<string | undefined>();
@@ -60,6 +64,9 @@ export function createTestServer(): TestServer {
       !validAuthorizations.has(request.headers.Authorization)
     )
       return problem(401);
+
+    if (['families', 'family', 'invitations'].includes(subject ?? ''))
+      return families.serve(request);
 
     switch (`${request.method} /${subject}`) {
       case 'GET /places':
@@ -114,6 +121,8 @@ export function createTestServer(): TestServer {
         await serve(request);
         throw new Error('The answer was lost');
       }, route),
+    dumpFamilies: families.dump,
+    damageFamilyRecord: families.damageRecord,
     putPlace: places.put,
     liveShares: shares.live,
     wordsAt: shares.wordsAt,

@@ -98,10 +98,11 @@ export function withVersion(memo: Memo, version: MemoVersion, now: Date): Memo {
 export function withNextTag(memo: Memo, now: Date): Memo {
   if (!memo.nextTag) return memo;
 
-  const { reason, ...assignment } = memo.nextTag;
+  const { reason, tagToken, tagUid } = memo.nextTag;
   const renewed: Memo = {
     ...memo,
-    ...assignment,
+    tagToken,
+    tagUid,
     updatedAt: nextTimestamp(memo, now),
     moveCount: memo.moveCount + 1,
     nextTag: null,

@@ -108,7 +108,11 @@ const storedMemoSchema = z.object({
    * records stored by version 1.0, possibly for the same one (`renew`).
    */
   nextTag: tagAssignmentSchema
-    .extend({ reason: z.enum(['move', 'renew']) })
+    .extend({
+      reason: z.enum(['move', 'renew']),
+      /** The use-by date that, as the user said, does not hold for the new box. */
+      dateToRemove: z.iso.date().nullish(),
+    })
     .nullable()
     .default(null),
   /** `ended` means that the share stopped without the user asking for that. */

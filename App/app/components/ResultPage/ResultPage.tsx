@@ -6,7 +6,10 @@ import IconCircle from '../IconCircle';
 import Page, { type PageProps } from '../Page';
 import Pill from '../Pill';
 
-type Props = Pick<PageProps, 'title' | 'exit' | 'buttons' | 'children'> & {
+type Props = Pick<
+  PageProps,
+  'title' | 'exit' | 'initialFocus' | 'buttons' | 'children'
+> & {
   /** One sentence on what the result means for the user. */
   message: string;
   onDone: () => void;

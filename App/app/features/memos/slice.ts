@@ -88,6 +88,7 @@ export const memosSlice = createSlice({
     selectSpeed: state => state.speed,
     selectUnreadableCount: state =>
       state.unreadable.filter(({ id }) => !state.byId[id]).length,
+    selectUnreadableRecords: state => state.unreadable,
     /** Takes a token or a share id. */
     selectIsDamagedLink: (state, linkId: string) =>
       state.unreadable.some(
@@ -136,6 +137,7 @@ export const {
   selectLibraryStatus,
   selectSpeed,
   selectUnreadableCount,
+  selectUnreadableRecords,
   selectIsDamagedLink,
   selectIsOwnToken,
   selectMemosById,

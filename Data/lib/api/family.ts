@@ -101,7 +101,7 @@ export const familyChangesSchema = z.object({
   /** The server does not know `after`, as after a restored dump, so this is page one. */
   isReset: z.boolean(),
   records: z.array(familyRecordSchema),
-  /** How many records follow this page. */
+  /** At least this many records follow this page. It is 0 only on the last page. */
   remaining: z.int().nonnegative(),
   phones: z.array(familyPhoneSchema),
 });

@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 
 import type { Context } from './context';
 import { deviceRoutes } from './devices/routes';
+import { adminFamilyRoutes, familyRoutes } from './families/routes';
 import { requireAdmin } from './http/access';
 import { errorHandler } from './http/errorHandler';
 import { commonHeaders } from './http/headers';
@@ -40,6 +41,7 @@ export function createApp(
     placeRoutes(context),
     listenerRoutes(context),
     ownerRoutes(context),
+    familyRoutes(context),
     deviceRoutes(context),
     orderRoutes(context),
     usageRoutes(context),
@@ -59,6 +61,7 @@ export function createApp(
     adminPlaceRoutes(context),
     spreadsheetRoutes(context),
     adminShareRoutes(context),
+    adminFamilyRoutes(context),
     adminStorageRoutes(context),
     adminOrderRoutes(context),
     adminUsageRoutes(context),

@@ -18,6 +18,8 @@ import {
   READ_POOL,
 } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { removeAbandonedRecordings } from './families/recordings';
+import { logError } from './log';
 import { createPageSender } from './pages/send';
 import { createPlaceCache } from './places/cache';
 import { randomId } from './secrets';
@@ -30,6 +32,7 @@ const SHUTDOWN_GRACE_MS = 9500;
 const SOCKET_TIMEOUT_MS = 120_000;
 /** Longer than a load balancer's usual minute, so that it hangs up first. */
 const KEEP_ALIVE_MS = 65_000;
+const CLEANUP_INTERVAL_MS = 60 * 60 * 1000;
 
 export type RunningServer = { port: number; stop: () => Promise<void> };
 
@@ -76,9 +79,19 @@ export async function startServer(
   server.keepAliveTimeout = KEEP_ALIVE_MS;
   await once(server.listen(settings.PORT, settings.HOST), 'listening');
 
+  const cleanupTimer = setInterval(async () => {
+    try {
+      await removeAbandonedRecordings(context.database);
+    } catch (error) {
+      // The next run removes what this one left.
+      logError(log, error, 'cleanup failed');
+    }
+  }, CLEANUP_INTERVAL_MS);
+
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
+      clearInterval(cleanupTimer);
       await Promise.race([
         closeGracefully(server, context),
         sleep(SHUTDOWN_GRACE_MS, undefined, { ref: false }),

@@ -8,7 +8,7 @@ export const largestQuerySchema = pageQuerySchema
   .strict();
 
 const audioOwnerSchema = z.object({
-  kind: z.enum(['device']),
+  kind: z.enum(['device', 'family']),
   id: z.string(),
   bytes: z.int(),
   recordings: z.int(),

@@ -1,8 +1,10 @@
+import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
   boolean,
   customType,
   date,
+  foreignKey,
   index,
   integer,
   json,
@@ -12,6 +14,7 @@ import {
   primaryKey,
   text,
   timestamp,
+  uuid,
 } from 'drizzle-orm/pg-core';
 
 import type { OrderState } from '@tapeko/data/api/orders';
@@ -104,4 +107,123 @@ export const usageCounts = pgTable(
     count: bigint({ mode: 'number' }).notNull(),
   },
   table => [primaryKey({ columns: [table.day, table.event] })],
+);
+
+export const families = pgTable('families', {
+  id: uuid().primaryKey().defaultRandom(),
+  /** The number of the latest write. */
+  revisionNumber: bigint({ mode: 'number' }).notNull().default(0),
+  /** The sum of its records' sizes, kept here so that no write has to add them up. */
+  size: bigint({ mode: 'number' }).notNull().default(0),
+});
+
+/** Erasing a family erases every row that has this column. */
+const ownedByFamily = {
+  familyId: uuid()
+    .notNull()
+    .references(() => families.id, { onDelete: 'cascade' }),
+};
+
+export const familyPhones = pgTable(
+  'family_phones',
+  {
+    ...ownedByFamily,
+    id: uuid().notNull(),
+    secretHash: text().notNull().unique('family_phones_by_secret'),
+    /** Encrypted. */
+    name: text().notNull(),
+    startedFamily: boolean().notNull(),
+    hasRevision: bigint({ mode: 'number' }).notNull().default(0),
+    joinedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+    lastCheckedAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
+  },
+  table => [primaryKey({ columns: [table.familyId, table.id] })],
+);
+
+export const familyInvitations = pgTable(
+  'family_invitations',
+  {
+    ...ownedByFamily,
+    idHash: text().primaryKey(),
+    state: text()
+      .$type<'open' | 'used' | 'cancelled'>()
+      .notNull()
+      .default('open'),
+    expiresAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  table => [index('family_invitations_by_family').on(table.familyId)],
+);
+
+/** Every revision ever given out, because a phone may still hold it as its cursor. */
+export const familyRevisions = pgTable(
+  'family_revisions',
+  {
+    ...ownedByFamily,
+    id: uuid().notNull(),
+    number: bigint({ mode: 'number' }).notNull(),
+  },
+  table => [primaryKey({ columns: [table.familyId, table.id] })],
+);
+
+export const familyRecords = pgTable(
+  'family_records',
+  {
+    ...ownedByFamily,
+    id: uuid().notNull(),
+    revisionId: uuid().notNull(),
+    revisionNumber: bigint({ mode: 'number' }).notNull(),
+    /** Encrypted. */
+    data: text().notNull(),
+    recordingId: uuid(),
+    /** The bytes of its data and its recording. */
+    size: integer().notNull(),
+    writtenAt: timestamp({ withTimezone: true }).notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.id, table.familyId] }),
+    index('family_records_by_revision').on(
+      table.familyId,
+      table.revisionNumber,
+    ),
+    index('family_records_by_recording').on(table.recordingId),
+  ],
+);
+
+export const familyRecordings = pgTable(
+  'family_recordings',
+  {
+    ...ownedByFamily,
+    id: uuid().notNull(),
+    size: integer().notNull(),
+    chunkCount: integer().notNull(),
+    /** Null once a record names the recording. */
+    unclaimedSince: timestamp({ withTimezone: true }).defaultNow(),
+  },
+  table => [
+    primaryKey({ columns: [table.familyId, table.id] }),
+    index('family_recordings_unclaimed')
+      .on(table.familyId, table.unclaimedSince)
+      .where(isNotNull(table.unclaimedSince)),
+  ],
+);
+
+export const familyChunks = pgTable(
+  'family_chunks',
+  {
+    familyId: uuid().notNull(),
+    recordingId: uuid().notNull(),
+    position: integer().notNull(),
+    /** Encrypted. */
+    audio: bytea().notNull(),
+  },
+  table => [
+    primaryKey({
+      columns: [table.familyId, table.recordingId, table.position],
+    }),
+    foreignKey({
+      name: 'family_chunks_recording_fk',
+      columns: [table.familyId, table.recordingId],
+      foreignColumns: [familyRecordings.familyId, familyRecordings.id],
+    }).onDelete('cascade'),
+  ],
 );

@@ -6,11 +6,15 @@ import { HttpError } from './httpError';
 
 const HOUR_MS = 60 * 60 * 1000;
 
-/** Tokens are compared by their hashes, which also prevents timing attacks. */
-export function bearerTokenHash(request: Request): string {
+export function bearerToken(request: Request): string {
   const token = request.get('Authorization')?.match(/^Bearer +(\S+)$/i)?.[1];
   if (!token) throw new HttpError(401, 'Send "Authorization: Bearer <token>".');
-  return hashSecret(token);
+  return token;
+}
+
+/** Tokens are compared by their hashes, which also prevents timing attacks. */
+export function bearerTokenHash(request: Request): string {
+  return hashSecret(bearerToken(request));
 }
 
 export function requireAdmin(adminToken: string | undefined): RequestHandler {

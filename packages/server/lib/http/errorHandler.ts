@@ -78,7 +78,12 @@ export function errorHandler(
       return;
     }
     const title = STATUS_CODES[status] ?? 'Error';
-    const problem: Problem = { status, title, detail: message };
+    const problem: Problem = {
+      status,
+      title,
+      detail: message,
+      code: options.code,
+    };
     response.type('application/problem+json');
     response.json({ ...problem, faults: options.cellErrors });
   };

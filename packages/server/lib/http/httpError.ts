@@ -1,12 +1,15 @@
 import type { z } from 'zod';
 
 import type { CellError } from '@tapeko/data/api/admin/spreadsheets';
+import type { FamilyProblem } from '@tapeko/data/api/family';
 
 import type { Notice } from '../pages/strings';
 
 const MAX_DETAIL_LENGTH = 500;
 
 type HttpErrorOptions = ErrorOptions & {
+  /** Names a cause that the app has its own words for. */
+  code?: FamilyProblem;
   headers?: Record<string, string>;
   /** What is wrong in an imported spreadsheet. */
   cellErrors?: CellError[];

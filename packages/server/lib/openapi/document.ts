@@ -7,6 +7,7 @@ import { importProblemSchema } from '@tapeko/data/api/admin/spreadsheets';
 import { version } from '../../package.json';
 import { ADMIN_OPERATIONS } from './adminOperations';
 import { APP_OPERATIONS } from './appOperations';
+import { FAMILY_OPERATIONS } from './familyOperations';
 import type { Content, Operation } from './operation';
 
 const PROBLEM = { $ref: '#/components/responses/Problem' };
@@ -70,7 +71,11 @@ function describeOperation(operation: Operation): object {
 /** The OpenAPI document, made from the schemas that the routes validate with. */
 export function describeApi(origin: string): object {
   const paths: Record<string, object> = {};
-  for (const operation of [...APP_OPERATIONS, ...ADMIN_OPERATIONS]) {
+  for (const operation of [
+    ...APP_OPERATIONS,
+    ...FAMILY_OPERATIONS,
+    ...ADMIN_OPERATIONS,
+  ]) {
     const { path, method } = operation;
     paths[path] = { ...paths[path], [method]: describeOperation(operation) };
   }
@@ -81,7 +86,7 @@ export function describeApi(origin: string): object {
     servers: [{ url: origin }],
     paths,
     components: {
-      securitySchemes: { device: BEARER, admin: BEARER },
+      securitySchemes: { device: BEARER, phone: BEARER, admin: BEARER },
       responses: {
         Problem: {
           description: 'A refusal or failure. Only an import lists faults.',

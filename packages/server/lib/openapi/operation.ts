@@ -7,7 +7,7 @@ export type Operation = {
   method: 'get' | 'post' | 'put' | 'delete';
   path: string;
   summary: string;
-  token?: 'device' | 'admin';
+  token?: 'device' | 'phone' | 'admin';
   query?: z.ZodObject;
   headers?: z.ZodObject;
   body?: Content;

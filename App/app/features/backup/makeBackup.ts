@@ -109,7 +109,7 @@ export function makeBackup(
       await removeTempFolder(services, tempFolder);
     }
 
-    dispatch(backupMade(now.toISOString()));
+    dispatch(backupMade({ madeAt: now.toISOString(), memos: included }));
     dispatch(countUsage('backup_made'));
     const count = included.filter(memo => !memo.deletedAt).length;
     const summary = i18n.t('backup.done', { count });

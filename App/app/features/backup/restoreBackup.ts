@@ -23,7 +23,6 @@ import {
   getMemo,
   selectAllRecords,
   selectMemo,
-  selectMemos,
 } from '@app/features/memos/slice';
 import { addOrderKeys } from '@app/features/plans/orderStorage';
 import { countUsage } from '@app/features/usage/slice';
@@ -32,7 +31,7 @@ import { makeTempFolder, removeTempFolder } from '@app/utils/tempFolders';
 import type { Services } from '@app/services';
 import type { OnProgress } from '@app/services/files';
 
-import { wholeLibraryRestored } from './slice';
+import { backupRestored } from './slice';
 import unpackBackup, { type UnpackedBackup } from './unpackBackup';
 
 async function isPlayable(
@@ -163,8 +162,7 @@ export default function restoreBackup(
       const count = await dispatch(importMemos(backup));
       void restoreOrders(services, backup.orderKeys);
 
-      if (count === selectMemos(getState()).length)
-        dispatch(wholeLibraryRestored(new Date().toISOString()));
+      dispatch(backupRestored(backup.memos));
       dispatch(countUsage('backup_restored'));
       return i18n.t('restore.done', { count });
     } catch (cause) {

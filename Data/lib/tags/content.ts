@@ -4,6 +4,7 @@ import { baseLanguage, closestLanguage, normalizeLanguage } from '../languages';
 import { type AppLink, parseLink } from '../links';
 import { parseMessage, TNF } from './ndef';
 import type { NdefRecord } from './tag';
+import { languageToSpeak } from './textLanguage';
 import { URI_PREFIXES } from './uriPrefixes';
 
 export type ContentKind =
@@ -142,5 +143,6 @@ export function textToSpeak(
   if (lang === undefined) return null;
 
   const chosen = known.filter(candidate => candidate.lang === lang);
-  return { lang, text: chosen.map(({ text }) => text).join('\n') };
+  const text = chosen.map(record => record.text).join('\n');
+  return { lang: languageToSpeak(text, lang, appLanguage), text };
 }

@@ -6,7 +6,7 @@ import {
   lockedTag,
   textTag,
 } from '@dev/standIns/tags';
-import { act, button, heading, press } from '@dev/testing/driveApp';
+import { act, button, heading, hold, press } from '@dev/testing/driveApp';
 import { heard, openApp, scan } from '@dev/testing/journeys';
 
 async function scanText(tag, options) {
@@ -54,6 +54,66 @@ test.each([
   await press(name);
 
   expect(heard(phone).at(-1)).toBe(`Spoke [en]: ${words}`);
+});
+
+test('Japanese with a wrong language code gets a Japanese voice and no notice', async () => {
+  const phone = await scanText(textTag('しょうゆ', 'jp'));
+
+  expect(heard(phone)).toEqual(['Spoke [ja]: しょうゆ']);
+  expect(screen.queryByText(/no voice/)).toBeNull();
+});
+
+test('a heading is spoken without its mark', async () => {
+  const phone = await scanText(textTag('# Starters\nSoup'));
+
+  expect(heard(phone)).toEqual(['Spoke [en]: Starters']);
+});
+
+test('a long text says when it has ended', async () => {
+  const phone = await scanText(textTag('Soup\nFish'));
+
+  await act(phone.finishSpeaking);
+  await act(phone.finishSpeaking);
+
+  expect(heard(phone).at(-1)).toBe('Spoke [en]: End of text.');
+});
+
+test.each([
+  ['a short text', 'Soup'],
+  ['a long text', 'Soup\nFish'],
+])('Scan next leads from %s to the next tag', async (_name, text) => {
+  const phone = await scanText(textTag(text));
+
+  await press('Scan next');
+  await hold(phone, textTag('Spare keys'));
+
+  expect(heard(phone).at(-1)).toBe('Spoke [en]: Spare keys');
+});
+
+describe('when TalkBack cancels the speech', () => {
+  async function interruptAtFish() {
+    const phone = await scanText(textTag('Soup\nFish\nCake'));
+    await act(phone.finishSpeaking);
+    await act(phone.interruptSpeaking);
+    return phone;
+  }
+
+  test('the next paragraph does not start', async () => {
+    const phone = await interruptAtFish();
+
+    expect(phone.isSpeaking()).toBe(false);
+  });
+
+  test.each([
+    ['Continue', 'Fish'],
+    ['Replay', 'Soup'],
+  ])('%s goes on from %s', async (name, words) => {
+    const phone = await interruptAtFish();
+
+    await press(name);
+
+    expect(heard(phone).slice(2)).toEqual([`Spoke [en]: ${words}`]);
+  });
 });
 
 test('without a voice for the language, another reads it and the screen says so', async () => {

@@ -13,26 +13,24 @@ import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
 import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
+import { languageName } from '@app/i18n/languageNames';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
+
+import ScanNextButton from '../components/ScanNextButton';
+import ScanNextRow from '../components/ScanNextRow';
 
 function TextReaderScreen({ route }: ScreenProps<'TextReader'>): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { linkOrigin } = services.build;
   const action = useAction();
-  const { scanId, tag } = route.params;
+  const { scanId, tag, text, lang } = route.params;
   const holdsMore =
     tag !== null && contentKindsOnTag(tag, linkOrigin).length > 1;
 
-  return (
-    <ReadingPage
-      title={t('reader.title')}
-      quietTitle
-      error={action.error}
-      soundId={scanId}
-      reading={route.params}
-    >
+  const footer = (
+    <>
       {holdsMore && (
         <Notice
           tone="info"
@@ -51,7 +49,21 @@ function TextReaderScreen({ route }: ScreenProps<'TextReader'>): ReactElement {
           />
         </Card>
       )}
-    </ReadingPage>
+    </>
+  );
+
+  return (
+    <ReadingPage
+      title={t('reader.title')}
+      quietTitle
+      error={action.error}
+      soundId={scanId}
+      reading={{ text, lang }}
+      caption={languageName(lang)}
+      footer={footer}
+      scanNextButton={<ScanNextButton run={action.run} />}
+      scanNextRow={<ScanNextRow run={action.run} />}
+    />
   );
 }
 

@@ -8,7 +8,12 @@ import useSound from '@app/hooks/useSound';
 import speakText, { type Reading } from '../speakText';
 
 type ReadAloud = {
-  hasParagraphs: boolean;
+  /** Whether the text has several paragraphs. */
+  isLong: boolean;
+  isSpeaking: boolean;
+  /** Whether TalkBack or a call cut the speech off partway through the text. */
+  canContinue: boolean;
+  currentParagraph: number | undefined;
   replay(): void;
   skip(paragraphs: number): void;
 };
@@ -19,24 +24,27 @@ export default function useReadAloud(
 ): ReadAloud {
   const dispatch = useAppDispatch();
   const sound = useSound(soundId);
-  const lastIndex = paragraphsOf(reading.text).length - 1;
+  const count = paragraphsOf(reading.text).length;
+  // The preface and the title are at -1, and "End of text" is at `count`.
+  const position = sound?.paragraph ?? -1;
   // Skipping goes on from where Stop was pressed.
-  const heardIndex = useRef(0);
+  const lastPosition = useRef(position);
 
   useEffect(() => {
-    // The preface has no number, and comes before paragraph 0.
-    if (sound) heardIndex.current = sound.paragraph ?? -1;
-  }, [sound]);
+    if (sound) lastPosition.current = position;
+  }, [position, sound]);
+
+  function skip(paragraphs: number): void {
+    const target = lastPosition.current + paragraphs;
+    dispatch(speakText(soundId, reading, Math.max(0, Math.min(count, target))));
+  }
 
   return {
-    hasParagraphs: lastIndex > 0,
+    isLong: count > 1,
+    isSpeaking: sound?.status === 'playing',
+    canContinue: sound?.status === 'paused' && position > 0 && position < count,
+    currentParagraph: sound?.paragraph,
     replay: () => dispatch(speakText(soundId, reading)),
-    skip(paragraphs) {
-      const index = Math.max(
-        0,
-        Math.min(lastIndex, heardIndex.current + paragraphs),
-      );
-      dispatch(speakText(soundId, reading, index));
-    },
+    skip,
   };
 }

@@ -1,14 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { isHeading, withoutHeadingMark } from '@tapeko/data/paragraphs';
+
 import { usePalette } from '@app/theme/themes';
 
 import AppText from '../AppText';
 import KeepInView from '../KeepInView';
 
 type Props = { text: string; lang?: string; isSpoken: boolean };
-
-const HEADING_PREFIX = '# ';
 
 /** Each paragraph is a stop of its own for a screen reader or a braille display. */
 function Paragraph({ text, lang, isSpoken }: Props): ReactElement {
@@ -20,7 +20,7 @@ function Paragraph({ text, lang, isSpoken }: Props): ReactElement {
       enabled={isSpoken}
       style={[styles.paragraph, isSpoken && { backgroundColor: palette.tonal }]}
     >
-      {text.startsWith(HEADING_PREFIX) ? (
+      {isHeading(text) ? (
         <AppText
           role="heading"
           aria-level={2}
@@ -28,7 +28,7 @@ function Paragraph({ text, lang, isSpoken }: Props): ReactElement {
           color={color}
           lang={lang}
         >
-          {text.slice(HEADING_PREFIX.length)}
+          {withoutHeadingMark(text)}
         </AppText>
       ) : (
         <AppText

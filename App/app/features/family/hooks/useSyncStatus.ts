@@ -1,0 +1,104 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '@app/redux/hooks';
+import { selectIsOnline } from '@app/features/app/slice';
+import { selectMemos } from '@app/features/memos/slice';
+import type { IconName } from '@app/theme/icons';
+
+import type { Membership } from '../familyStorage';
+import { isFamilyCheckDue } from '../freshness';
+import {
+  selectOutdatedMemos,
+  selectSyncError,
+  selectSyncFailures,
+  selectUnsentCopies,
+} from '../slice';
+import useLastCheckedText from './useLastCheckedText';
+import useUnsendableMemos from './useUnsendableMemos';
+
+type SyncStatus = {
+  icon: IconName;
+  label: string;
+  detail: string | null;
+  /** Said in place of the label. */
+  announcement?: string;
+  /** From 0 to 1, while several memos are on their way. */
+  progress?: number;
+};
+
+/** The one most important thing to say about this phone's sync. */
+export default function useSyncStatus(membership: Membership): SyncStatus {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  const isCheckDue = useAppSelector(isFamilyCheckDue);
+  const syncError = useAppSelector(selectSyncError);
+  const failures = useAppSelector(selectSyncFailures);
+  const unsent = useAppSelector(selectUnsentCopies);
+  const outdated = useAppSelector(selectOutdatedMemos);
+  const memoCount = useAppSelector(selectMemos).length;
+  const unsendableCount = useUnsendableMemos().length;
+  const lastChecked = useLastCheckedText(membership.lastCheckedAt);
+
+  if (!isOnline) {
+    return {
+      icon: 'offline',
+      label: t('family.status.offline'),
+      detail:
+        unsent.length > 0
+          ? t('family.status.waiting', { count: unsent.length })
+          : lastChecked,
+    };
+  }
+
+  function failing(reason: string): SyncStatus {
+    return {
+      icon: 'error',
+      label: t('family.status.failing'),
+      detail: reason,
+      announcement: t('family.status.failingBecause', { reason }),
+    };
+  }
+
+  if (syncError) return failing(t(`errors.${syncError}`));
+
+  const toSend = unsent.filter(memo => !failures[memo.id]).length;
+  const toFetch = outdated.filter(memo => !failures[memo.id]).length;
+  const remaining = toSend + toFetch;
+  if (remaining > 0) {
+    return {
+      icon: 'sync',
+      label: t(
+        toFetch > 0 ? 'family.status.receiving' : 'family.status.sending',
+      ),
+      detail: t('family.status.remaining', { count: remaining }),
+      // Deletions are sent too, so more can remain than there are memos.
+      progress:
+        remaining > 1 ? Math.max(0, 1 - remaining / memoCount) : undefined,
+    };
+  }
+
+  if (isCheckDue) {
+    return {
+      icon: 'sync',
+      label: t('family.status.checking'),
+      detail: lastChecked,
+    };
+  }
+
+  if (unsendableCount > 0) {
+    return {
+      icon: 'warning',
+      label: t('family.unsendable.status', { count: unsendableCount }),
+      detail: lastChecked,
+    };
+  }
+
+  const memoError = Object.values(failures).find(Boolean);
+  if (memoError) return failing(t(`errors.${memoError}`));
+
+  return {
+    icon: 'tick',
+    label: t('family.upToDate'),
+    detail: t('family.status.checkedJustNow', { count: memoCount }),
+  };
+}

@@ -52,6 +52,18 @@ describe('the iOS project', () => {
     expect(new Set(languages)).toEqual(new Set(UI_LANGUAGES));
   });
 
+  test('drops an invitation from a tag that launches the app', () => {
+    expect(read('ios/Tapeko/SceneDelegate.swift')).toContain(
+      '&& !isInvitationFromTag($0)',
+    );
+  });
+
+  test('drops an invitation from a tag while the app runs', () => {
+    expect(read('ios/Tapeko/SceneDelegate.swift')).toContain(
+      'if isInvitationFromTag(userActivity) { return }',
+    );
+  });
+
   test("is entitled to NFC tags and our domain's links alone", () => {
     expect(plist.parse(read('ios/Tapeko/Tapeko.entitlements'))).toEqual({
       'com.apple.developer.associated-domains': ['applinks:$(APP_DOMAIN)'],

@@ -6,6 +6,9 @@ import { useAppSelector } from '@app/redux/hooks';
 import { selectIsAppReady } from '@app/features/app/slice';
 import BackupScreen from '@app/features/backup/screens/BackupScreen';
 import RestoreScreen from '@app/features/backup/screens/RestoreScreen';
+import FamilyScreen from '@app/features/family/screens/FamilyScreen';
+import JoinFamilyScreen from '@app/features/family/screens/JoinFamilyScreen';
+import LeaveFamilyScreen from '@app/features/family/screens/LeaveFamilyScreen';
 import AnotherDateScreen from '@app/features/memos/screens/AnotherDateScreen';
 import EditMemoScreen from '@app/features/memos/screens/EditMemoScreen';
 import FindScreen from '@app/features/memos/screens/FindScreen';
@@ -75,6 +78,7 @@ function RootNavigator({ router }: Props): ReactElement | null {
         <Stack.Screen name="PlacePlayer" component={PlacePlayerScreen} />
         <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Screen name="SpeechRate" component={SpeechRateScreen} />
+        <Stack.Screen name="Family" component={FamilyScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen
@@ -97,6 +101,8 @@ function RootNavigator({ router }: Props): ReactElement | null {
           <Stack.Screen name="EditMemo" component={EditMemoScreen} />
           <Stack.Screen name="UseBy" component={UseByScreen} />
           <Stack.Screen name="AnotherDate" component={AnotherDateScreen} />
+          <Stack.Screen name="JoinFamily" component={JoinFamilyScreen} />
+          <Stack.Screen name="LeaveFamily" component={LeaveFamilyScreen} />
           <Stack.Screen name="Paywall" component={PaywallScreen} />
         </Stack.Group>
         <Stack.Screen

@@ -52,6 +52,8 @@ const pulledRecordSchema = z.object({
   changedBy: z.string(),
   /** That change came from another phone, and no scan has mentioned it yet. */
   isChangeUnheard: z.boolean(),
+  /** The id of the phone that sent this revision, whatever it changed. */
+  sentBy: z.string(),
 });
 export type PulledRecord = z.infer<typeof pulledRecordSchema>;
 

@@ -98,6 +98,8 @@ export function syncFamily(): AppThunk {
       await dispatch(runForOneRound(unsent, pushCopy));
       const fetched = await dispatch(runForOneRound(outdated, fetchRecording));
       await dispatch(markUpToDate(fetched));
+      // A long sync that is moving again must not go on showing why it once stopped.
+      dispatch(syncEnded(null));
     }
   };
 }
@@ -149,9 +151,10 @@ function pushCopy({ id }: Memo): AppThunk {
       changedBy = selectMembership(getState())?.phoneName ?? '';
     }
 
+    const sentBy = selectMembership(getState())?.phoneId ?? '';
     await putRecord(services, credentials.secret, id, {
       baseRevisionId: base?.revision?.id ?? null,
-      data: encryptRecord(credentials.key, { memo, changedBy }),
+      data: encryptRecord(credentials.key, { memo, changedBy, sentBy }),
       recordingId,
     });
   };

@@ -22,7 +22,11 @@ import type { Credentials } from './familyStorage';
 /** Characters of base64, so 48 KB of audio. Encrypting that takes a phone a few frames. */
 const CHUNK_LENGTH = 64 * 1024;
 
-const recordDataSchema = z.object({ memo: memoSchema, changedBy: z.string() });
+const recordDataSchema = z.object({
+  memo: memoSchema,
+  changedBy: z.string(),
+  sentBy: z.string(),
+});
 type RecordData = z.infer<typeof recordDataSchema>;
 
 export function encryptRecord(key: string, data: RecordData): string {

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTranslation } from 'react-i18next';
 
 import Card from '@app/components/Card';
 import ProgressBar from '@app/components/ProgressBar';
@@ -16,7 +15,7 @@ type Props = { membership: Membership };
 const DEBOUNCE_MS = 1500;
 
 /** A quick sync passes through several states, and only the last is worth hearing. */
-function useDebouncedAnnouncement(message: string): void {
+function useDebouncedAnnouncement(message: string | null): void {
   const [settledMessage, setSettledMessage] = useState<string | null>(null);
   useAnnouncement(settledMessage);
 
@@ -27,17 +26,14 @@ function useDebouncedAnnouncement(message: string): void {
 }
 
 function SyncStatusCard({ membership }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { icon, label, detail, announcement, progress } =
-    useSyncStatus(membership);
-
-  // Progress is announced by quarters, not memo by memo.
-  const percent = Math.floor((progress ?? 0) * 4) * 25;
-  useDebouncedAnnouncement(
-    percent > 0
-      ? t('family.status.percentDone', { percent })
-      : (announcement ?? label),
-  );
+  const {
+    icon,
+    label,
+    detail,
+    announcement = label,
+    progress,
+  } = useSyncStatus(membership);
+  useDebouncedAnnouncement(announcement);
 
   return (
     <Card>

@@ -20,8 +20,8 @@ type SyncStatus = {
   icon: IconName;
   label: string;
   detail: string | null;
-  /** Said in place of the label. */
-  announcement?: string;
+  /** Said in place of the label. Null says nothing. */
+  announcement?: string | null;
   /** From 0 to 1, while several memos are on their way. */
   progress?: number;
 };
@@ -65,16 +65,20 @@ export default function useSyncStatus(membership: Membership): SyncStatus {
   const toFetch = outdated.filter(memo => !failures[memo.id]).length;
   const remaining = toSend + toFetch;
   if (remaining > 0) {
-    return {
-      icon: 'sync',
-      label: t(
-        toFetch > 0 ? 'family.status.receiving' : 'family.status.sending',
-      ),
-      detail: t('family.status.remaining', { count: remaining }),
-      // Deletions are sent too, so more can remain than there are memos.
-      progress:
-        remaining > 1 ? Math.max(0, 1 - remaining / memoCount) : undefined,
-    };
+    const label = t(
+      toFetch > 0 ? 'family.status.receiving' : 'family.status.sending',
+    );
+    const detail = t('family.status.remaining', { count: remaining });
+    if (remaining === 1)
+      return { icon: 'sync', label, detail, announcement: null };
+
+    // Deletions are sent too, so more can remain than there are memos.
+    const progress = 1 - remaining / Math.max(remaining, memoCount);
+    // Progress is announced by quarters, not memo by memo.
+    const percent = Math.floor(progress * 4) * 25;
+    const announcement =
+      percent > 0 ? t('family.status.percentDone', { percent }) : label;
+    return { icon: 'sync', label, detail, announcement, progress };
   }
 
   if (isCheckDue) {

@@ -78,7 +78,7 @@ function LeaveFamilyScreen({
         <Row
           destructive
           label={t(
-            action.isRunning ? 'family.leave.busy' : 'family.leave.button',
+            action.isRunning ? 'family.leave.busy' : 'family.leave.confirm',
           )}
           onPress={() => action.run(leaveFamily(isLastPhone ? 'keep' : choice))}
         />

@@ -1,5 +1,11 @@
 import { sampleMemo } from '../../dev/sampleMemo';
-import { indexMemos, labelsOf, searchMemos } from './search';
+import {
+  groupByLabel,
+  indexMemos,
+  labelsOf,
+  memosWithLabel,
+  searchMemos,
+} from './search';
 
 const SOUP = sampleMemo(1, { title: 'Lentil soup', label: 'Freezer' });
 const PEAS = sampleMemo(2, { title: 'Peas', label: 'freezer' });
@@ -10,22 +16,36 @@ const BAGS = sampleMemo(3, {
 });
 const MEMOS = [SOUP, PEAS, BAGS];
 
-function find(query, label = null, memos = MEMOS) {
-  return searchMemos(indexMemos(memos), query, label);
+function find(query, memos = MEMOS) {
+  const index = indexMemos(memos, memo => memo.title);
+  return searchMemos(index, query);
 }
 
 test.each([
   ['Crème brûlée', 'CREME BRULEE'],
   ['Masło', 'maslo'],
   ['Grieß', 'griess'],
+  ['Kühlschrank', 'kuehlschrank'],
+  ['Kühlschrank', 'kuhlschrank'],
+  ['Kuehlschrank', 'kühlschrank'],
+  ['A\u0308pfel', 'aepfel'],
   ['Καφές', 'ΚΑΦΕΣ'],
   ['パスタ', 'ﾊﾟｽﾀ'],
+  ['パスタ', 'ぱすた'],
+  ['カレー', 'かれー'],
+  ['にんじん', 'ニンジン'],
   ['Ｂ１２', 'b12'],
   ['Huile d’olive', "d'olive"],
 ])('"%s" is found by typing "%s"', (title, query) => {
   const memo = sampleMemo(4, { title });
 
-  expect(find(query, null, [...MEMOS, memo])).toEqual([memo]);
+  expect(find(query, [...MEMOS, memo])).toEqual([memo]);
+});
+
+test('voiced kana stay distinct from unvoiced ones', () => {
+  const persimmons = sampleMemo(4, { title: 'カキ' });
+
+  expect(find('かぎ', [persimmons])).toEqual([]);
 });
 
 test('typed text is searched', () => {
@@ -41,13 +61,22 @@ test('punctuation in a query is only text', () => {
 });
 
 test('a tag label selects its memos, however it was spelled', () => {
-  expect(find('', 'Freezer')).toEqual([SOUP, PEAS]);
+  expect(memosWithLabel(MEMOS, 'Freezer')).toEqual([SOUP, PEAS]);
+});
+
+test('a tag label does not select a longer one that starts with it', () => {
+  const memo = sampleMemo(4, { label: 'Box 10' });
+
+  expect(memosWithLabel([memo], 'Box 1')).toEqual([]);
+});
+
+test('memos are grouped by tag label, however it was spelled', () => {
+  expect(groupByLabel(MEMOS)).toEqual([
+    { label: 'Freezer', memos: [SOUP, PEAS] },
+    { label: 'Drawer', memos: [BAGS] },
+  ]);
 });
 
 test('each tag label is listed once, as it first appears', () => {
   expect(labelsOf([sampleMemo(4), ...MEMOS])).toEqual(['Freezer', 'Drawer']);
-});
-
-test('no more tag labels are listed than asked for', () => {
-  expect(labelsOf(MEMOS, 1)).toEqual(['Freezer']);
 });

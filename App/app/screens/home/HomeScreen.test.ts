@@ -1,8 +1,22 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { act, button, press } from '@dev/testing/driveApp';
-import { heard, openApp } from '@dev/testing/journeys';
-import { memoRows, openAppWith, PILLS, SOUP } from '@dev/testing/memos';
+import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
+
+import { button, heading, openTab, press } from '@dev/testing/driveApp';
+import { openApp } from '@dev/testing/journeys';
+import {
+  memoRows,
+  openAppWith,
+  openMemo,
+  PILLS,
+  SOUP,
+} from '@dev/testing/memos';
+
+const MANY_MEMOS = Array.from({ length: 12 }, (_, index) =>
+  sampleMemo(index + 1),
+);
+const PILLS_DAMAGED = { damagedKeys: [`memo/${PILLS.id}`] };
+const BACKUP_REMINDER = /^Back up your memos/;
 
 test('an empty library says how to begin', async () => {
   await openApp();
@@ -14,6 +28,15 @@ test('an empty library says how to begin', async () => {
   ).toBeOnTheScreen();
 });
 
+test.each(['off', 'absent'])(
+  'with NFC %s, the empty text does not name Scan tag',
+  async nfc => {
+    await openApp({ nfc });
+
+    expect(screen.getByText(/^No \w+ yet/)).not.toHaveTextContent(/Scan tag/);
+  },
+);
+
 test('the memo that was changed last comes first', async () => {
   await openAppWith([PILLS, SOUP]);
 
@@ -23,36 +46,45 @@ test('the memo that was changed last comes first', async () => {
   expect(second).toHaveAccessibleName(/^Pills/);
 });
 
-test('a row tells a screen reader its label, length, day and lock', async () => {
-  await openAppWith([{ ...SOUP, durationMs: 65_000, locked: true }]);
+describe('the reminder', () => {
+  test('suggests a backup when nothing else needs the user', async () => {
+    await openAppWith(MANY_MEMOS);
 
-  expect(memoRows()[0]).toHaveAccessibleName(
-    /^Soup, Freezer, 1 minute 5 seconds, \d January, Locked$/,
-  );
-});
+    expect(button(BACKUP_REMINDER)).toBeOnTheScreen();
+  });
 
-test('a memo without a title is named by its date and time', async () => {
-  const createdAt = new Date(2027, 0, 2, 14, 5).toISOString();
+  test('is only the most important one', async () => {
+    await openAppWith(MANY_MEMOS, PILLS_DAMAGED);
 
-  await openAppWith([{ ...PILLS, title: '', createdAt }]);
+    expect(button(/^1 memo can’t be read/)).toBeOnTheScreen();
+    expect(button(BACKUP_REMINDER)).toBeNull();
+  });
 
-  expect(memoRows()[0]).toHaveAccessibleName(/^2 January, 14:05/);
-});
+  test('is not announced again on returning to My tags', async () => {
+    const phone = await openAppWith([PILLS, SOUP], PILLS_DAMAGED);
+    await openTab('Settings');
 
-test('a row’s screen-reader action plays it without leaving Home', async () => {
-  const phone = await openAppWith([PILLS, SOUP]);
+    await openTab('My tags');
 
-  await act(() => fireEvent(button(/^Pills/), 'accessibilityAction'));
+    expect(phone.output).toEqual([
+      expect.stringMatching(/^Announced: 1 memo can’t be read/),
+    ]);
+  });
 
-  expect(heard(phone)).toEqual(['Played: Pills']);
-  expect(button('Scan tag')).toBeOnTheScreen();
-});
+  test('of an unreadable memo leads to Restore', async () => {
+    await openAppWith([PILLS, SOUP], PILLS_DAMAGED);
 
-test('opening a memo stops another row’s sound', async () => {
-  const phone = await openAppWith([PILLS, SOUP]);
-  await act(() => fireEvent(button(/^Pills/), 'accessibilityAction'));
+    await press(/^1 memo can’t be read/);
 
-  await press(/^Soup/);
+    expect(heading('Restore')).toBeOnTheScreen();
+  });
 
-  expect(phone.playback()).toBeNull();
+  test('brings back the memo that was just deleted', async () => {
+    await openMemo(PILLS);
+    await press(/^Delete/);
+
+    await press('Undo delete, Pills');
+
+    expect(button(/^Pills,/)).toBeOnTheScreen();
+  });
 });

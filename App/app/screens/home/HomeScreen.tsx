@@ -3,17 +3,19 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
-import MemoListPage from '@app/features/memos/components/MemoListPage';
 import { selectLibraryStatus, selectMemos } from '@app/features/memos/slice';
 import { labelSeveral } from '@app/features/recording/openRecord';
 import NfcNotice from '@app/features/scan/components/NfcNotice';
 import ScanPill from '@app/features/scan/components/ScanPill';
 import { selectNfcAvailability } from '@app/features/tags/slice';
 import Button from '@app/components/Button';
+import ReminderCard from '@app/components/ReminderCard';
 import useAction from '@app/hooks/useAction';
 
+import MemoListPage from '../memo-list/MemoListPage';
+import UseSoonCard from '../use-soon/UseSoonCard';
 import LibrarySummary from './LibrarySummary';
-import Reminders from './Reminders';
+import useReminder from './useReminder';
 
 function HomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,6 +24,7 @@ function HomeScreen(): ReactElement {
   const memos = useAppSelector(selectMemos);
   const canScan = useAppSelector(selectNfcAvailability) === 'on';
   const hasFailed = useAppSelector(selectLibraryStatus) === 'failed';
+  const reminder = useReminder(action.run);
 
   return (
     <MemoListPage
@@ -50,7 +53,8 @@ function HomeScreen(): ReactElement {
       }
     >
       <NfcNotice />
-      <Reminders />
+      {reminder && <ReminderCard {...reminder} />}
+      <UseSoonCard />
       <LibrarySummary count={memos.length} />
     </MemoListPage>
   );

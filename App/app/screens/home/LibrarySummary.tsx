@@ -5,6 +5,7 @@ import { useAppSelector } from '@app/redux/hooks';
 import { loadLibrary } from '@app/features/memos/library';
 import { selectLibraryStatus } from '@app/features/memos/slice';
 import usePlanStatus from '@app/features/plans/hooks/usePlanStatus';
+import { selectNfcAvailability } from '@app/features/tags/slice';
 import AppText from '@app/components/AppText';
 import Button from '@app/components/Button';
 import Heading from '@app/components/Heading';
@@ -15,11 +16,19 @@ import useAnnouncement from '@app/hooks/useAnnouncement';
 
 type Props = { count: number };
 
+/** The first step depends on NFC, as there is no Scan tag button without it. */
+const EMPTY_MESSAGES = {
+  on: 'home.empty',
+  off: 'home.emptyNfcOff',
+  absent: 'home.emptyNoNfc',
+} as const;
+
 /** Heads the list of memos, or says why there is none. */
 function LibrarySummary({ count }: Props): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
   const status = useAppSelector(selectLibraryStatus);
+  const nfcAvailability = useAppSelector(selectNfcAvailability);
   const planStatus = usePlanStatus();
   const failure = status === 'failed' ? t('errors.libraryUnreadable') : null;
   useAnnouncement(failure);
@@ -35,11 +44,18 @@ function LibrarySummary({ count }: Props): ReactElement {
       </>
     );
   }
-  if (status === 'loading') return <Heading>{t('common.loading')}</Heading>;
+  if (status === 'loading') {
+    return (
+      <Placeholder loading icon="tagOutline" message={t('common.loading')} />
+    );
+  }
   if (count === 0) {
     return (
       <>
-        <Placeholder icon="tagOutline" message={t('home.empty')} />
+        <Placeholder
+          icon="tagOutline"
+          message={t(EMPTY_MESSAGES[nfcAvailability])}
+        />
         <AppText variant="detail" color="secondary" centered>
           {planStatus}
         </AppText>

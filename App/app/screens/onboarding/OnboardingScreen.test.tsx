@@ -1,23 +1,46 @@
+import { BackHandler } from 'react-native';
 import { screen } from '@testing-library/react-native';
 
 import { backupOf, openAppRestoredFrom } from '@dev/testing/backup';
-import { launch, newPhone, press, restart, wait } from '@dev/testing/driveApp';
-import { openApp } from '@dev/testing/journeys';
+import {
+  act,
+  launch,
+  newPhone,
+  press,
+  restart,
+  wait,
+} from '@dev/testing/driveApp';
+import { finishOnboarding } from '@dev/testing/journeys';
 import { PILLS } from '@dev/testing/memos';
 
 test.each([
   ['systemSheet', /the top of your phone/],
-  ['always', /the middle of your phone’s back/],
+  ['always', /the back of your phone/],
 ])('the first page says where to hold a tag (%s)', async (reading, place) => {
   await launch(newPhone({ reading }));
 
   expect(screen.getByText(place)).toBeOnTheScreen();
 });
 
-test('the first page warns of metal', async () => {
+test('Back returns to the page before', async () => {
   await launch(newPhone());
+  await press('Next');
+  await press('Next');
 
-  expect(screen.getByText(/Plain tags fail on metal/)).toBeOnTheScreen();
+  await press('Back');
+
+  expect(screen.getByLabelText('Step 2 of 3')).toBeOnTheScreen();
+});
+
+test('Android’s back button returns to the page before', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await launch(newPhone());
+  await press('Next');
+  const [, pressBackButton] = addListener.mock.lastCall;
+
+  await act(pressBackButton);
+
+  expect(screen.getByLabelText('Step 1 of 3')).toBeOnTheScreen();
 });
 
 test('each page takes the screen reader’s focus', async () => {
@@ -43,14 +66,17 @@ test('the microphone is asked for only after the page that explains it', async (
 });
 
 test('refusing the microphone still leads to Home', async () => {
-  await openApp({ microphoneDenied: true });
+  await launch(newPhone({ microphoneDenied: true }));
+
+  await finishOnboarding();
 
   expect(screen.getByRole('heading', { name: 'My tags' })).toBeOnTheScreen();
 });
 
 test('the introduction is shown only once', async () => {
-  const phone = await openApp();
-  await wait(100);
+  const phone = newPhone();
+  await launch(phone);
+  await finishOnboarding();
 
   await restart(phone);
 
@@ -69,5 +95,5 @@ test('leaving Restore with nothing restored returns to the introduction', async 
 
   await press('Back');
 
-  expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Step 1 of 3')).toBeOnTheScreen();
 });

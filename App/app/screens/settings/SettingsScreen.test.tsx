@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   choices,
@@ -21,6 +21,12 @@ async function openSettings() {
   return phone;
 }
 
+async function tapAtOneSpot(label) {
+  const touch = { nativeEvent: { pageX: 200, pageY: 200 } };
+  fireEvent.press(screen.getByLabelText(label), touch);
+  await wait(200);
+}
+
 test('Settings shows the version', async () => {
   await openSettings();
 
@@ -33,6 +39,60 @@ test('Features describes what the app can do', async () => {
   await press('Features');
 
   expect(screen.getByText(/^Record a memo for a tag/)).toBeOnTheScreen();
+});
+
+test('Features says which tags work on metal', async () => {
+  await openSettings();
+
+  await press('Features');
+
+  expect(screen.getByText(/on-metal tags/)).toBeOnTheScreen();
+});
+
+test('the privacy policy opens in the app’s language', async () => {
+  const phone = await openSettings();
+
+  await press('Privacy policy', 'link');
+
+  expect(phone.output).toEqual(['Opened: https://tapeko.test/privacy?lang=en']);
+});
+
+describe('a setting that could not be stored', () => {
+  async function openSettingsOnFullPhone() {
+    const phone = await openSettings();
+    phone.set({ diskFull: true });
+    return phone;
+  }
+
+  test('is shown as an error', async () => {
+    await openSettingsOnFullPhone();
+
+    await press('Auto-play on scan', 'switch');
+
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Language, System', 'English'],
+    ['Speech rate, Normal', 'Fast'],
+  ])('is shown on the screen behind "%s"', async (row, choice) => {
+    await openSettingsOnFullPhone();
+    await press(row);
+
+    await choose(choice);
+
+    expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+  });
+
+  test('is no longer shown once the settings are stored', async () => {
+    const phone = await openSettingsOnFullPhone();
+    await press('Auto-play on scan', 'switch');
+    phone.set({ diskFull: false });
+
+    await press('Auto-play on scan', 'switch');
+
+    expect(screen.queryByText(/^Not saved/)).toBeNull();
+  });
 });
 
 test.each([
@@ -82,6 +142,17 @@ describe('the language', () => {
     await press('Language, System');
 
     expect(choices()).toHaveLength(12);
+  });
+
+  test('is not chosen by a double tap on Language', async () => {
+    await openSettings();
+    await wait(1000);
+
+    await tapAtOneSpot('Language, System');
+    await tapAtOneSpot('Deutsch');
+
+    expect(heading('Language')).toBeOnTheScreen();
+    expect(selectedChoice()).toHaveAccessibleName('System');
   });
 
   test('is the first of the phone’s that the app speaks', async () => {

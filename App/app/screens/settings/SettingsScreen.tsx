@@ -7,9 +7,12 @@ import useLastBackup from '@app/features/backup/hooks/useLastBackup';
 import usePlanStatus from '@app/features/plans/hooks/usePlanStatus';
 import managePlan from '@app/features/plans/managePlan';
 import SettingSwitch from '@app/features/settings/components/SettingSwitch';
+import useSettingsError from '@app/features/settings/hooks/useSettingsError';
+import openPrivacyPolicy from '@app/features/settings/openPrivacyPolicy';
 import { selectSettings } from '@app/features/settings/slice';
 import { nameOfRate } from '@app/features/settings/speechRates';
 import Card from '@app/components/Card';
+import Icon from '@app/components/Icon';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
@@ -22,11 +25,16 @@ function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const action = useAction();
   const { uiLang, speechRate } = useAppSelector(selectSettings);
+  const settingsError = useSettingsError();
   const lastBackup = useLastBackup();
   const planStatus = usePlanStatus();
 
   return (
-    <Page title={t('tabs.Settings')} exit="tabs" error={action.error}>
+    <Page
+      title={t('tabs.Settings')}
+      exit="tabs"
+      error={action.error ?? settingsError}
+    >
       <Card heading={t('settings.speechHeading')}>
         <Row
           opens
@@ -83,6 +91,13 @@ function SettingsScreen(): ReactElement {
           icon="analytics"
           label={t('settings.analytics')}
           detail={t('settings.analyticsDetail')}
+        />
+        <Row
+          role="link"
+          icon="privacy"
+          label={t('settings.privacyPolicy')}
+          accessory={<Icon name="external" color="secondary" />}
+          onPress={() => action.run(openPrivacyPolicy())}
         />
       </Card>
       <Card

@@ -9,15 +9,17 @@ import ChoiceRow from '@app/components/ChoiceRow';
 import Page from '@app/components/Page';
 import { languageName } from '@app/i18n/languageNames';
 
+import useSettingsError from '../hooks/useSettingsError';
 import { selectSettings, settingsChanged } from '../slice';
 
 function LanguageScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { uiLang } = useAppSelector(selectSettings);
+  const error = useSettingsError();
 
   return (
-    <Page title={t('settings.language')}>
+    <Page title={t('settings.language')} error={error}>
       <Card footnote={t('settings.machineMade')}>
         <ChoiceRow
           label={t('settings.system')}

@@ -8,6 +8,7 @@ import Page from '@app/components/Page';
 import useSound from '@app/hooks/useSound';
 import { useServices } from '@app/services/context';
 
+import useSettingsError from '../hooks/useSettingsError';
 import { selectSettings, settingsChanged } from '../slice';
 import { nameOfRate, SPEECH_RATES } from '../speechRates';
 
@@ -18,6 +19,7 @@ function SpeechRateScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const { speaker } = useServices();
   const { speechRate } = useAppSelector(selectSettings);
+  const error = useSettingsError();
   useSound(SOUND_ID);
 
   function choose(rate: number): void {
@@ -28,7 +30,7 @@ function SpeechRateScreen(): ReactElement {
   }
 
   return (
-    <Page title={t('settings.speechRate')}>
+    <Page title={t('settings.speechRate')} error={error}>
       <Card footnote={t('settings.speechRateDetail')}>
         {SPEECH_RATES.map(({ name, rate }) => (
           <ChoiceRow

@@ -1,8 +1,27 @@
+import { addDays, format } from 'date-fns';
+
 import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
 
 import type { Driver } from '../driver';
 import { named } from '../texts';
 import { MEMOS } from '../tourMemos';
+
+function inDays(days: number) {
+  return format(addDays(new Date(), days), 'yyyy-MM-dd');
+}
+
+const DATED_MEMOS = [
+  {
+    title: 'Blood pressure pills',
+    label: 'Bathroom',
+    useBy: inDays(200),
+    locked: true,
+  },
+  { title: 'Lentil soup', label: 'Freezer', useBy: inDays(3) },
+  { title: '', label: 'Freezer' },
+  { title: 'Eye drops', label: 'Bathroom', useBy: '2020-09-30' },
+  { title: 'Sleeping pills', label: 'Bedroom', isOutdated: true },
+].map((changes, index) => sampleMemo(index + 1, changes));
 
 export async function empty(driver: Driver) {
   await driver.launch();
@@ -21,17 +40,35 @@ export async function empty(driver: Driver) {
 
 export async function find(driver: Driver) {
   await driver.launch(Object.values(MEMOS));
-  await driver.check('Home', 'memos', { shows: 'find.title' });
+  await driver.check('Home', 'long names', { shows: 'find.title' });
 
   await driver.press('find.title');
-  await driver.check('Find', 'all', { shows: 'find.allLabels' });
+  await driver.check('Find', 'before typing', { shows: 'find.labels' });
 
   await driver.type('find.field', 'zebra');
   await driver.check('Find', 'nothing found', { shows: 'find.nothing' });
 
+  await driver.type('find.field', 'ba');
+  await driver.check('Find', 'results', { shows: named(MEMOS.plain.title) });
+
   await driver.type('find.field', '');
-  await driver.press(named(MEMOS.typed.label));
-  await driver.check('Find', 'one label', { shows: 'find.allLabels' });
+  await driver.press(named(MEMOS.locked.label));
+  await driver.check('TagLabel', 'one memo', {
+    shows: named(MEMOS.locked.label),
+  });
+}
+
+export async function dates(driver: Driver) {
+  await driver.launch(DATED_MEMOS);
+  await driver.check('Home', 'things are due', { shows: 'useSoon.title' });
+
+  await driver.press('useSoon.title');
+  await driver.check('UseSoon', 'due', { shows: 'useSoon.title' });
+
+  await driver.press('common.backTo');
+  await driver.press('find.title');
+  await driver.press('find.byDate');
+  await driver.check('UseSoon', 'all dates', { shows: 'find.byDate' });
 }
 
 export async function deleted(driver: Driver) {
@@ -64,6 +101,9 @@ export async function reminders(driver: Driver) {
   await driver.set({ listingFails: false, damagedKeys });
   await driver.press('common.tryAgain');
   await driver.check('Home', 'unreadable memos', {
-    shows: 'home.unreadable_other',
+    shows: 'home.unreadableRow_other',
   });
+
+  await driver.press('find.title');
+  await driver.check('Find', 'no tag labels', { shows: 'find.noLabels' });
 }

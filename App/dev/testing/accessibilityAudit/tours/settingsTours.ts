@@ -5,7 +5,7 @@ import type { Driver } from '../driver';
 export async function introduction(driver: Driver) {
   await driver.launchFirstTime();
   await driver.check('Onboarding', 'scanning', {
-    shows: 'onboarding.scan.text',
+    shows: 'onboarding.scan.always',
   });
 
   await driver.press('onboarding.next');
@@ -38,6 +38,11 @@ export async function preferences(driver: Driver) {
   await driver.press('common.backTo');
   await driver.press('features.title');
   await driver.check('Features', 'all', { shows: 'features.scan.text' });
+
+  await driver.press('common.backTo');
+  await driver.set({ diskFull: true });
+  await driver.press('settings.analytics');
+  await driver.check('Settings', 'not stored', { inView: 'errors.notStored' });
 }
 
 export async function plans(driver: Driver) {

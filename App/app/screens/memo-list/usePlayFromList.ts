@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Memo } from '@tapeko/data/memos/memo';
+
+import { dateWarning } from '@app/features/memos/describeMemo';
+import playMemo, { listSoundId } from '@app/features/memos/playMemo';
+import useAction from '@app/hooks/useAction';
+import useSound from '@app/hooks/useSound';
+
+type ListPlayer = { play(memo: Memo): void; error: string | null };
+
+/** Plays a row's memo. The list owns the sound, so opening any memo stops it. */
+export default function usePlayFromList(): ListPlayer {
+  const { i18n } = useTranslation();
+  const { run, showError, error } = useAction();
+  const [soundId, setSoundId] = useState('');
+  useSound(soundId, showError);
+
+  function play(memo: Memo): void {
+    const options = {
+      warnings: [dateWarning(memo, i18n)],
+      soundId: listSoundId(memo.id),
+    };
+    setSoundId(options.soundId);
+    void run(async dispatch => dispatch(playMemo(memo, options)));
+  }
+
+  return { play, error };
+}

@@ -11,7 +11,6 @@ import JoinFamilyScreen from '@app/features/family/screens/JoinFamilyScreen';
 import LeaveFamilyScreen from '@app/features/family/screens/LeaveFamilyScreen';
 import AnotherDateScreen from '@app/features/memos/screens/AnotherDateScreen';
 import EditMemoScreen from '@app/features/memos/screens/EditMemoScreen';
-import FindScreen from '@app/features/memos/screens/FindScreen';
 import RecentlyDeletedScreen from '@app/features/memos/screens/RecentlyDeletedScreen';
 import UseByScreen from '@app/features/memos/screens/UseByScreen';
 import PlacePlayerScreen from '@app/features/places/screens/PlacePlayerScreen';
@@ -27,9 +26,12 @@ import SharedPlayerScreen from '@app/features/sharing/screens/SharedPlayerScreen
 import ShareScreen from '@app/features/sharing/screens/ShareScreen';
 import ScanSheetScreen from '@app/features/tags/screens/ScanSheetScreen';
 import useReducedMotion from '@app/hooks/useReducedMotion';
+import FindScreen from '@app/screens/find/FindScreen';
+import TagLabelScreen from '@app/screens/find/TagLabelScreen';
 import MemoDetailScreen from '@app/screens/memo/MemoDetailScreen';
 import FeaturesScreen from '@app/screens/onboarding/FeaturesScreen';
 import OnboardingScreen from '@app/screens/onboarding/OnboardingScreen';
+import UseSoonScreen from '@app/screens/use-soon/UseSoonScreen';
 import { usePalette } from '@app/theme/themes';
 import type { Routes } from '@app/routes';
 
@@ -72,6 +74,8 @@ function RootNavigator({ router }: Props): ReactElement | null {
         <Stack.Screen name="MemoDetail" component={MemoDetailScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
         <Stack.Screen name="Find" component={FindScreen} />
+        <Stack.Screen name="TagLabel" component={TagLabelScreen} />
+        <Stack.Screen name="UseSoon" component={UseSoonScreen} />
         <Stack.Screen name="TagNotice" component={TagNoticeScreen} />
         <Stack.Screen name="TextReader" component={TextReaderScreen} />
         <Stack.Screen name="SharedPlayer" component={SharedPlayerScreen} />

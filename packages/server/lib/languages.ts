@@ -1,20 +1,21 @@
 import type { Request } from 'express';
 
-import { closestLanguage } from '@tapeko/data/languages';
+const MAX_WANTED_LANGUAGES = 20;
 
-/** The closest match for the first wanted language that has one. */
-export function preferredLanguage<Tag extends string>(
-  wanted: string[],
-  available: readonly Tag[],
-): Tag | undefined {
-  return wanted
-    .map(tag => closestLanguage(tag.replaceAll('_', '-'), available))
-    .find(match => match !== undefined);
+/** Splits the value of `?lang=`, such as `sv-FI,fi,en`. */
+export function parseLanguageList(list = ''): string[] {
+  return list
+    .split(',', MAX_WANTED_LANGUAGES)
+    .map(tag => tag.trim())
+    .filter(Boolean);
 }
 
-/** Returns `?lang=`, followed by the languages of the Accept-Language header. */
+/** Returns the languages of `?lang=`, followed by those of the Accept-Language header. */
 export function requestedLanguages(request: Request): string[] {
   const { lang } = request.query;
-  const chosen = typeof lang === 'string' ? [lang] : [];
-  return [...chosen, ...request.acceptsLanguages()];
+  const chosen = typeof lang === 'string' ? parseLanguageList(lang) : [];
+  return [...chosen, ...request.acceptsLanguages()].slice(
+    0,
+    MAX_WANTED_LANGUAGES,
+  );
 }

@@ -37,6 +37,9 @@ export type PlaceItem = z.infer<typeof placeItemSchema>;
 /** `PUT /admin/places/{id}`. A language without a title borrows the default's. */
 export const placeItemInputSchema = placeItemSchema
   .partial({ id: true })
+  // `url` is ignored, so that an item which was read can be sent back.
+  .extend({ url: z.string().optional() })
+  .strict()
   .refine(item => item.defaultLang in item.title, {
     path: ['title'],
     error: 'Needs a title in defaultLang',

@@ -38,6 +38,32 @@ export const places = pgTable(
   table => [index('places_by_venue').on(table.venueId, table.id)],
 );
 
+/**
+ * A row for each change to a place that visitors can notice, numbered in commit order.
+ * Triggers on `places` write it, so that no edit can forget to: see migration 0005.
+ */
+export const placeRevisions = pgTable('place_revisions', {
+  /** Random, because a restored dump gives out the same numbers again. */
+  id: uuid().primaryKey().defaultRandom(),
+  number: bigint({ mode: 'number' }).notNull().generatedAlwaysAsIdentity(),
+  venueId: text().notNull(),
+});
+
+/** The latest revision of each place that a venue has ever shown. The same triggers write it. */
+export const placeChanges = pgTable(
+  'place_changes',
+  {
+    placeId: text().notNull(),
+    venueId: text().notNull(),
+    revisionId: uuid().notNull(),
+    revisionNumber: bigint({ mode: 'number' }).notNull(),
+  },
+  table => [
+    primaryKey({ columns: [table.placeId, table.venueId] }),
+    index('place_changes_by_revision').on(table.venueId, table.revisionNumber),
+  ],
+);
+
 export const devices = pgTable('devices', {
   id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
   tokenHash: text().notNull().unique('devices_by_token'),

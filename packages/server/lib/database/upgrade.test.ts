@@ -61,6 +61,17 @@ test('visitors get the active old places only', async () => {
   );
 });
 
+test("an old venue's changes hold all its places", async () => {
+  const api = await startOnOldDatabase();
+
+  const { items, hiddenIds } = await api.json('/venues/museum/changes');
+
+  assert.deepEqual(
+    [items.map(item => item.id), hiddenIds],
+    [['bell'], ['hidden']],
+  );
+});
+
 test('an old inactive place is still stored', async () => {
   const api = await startOnOldDatabase();
 

@@ -7,8 +7,10 @@ import {
   pricesSchema,
 } from '@tapeko/data/api/orders';
 import {
+  placeAnswerSchema,
   placeQuerySchema,
-  placeSchema,
+  venueChangesQuerySchema,
+  venueChangesSchema,
   venuePlacesQuerySchema,
   venuePlacesSchema,
 } from '@tapeko/data/api/places';
@@ -35,7 +37,7 @@ export const APP_OPERATIONS: Operation[] = [
     path: '/places/{id}',
     summary: 'Read a place in the closest language',
     query: placeQuerySchema,
-    response: json(placeSchema),
+    response: json(placeAnswerSchema),
     errorStatuses: [404],
   },
   {
@@ -44,6 +46,13 @@ export const APP_OPERATIONS: Operation[] = [
     summary: 'List the active places of a venue',
     query: venuePlacesQuerySchema,
     response: json(venuePlacesSchema),
+  },
+  {
+    method: 'get',
+    path: '/venues/{venueId}/changes',
+    summary: 'List the places that were changed or hidden since a revision',
+    query: venueChangesQuerySchema,
+    response: json(venueChangesSchema),
   },
   {
     method: 'post',

@@ -8,9 +8,9 @@ import helmet from 'helmet';
 
 import type { OrderRecord } from '@tapeko/data/api/admin/orders';
 import type { Place } from '@tapeko/data/api/places';
-import { UI_LANGUAGES } from '@tapeko/data/languages';
+import { preferredLanguage, UI_LANGUAGES } from '@tapeko/data/languages';
 
-import { preferredLanguage, requestedLanguages } from '../languages';
+import { requestedLanguages } from '../languages';
 import type { Settings } from '../settings';
 import * as format from './format';
 import { type Notice, STRINGS } from './strings';

@@ -64,6 +64,7 @@ for (const [flaw, changes, cause] of [
     /body\.text\.english: /,
   ],
   ['a null character', { venueName: 'a\0b' }, /body\.venueName: /],
+  ['an unknown key', { Active: false }, /Unrecognized key: "Active"/],
   ['another id than its address', { id: 'lens' }, /body\.id: /],
 ]) {
   test(`an item with ${flaw} is refused by field`, async () => {
@@ -75,3 +76,26 @@ for (const [flaw, changes, cause] of [
     assert.match((await problemOf(response)).detail, cause);
   });
 }
+
+test('an item that was read can be sent back', async () => {
+  const { id } = await admin.putPlace();
+  const item = await admin.json(`/admin/places/${id}`);
+
+  const response = await admin.sendJson('PUT', `/admin/places/${id}`, item);
+
+  assert.deepEqual(await response.json(), item);
+});
+
+test("another venue's id is refused, and its item stays", async () => {
+  const { id } = await admin.putPlace({ venueId: 'museum' });
+  const cake = placeItem({ id, venueId: 'cafe', text: { en: 'Walnut cake' } });
+
+  const response = await admin.sendJson('PUT', `/admin/places/${id}`, cake);
+
+  assert.equal(response.status, 409);
+  assert.match(
+    (await problemOf(response)).detail,
+    /belongs to the venue museum/,
+  );
+  assert.equal((await api.json(`/places/${id}`)).text, 'It rang.');
+});

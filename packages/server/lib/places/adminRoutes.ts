@@ -1,3 +1,4 @@
+import { eq } from 'drizzle-orm';
 import { Router } from 'express';
 
 import {
@@ -11,6 +12,7 @@ import { linkUrl } from '@tapeko/data/links';
 
 import { MB } from '../bytes';
 import type { Context } from '../context';
+import { places } from '../database/schema';
 import { jsonBody } from '../http/body';
 import { HttpError, validate } from '../http/httpError';
 import { idParam } from '../http/params';
@@ -51,7 +53,14 @@ export function adminPlaceRoutes({
     if (item.id !== id) {
       throw new HttpError(400, 'body.id: Differs from the id in the address.');
     }
-    await saveItems(database, [item]);
+    const isSameVenue = eq(places.venueId, item.venueId);
+    if ((await saveItems(database, [item], isSameVenue)) === 0) {
+      const stored = await findItem(database, id);
+      throw new HttpError(
+        409,
+        `body.venueId: This id belongs to the venue ${stored?.venueId}. Use another id.`,
+      );
+    }
     placeCache.clear();
     response.json(withUrl(item));
   });

@@ -1,7 +1,6 @@
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
 import type { Place } from '@tapeko/data/api/places';
-
-import { preferredLanguage } from '../languages';
+import { preferredLanguage } from '@tapeko/data/languages';
 
 /** Returns the item in the first wanted language that it has, or else in its default one. */
 export function localizePlace(item: PlaceItem, wanted: string[]): Place {

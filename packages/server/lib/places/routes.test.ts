@@ -9,7 +9,9 @@ const admin = api.asAdmin();
 test('a place is read in the language asked for, without a token', async () => {
   const { id, venueId } = await admin.putPlace();
 
-  assert.deepEqual(await api.json(`/places/${id}?lang=de`), {
+  const { venueRevision, ...place } = await api.json(`/places/${id}?lang=de`);
+
+  assert.deepEqual(place, {
     id,
     venueId,
     venueName: 'Harbour Museum',
@@ -26,6 +28,7 @@ for (const [asked, given] of [
   ['pt-PT', 'pt-BR'],
   ['PT_br', 'pt-BR'],
   ['ja', 'en'],
+  ['sv, de-AT,en', 'de'],
   ['constructor', 'en'],
   ['', 'en'],
 ]) {
@@ -69,20 +72,20 @@ test('an inactive place is a 404', async () => {
 });
 
 test('an edit shows at once on its own instance', async () => {
-  const { id } = await admin.putPlace();
+  const { id, venueId } = await admin.putPlace();
   await api.json(`/places/${id}`);
 
-  await admin.putPlace({ id, text: { en: 'It cracked.' } });
+  await admin.putPlace({ id, venueId, text: { en: 'It cracked.' } });
 
   assert.equal((await api.json(`/places/${id}`)).text, 'It cracked.');
 });
 
 test('an edit reaches another instance', async () => {
   const { api: other } = await startInstance();
-  const { id } = await admin.putPlace();
+  const { id, venueId } = await admin.putPlace();
   await other.json(`/places/${id}`);
 
-  await admin.putPlace({ id, text: { en: 'It cracked.' } });
+  await admin.putPlace({ id, venueId, text: { en: 'It cracked.' } });
 
   await eventually(async () =>
     assert.equal((await other.json(`/places/${id}`)).text, 'It cracked.'),
@@ -124,4 +127,15 @@ test("the last page of a venue's list has no next page", async () => {
   const { next } = await api.json(`/venues/${venueId}/places?limit=1`);
 
   assert.equal(next, null);
+});
+
+test('a browser from Taiwan gets the page in Traditional Chinese', async () => {
+  const { id } = await admin.putPlace({
+    text: { en: 'It rang.', 'zh-Hans': '钟响了。', 'zh-Hant': '鐘響了。' },
+  });
+
+  assert.match(
+    await api.asBrowser('zh-TW,zh;q=0.9').text(`/p/${id}`),
+    /鐘響了。/,
+  );
 });

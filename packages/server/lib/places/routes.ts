@@ -1,8 +1,11 @@
+import compression from 'compression';
 import { Router } from 'express';
 
 import { idSchema } from '@tapeko/data/api/fields';
 import {
+  type PlaceAnswer,
   placeQuerySchema,
+  venueChangesQuerySchema,
   type VenuePlaces,
   venuePlacesQuerySchema,
 } from '@tapeko/data/api/places';
@@ -10,7 +13,8 @@ import {
 import type { Context } from '../context';
 import { HttpError, validate } from '../http/httpError';
 import { idParam } from '../http/params';
-import { requestedLanguages } from '../languages';
+import { parseLanguageList, requestedLanguages } from '../languages';
+import { listVenueChanges } from './changes';
 import { localizePlace } from './localize';
 import { listItems } from './queries';
 
@@ -21,17 +25,22 @@ export function placeRoutes({
   sendPage,
 }: Context): Router {
   const router = Router();
+  // Only lists are compressed. For one place it would take longer than it saves.
+  const compress = compression();
 
   router.get('/places/:id', async (request, response) => {
     const { lang } = validate(placeQuerySchema, request.query, 'query');
     const item = await placeCache.findActive(idParam(request, 'id'));
     if (!item) throw new HttpError(404, 'This place is unknown or inactive.');
-    response.json(localizePlace(item, lang ? [lang] : []));
+    response.json({
+      ...localizePlace(item, parseLanguageList(lang)),
+      venueRevision: item.venueRevision,
+    } satisfies PlaceAnswer);
   });
 
-  router.get('/venues/:venueId/places', async (request, response) => {
+  router.get('/venues/:venueId/places', compress, async (request, response) => {
     const query = validate(venuePlacesQuerySchema, request.query, 'query');
-    const wanted = query.lang ? [query.lang] : [];
+    const wanted = parseLanguageList(query.lang);
     const { items, next } = await listItems(readDatabase, {
       ...query,
       venueId: validate(idSchema, request.params.venueId, 'venueId'),
@@ -42,6 +51,16 @@ export function placeRoutes({
       next,
     } satisfies VenuePlaces);
   });
+
+  router.get(
+    '/venues/:venueId/changes',
+    compress,
+    async (request, response) => {
+      const venueId = validate(idSchema, request.params.venueId, 'venueId');
+      const query = validate(venueChangesQuerySchema, request.query, 'query');
+      response.json(await listVenueChanges(readDatabase, venueId, query));
+    },
+  );
 
   router.get('/p/:id', async (request, response) => {
     const item = await placeCache.findActive(idParam(request, 'id'));

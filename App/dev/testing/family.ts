@@ -48,6 +48,7 @@ export async function createRelative(
   return {
     phone,
     run,
+    store: () => app.store,
     state: () => app.store.getState(),
     memo: (id: string) => selectMemo(app.store.getState(), id),
     startFamily: () => run(enterFamily(createPhoneIdentity(), name)),

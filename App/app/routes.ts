@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TagContent } from '@tapeko/data/tags/content';
 import type { Tag } from '@tapeko/data/tags/tag';
 
 /** Why the user is asked to hold a tag. It chooses the scan sheet's words. */
@@ -13,10 +14,15 @@ type Scan = { scanId: string; tag: Tag | null };
 export type TagNotice =
   | {
       kind:
-        'otherPhone' | 'formerTag' | 'unsupported' | 'readOnly' | 'tooSmall';
+        | 'otherPhone'
+        | 'damaged'
+        | 'formerTag'
+        | 'unsupported'
+        | 'readOnly'
+        | 'tooSmall';
     }
   | { kind: 'deletedMemo'; memoId: string }
-  | { kind: 'failed'; message: string; backupMayHelp: boolean };
+  | { kind: 'failed'; message: string };
 
 /** Whose use-by date is being chosen. */
 export type DateOwner = { memoId: string } | { draftId: string };
@@ -31,7 +37,7 @@ export type Routes = {
   Onboarding: { step: 'scan' | 'record' | 'places' } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ScanSheet: { purpose: ScanPurpose };
-  TagNotice: Scan & { notice: TagNotice };
+  TagNotice: Scan & { content: TagContent; notice: TagNotice };
   TextReader: Scan & { text: string; lang: string };
   SharedPlayer: Scan & { shareId: string };
   PlacePlayer: { scanId: string; placeId: string };

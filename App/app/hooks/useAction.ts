@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useAppDispatch } from '@app/redux/hooks';
 import type { AppThunk } from '@app/redux/store';
@@ -20,7 +20,7 @@ export type Action = {
 /** Runs what the user asked for, and tells them if it failed. */
 export default function useAction(): Action {
   const dispatch = useAppDispatch();
-  const { i18n, logger, scans, speaker } = useServices();
+  const { i18n, logger, nfc, scans, speaker } = useServices();
   const [error, setError] = useState<string | null>(null);
   const [isRunning, setIsRunning] = useState(false);
   // Two presses can arrive before the state above has rendered.
@@ -37,6 +37,12 @@ export default function useAction(): Action {
     },
     [i18n, logger, scans, speaker],
   );
+
+  // "NFC is off" is stale once NFC is switched on.
+  useEffect(() => {
+    if (error === i18n.t('errors.off'))
+      return nfc.onAvailabilityChange(() => setError(null));
+  }, [error, i18n, nfc]);
 
   const run = useCallback<Action['run']>(
     async thunk => {

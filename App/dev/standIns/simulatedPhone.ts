@@ -7,7 +7,7 @@ import type { AppStateStatus } from '@app/services/system';
 import { createHeldTag } from './heldTag';
 import { type Hardware, prepareLaunch } from './launch';
 import { watchSwitch } from './switches';
-import type { SimulatedTag } from './tags';
+import { readTag, type SimulatedTag } from './tags';
 
 /** A tag that is held before the app calls `nfc.start()` is the one that launched it. */
 export type SimulatedPhone = {
@@ -64,7 +64,7 @@ export function createSimulatedPhone(hardware: Hardware): SimulatedPhone {
       }
       // Android reports a link that launches the app both as a link and as a tag.
       if (url && !reader.isStarted()) links.deliver(url);
-      reader.discover(held);
+      reader.discover(readTag(tag));
       return true;
     },
     openLink: url => launch.links.deliver(url),

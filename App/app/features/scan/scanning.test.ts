@@ -8,7 +8,14 @@ import {
   unformattedTag,
   unsupportedTag,
 } from '@dev/standIns/tags';
-import { act, button, heading, openTab, press } from '@dev/testing/driveApp';
+import {
+  act,
+  button,
+  heading,
+  hold,
+  openTab,
+  press,
+} from '@dev/testing/driveApp';
 import { heard, lastAnnouncement, openApp, scan } from '@dev/testing/journeys';
 import { memoRows, openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 
@@ -57,7 +64,7 @@ describe('a tag with nothing to play', () => {
     [
       'an unsupported tag',
       unsupportedTag(),
-      /^This tag can't be used\. Tapeko works with/,
+      /^This tag can't be used\. Tapeko can’t write/,
     ],
     ['a small tag', tooSmallTag(), /^This tag is too small/],
     [
@@ -84,6 +91,26 @@ describe('a scan that finds no tag', () => {
 
     expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
     expect(lastAnnouncement(phone)).toMatch(/could not be read/);
+  });
+
+  test('it gives the advice on metal', async () => {
+    const phone = await openApp();
+    await press('Scan tag');
+
+    await act(() => phone.failScan('timeout'));
+
+    expect(screen.getByText(/^No tag found.*metal/)).toBeOnTheScreen();
+  });
+
+  test('its message goes once a tag is found', async () => {
+    const phone = await openAppWith([PILLS]);
+    await press('Scan tag');
+    await act(() => phone.failScan('timeout'));
+
+    await hold(phone, tagOf(PILLS));
+    await press('Back to My tags');
+
+    expect(screen.queryByText(/^No tag found/)).toBeNull();
   });
 
   test('a cancelled scan returns to Home without complaint', async () => {

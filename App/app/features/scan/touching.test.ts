@@ -109,7 +109,7 @@ test('a bank card in the phone’s case does not interrupt a memo', async () => 
 test('a touch while editing plays, and keeps what was typed', async () => {
   const phone = await openListeningApp();
   await press(/^Pills/);
-  await press('Edit title');
+  await press(/^Edit title/);
   await type('Title (optional)', 'Evening pills');
 
   await hold(phone, tagOf(SOUP));
@@ -117,4 +117,14 @@ test('a touch while editing plays, and keeps what was typed', async () => {
 
   expect(heard(phone)).toEqual(['Played: Soup']);
   expect(screen.getByDisplayValue('Evening pills')).toBeOnTheScreen();
+});
+
+test('a touch in Label several plays without leaving the batch', async () => {
+  const phone = await openListeningApp();
+  await press('Label several');
+
+  await hold(phone, tagOf(SOUP));
+
+  expect(phone.playback().words).toBe('Soup');
+  expect(heading('Label several')).toBeOnTheScreen();
 });

@@ -1,11 +1,24 @@
 import type { Tag } from '@tapeko/data/tags/tag';
 
-import { AppError, describeError, getErrorCode } from '@app/errors';
+import { AppError, type ErrorCode, getErrorCode } from '@app/errors';
 import type { ScanPurpose } from '@app/routes';
 import type { Services } from '@app/services';
-import type { HeldTag } from '@app/services/nfc';
+import type { HeldTag, NfcService } from '@app/services/nfc';
 
+import needsLiftFirst from './needsLiftFirst';
 import { tagScanEvent } from './scanEvents';
+
+/** What an error means to someone who was asked to hold a tag for writing. */
+const WRITE_ERRORS: Record<
+  NfcService['reading'],
+  Partial<Record<ErrorCode, ErrorCode>>
+> = {
+  always: { readFailed: 'writeFailed', timeout: 'timeoutLiftFirst' },
+  systemSheet: {
+    readFailed: 'writeFailed',
+    unsupported: 'unsupportedOrUnformatted',
+  },
+};
 
 /**
  * Asks the user to hold a tag, and runs `work` on it in the same NFC session.
@@ -22,11 +35,9 @@ export default async function withTag(
   const prompt = isSilent ? '' : i18n.t(`scanSheet.${purpose}`);
   const showsOwnSheet = !isSilent && nfc.reading === 'always';
 
-  /** To someone who was asked to write a tag, losing contact is a failed write. */
   function toUserError(cause: unknown): unknown {
-    const isFailedWrite =
-      work && !isSilent && getErrorCode(cause) === 'readFailed';
-    return isFailedWrite ? new AppError('writeFailed', { cause }) : cause;
+    const code = WRITE_ERRORS[nfc.reading][getErrorCode(cause)];
+    return code && work && !isSilent ? new AppError(code, { cause }) : cause;
   }
 
   async function handleTag(heldTag: HeldTag): Promise<Tag> {
@@ -43,6 +54,8 @@ export default async function withTag(
   if (!isSilent) speaker.silence();
   if (showsOwnSheet) {
     router.open('ScanSheet', { purpose });
+    if (needsLiftFirst(purpose))
+      speaker.announce(i18n.t('scanSheet.liftFirst'));
     speaker.announce(prompt);
   }
 
@@ -51,7 +64,8 @@ export default async function withTag(
     tag = await nfc.runSession(
       {
         prompt,
-        describeError: error => describeError(toUserError(error), i18n),
+        // The screen gives the reason. In the sheet too, VoiceOver would say it twice.
+        describeError: () => i18n.t('scanSheet.failed'),
       },
       handleTag,
     );

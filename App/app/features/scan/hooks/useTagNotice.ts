@@ -6,11 +6,12 @@ import { linkOnTag, unwritableReason } from '@tapeko/data/tags/inspectTag';
 import { useAppSelector } from '@app/redux/hooks';
 import type { AppThunk } from '@app/redux/store';
 import { undeleteMemo } from '@app/features/memos/deleteMemo';
+import { memoName } from '@app/features/memos/describeMemo';
 import { selectMemo } from '@app/features/memos/slice';
 import {
   recordForTag,
+  recordOnLockedTag,
   recordOverTag,
-  replaceContent,
 } from '@app/features/recording/openRecord';
 import describeTagContent from '@app/features/tags/describeTagContent';
 import useAnnouncement from '@app/hooks/useAnnouncement';
@@ -20,62 +21,67 @@ import { useServices } from '@app/services/context';
 type TagNoticeView = {
   title: string;
   message: string;
-  /** Each is null where the tag does not allow it. */
+  /** Each action is null where the tag does not allow it. */
   record: AppThunk | null;
+  /** Records over a tag that another phone relies on. */
+  replace: AppThunk | null;
   bringBack: AppThunk | null;
 };
-
-function bringBackAndOpen(memoId: string): AppThunk {
-  return async (dispatch, _getState, { router }) => {
-    await dispatch(undeleteMemo(memoId));
-    router.showScanResult('MemoDetail', { memoId });
-  };
-}
 
 /** What to say of a tag that plays nothing, and what can be done with it. */
 export default function useTagNotice({
   notice,
   tag,
 }: Routes['TagNotice']): TagNoticeView {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const services = useServices();
-  const { linkOrigin } = services.build;
+  const { build, nfc } = services;
   const deleted = useAppSelector(state =>
     notice.kind === 'deletedMemo'
       ? selectMemo(state, notice.memoId)
       : undefined,
   );
+  const canBringBack = deleted !== undefined && hasContent(deleted);
   const isLocked = tag?.access === 'readOnly';
-  const link = tag && linkOnTag(tag, linkOrigin);
+  const isWritable = tag !== null && !unwritableReason(tag, build.linkOrigin);
+  const isOtherPhones = notice.kind === 'otherPhone';
+  const link = tag && linkOnTag(tag, build.linkOrigin);
   const content = tag && !link && describeTagContent(services, tag);
+
+  function explain(): string {
+    if (notice.kind === 'failed') return notice.message;
+    if (canBringBack)
+      return t('notice.deletedMemo.named', { name: memoName(deleted, i18n) });
+    // An iPhone cannot tell an unformatted tag from an unsupported one.
+    if (notice.kind === 'unsupported' && tag && nfc.reading === 'systemSheet')
+      return t('notice.unsupported.orUnformatted');
+    return t(`notice.${notice.kind}.message`);
+  }
+
+  function chooseRecord(): AppThunk | null {
+    if (deleted && isLocked) return recordOnLockedTag(deleted.id);
+    const isFree = notice.kind === 'deletedMemo' || notice.kind === 'formerTag';
+    return isFree && isWritable ? recordForTag(tag) : null;
+  }
 
   const title = t(`notice.${notice.kind}.title`);
   const message = [
-    notice.kind === 'failed'
-      ? notice.message
-      : t(`notice.${notice.kind}.message`),
+    explain(),
     content && t('notice.holds', { content }),
-    isLocked && link && !deleted && t('notice.readOnly.message'),
+    isLocked && link && !deleted && t('notice.locked'),
   ]
     .filter(Boolean)
     .join(' ');
   useAnnouncement(`${title}. ${message}`);
 
-  function chooseRecord(): AppThunk | null {
-    // A locked tag keeps its token, so only its own memo can use it again.
-    if (deleted && isLocked) return replaceContent(deleted.id);
-    if (!tag || notice.kind === 'failed' || unwritableReason(tag, linkOrigin))
-      return null;
-    return notice.kind === 'otherPhone'
-      ? recordOverTag(tag, 'overwriteOtherPhone')
-      : recordForTag(tag);
-  }
-
   return {
     title,
     message,
     record: chooseRecord(),
-    bringBack:
-      deleted && hasContent(deleted) ? bringBackAndOpen(deleted.id) : null,
+    replace:
+      isOtherPhones && isWritable
+        ? recordOverTag(tag, 'overwriteOtherPhone')
+        : null,
+    bringBack: canBringBack ? undeleteMemo(deleted.id) : null,
   };
 }

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { lockedTag } from '@dev/standIns/tags';
-import { button, heading, press } from '@dev/testing/driveApp';
+import { backupOf, chooseFile } from '@dev/testing/backup';
+import { button, heading, newPhone, press } from '@dev/testing/driveApp';
 import {
   goHome,
   heard,
   lastAnnouncement,
+  launchToHome,
   openApp,
   recordTake,
   scan,
@@ -23,12 +25,26 @@ describe('another phone’s tag', () => {
     );
   });
 
-  test('it suggests restoring a backup', async () => {
+  test.each(['Scan tag', 'Restore a backup', 'Family'])(
+    'it offers %s',
+    async name => {
+      const phone = await openApp();
+
+      await scan(phone, tagOf(PILLS));
+
+      expect(button(name)).toBeOnTheScreen();
+    },
+  );
+
+  test('restoring its memo from there and going back opens the memo', async () => {
     const phone = await openApp();
-
     await scan(phone, tagOf(PILLS));
+    await press('Restore a backup');
+    await chooseFile(phone, backupOf([PILLS]));
 
-    expect(button('Restore a backup')).toBeOnTheScreen();
+    await press('Back');
+
+    expect(heading('Pills')).toBeOnTheScreen();
   });
 
   test('Replace asks before it opens Record', async () => {
@@ -95,4 +111,17 @@ describe('a deleted memo’s tag', () => {
 
     expect(heard(phone)).toEqual(['Played: Vitamins']);
   });
+});
+
+test('a damaged memo’s tag says so, and cannot be recorded over', async () => {
+  const phone = newPhone();
+  await phone.services.storage.set({
+    [`memo/${PILLS.id}`]: JSON.stringify(PILLS).slice(0, -1),
+  });
+  await launchToHome(phone);
+
+  await scan(phone, tagOf(PILLS));
+
+  expect(heading('This tag’s memo is damaged')).toBeOnTheScreen();
+  expect(button(/Record|Replace/)).toBeNull();
 });

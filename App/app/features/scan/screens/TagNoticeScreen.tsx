@@ -3,14 +3,30 @@ import { useTranslation } from 'react-i18next';
 
 import AppText from '@app/components/AppText';
 import Button from '@app/components/Button';
+import Card from '@app/components/Card';
 import IconCircle from '@app/components/IconCircle';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
+import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
-import type { ScreenProps } from '@app/routes';
+import type { IconName } from '@app/theme/icons';
+import type { ScreenProps, TagNotice } from '@app/routes';
 
+import ScanNextButton from '../components/ScanNextButton';
 import ScanPill from '../components/ScanPill';
+import useLeaveStaleNotice from '../hooks/useLeaveStaleNotice';
 import useTagNotice from '../hooks/useTagNotice';
+
+const ICONS: Record<TagNotice['kind'], IconName> = {
+  otherPhone: 'phone',
+  formerTag: 'move',
+  deletedMemo: 'delete',
+  damaged: 'warning',
+  readOnly: 'lock',
+  tooSmall: 'tagProblem',
+  unsupported: 'tagProblem',
+  failed: 'error',
+};
 
 function TagNoticeScreen({
   navigation,
@@ -18,22 +34,22 @@ function TagNoticeScreen({
 }: ScreenProps<'TagNotice'>): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
-  const { title, message, record, bringBack } = useTagNotice(route.params);
-  const { notice } = route.params;
-  const isOtherPhones = notice.kind === 'otherPhone';
-  const backupMayHelp =
-    notice.kind === 'failed' ? notice.backupMayHelp : isOtherPhones;
+  const { title, message, record, replace, bringBack } = useTagNotice(
+    route.params,
+  );
+  useLeaveStaleNotice(route.params);
+  const { kind } = route.params.notice;
 
   const pill = record ? (
     <Pill
       icon="microphone"
-      label={isOtherPhones ? t('notice.replace') : t('notice.record')}
+      label={t('notice.record')}
       onPress={() => action.run(record)}
     />
   ) : (
     <ScanPill run={action.run} />
   );
-  const buttons = (bringBack || backupMayHelp) && (
+  const buttons = (bringBack || record) && (
     <>
       {bringBack && (
         <Button
@@ -42,24 +58,45 @@ function TagNoticeScreen({
           onPress={() => action.run(bringBack)}
         />
       )}
-      {backupMayHelp && (
-        <Button
-          label={t('restore.offer')}
-          onPress={() => navigation.navigate('Restore')}
-        />
-      )}
+      {record && <ScanNextButton run={action.run} />}
     </>
   );
 
   return (
     <Page
       title={title}
-      hero={<IconCircle icon="tagProblem" />}
+      hero={<IconCircle icon={ICONS[kind]} />}
       error={action.error}
       pill={pill}
       buttons={buttons}
     >
       <AppText centered>{message}</AppText>
+      <Card>
+        {(kind === 'otherPhone' || kind === 'damaged') && (
+          <Row
+            opens
+            icon="restore"
+            label={t('restore.offer')}
+            onPress={() => navigation.navigate('Restore')}
+          />
+        )}
+        {kind === 'otherPhone' && (
+          <Row
+            opens
+            icon="family"
+            label={t('notice.family')}
+            onPress={() => navigation.navigate('Family')}
+          />
+        )}
+        {replace && (
+          <Row
+            destructive
+            icon="microphone"
+            label={t('notice.replace')}
+            onPress={() => action.run(replace)}
+          />
+        )}
+      </Card>
     </Page>
   );
 }

@@ -1,6 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { act, button, press, wait } from '@dev/testing/driveApp';
+import {
+  blankTag,
+  lockedTag,
+  unformattedTag,
+  unsupportedTag,
+} from '@dev/standIns/tags';
+import { act, button, heading, hold, press, wait } from '@dev/testing/driveApp';
+import { lastAnnouncement } from '@dev/testing/journeys';
 import { openRecordWithTake } from '@dev/testing/recording';
 
 const PROMPT = 'Hold your phone near the tag again to save.';
@@ -16,6 +23,19 @@ test('the sheet shows and announces what to do', async () => {
 
   expect(screen.getByText(PROMPT)).toBeOnTheScreen();
   expect(phone.output.at(-1)).toBe(`Announced: ${PROMPT}`);
+});
+
+test('the heading says what the hold is for', async () => {
+  await pressSave('always');
+
+  expect(heading('Save to the tag')).toBeOnTheScreen();
+});
+
+test('a second hold on Android begins with lifting the phone', async () => {
+  const phone = await pressSave('always');
+
+  expect(screen.getByText('Lift your phone first.')).toBeOnTheScreen();
+  expect(phone.output.at(-2)).toBe('Announced: Lift your phone first.');
 });
 
 test('a phone that has its own sheet gets the words and no second sheet', async () => {
@@ -56,5 +76,54 @@ test('after a minute without a tag the sheet closes and says so', async () => {
   await wait(60_000);
 
   expect(button('Save')).toBeOnTheScreen();
-  expect(phone.output.at(-1)).toMatch(/^Announced: No tag found/);
+  expect(phone.output.at(-1)).toMatch(/^Announced: No tag found. Lift/);
+});
+
+test('an iPhone gives the reason for a failure once', async () => {
+  const phone = await pressSave('systemSheet');
+
+  await hold(phone, blankTag());
+
+  expect(phone.output.filter(line => /different tag/.test(line))).toHaveLength(
+    1,
+  );
+});
+
+test.each([
+  [
+    'a locked tag',
+    'always',
+    lockedTag(),
+    /^Write failed.*is locked, so use another tag/,
+  ],
+  [
+    'an unsupported tag',
+    'always',
+    unsupportedTag(),
+    /^This tag can't be used.*kind of tag. Use/,
+  ],
+  [
+    'an unformatted tag on an iPhone',
+    'systemSheet',
+    unformattedTag(),
+    /^This tag can't be used.*not formatted.*Use/,
+  ],
+])(
+  'saving to %s gives the cause and the next step',
+  async (_name, reading, tag, words) => {
+    const phone = await pressSave(reading);
+
+    await hold(phone, tag);
+
+    expect(lastAnnouncement(phone)).toMatch(words);
+  },
+);
+
+test('a save’s "NFC is off" goes once NFC is on again', async () => {
+  const phone = await pressSave('always');
+  await act(() => phone.set({ nfc: 'off' }));
+
+  await act(() => phone.set({ nfc: 'on' }));
+
+  expect(screen.queryByText(/NFC is off/)).toBeNull();
 });

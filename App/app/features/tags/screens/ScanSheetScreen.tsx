@@ -13,6 +13,8 @@ import { usePalette } from '@app/theme/themes';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
 
+import needsLiftFirst from '../needsLiftFirst';
+
 function ScanSheetScreen({
   navigation,
   route,
@@ -21,7 +23,9 @@ function ScanSheetScreen({
   const { nfc, speaker } = useServices();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { titleRef } = usePageFocus(t('scanSheet.title'));
+  const { purpose } = route.params;
+  const title = t(`scanSheet.titles.${purpose}`);
+  const { titleRef } = usePageFocus(title);
 
   useEffect(
     () => navigation.addListener('beforeRemove', () => nfc.cancel()),
@@ -42,26 +46,30 @@ function ScanSheetScreen({
     >
       <View
         role="dialog"
-        aria-label={t('scanSheet.title')}
+        aria-label={title}
         style={[styles.sheet, { backgroundColor: palette.card }]}
       >
-        <ScrollView
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: MARGIN + insets.bottom },
-          ]}
-        >
+        <ScrollView contentContainerStyle={styles.content}>
           <Title ref={titleRef} centered>
-            {t('scanSheet.title')}
+            {title}
           </Title>
           <IconCircle icon="phone" />
-          <AppText centered>{t(`scanSheet.${route.params.purpose}`)}</AppText>
+          <View>
+            {needsLiftFirst(purpose) && (
+              <AppText variant="strong" centered>
+                {t('scanSheet.liftFirst')}
+              </AppText>
+            )}
+            <AppText centered>{t(`scanSheet.${purpose}`)}</AppText>
+          </View>
+        </ScrollView>
+        <View style={[styles.bar, { paddingBottom: MARGIN + insets.bottom }]}>
           <Button
             label={t('common.cancel')}
             spokenLabel={t('scanSheet.cancel')}
             onPress={cancel}
           />
-        </ScrollView>
+        </View>
       </View>
     </View>
   );
@@ -71,6 +79,7 @@ const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: 28, borderTopRightRadius: 28 },
   content: { gap: 20, padding: MARGIN, paddingTop: 28 },
+  bar: { paddingHorizontal: MARGIN, paddingTop: 8 },
 });
 
 export default ScanSheetScreen;

@@ -28,6 +28,24 @@ export async function text(driver: Driver) {
   await driver.check('TextReader', 'no voice', { shows: 'reader.noVoice' });
 }
 
+export async function longText(driver: Driver) {
+  const steps = [
+    '# Boiler',
+    'Turn the left dial to zero.',
+    'Hold the round button for five seconds.',
+    '# If it stays cold',
+    'Call the number on the lid.',
+  ];
+  await driver.launch();
+  await driver.hold(textTag(steps.join('\n')));
+  await driver.waitFor(named('Boiler'));
+  await driver.finishSound();
+  await driver.finishSound();
+  await driver.check('TextReader', 'long', {
+    inView: /^Hold the round button/,
+  });
+}
+
 export async function notices(driver: Driver) {
   const moved = { ...MEMOS.plain, retiredLinks: [tokenLink(FORMER_TOKEN)] };
   const deleted = { ...MEMOS.greek, deletedAt: new Date().toISOString() };
@@ -66,6 +84,11 @@ export async function notices(driver: Driver) {
   });
 
   await driver.set({ damagedKeys: [`memo/${moved.id}`] });
+  await driver.restart();
+  await driver.holdLink(`/m/${moved.tagToken}`);
+  await driver.check('TagNotice', 'damaged', { shows: 'notice.damaged.title' });
+
+  await driver.set({ listingFails: true });
   await driver.restart();
   await driver.holdLink(`/m/${moved.tagToken}`);
   await driver.check('TagNotice', 'failed', { shows: 'notice.failed.title' });

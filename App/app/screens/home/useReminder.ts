@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
 import useBackupReminder from '@app/features/backup/hooks/useBackupReminder';
+import useFamilyReminder from '@app/features/family/hooks/useFamilyReminder';
 import { undeleteMemo } from '@app/features/memos/deleteMemo';
 import { memoName } from '@app/features/memos/describeMemo';
 import {
@@ -45,12 +46,13 @@ function useUndoDeleteReminder(run: Action['run']): Reminder | null {
 
 /** The most important thing that is unfinished or at risk. Most days there is none. */
 export default function useReminder(run: Action['run']): Reminder | null {
+  const family = useFamilyReminder();
   const share = useShareReminder();
   const draft = useDraftReminder();
   const unreadable = useUnreadableReminder();
   const undoDelete = useUndoDeleteReminder(run);
   const backup = useBackupReminder();
 
-  // A memo that others may hear outdated outranks a recording that may be lost.
-  return share ?? draft ?? unreadable ?? undoDelete ?? backup;
+  // A memo that may play outdated outranks a recording that may be lost.
+  return family ?? share ?? draft ?? unreadable ?? undoDelete ?? backup;
 }

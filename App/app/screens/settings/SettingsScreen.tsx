@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
 import useLastBackup from '@app/features/backup/hooks/useLastBackup';
+import FamilyRow from '@app/features/family/components/FamilyRow';
 import usePlanStatus from '@app/features/plans/hooks/usePlanStatus';
 import managePlan from '@app/features/plans/managePlan';
 import SettingSwitch from '@app/features/settings/components/SettingSwitch';
@@ -59,6 +60,7 @@ function SettingsScreen(): ReactElement {
         />
       </Card>
       <Card heading={t('settings.memosHeading')}>
+        <FamilyRow />
         <Row
           opens
           icon="backup"

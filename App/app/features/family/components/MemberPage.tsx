@@ -77,10 +77,11 @@ function MemberPage({ membership }: Props): ReactElement {
           label={membership.phoneName}
           detail={t('family.thisPhone')}
         />
-        {otherPhones.map(phone => (
+        {otherPhones.map((phone, index) => (
           <OtherPhoneRow
             key={phone.id}
             phone={phone}
+            index={index}
             onRemove={() => handleRemove(phone)}
           />
         ))}

@@ -7,12 +7,15 @@ import type { FamilyPhone } from '@tapeko/data/api/family';
 import { useAppSelector } from '@app/redux/hooks';
 import type { RootState } from '@app/redux/store';
 import Row from '@app/components/Row';
-import { tileColorForLabel } from '@app/theme/tileColors';
+import type { TileColor } from '@app/theme/tileColors';
 
 import useLastCheckedText from '../hooks/useLastCheckedText';
 import { selectPulledRecords, selectUnsentCopies } from '../slice';
 
-type Props = { phone: FamilyPhone; onRemove: () => void };
+type Props = { phone: FamilyPhone; index: number; onRemove: () => void };
+
+/** Green and orange are left out, because they would look like a status. */
+const TILE_COLORS: TileColor[] = ['purple', 'teal', 'pink'];
 
 /** Counts each changed memo once, whether or not this phone has sent it yet. */
 const selectChangesBehind = createSelector(
@@ -29,7 +32,7 @@ const selectChangesBehind = createSelector(
   },
 );
 
-function OtherPhoneRow({ phone, onRemove }: Props): ReactElement {
+function OtherPhoneRow({ phone, index, onRemove }: Props): ReactElement {
   const { t } = useTranslation();
   const count = useAppSelector(state => selectChangesBehind(state, phone));
   const lastChecked = useLastCheckedText(phone.lastCheckedAt);
@@ -38,7 +41,7 @@ function OtherPhoneRow({ phone, onRemove }: Props): ReactElement {
   return (
     <Row
       icon="person"
-      tileColor={tileColorForLabel(phone.name)}
+      tileColor={TILE_COLORS[index % TILE_COLORS.length]}
       label={phone.name}
       badge={
         isBehind

@@ -16,11 +16,10 @@ function UnsendableMemosCard(): ReactElement {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const unsendable = useUnsendableMemos();
-  const codes = [...new Set(unsendable.map(({ code }) => code))];
   const unlistedCount = unsendable.length - MAX_ROWS;
 
   return (
-    <Card footnote={codes.map(code => t(`errors.${code}`)).join('\n')}>
+    <Card>
       {unsendable.slice(0, MAX_ROWS).map(({ memo }) => (
         <Row
           key={memo.id}

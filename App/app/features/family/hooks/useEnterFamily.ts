@@ -5,6 +5,7 @@ import type { InvitationLink } from '@tapeko/data/family/invitationLink';
 
 import { useAppSelector } from '@app/redux/hooks';
 import useAction, { type Action } from '@app/hooks/useAction';
+import { useServices } from '@app/services/context';
 
 import type { PhoneNameFieldProps } from '../components/PhoneNameField';
 import { createPhoneIdentity, enterFamily } from '../membership';
@@ -22,14 +23,19 @@ export default function useEnterFamily(
   invitation?: InvitationLink,
 ): EnterFamilyForm {
   const { t } = useTranslation();
+  const { speaker } = useServices();
   const action = useAction();
   const formerName = useAppSelector(selectMembership)?.phoneName;
   const [identity] = useState(createPhoneIdentity);
   const [name, setName] = useState(formerName ?? '');
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isNameMissing = name.trim() === '';
+  const nameError =
+    wasSubmitted && isNameMissing ? t('family.name.missing') : null;
 
   function submit(): void {
+    // The field announces its error only when it first appears.
+    if (nameError) speaker.announceError(nameError);
     setWasSubmitted(true);
     if (isNameMissing) return;
     void action.run(async dispatch => {
@@ -41,7 +47,7 @@ export default function useEnterFamily(
   return {
     nameField: {
       value: name,
-      error: wasSubmitted && isNameMissing ? t('family.name.missing') : null,
+      error: nameError,
       onChangeText: setName,
     },
     action,

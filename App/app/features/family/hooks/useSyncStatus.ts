@@ -36,7 +36,7 @@ export default function useSyncStatus(membership: Membership): SyncStatus {
   const unsent = useAppSelector(selectUnsentCopies);
   const outdated = useAppSelector(selectOutdatedMemos);
   const memoCount = useAppSelector(selectMemos).length;
-  const unsendableCount = useUnsendableMemos().length;
+  const unsendable = useUnsendableMemos();
   const lastChecked = useLastCheckedText(membership.lastCheckedAt);
 
   if (!isOnline) {
@@ -89,11 +89,12 @@ export default function useSyncStatus(membership: Membership): SyncStatus {
     };
   }
 
-  if (unsendableCount > 0) {
+  if (unsendable.length > 0) {
+    const codes = new Set(unsendable.map(({ code }) => code));
     return {
       icon: 'warning',
-      label: t('family.unsendable.status', { count: unsendableCount }),
-      detail: lastChecked,
+      label: t('family.unsendable.status', { count: unsendable.length }),
+      detail: [...codes].map(code => t(`errors.${code}`)).join(' '),
     };
   }
 

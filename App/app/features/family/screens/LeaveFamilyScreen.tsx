@@ -6,6 +6,7 @@ import { selectMemos } from '@app/features/memos/slice';
 import AppText from '@app/components/AppText';
 import Card from '@app/components/Card';
 import ChoiceRow from '@app/components/ChoiceRow';
+import IconCircle from '@app/components/IconCircle';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
 import ResultPage from '@app/components/ResultPage';
@@ -43,8 +44,13 @@ function LeaveFamilyScreen({
 
   const isLastPhone = membership.phones.length === 1;
   return (
-    <Page title={t('family.leave.question')} exit="cancel" error={action.error}>
-      <AppText>
+    <Page
+      title={t('family.leave.question')}
+      exit="cancel"
+      hero={isLastPhone ? <IconCircle icon="leave" /> : undefined}
+      error={action.error}
+    >
+      <AppText centered={isLastPhone}>
         {t(isLastPhone ? 'family.leave.lastPhone' : 'family.leave.intro')}
       </AppText>
       {!isLastPhone && (

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Order } from './api/orders';
-import { advanceTrial, entitlementOf } from './plans';
+import { advanceTrial, entitlementOf, trialSchema } from './plans';
 
 function day(number: number) {
   return Date.UTC(2027, 0, 1) + number * millisecondsInDay;
@@ -58,6 +58,45 @@ describe('the trial', () => {
 
   test('loses no days when the clock is put right again', () => {
     expect(afterOpeningOn([0, 5, -100, 6]).expiresAt).toBe(dateOf(14));
+  });
+
+  test('keeps its days when a clock that began a year behind is corrected', () => {
+    expect(afterOpeningOn([-365, -362, 3]).expiresAt).toBe(dateOf(14));
+  });
+
+  test('runs out as usual after that correction', () => {
+    expect(afterOpeningOn([-365, 0, 14]).state).toBe('expired');
+  });
+
+  test('excuses a wrong year only once', () => {
+    expect(afterOpeningOn([-365, 0, 365]).state).toBe('expired');
+  });
+
+  test.each([31, 90, 240, 3650])(
+    'keeps its days after one launch with the clock %i days ahead',
+    days => {
+      expect(afterOpeningOn([0, 2, 2 + days, 2]).expiresAt).toBe(dateOf(14));
+    },
+  );
+
+  test('is over for someone who returns after three months', () => {
+    expect(afterOpeningOn([0, 90]).state).toBe('expired');
+  });
+
+  test('is over again once a clock that was set back is right', () => {
+    expect(afterOpeningOn([0, 90, 1, 91]).state).toBe('expired');
+  });
+
+  test.each([90, 400])('gets no used days back from a leap to day %i', leap => {
+    expect(afterOpeningOn([0, 15, leap, 1]).state).toBe('expired');
+  });
+
+  test('opens as version 1.0 stored it', () => {
+    const stored = { startedAt: day(0), countedAt: day(3), clockAt: day(3) };
+
+    const trial = advanceTrial(trialSchema.parse(stored), day(4));
+
+    expect(entitlementOf(trial, [], day(4)).expiresAt).toBe(dateOf(14));
   });
 });
 

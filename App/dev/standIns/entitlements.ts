@@ -17,25 +17,19 @@ const DAYS_LEFT = {
   trial: TRIAL_DAYS,
   yearly: 365,
   lifetime: null,
-  expired: -1,
+  expired: null,
 };
 
-const PRICES: Offer['prices'] = [
-  { plan: 'yearly', amount: 19.99, currency: 'EUR' },
-  { plan: 'lifetime', amount: 59.99, currency: 'EUR' },
-];
+const YEARLY = { plan: 'yearly', amount: 19.99, currency: 'EUR' } as const;
+const LIFETIME = { plan: 'lifetime', amount: 59.99, currency: 'EUR' } as const;
 
 const OFFERS: Record<PhoneSwitches['offer'], Offer> = {
-  usual: { prices: PRICES, pendingOrder: null },
+  usual: { prices: [YEARLY, LIFETIME] },
   orderPending: {
-    prices: PRICES,
-    pendingOrder: { plan: 'lifetime', reference: 'K7QM-4WXD' },
+    prices: [YEARLY, { ...LIFETIME, pendingReference: 'K7QM-4WXD' }],
   },
-  nothingOnSale: { prices: [], pendingOrder: null },
-  garbled: {
-    prices: [{ plan: 'yearly', amount: 19.99, currency: 'no currency' }],
-    pendingOrder: null,
-  },
+  nothingOnSale: { prices: [] },
+  garbled: { prices: [{ ...YEARLY, currency: 'no currency' }] },
 };
 
 export type FakeEntitlements = EntitlementService & {
@@ -49,13 +43,15 @@ export function createFakeEntitlements(
   print: Print = console.log,
 ): FakeEntitlements {
   const firstStart = Date.now();
+  let renewedDays = 0;
   const onStateChange = watchSwitch(switches, 'entitlement');
 
   function current(): Entitlement {
     const state = switches.get().entitlement;
     const days = DAYS_LEFT[state];
     if (days === null) return { state, expiresAt: null };
-    const expiry = new Date(firstStart + days * millisecondsInDay);
+    const totalDays = state === 'yearly' ? days + renewedDays : days;
+    const expiry = new Date(firstStart + totalDays * millisecondsInDay);
     return { state, expiresAt: expiry.toISOString() };
   }
 
@@ -71,6 +67,7 @@ export function createFakeEntitlements(
       switches.set({ nextPurchase: 'succeeds' });
       if (nextPurchase === 'fails') throw new Error('The purchase failed');
       if (nextPurchase === 'cancelled') return 'cancelled';
+      if (plan === switches.get().entitlement) renewedDays += DAYS_LEFT.yearly;
       switches.set({ entitlement: plan, ownedPlan: plan });
       return 'purchased';
     },

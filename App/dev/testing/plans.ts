@@ -17,13 +17,17 @@ export function moveClockByDays(days: number) {
 }
 
 /** A server that sells plans, and what its operator can do. */
-export function createShop(prices = PRICES) {
+export function createShop(openingPrices = PRICES) {
+  let prices = openingPrices;
   const orders = new Map<string, Order>();
+  const renewedOrders = new Map<string, Order | undefined>();
   const serveTheRest = createTestServer();
 
-  function open({ key, plan }) {
+  function open({ key, plan, renews }) {
+    if (renews && !orders.has(renews)) return problem(404);
+    renewedOrders.set(key, orders.get(renews));
     orders.set(key, {
-      plan,
+      ...prices.find(price => price.plan === plan),
       reference: `ORDER-${orders.size + 1}`,
       state: 'pending',
       expiresAt: null,
@@ -42,15 +46,23 @@ export function createShop(prices = PRICES) {
   }
 
   function markOrders(state: 'paid' | 'refunded') {
-    const inAYear = new Date(
-      Date.now() + 365 * millisecondsInDay,
-    ).toISOString();
-    for (const order of orders.values()) {
+    for (const [key, order] of orders) {
+      if (order.state === state) continue;
+      const earlierEnd = renewedOrders.get(key)?.expiresAt;
+      const start = Math.max(
+        Date.now(),
+        earlierEnd ? Date.parse(earlierEnd) : 0,
+      );
+      const end = new Date(start + 365 * millisecondsInDay).toISOString();
       order.state = state;
       order.expiresAt =
-        state === 'paid' && order.plan === 'yearly' ? inAYear : null;
+        state === 'paid' && order.plan === 'yearly' ? end : null;
     }
   }
 
-  return { server, orders, markOrders };
+  function doublePrices() {
+    prices = prices.map(price => ({ ...price, amount: price.amount * 2 }));
+  }
+
+  return { server, orders, markOrders, doublePrices };
 }

@@ -1,13 +1,14 @@
 import type { AppThunk } from '@app/redux/store';
 
 import { checkPlan } from './requirePlan';
-import { selectHasPaid } from './slice';
+import { selectEntitlement } from './slice';
 
-/** Opens the paid plan's own page or, without one, the Paywall. */
+/** Opens the Paywall to buy, renew or upgrade. A lifetime plan has only its own page. */
 export default function managePlan(): AppThunk {
   return async (dispatch, getState, { entitlements, router }) => {
     await dispatch(checkPlan());
-    if (selectHasPaid(getState())) await entitlements.openManagement();
+    if (selectEntitlement(getState())?.state === 'lifetime')
+      await entitlements.openManagement();
     else router.open('Paywall');
   };
 }

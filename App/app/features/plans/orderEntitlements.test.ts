@@ -79,7 +79,7 @@ describe('a purchase', () => {
 
     phone.set({ offline: false });
 
-    expect((await plans.getOffer()).pendingOrder).toBeNull();
+    expect((await plans.getOffer()).prices[0].pendingReference).toBeUndefined();
   });
 
   test('is no longer pending once the server has lost its order', async () => {
@@ -88,7 +88,54 @@ describe('a purchase', () => {
 
     shop.orders.clear();
 
-    expect((await plans.getOffer()).pendingOrder).toBeNull();
+    expect((await plans.getOffer()).prices[0].pendingReference).toBeUndefined();
+  });
+});
+
+test('a price change leaves a pending order’s price as it was', async () => {
+  const { shop, plans } = await firstStart();
+  await plans.purchase('yearly');
+
+  shop.doublePrices();
+
+  expect((await plans.getOffer()).prices).toMatchObject([
+    { plan: 'yearly', amount: 12 },
+    { plan: 'lifetime', amount: 80 },
+  ]);
+});
+
+describe('a yearly plan with days left', () => {
+  async function withYearlyPlan() {
+    const { shop, plans } = await firstStart();
+    await plans.purchase('yearly');
+    shop.markOrders('paid');
+    await plans.restore();
+    moveClockByDays(300);
+    return { shop, plans };
+  }
+
+  test('is renewed from its last day', async () => {
+    const { shop, plans } = await withYearlyPlan();
+
+    await plans.purchase('yearly');
+    shop.markOrders('paid');
+
+    expect((await plans.restore()).expiresAt).toBe('2028-12-31T00:00:00.000Z');
+  });
+
+  test('holds while its upgrade awaits payment', async () => {
+    const { plans } = await withYearlyPlan();
+
+    await plans.purchase('lifetime');
+
+    expect((await plans.restore()).state).toBe('yearly');
+  });
+
+  test('can be bought again though the server has lost its order', async () => {
+    const { shop, plans } = await withYearlyPlan();
+    shop.orders.clear();
+
+    expect(await plans.purchase('yearly')).toBe('pending');
   });
 });
 

@@ -1,16 +1,22 @@
 import pLimit from 'p-limit';
 import { v4 as uuid } from 'uuid';
 
-import type { Order } from '@tapeko/data/api/orders';
+import type { Order, Price } from '@tapeko/data/api/orders';
 import type { Entitlement, Plan } from '@tapeko/data/entitlement';
 import { parseJson } from '@tapeko/data/parseJson';
-import { advanceTrial, entitlementOf, trialSchema } from '@tapeko/data/plans';
+import {
+  advanceTrial,
+  entitlementOf,
+  findKeyToRenew,
+  findPendingOrder,
+  trialSchema,
+} from '@tapeko/data/plans';
 
 import { createOrder, getOrder, getPrices } from '@app/api/orders';
 import { type ApiServices, getHttpStatus } from '@app/api/request';
 import onAppResume from '@app/utils/onAppResume';
 import type { DeviceServices } from '@app/services';
-import type { EntitlementService } from '@app/services/entitlements';
+import type { EntitlementService, PlanPrice } from '@app/services/entitlements';
 import { combineUnsubscribes, createEmitter } from '@app/services/subscription';
 
 import {
@@ -25,6 +31,18 @@ type Dependencies = ApiServices &
   Pick<DeviceServices, 'lifecycle' | 'links' | 'storage'>;
 
 const TRIAL_KEY = 'trial';
+
+/** A pending order keeps the price that it was opened at, as its page does. */
+function withPendingOrder(price: Price, orders: Order[]): PlanPrice {
+  const order = findPendingOrder(orders, price.plan);
+  if (!order) return price;
+  return {
+    plan: price.plan,
+    amount: order.amount ?? price.amount,
+    currency: order.currency ?? price.currency,
+    pendingReference: order.reference,
+  };
+}
 
 /** The release's plans: a trial counted on the phone, and orders on our own server. */
 export default function createOrderEntitlements(
@@ -53,12 +71,6 @@ export default function createOrderEntitlements(
     );
   }
 
-  async function ordersIn(state: Order['state']): Promise<Order[]> {
-    return Object.values(await readOrders(storage)).filter(
-      order => order.state === state,
-    );
-  }
-
   async function checkOrders(): Promise<Entitlement> {
     for (const key of await readOrderKeys(storage)) {
       try {
@@ -84,14 +96,22 @@ export default function createOrderEntitlements(
   }
 
   async function openOrder(plan: Plan): Promise<Order> {
-    const pending = (await ordersIn('pending')).find(
-      order => order.plan === plan,
-    );
+    const orders = await readOrders(storage);
+    const pending = findPendingOrder(Object.values(orders), plan);
     if (pending) return pending;
 
     const key = uuid();
+    const renews = plan === 'yearly' ? findKeyToRenew(orders) : undefined;
     await addOrderKeys(storage, [key]);
-    const order = await createOrder(services, { key, plan });
+    let order: Order;
+    try {
+      order = await createOrder(services, { key, plan, renews });
+    } catch (error) {
+      if (!renews || getHttpStatus(error) !== 404) throw error;
+      // A new year must be on sale even if the server has lost the last one.
+      log.warn('The order to renew is gone', error);
+      order = await createOrder(services, { key, plan });
+    }
     await mirrorOrder(storage, key, order);
     return order;
   }
@@ -110,10 +130,8 @@ export default function createOrderEntitlements(
         getPrices(services),
         oneAtATime(checkOrders),
       ]);
-      return {
-        prices,
-        pendingOrder: (await ordersIn('pending')).at(-1) ?? null,
-      };
+      const orders = Object.values(await readOrders(storage));
+      return { prices: prices.map(price => withPendingOrder(price, orders)) };
     },
     async purchase(plan) {
       const order = await oneAtATime(() => openOrder(plan));
@@ -122,7 +140,8 @@ export default function createOrderEntitlements(
     },
     restore: () => oneAtATime(checkOrders),
     async openManagement() {
-      const order = (await ordersIn('paid')).at(-1);
+      const orders = Object.values(await readOrders(storage));
+      const order = orders.filter(({ state }) => state === 'paid').at(-1);
       if (order) await links.open(order.url);
     },
     onChange(listener) {

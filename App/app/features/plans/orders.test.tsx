@@ -6,13 +6,14 @@ import { leaveSettings, makeBackup, restore } from '@dev/testing/backup';
 import {
   act,
   choices,
+  choose,
   kill,
-  launch,
   newPhone,
   openTab,
   press,
+  wait,
 } from '@dev/testing/driveApp';
-import { finishOnboarding, scan } from '@dev/testing/journeys';
+import { lastAnnouncement, launchToHome, scan } from '@dev/testing/journeys';
 import { createShop, moveClockByDays } from '@dev/testing/plans';
 
 import createOrderEntitlements from './orderEntitlements';
@@ -21,8 +22,7 @@ import createOrderEntitlements from './orderEntitlements';
 async function openReleaseApp(shop = createShop()) {
   const phone = newPhone({ server: shop.server });
   phone.services.entitlements = createOrderEntitlements(phone.services);
-  await launch(phone);
-  await finishOnboarding();
+  await launchToHome(phone);
   return { phone, shop };
 }
 
@@ -58,7 +58,7 @@ test('the Paywall shows the operator’s prices', async () => {
 
   await meetPaywall(phone);
 
-  expect(screen.getByText('€12.00 per year')).toBeOnTheScreen();
+  expect(screen.getByText('€12.00 a year')).toBeOnTheScreen();
 });
 
 test('an unpaid order keeps the Paywall open and gives its reference', async () => {
@@ -79,6 +79,31 @@ test('an order marked paid unlocks recording', async () => {
 
   shop.markOrders('paid');
   await leaveAndReturn(phone);
+
+  expect(screen.getByRole('heading', { name: 'New memo' })).toBeOnTheScreen();
+});
+
+test('the reference is always the chosen plan’s', async () => {
+  const { phone } = await openReleaseApp();
+  await meetPaywall(phone);
+  await press('Continue');
+  await choose(/^Lifetime/);
+  await press('Continue');
+
+  await choose(/^Yearly/);
+  await press('Continue');
+
+  expect(screen.getByText(/ORDER-/)).toHaveTextContent(/ORDER-1/);
+  expect(lastAnnouncement(phone)).toMatch(/ORDER-1/);
+});
+
+test('an open Paywall notices a confirmed payment', async () => {
+  const { phone, shop } = await openReleaseApp();
+  await meetPaywall(phone);
+  await press('Continue');
+
+  shop.markOrders('paid');
+  await wait(10_000);
 
   expect(screen.getByRole('heading', { name: 'New memo' })).toBeOnTheScreen();
 });
@@ -122,5 +147,6 @@ test('a plan that ran out while the app was open can be bought again', async () 
 
   await press(/^Manage subscription/);
 
+  expect(screen.getByText(/^Your yearly plan has ended/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { type Entitlement, isPaid } from '@tapeko/data/entitlement';
+import type { Entitlement } from '@tapeko/data/entitlement';
 
 type PlansState = { entitlement: Entitlement | null };
 
@@ -16,10 +16,8 @@ export const plansSlice = createSlice({
   },
   selectors: {
     selectEntitlement: state => state.entitlement,
-    selectHasPaid: ({ entitlement }) =>
-      entitlement !== null && isPaid(entitlement),
   },
 });
 
 export const { entitlementChanged } = plansSlice.actions;
-export const { selectEntitlement, selectHasPaid } = plansSlice.selectors;
+export const { selectEntitlement } = plansSlice.selectors;

@@ -2,86 +2,79 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQuery } from '@tanstack/react-query';
 
-import { isPaid, type Plan } from '@tapeko/data/entitlement';
+import {
+  type Entitlement,
+  isBetterPlan,
+  type Plan,
+} from '@tapeko/data/entitlement';
 
 import { useAppSelector } from '@app/redux/hooks';
-import { AppError } from '@app/errors';
-import useAction from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 import { useServices } from '@app/services/context';
-import type { Offer } from '@app/services/entitlements';
+import type { PlanPrice } from '@app/services/entitlements';
 
-import { checkPlan } from '../requirePlan';
-import { selectHasPaid } from '../slice';
+import { selectEntitlement } from '../slice';
 
 type ChoosePlan = {
-  prices: Offer['prices'];
+  prices: PlanPrice[];
   /** Undefined while there is nothing to buy. */
   plan: Plan | undefined;
-  /** Why there is nothing to buy, or which order awaits payment. */
+  /** Why there is nothing to buy, or that the chosen plan's order awaits payment. */
   status: string | null;
-  error: string | null;
-  /** Set when the prices could not be loaded. */
-  reload: (() => void) | null;
+  isLoading: boolean;
+  hasLoadFailed: boolean;
+  reload(): void;
   choose(plan: Plan): void;
-  buy(plan: Plan): void;
-  restore(): void;
 };
 
-export default function useChoosePlan(): ChoosePlan {
+/** The operator can confirm a payment at any moment, and the offer's check finds it. */
+const POLL_INTERVAL_MS = 10_000;
+
+/** The plans on sale and the user's choice. It closes the Paywall once one is paid. */
+export default function useChoosePlan(
+  entitlementOnOpening: Entitlement | null,
+): ChoosePlan {
   const { t } = useTranslation();
   const { entitlements, router, speaker } = useServices();
-  const action = useAction();
   const offer = useQuery({
     queryKey: ['offer'],
     queryFn: () => entitlements.getOffer(),
+    refetchInterval: query => (query.state.data ? POLL_INTERVAL_MS : false),
   });
-  const [chosen, choose] = useState<Plan>();
-  const hasPaid = useAppSelector(selectHasPaid);
+  const [chosenPlan, choose] = useState<Plan>();
+  const entitlement = useAppSelector(selectEntitlement);
+  const hasBought =
+    entitlement !== null && isBetterPlan(entitlement, entitlementOnOpening);
 
-  // A pending order can be paid at any moment, not only after a press.
   useEffect(() => {
-    if (!hasPaid) return;
+    if (!hasBought) return;
     speaker.announceSuccess(t('plans.active'));
     router.close('Paywall');
-  }, [hasPaid, router, speaker, t]);
+  }, [hasBought, router, speaker, t]);
+
+  const prices = offer.data?.prices ?? [];
+  const chosen =
+    prices.find(price => price.plan === chosenPlan) ??
+    prices.find(price => price.pendingReference) ??
+    prices[0];
 
   function describeOffer(): string | null {
-    if (offer.isError) return t('errors.pricesOutOfReach');
-    if (!offer.data) return null;
-    if (offer.data.pendingOrder)
-      return t('plans.pending', {
-        reference: offer.data.pendingOrder.reference,
-      });
-    return offer.data.prices.length === 0 ? t('plans.nothingOnSale') : null;
+    if (offer.isLoadingError) return t('errors.pricesOutOfReach');
+    if (offer.isPending) return null;
+    if (!chosen) return t('plans.nothingOnSale');
+    const reference = chosen.pendingReference;
+    return reference ? t('plans.pending', { reference }) : null;
   }
   const status = describeOffer();
   useAnnouncement(status);
 
-  const prices = offer.data?.prices ?? [];
   return {
     prices,
-    plan: chosen ?? offer.data?.pendingOrder?.plan ?? prices[0]?.plan,
-    status: offer.isPending || action.isRunning ? t('common.loading') : status,
-    error: action.error,
-    reload: offer.isError ? offer.refetch : null,
+    plan: chosen?.plan,
+    status,
+    isLoading: offer.isPending,
+    hasLoadFailed: offer.isLoadingError,
+    reload: () => void offer.refetch(),
     choose,
-    buy: plan =>
-      action.run(async dispatch => {
-        const result = await entitlements.purchase(plan).catch(cause => {
-          throw new AppError('purchaseFailed', { cause });
-        });
-        if (result === 'cancelled') speaker.announce(t('plans.cancelled'));
-        if (result === 'pending') await offer.refetch();
-        await dispatch(checkPlan());
-      }),
-    restore: () =>
-      action.run(async dispatch => {
-        const restored = await entitlements.restore().catch(cause => {
-          throw new AppError('purchasesOutOfReach', { cause });
-        });
-        if (!isPaid(restored)) throw new AppError('nothingToRestore');
-        await dispatch(checkPlan());
-      }),
   };
 }

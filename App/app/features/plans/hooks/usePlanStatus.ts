@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { useAppSelector } from '@app/redux/hooks';
+import { selectToday } from '@app/features/app/slice';
 import { formatFullDate } from '@app/i18n/formats';
 
 import { selectEntitlement } from '../slice';
@@ -10,6 +11,8 @@ import { selectEntitlement } from '../slice';
 export default function usePlanStatus(): string {
   const { t, i18n } = useTranslation();
   const entitlement = useAppSelector(selectEntitlement);
+  // The days left are counted again on each new day.
+  useAppSelector(selectToday);
   if (!entitlement) return '';
 
   const { state, expiresAt } = entitlement;

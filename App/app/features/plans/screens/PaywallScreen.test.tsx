@@ -20,7 +20,7 @@ test('the Paywall shows the trial’s terms', async () => {
 test('the Paywall offers both plans, with the yearly one chosen', async () => {
   await manageSubscription();
 
-  expect(selectedChoice()).toHaveAccessibleName('Yearly, €19.99 per year');
+  expect(selectedChoice()).toHaveAccessibleName('Yearly, €19.99 a year');
   expect(
     screen.getByLabelText('Lifetime, €59.99, paid once'),
   ).toBeOnTheScreen();
@@ -70,8 +70,51 @@ test('Restore purchases says when it finds none', async () => {
   expect(screen.getByText(/^No paid plan was found/)).toBeOnTheScreen();
 });
 
-test('Manage subscription opens a paid plan’s own page', async () => {
-  const phone = await manageSubscription({ entitlement: 'yearly' });
+test('Manage subscription opens a lifetime plan’s own page', async () => {
+  const phone = await manageSubscription({ entitlement: 'lifetime' });
 
   expect(phone.output).toEqual(['Opened: subscription management']);
+});
+
+test('the Paywall links to the privacy policy', async () => {
+  const phone = await manageSubscription();
+
+  await press('Privacy policy');
+
+  expect(phone.output).toEqual(['Opened: https://tapeko.test/privacy?lang=en']);
+});
+
+describe('with a yearly plan, Manage subscription', () => {
+  test('renews it', async () => {
+    await manageSubscription({ entitlement: 'yearly' });
+
+    await press('Continue');
+
+    expect(screen.getByText(/^Yearly plan, until .*2029/)).toBeOnTheScreen();
+  });
+
+  test('upgrades it', async () => {
+    await manageSubscription({ entitlement: 'yearly' });
+    await choose(/^Lifetime/);
+
+    await press('Continue');
+
+    expect(screen.getByText('Lifetime plan')).toBeOnTheScreen();
+  });
+
+  test('leads to its own page', async () => {
+    const phone = await manageSubscription({ entitlement: 'yearly' });
+
+    await press('Your last purchase');
+
+    expect(phone.output).toEqual(['Opened: subscription management']);
+  });
+
+  test('says when there is nothing newer to restore', async () => {
+    await manageSubscription({ entitlement: 'yearly' });
+
+    await press('Restore purchases');
+
+    expect(screen.getByText(/^No newer purchase/)).toBeOnTheScreen();
+  });
 });

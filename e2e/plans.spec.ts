@@ -1,10 +1,10 @@
 import type { APIRequestContext } from '@playwright/test';
 
+import createOrderEntitlements from '../App/app/features/plans/orderEntitlements';
 import {
   addOrderKeys,
   readOrderKeys,
 } from '../App/app/features/plans/orderStorage';
-import createOrderEntitlements from '../App/app/features/plans/orderEntitlements';
 import { createTestPhone } from '../App/dev/standIns/createTestPhone';
 import { DEV_ADMIN_TOKEN } from '../packages/server/dev/settings';
 import { SERVER_URL } from './support/addresses';
@@ -61,11 +61,16 @@ test.describe('the release’s plans on the real server', () => {
     return { plans, storage: services.storage };
   }
 
+  /** Resolves the new order's reference. */
+  async function order(plans, plan: 'yearly' | 'lifetime') {
+    await plans.purchase(plan);
+    const { prices } = await plans.getOffer();
+    return prices.find(price => price.plan === plan).pendingReference;
+  }
+
   async function installAndOrder(plan: 'yearly' | 'lifetime') {
     const { plans, storage } = install();
-    await plans.purchase(plan);
-    const { pendingOrder } = await plans.getOffer();
-    return { plans, storage, reference: pendingOrder.reference };
+    return { plans, storage, reference: await order(plans, plan) };
   }
 
   function mark(request: APIRequestContext, reference: string, state: string) {
@@ -87,6 +92,17 @@ test.describe('the release’s plans on the real server', () => {
     await mark(request, reference, 'paid');
 
     expect((await plans.restore()).state).toBe('yearly');
+  });
+
+  test('an early renewal adds a whole year', async ({ request }) => {
+    const { plans, reference } = await installAndOrder('yearly');
+    await mark(request, reference, 'paid');
+    const firstEnd = new Date((await plans.restore()).expiresAt);
+
+    await mark(request, await order(plans, 'yearly'), 'paid');
+
+    const secondEnd = new Date((await plans.restore()).expiresAt);
+    expect(secondEnd.getUTCFullYear()).toBe(firstEnd.getUTCFullYear() + 1);
   });
 
   test('a refund ends the plan', async ({ request }) => {

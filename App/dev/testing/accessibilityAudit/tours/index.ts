@@ -3,6 +3,7 @@ import * as backup from './backupTours';
 import * as home from './homeTours';
 import * as memo from './memoTours';
 import * as places from './placesTours';
+import * as plans from './plansTours';
 import * as recording from './recordingTours';
 import * as scan from './scanTours';
 import * as settings from './settingsTours';
@@ -14,6 +15,7 @@ export const TOURS_BY_AREA: Record<string, Record<string, Tour>> = {
   home,
   memo,
   places,
+  plans,
   recording,
   scan,
   settings,

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PlaceVisit } from '@tapeko/data/placeVisit';
 import type { TagContent } from '@tapeko/data/tags/content';
 import type { Tag } from '@tapeko/data/tags/tag';
 
@@ -40,7 +41,11 @@ export type Routes = {
   TagNotice: Scan & { content: TagContent; notice: TagNotice };
   TextReader: Scan & { text: string; lang: string };
   SharedPlayer: Scan & { shareId: string };
-  PlacePlayer: { scanId: string; placeId: string };
+  /** `lang` outranks the visitor's usual languages. */
+  PlacePlayer: { scanId: string; placeId: string; lang?: string };
+  PlaceLanguage: { place: PlaceVisit };
+  PlaceSections: { scanId: string; place: PlaceVisit };
+  VenuePlaces: { venueId: string; venueName: string; fromPlaceId: string };
   Record: { draftId: string };
   LabelSeveral: { draftId: string };
   MemoDetail: { memoId: string };

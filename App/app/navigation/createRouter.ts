@@ -23,6 +23,9 @@ const REPLACEABLE_SCREENS: string[] = [
   'TextReader',
   'SharedPlayer',
   'PlacePlayer',
+  'PlaceLanguage',
+  'PlaceSections',
+  'VenuePlaces',
 ] satisfies RouteName[];
 
 export default function createRouter(): StackRouter {

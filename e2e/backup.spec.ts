@@ -28,8 +28,8 @@ async function playEach(phone: Phone, tags: number[]) {
 async function restoreOnFirstLaunch(phone: Phone, file: string) {
   await phone.press('Restore a backup');
   await phone.pickFile(file, () => phone.press('Choose a file'));
-  await expect(phone.app.getByText(/^Restore finished/)).toBeVisible();
-  await phone.press('Back');
+  await expect(phone.app.getByText(/^\d+ memos restored$/)).toBeVisible();
+  await phone.press('Done');
 }
 
 test('three memos play again after backup, reinstall and restore', async ({

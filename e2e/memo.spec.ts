@@ -41,7 +41,7 @@ for (const name of ['Title (optional)', 'Tag label']) {
   }) => {
     await labelTag(phone, TITLE);
     await phone.press(ROW);
-    await phone.press('Edit title');
+    await phone.press('Edit title and label');
 
     const field = await typeWithLeastRoom(phone, name);
 

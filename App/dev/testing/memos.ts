@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
+import { numberedId, sampleMemo } from '@tapeko/data/dev/sampleMemo';
 import { linkUrl } from '@tapeko/data/links';
 import type { Memo } from '@tapeko/data/memos/memo';
 
@@ -22,6 +22,19 @@ export const SOUP = sampleMemo(2, {
   label: 'Freezer',
   updatedAt: '2027-01-04T12:00:00.000Z',
 });
+
+/** The memo once it is shared, with the link on its tag. */
+export function sharedOnline(memo: Memo): Memo {
+  const shareId = 'shared';
+  return {
+    ...memo,
+    shareState: 'shared',
+    shareId,
+    shareUrl: linkUrl({ kind: 'share', id: shareId }, TEST_ORIGIN),
+    shareKey: numberedId(3, 1),
+    tagShareId: shareId,
+  };
+}
 
 export function linkOf(memo: Memo) {
   return linkUrl({ kind: 'memo', id: memo.tagToken }, TEST_ORIGIN);

@@ -20,6 +20,7 @@ export type Backup = {
 type BackupErrorCode =
   | 'backupDamaged'
   | 'notABackup'
+  | 'backupInsideZip'
   | 'severalBackups'
   | 'backupTooNew'
   | 'backupLacksAudio'

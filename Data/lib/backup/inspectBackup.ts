@@ -51,6 +51,8 @@ export function findIndex(files: ZippedFile[]): ZippedFile {
     const path = plainPath(file);
     return path.endsWith(`/${INDEX_FILE}`) && !path.includes('/__macosx/');
   });
+  if (!index && files.some(file => plainPath(file).endsWith('.zip')))
+    throw new BackupError('backupInsideZip');
   if (!index) throw new BackupError('notABackup');
   if (others.length > 0) throw new BackupError('severalBackups');
   if (index.size > MAX_INDEX_BYTES) throw new BackupError('backupOverLimit');

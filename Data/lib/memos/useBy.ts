@@ -25,13 +25,8 @@ export function warningFor(
   return days <= NEAR_DAYS ? { kind: 'near', days } : null;
 }
 
-/** The day that lies `shift` after `day`, or after today if there is none. */
-export function shiftedDay(
-  day: string | null,
-  shift: Duration,
-  now: Date,
-): string {
-  return lightFormat(add(day ? parseISO(day) : now, shift), 'yyyy-MM-dd');
+export function shiftedDay(day: string, shift: Duration): string {
+  return lightFormat(add(parseISO(day), shift), 'yyyy-MM-dd');
 }
 
 /**

@@ -11,9 +11,13 @@ import {
 } from '@dev/testing/backup';
 import { press, restart } from '@dev/testing/driveApp';
 import { heard, labelTag, openApp, scan } from '@dev/testing/journeys';
-import { openAppWith, PILLS } from '@dev/testing/memos';
+import { openAppWith, PILLS, sharedOnline, SOUP } from '@dev/testing/memos';
 import { shareMemo } from '@dev/testing/sharing';
-import { audioFolder, removeAudio } from '@app/features/memos/audioFiles';
+import {
+  audioFile,
+  audioFolder,
+  removeAudio,
+} from '@app/features/memos/audioFiles';
 import { writeMemos } from '@app/features/memos/memoStorage';
 
 const twoMemos = backupOf([sampleMemo(1), sampleMemo(2)]);
@@ -33,9 +37,10 @@ test('a backup is saved and announced without a plan', async () => {
 
   await makeBackup(phone);
 
-  expect(phone.output.slice(-2)).toEqual([
+  expect(phone.output.slice(-3)).toEqual([
     'Saved: Tapeko-backup-2027-01-07.zip',
-    'Announced: Backup saved with 2 memos.',
+    'Announced: 2 memos backed up',
+    'Announced: Keep the file somewhere safe, away from this phone.',
   ]);
 });
 
@@ -65,7 +70,7 @@ describe('a memo whose recording is gone', () => {
     await makeBackup(phone);
 
     expect(phone.output.at(-1)).toBe(
-      'Announced: Backup saved with 1 memo. Left out because the recording is missing: Memo 2.',
+      'Announced: 1 memo can’t be played and was left out: Memo 2.',
     );
   });
 
@@ -93,6 +98,35 @@ describe('a memo whose recording is gone', () => {
   });
 });
 
+test.each([
+  [
+    'recording is unplayable',
+    ({ files }) => files.writeText(audioFile(files, SOUP.audioPath), ''),
+    'Soup',
+  ],
+  [
+    'record is not valid',
+    ({ storage }) => storage.set({ [`memo/${SOUP.id}`]: '{"title":"Soup"}' }),
+    'Soup',
+  ],
+  [
+    'record is cut short',
+    ({ storage }) => storage.set({ [`memo/${SOUP.id}`]: '{' }),
+    'a memo whose name is lost',
+  ],
+])('a memo whose %s is named as left out', async (_fault, damage, name) => {
+  const phone = await openAppWith([PILLS, SOUP]);
+  await damage(phone.services);
+  await restart(phone);
+
+  await makeBackup(phone);
+
+  expect(screen.getByText('1 memo backed up')).toBeOnTheScreen();
+  expect(
+    screen.getByText(`1 memo can’t be played and was left out: ${name}.`),
+  ).toBeOnTheScreen();
+});
+
 describe('the backup reminder', () => {
   const REMINDER = /in no backup/;
 
@@ -118,7 +152,7 @@ describe('the backup reminder', () => {
   test('leads to Backup once ten memos are in none', async () => {
     await openAppHavingMade(10);
 
-    await press('Backup, 10 memos are in no backup');
+    await press('Back up your memos, 10 memos are in no backup');
 
     expect(screen.getByText('The file is private')).toBeOnTheScreen();
   });
@@ -131,6 +165,36 @@ describe('the backup reminder', () => {
     await restart(phone);
 
     expect(screen.queryByText(REMINDER)).toBeNull();
+  });
+
+  test('counts memos made after a backup whose clock was a year ahead', async () => {
+    const phone = await openApp();
+    jest.setSystemTime(new Date(2028, 0, 7));
+    await makeBackup(phone);
+
+    await writeMemos(phone.services.storage, typedMemos(10));
+    await restart(phone);
+
+    expect(screen.getByText(REMINDER)).toBeOnTheScreen();
+  });
+
+  test('appears once a backed-up memo is shared online', async () => {
+    const phone = await openAppWith([PILLS]);
+    await makeBackup(phone);
+
+    await writeMemos(phone.services.storage, [sharedOnline(PILLS)]);
+    await restart(phone);
+
+    expect(screen.getByText('Back up your memos')).toBeOnTheScreen();
+  });
+
+  test('goes once the share is in a backup', async () => {
+    const phone = await openAppWith([sharedOnline(PILLS)]);
+
+    await makeBackup(phone);
+    await leaveSettings();
+
+    expect(screen.queryByText('Back up your memos')).toBeNull();
   });
 
   test('stays away from a library that has just been restored', async () => {

@@ -85,9 +85,9 @@ test.each([
     /far more than a Tapeko backup can hold/,
   ],
   [
-    'that gives a memo’s tag to another',
-    backupOf([sampleMemo(2, { tagToken: newer.tagToken })], orderKeys),
-    /“Memo 2” has the same tag as another memo/,
+    'that holds the backup’s zip',
+    zipFile(zipSync({ 'Tapeko-backup.ZIP': zipOf(whole).bytes })),
+    /Unpack it/,
   ],
 ])(
   'a file %s names its fault and changes nothing',
@@ -104,7 +104,7 @@ test.each([
 
 test('a backup that does not fit on the phone says so and changes nothing', async () => {
   const { phone, before } = await openAppWithAMemo();
-  phone.services.files.freeBytes = async () => 1000;
+  phone.services.files.freeBytes = async () => 20 * 1024 * 1024;
 
   await restore(phone, zipOf(whole));
 
@@ -120,4 +120,41 @@ test('a restore whose records cannot be stored says so and changes nothing', asy
 
   expect(screen.getByText(/storage may be full/)).toBeOnTheScreen();
   expect(await everythingStored(phone)).toEqual(before);
+});
+
+test('a phone that is already full says so', async () => {
+  const { phone } = await openAppWithAMemo();
+  phone.set({ diskFull: true });
+
+  await restore(phone, zipOf(whole));
+
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['copied', 'documents', 'pickZip'],
+  ['unpacked', 'zip', 'unpack'],
+  ['moved in', 'files', 'move'],
+])(
+  'a disk that fills while the backup is %s asks for space',
+  async (_step, service, method) => {
+    const { phone } = await openAppWithAMemo();
+    phone.services[service][method] = async () => {
+      phone.set({ diskFull: true });
+      throw new Error('ENOSPC');
+    };
+
+    await restore(phone, zipOf(whole));
+
+    expect(screen.getByText(/Free some space/)).toBeOnTheScreen();
+  },
+);
+
+test('a bug during a restore is not blamed on the disk', async () => {
+  const { phone } = await openAppWithAMemo();
+  phone.services.files.move = () => Promise.reject(new TypeError('A bug'));
+
+  await restore(phone, zipOf(whole));
+
+  expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
 });

@@ -4,15 +4,14 @@ import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
 
 import {
   backupOf,
-  chooseFile,
   leaveSettings,
   openAppRestoredFrom,
   restore,
 } from '@dev/testing/backup';
-import { openTab, press, restart } from '@dev/testing/driveApp';
-import { heard, openApp, scan } from '@dev/testing/journeys';
-import { tagOf } from '@dev/testing/memos';
-import { removeAudio } from '@app/features/memos/audioFiles';
+import { heading, openTab, press, restart, type } from '@dev/testing/driveApp';
+import { goHome, heard, openApp, scan } from '@dev/testing/journeys';
+import { openMemo, storedAudio, tagOf } from '@dev/testing/memos';
+import { audioFile, removeAudio } from '@app/features/memos/audioFiles';
 
 const onePill = sampleMemo(1, { title: 'One pill' });
 /** Its recording has the same file name as the older one's. */
@@ -21,7 +20,7 @@ const twoPills = sampleMemo(1, {
   updatedAt: '2027-01-05T09:00:00.000Z',
 });
 
-test('Restore announces how many memos were added, updated and kept', async () => {
+test('Restore says how many memos it added or changed', async () => {
   const phone = await openAppRestoredFrom(backupOf([onePill, sampleMemo(2)]));
 
   await restore(
@@ -29,9 +28,16 @@ test('Restore announces how many memos were added, updated and kept', async () =
     backupOf([twoPills, sampleMemo(2), sampleMemo(3), sampleMemo(4)]),
   );
 
-  expect(phone.output.at(-1)).toBe(
-    'Announced: Restore finished. Added: 2. Updated: 1. Kept: 1.',
-  );
+  expect(heading('3 memos restored')).toBeOnTheScreen();
+  expect(phone.output).toContain('Announced: 3 memos restored');
+});
+
+test('Done leaves the result', async () => {
+  await restore(await openApp(), backupOf([onePill]));
+
+  await press('Done');
+
+  expect(heading('Settings')).toBeOnTheScreen();
 });
 
 test.each([
@@ -54,10 +60,11 @@ test('restoring the same file again keeps every memo as it is', async () => {
   const phone = await openAppRestoredFrom(backupOf([onePill]));
   const file = backupOf([twoPills, sampleMemo(2)]);
   await restore(phone, file);
+  await press('Done');
 
-  await chooseFile(phone, file);
+  await restore(phone, file);
 
-  expect(screen.getByText(/Added: 0. Updated: 0. Kept: 2./)).toBeOnTheScreen();
+  expect(heading('Nothing was missing')).toBeOnTheScreen();
 });
 
 test('Undo brings back the recording that Restore displaced', async () => {
@@ -66,14 +73,17 @@ test('Undo brings back the recording that Restore displaced', async () => {
   await leaveSettings();
   await press(/^Two pills/);
 
-  await press('Undo replace');
-  await press('Play');
+  await press(/^Undo replace/);
 
   expect(heard(phone)).toEqual(['Played: One pill']);
 });
 
 test.each([
   ['recording is gone', services => removeAudio(services, [onePill.audioPath])],
+  [
+    'recording is damaged',
+    ({ files }) => files.writeText(audioFile(files, onePill.audioPath), ''),
+  ],
   [
     'record cannot be read',
     ({ storage }) => storage.set({ [`memo/${onePill.id}`]: '{' }),
@@ -114,4 +124,74 @@ test.each([
   await press('Choose a file');
 
   expect(phone.output).toEqual([]);
+});
+
+test('a memo that was edited, deleted and erased since the backup comes back', async () => {
+  const phone = await openMemo(onePill);
+  await press('Edit title and label');
+  await type('Title (optional)', 'Old pills');
+  await press('Save');
+  await press('Delete');
+  await openTab('Settings');
+  await press(/^Recently deleted/);
+  await press('Erase all now');
+  await leaveSettings();
+
+  await restore(phone, backupOf([onePill]));
+  await leaveSettings();
+  await scan(phone, tagOf(onePill));
+
+  expect(heard(phone)).toEqual(['Played: One pill']);
+  expect(heading('One pill')).toBeOnTheScreen();
+});
+
+test('editing a tag label does not let an older recording win', async () => {
+  const phone = await openMemo(onePill);
+  await press('Edit title and label');
+  await type('Tag label', 'Kitchen');
+  await press('Save');
+  await goHome();
+
+  await restore(phone, backupOf([twoPills]));
+  await leaveSettings();
+  await scan(phone, tagOf(onePill));
+
+  expect(heard(phone)).toEqual(['Played: Two pills']);
+});
+
+test('of two memos on one locked tag, both are restored and the later one plays', async () => {
+  const earlier = { ...onePill, locked: true };
+  const later = sampleMemo(2, {
+    title: 'Vitamins',
+    tagToken: earlier.tagToken,
+    tagUid: earlier.tagUid,
+    locked: true,
+    createdAt: '2027-01-05T09:00:00.000Z',
+  });
+  const phone = await openApp();
+
+  await restore(phone, backupOf([later, earlier]));
+  await leaveSettings();
+  await scan(phone, tagOf(earlier));
+
+  expect(phone.output).toContain('Announced: 2 memos restored');
+  expect(heard(phone)).toEqual(['Played: Vitamins']);
+});
+
+test('running an interrupted restore again completes it', async () => {
+  const file = backupOf([onePill, sampleMemo(2)]);
+  const phone = await openApp();
+  const { files } = phone.services;
+  const { move } = files;
+  jest
+    .spyOn(files, 'move')
+    .mockImplementationOnce(move)
+    .mockReturnValueOnce(new Promise(() => {}));
+  await restore(phone, file);
+  await restart(phone);
+
+  await restore(phone, file);
+
+  expect(heading('2 memos restored')).toBeOnTheScreen();
+  expect(await storedAudio(phone)).toEqual(['take-1.m4a', 'take-2.m4a']);
 });

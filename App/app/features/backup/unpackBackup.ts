@@ -11,11 +11,10 @@ import {
 import type { DeviceServices } from '@app/services';
 import type { OnProgress } from '@app/services/files';
 
+import { hasRoomFor, isDiskFull } from './diskSpace';
+
 /** `audioById` maps a memo's id to the path of its unpacked recording. */
 export type UnpackedBackup = Backup & { audioById: Map<string, string> };
-
-/** This much stays free, so that a restore never fills the phone completely. */
-const SPARE_BYTES = 20 * 1024 * 1024;
 
 function throwDamaged(cause?: unknown): never {
   throw new BackupError('backupDamaged', { cause });
@@ -31,11 +30,17 @@ export default async function unpackBackup(
   const entries = await zip.list(zipPath).catch(throwDamaged);
   const index = findIndex(entries);
   checkExpansion(entries, await files.size(zipPath));
-  if (unpackedBytes(entries) + SPARE_BYTES > (await files.freeBytes()))
+  if (!(await hasRoomFor(files, unpackedBytes(entries))))
     throw new BackupError('backupTooLarge');
 
   const unpacked = `${folder}/unpacked`;
-  await zip.unpack(zipPath, unpacked, onProgress).catch(throwDamaged);
+  try {
+    await zip.unpack(zipPath, unpacked, onProgress);
+  } catch (cause) {
+    if (await isDiskFull(files))
+      throw new BackupError('backupTooLarge', { cause });
+    throwDamaged(cause);
+  }
 
   /** The checks above trusted the sizes that the zip claims, so compare them now. */
   async function verifiedPath({ path, size }: ZippedFile): Promise<string> {

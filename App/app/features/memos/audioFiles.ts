@@ -9,6 +9,14 @@ export function audioFile(files: FileService, name: string): string {
   return `${audioFolder(files)}/${name}`;
 }
 
+/** False if the recording's file is missing or damaged. */
+export async function isPlayable(
+  { files, recorder }: DeviceServices,
+  name: string,
+): Promise<boolean> {
+  return (await recorder.measure(audioFile(files, name))) !== null;
+}
+
 export async function removeAudio(
   { files, logger }: DeviceServices,
   names: string[],

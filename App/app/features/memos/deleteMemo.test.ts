@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { addWeeks } from 'date-fns/addWeeks';
 
+import { asDeleted } from '@tapeko/data/memos/changes';
+
+import { blankTag } from '@dev/standIns/tags';
 import {
   act,
   button,
@@ -7,9 +11,17 @@ import {
   hold,
   openTab,
   press,
+  restart,
   wait,
 } from '@dev/testing/driveApp';
-import { heard, lastAnnouncement, scan } from '@dev/testing/journeys';
+import {
+  goHome,
+  heard,
+  lastAnnouncement,
+  recordTake,
+  saveTo,
+  scan,
+} from '@dev/testing/journeys';
 import {
   openAppWith,
   openMemo,
@@ -19,13 +31,19 @@ import {
   tagOf,
 } from '@dev/testing/memos';
 
-function deletedDaysAgo(memo, days) {
-  const deletedAt = new Date(Date.now() - days * 24 * 60 * 60 * 1000);
-  return { ...memo, deletedAt: deletedAt.toISOString() };
+/** Opens the app once a week for this many weeks. */
+async function openWeekly(phone, weeks) {
+  for (let week = 0; week < weeks; week++) {
+    jest.setSystemTime(addWeeks(new Date(), 1));
+    await restart(phone);
+  }
 }
 
 async function openRecentlyDeleted() {
-  const phone = await openAppWith([deletedDaysAgo(PILLS, 1), SOUP]);
+  const phone = await openAppWith([
+    asDeleted(PILLS, new Date(2027, 0, 6)),
+    SOUP,
+  ]);
   await openTab('Settings');
   await press(/^Recently deleted/);
   return phone;
@@ -83,7 +101,7 @@ test('Undo delete waits on Home for as long as it takes', async () => {
   await press('Delete');
   await wait(10 * 60_000);
 
-  await press('Undo delete, Pills');
+  await press(/^Undo delete/);
   await scan(phone, tagOf(PILLS));
 
   expect(heard(phone)).toEqual(['Played: Pills']);
@@ -92,7 +110,7 @@ test('Undo delete waits on Home for as long as it takes', async () => {
 test('Recently deleted brings back a memo from an earlier day', async () => {
   await openRecentlyDeleted();
 
-  await press('Pills, Undo delete');
+  await press('Pills, Bathroom · Deleted yesterday');
   await press('Back to Settings');
   await openTab('My tags');
 
@@ -107,11 +125,85 @@ test('Erase all removes the recordings of deleted memos alone', async () => {
   expect(await storedAudio(phone)).toEqual([SOUP.audioPath]);
 });
 
-test('a deleted recording is kept for 30 days and no longer', async () => {
-  const phone = await openAppWith([
-    deletedDaysAgo(PILLS, 31),
-    deletedDaysAgo(SOUP, 29),
-  ]);
+test.each([
+  ['kept after four weeks', 4, [PILLS.audioPath]],
+  ['erased after five weeks', 5, []],
+])('a deleted recording is %s', async (_fate, weeks, audio) => {
+  const phone = await openAppWith([asDeleted(PILLS, new Date())]);
 
-  expect(await storedAudio(phone)).toEqual([SOUP.audioPath]);
+  await openWeekly(phone, weeks);
+
+  expect(await storedAudio(phone)).toEqual(audio);
+});
+
+test('deleting with the clock a year behind erases nothing once it is corrected', async () => {
+  const phone = await openMemo(PILLS);
+  jest.setSystemTime(new Date(2026, 0, 7));
+  await press('Delete');
+
+  jest.setSystemTime(new Date(2027, 0, 8));
+  await restart(phone);
+
+  expect(screen.getByText(/^No tags yet/)).toBeOnTheScreen();
+  expect(await storedAudio(phone)).toEqual([PILLS.audioPath]);
+});
+
+test('one launch with the clock months ahead erases nothing', async () => {
+  const phone = await openAppWith([asDeleted(PILLS, new Date())]);
+
+  jest.setSystemTime(new Date(2027, 6, 1));
+  await restart(phone);
+
+  expect(await storedAudio(phone)).toEqual([PILLS.audioPath]);
+});
+
+test('a deleted memo stays in Recently deleted when its locked tag gets a new one', async () => {
+  const phone = await openAppWith([
+    asDeleted({ ...PILLS, locked: true }, new Date()),
+  ]);
+  await scan(phone, { ...tagOf(PILLS), locked: true });
+  await press(/^Record a new memo/);
+  await recordTake(phone, 'Vitamins');
+  await press('Save');
+  await goHome();
+
+  await openTab('Settings');
+  await press(/^Recently deleted/);
+
+  expect(button(/^Pills, Bathroom/)).toBeOnTheScreen();
+});
+
+describe('Undo delete after the tag was used for another memo', () => {
+  async function bringBackPills() {
+    const phone = await openAppWith([asDeleted(PILLS, new Date())]);
+    const tag = tagOf(PILLS);
+    await scan(phone, tag);
+    await press(/^Record a new memo/);
+    await recordTake(phone, 'Vitamins');
+    await saveTo(phone, tag);
+    await goHome();
+    await openTab('Settings');
+    await press(/^Recently deleted/);
+    await press(/^Pills/);
+    return phone;
+  }
+
+  test('says that the memo has no tag', async () => {
+    const phone = await bringBackPills();
+
+    expect(screen.getByText(/^This memo has no tag/)).toBeOnTheScreen();
+    expect(lastAnnouncement(phone)).toMatch(/^This memo has no tag/);
+  });
+
+  test('offers Move, which gives it a tag again', async () => {
+    const phone = await bringBackPills();
+    const newTag = blankTag();
+
+    await press('Move to a new tag');
+    await hold(phone, newTag);
+    await restart(phone);
+    await scan(phone, newTag);
+
+    expect(heard(phone)).toEqual(['Played: Pills']);
+  });
 });

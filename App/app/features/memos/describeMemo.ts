@@ -3,9 +3,10 @@ import type { i18n as I18n } from 'i18next';
 import type { Memo } from '@tapeko/data/memos/memo';
 import { firstWords } from '@tapeko/data/memos/names';
 import { warningFor } from '@tapeko/data/memos/useBy';
+import { languageToSpeak } from '@tapeko/data/tags/textLanguage';
 
 import type { BadgeProps } from '@app/components/Badge';
-import { formatDate, formatDuration } from '@app/i18n/formats';
+import { dayForm, formatDate, formatDuration } from '@app/i18n/formats';
 
 /** The title or, without one, a typed memo's first words or a name such as "Freezer 7". */
 export function memoName(
@@ -57,4 +58,20 @@ export function dateBadge(
       ? i18n.t(`useBy.${form}.today`)
       : i18n.t(`useBy.${form}.near`, { count: warning.days });
   return { icon: 'clock', label, tone: 'soon' };
+}
+
+/** "Recorded today", "Deleted 2 January" and the like. */
+export function describeDay(
+  event: 'created' | 'written' | 'firstMade' | 'changed' | 'deleted',
+  time: string,
+  i18n: I18n,
+): string {
+  return i18n.t(`memo.${event}.${dayForm(time)}`, {
+    date: formatDate(time, i18n),
+  });
+}
+
+/** The language of a typed memo's voice. Memos from version 1.0 have no `textLang`. */
+export function memoLanguage({ text, textLang }: Memo, i18n: I18n): string {
+  return languageToSpeak(text ?? '', textLang ?? i18n.language, i18n.language);
 }

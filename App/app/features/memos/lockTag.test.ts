@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { hold, press } from '@dev/testing/driveApp';
 import { goHome, lastAnnouncement, scan } from '@dev/testing/journeys';
-import { openMemo, PILLS, SOUP, tagOf } from '@dev/testing/memos';
+import { openMemo, PILLS, sharedOnline, SOUP, tagOf } from '@dev/testing/memos';
 
 test('a confirmed lock makes the tag read-only', async () => {
   const phone = await openMemo(PILLS);
@@ -93,3 +93,17 @@ describe('a lock that took hold although it was reported as failed', () => {
     expect(screen.getByText('Locked')).toBeOnTheScreen();
   });
 });
+
+test.each([
+  ['is not on the tag yet', null, 'Lock this tag without its share link?'],
+  ['is on the tag', 'shared', 'Lock this tag for good?'],
+])(
+  'the question fits a share whose link %s',
+  async (_state, tagShareId, title) => {
+    const phone = await openMemo({ ...sharedOnline(PILLS), tagShareId });
+
+    await press('Lock tag');
+
+    expect(phone.alerts).toMatchObject([{ title }]);
+  },
+);

@@ -1,5 +1,6 @@
 import { blankTag } from '@dev/standIns/tags';
 import {
+  button,
   heading,
   hold,
   kill,
@@ -8,7 +9,7 @@ import {
   restart,
 } from '@dev/testing/driveApp';
 import { goHome, heard, lastAnnouncement, scan } from '@dev/testing/journeys';
-import { openMemo, PILLS, SOUP, tagOf } from '@dev/testing/memos';
+import { openMemo, PILLS, sharedOnline, SOUP, tagOf } from '@dev/testing/memos';
 
 async function movePillsTo(tag, options) {
   const phone = await openMemo(PILLS, options);
@@ -66,4 +67,73 @@ test('a scan finishes a move whose write was never confirmed', async () => {
 
   expect(heard(phone)).toEqual(['Played: Pills']);
   expect(heading('This tag is no longer in use')).toBeOnTheScreen();
+});
+
+test('a scan that finishes a move says that the memo has moved', async () => {
+  const tag = blankTag();
+  const phone = await movePillsTo(tag, { slip: 'written' });
+  await restart(phone);
+
+  await scan(phone, tag);
+  await act(phone.finishPlaying);
+
+  expect(phone.output.join('\n')).toMatch(/has moved to this tag/);
+});
+
+test('a memo can move back to its former tag', async () => {
+  const formerTag = tagOf(PILLS);
+  const phone = await movePillsTo(blankTag());
+
+  await press('Move to a new tag');
+  await hold(phone, formerTag);
+  await restart(phone);
+  await scan(phone, formerTag);
+
+  expect(heard(phone)).toEqual(['Played: Pills']);
+});
+
+test('moving a shared memo asks before it ends the share', async () => {
+  const phone = await openMemo(sharedOnline(PILLS));
+  phone.answerAlerts(false);
+
+  await press('Move to a new tag');
+
+  expect(phone.alerts).toMatchObject([
+    { title: 'Move this memo and stop sharing it?' },
+  ]);
+  expect(phone.isWaitingForTag()).toBe(false);
+});
+
+describe('a date that the user says no longer holds', () => {
+  async function moveDatedPillsTo(tag, options) {
+    const phone = await openMemo({ ...PILLS, useBy: '2027-09-30' }, options);
+    await press('Move to a new tag');
+    await hold(phone, tag);
+    return phone;
+  }
+
+  test('goes with the move', async () => {
+    const phone = await moveDatedPillsTo(blankTag());
+
+    expect(phone.alerts.at(-1).title).toBe(
+      'Is the use-by date still 30 September?',
+    );
+    expect(button('Use-by date, None')).toBeOnTheScreen();
+  });
+
+  test('stays with the old box if the move fails', async () => {
+    await moveDatedPillsTo(blankTag(), { slip: 'unchanged' });
+
+    expect(button('Use-by date, 30 September')).toBeOnTheScreen();
+  });
+
+  test('goes when a later scan finishes the move', async () => {
+    const tag = blankTag();
+    const phone = await moveDatedPillsTo(tag, { slip: 'written' });
+    await restart(phone);
+
+    await scan(phone, tag);
+
+    expect(button('Use-by date, None')).toBeOnTheScreen();
+  });
 });

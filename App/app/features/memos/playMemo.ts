@@ -1,4 +1,5 @@
 import type { Memo } from '@tapeko/data/memos/memo';
+import { paragraphsOf, withoutHeadingMark } from '@tapeko/data/paragraphs';
 
 import type { AppThunk } from '@app/redux/store';
 import { selectSettings } from '@app/features/settings/slice';
@@ -7,6 +8,7 @@ import { AppError } from '@app/errors';
 import type { Sound, SoundPart } from '@app/services/speaker';
 
 import { audioFile } from './audioFiles';
+import { memoLanguage } from './describeMemo';
 
 type Options = {
   /** Sentences to speak before the memo. A null is left out. */
@@ -39,11 +41,17 @@ export default function playMemo(
     const spokenWarnings = warnings
       .filter(text => text !== null)
       .map(text => ({ text, lang: i18n.language, rate, isWarning: true }));
-    const content: SoundPart = memo.audioPath
-      ? { audio: audioFile(files, memo.audioPath) }
-      : { text: memo.text ?? '', lang: memo.textLang ?? i18n.language, rate };
+    const lang = memoLanguage(memo, i18n);
+    const content: SoundPart[] = memo.audioPath
+      ? [{ audio: audioFile(files, memo.audioPath) }]
+      : paragraphsOf(memo.text ?? '').map((words, paragraph) => ({
+          text: withoutHeadingMark(words),
+          lang,
+          rate,
+          paragraph,
+        }));
 
-    speaker.play(soundId, [...spokenWarnings, content]);
+    speaker.play(soundId, [...spokenWarnings, ...content]);
     dispatch(countUsage('memo_played'));
   };
 }

@@ -1,40 +1,70 @@
-import { act, hold, press } from '@dev/testing/driveApp';
+import { screen } from '@testing-library/react-native';
+
+import { act, button, heading, hold, press } from '@dev/testing/driveApp';
 import { heard } from '@dev/testing/journeys';
-import { openMemo, PILLS, tagOf } from '@dev/testing/memos';
+import { openMemo, PILLS, sharedOnline, tagOf } from '@dev/testing/memos';
 
-const REPLACED = {
-  ...PILLS,
-  previous: { audioPath: 'earlier.m4a', durationMs: 5000, text: null },
+const EARLIER = {
+  audioPath: 'earlier.m4a',
+  durationMs: 5000,
+  title: 'Sleeping pills',
+  useBy: '2027-09-30',
+  recordedAt: '2027-01-01T09:00:00.000Z',
 };
+const REPLACED = { ...PILLS, previous: EARLIER };
 
-test('Undo replace brings the earlier recording back', async () => {
+test('the Undo row says what it brings back', async () => {
+  await openMemo(REPLACED);
+
+  expect(
+    screen.getByText('Back to “Sleeping pills” from 1 January'),
+  ).toBeOnTheScreen();
+});
+
+test('Undo plays the earlier recording', async () => {
   const phone = await openMemo(REPLACED);
 
-  await press('Undo replace');
-  await press('Play');
+  await press(/^Undo replace/);
 
   expect(heard(phone)).toEqual(['Played: Earlier Pills']);
 });
 
-test('Undo replace can itself be undone', async () => {
-  const phone = await openMemo(REPLACED);
-  await press('Undo replace');
+test('Undo brings back the earlier title and date', async () => {
+  await openMemo(REPLACED);
 
-  await press('Undo replace');
-  await press('Play');
+  await press(/^Undo replace/);
 
-  expect(heard(phone)).toEqual(['Played: Pills']);
+  expect(heading('Sleeping pills')).toBeOnTheScreen();
+  expect(button('Use-by date, 30 September')).toBeOnTheScreen();
 });
 
-test('a version stops playing as soon as it is displaced', async () => {
+test('Undo can itself be undone', async () => {
+  const phone = await openMemo(REPLACED);
+  await press(/^Undo replace/);
+
+  await press(/^Undo replace/);
+
+  expect(heading('Pills')).toBeOnTheScreen();
+  expect(phone.playback().words).toBe('Pills');
+});
+
+test('a version that a scan started stops as soon as Undo displaces it', async () => {
   const phone = await openMemo(REPLACED);
   let answer;
   phone.answerAlerts(new Promise(resolve => (answer = resolve)));
-  await press('Undo replace');
+  await press(/^Undo replace/);
   await hold(phone, tagOf(REPLACED));
 
   await act(() => answer(true));
 
-  expect(heard(phone)).toEqual(['Played: Pills']);
-  expect(phone.playback()).toBeNull();
+  expect(phone.playback().words).toBe('Earlier Pills');
+});
+
+test('Undo says so if going back to typed words ends a share', async () => {
+  const previous = { ...EARLIER, audioPath: null, text: 'One at night' };
+  const phone = await openMemo(sharedOnline({ ...PILLS, previous }));
+
+  await press(/^Undo replace/);
+
+  expect(phone.alerts).toMatchObject([{ title: 'Go back and stop sharing?' }]);
 });

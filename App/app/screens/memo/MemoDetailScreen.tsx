@@ -2,77 +2,78 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
+import { selectToday } from '@app/features/app/slice';
 import AudioPlayer from '@app/features/memos/components/AudioPlayer';
 import PlayPill from '@app/features/memos/components/PlayPill';
-import { deleteMemo } from '@app/features/memos/deleteMemo';
-import { memoName } from '@app/features/memos/describeMemo';
-import useDateWarning from '@app/features/memos/hooks/useDateWarning';
+import { memoLanguage, memoName } from '@app/features/memos/describeMemo';
 import playMemo from '@app/features/memos/playMemo';
-import { getMemo } from '@app/features/memos/slice';
-import SharingNotices from '@app/features/sharing/components/SharingNotices';
+import { getMemo, selectHasTag } from '@app/features/memos/slice';
+import { newContents } from '@app/features/recording/openRecord';
+import ScanNextButton from '@app/features/scan/components/ScanNextButton';
+import Button from '@app/components/Button';
 import Card from '@app/components/Card';
-import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
-import Pill from '@app/components/Pill';
 import ReadingCard from '@app/components/ReadingCard';
-import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
 import useSound from '@app/hooks/useSound';
 import type { ScreenProps } from '@app/routes';
-import { useServices } from '@app/services/context';
 
 import MemoActions from './MemoActions';
-import MemoFacts from './MemoFacts';
+import MemoBadges from './MemoBadges';
+import MemoNotice from './MemoNotice';
+import MoveRow from './MoveRow';
 import useCloseWhenDeleted from './useCloseWhenDeleted';
 
 function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
   const { t, i18n } = useTranslation();
-  const { speaker } = useServices();
-  const { run, showError, error } = useAction();
+  const action = useAction();
   const memo = useAppSelector(state => getMemo(state, route.params.memoId));
-  const warning = useDateWarning(memo);
-  const sound = useSound(memo.id, showError);
+  const hasTag = useAppSelector(state => selectHasTag(state, memo));
+  const sound = useSound(memo.id, action.showError);
+  // Relative dates such as "Use today" must change at midnight.
+  useAppSelector(selectToday);
   useCloseWhenDeleted(memo);
 
   function play(): void {
-    void run(async dispatch => dispatch(playMemo(memo)));
+    void action.run(async dispatch => dispatch(playMemo(memo)));
   }
-
-  const speechPill = sound ? (
-    <Pill icon="stop" label={t('common.stop')} onPress={speaker.stop} />
-  ) : (
-    <Pill icon="play" label={t('player.play')} onPress={play} />
-  );
 
   return (
     <Page
       title={memoName(memo, i18n)}
-      error={error}
+      error={action.error}
       initialFocus="pill"
+      buttons={
+        <>
+          <Button
+            icon="newContents"
+            label={t('memo.newContents')}
+            onPress={() => action.run(newContents(memo.id))}
+          />
+          <ScanNextButton run={action.run} />
+        </>
+      }
       pill={
-        memo.text === null ? (
-          <PlayPill sound={sound} onPlay={play} />
-        ) : (
-          speechPill
-        )
+        <PlayPill sound={sound} isSpeech={memo.text !== null} onPlay={play} />
       }
     >
-      <MemoFacts memo={memo} />
-      <Notice message={warning} />
-      {memo.text === null ? (
-        <AudioPlayer sound={sound} onPlay={play} />
-      ) : (
-        <ReadingCard text={memo.text} />
+      <MemoBadges memo={memo} />
+      <MemoNotice memo={memo} hasTag={hasTag} action={action} />
+      {!hasTag && (
+        <Card>
+          <MoveRow memoId={memo.id} run={action.run} />
+        </Card>
       )}
-      <SharingNotices memo={memo} run={run} />
-      <MemoActions memo={memo} run={run} />
-      <Card>
-        <Row
-          destructive
-          label={t('memo.delete')}
-          onPress={() => run(deleteMemo(memo.id))}
+      {memo.text === null ? (
+        <AudioPlayer sound={sound} durationMs={memo.durationMs} onPlay={play} />
+      ) : (
+        <ReadingCard
+          text={memo.text}
+          lang={memoLanguage(memo, i18n)}
+          spokenIndex={sound?.paragraph}
         />
-      </Card>
+      )}
+      <MemoActions memo={memo} hasTag={hasTag} run={action.run} />
     </Page>
   );
 }

@@ -10,9 +10,9 @@ import type { Sound } from '@app/services/speaker';
 import useAudioControls from '../hooks/useAudioControls';
 import PlaybackProgress from './PlaybackProgress';
 
-type Props = { sound: Sound | null; onPlay: () => void };
+type Props = { sound: Sound | null; durationMs?: number; onPlay: () => void };
 
-function AudioPlayer({ sound, onPlay }: Props): ReactElement {
+function AudioPlayer({ sound, durationMs, onPlay }: Props): ReactElement {
   const { t, i18n } = useTranslation();
 
   const isLoaded = sound !== null && sound.isAudio && sound.status !== 'failed';
@@ -21,9 +21,10 @@ function AudioPlayer({ sound, onPlay }: Props): ReactElement {
 
   return (
     <Card padded>
-      <PlaybackProgress isLoaded={isLoaded} />
+      <PlaybackProgress isLoaded={isLoaded} durationMs={durationMs} />
       <ButtonRow>
         <Button
+          repeatable
           icon="rewind"
           label={t('player.rewind')}
           spokenLabel={t('player.rewindSpoken')}

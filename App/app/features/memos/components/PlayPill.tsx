@@ -5,12 +5,19 @@ import Pill from '@app/components/Pill';
 import { useServices } from '@app/services/context';
 import type { Sound } from '@app/services/speaker';
 
-type Props = { sound: Sound | null; onPlay: () => void };
+type Props = {
+  sound: Sound | null;
+  /** Speech cannot be paused, so its pill says Stop. */
+  isSpeech?: boolean;
+  onPlay: () => void;
+};
 
-function PlayPill({ sound, onPlay }: Props): ReactElement {
+function PlayPill({ sound, isSpeech, onPlay }: Props): ReactElement {
   const { t } = useTranslation();
   const { speaker } = useServices();
 
+  if (sound?.status === 'playing' && isSpeech)
+    return <Pill icon="stop" label={t('common.stop')} onPress={speaker.stop} />;
   if (sound?.status === 'playing') {
     return (
       <Pill icon="pause" label={t('player.pause')} onPress={speaker.pause} />

@@ -14,7 +14,7 @@ import { memoRows, openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 async function typeNewTitle() {
   const phone = await openAppWith([PILLS, SOUP]);
   await press(/^Pills/);
-  await press('Edit title');
+  await press('Edit title and label');
   await type('Title (optional)', 'Evening pills');
   return phone;
 }
@@ -28,13 +28,13 @@ test('a new title is stored, and puts its memo first', async () => {
   expect(memoRows()[0]).toHaveAccessibleName(/^Evening pills/);
 });
 
-test('a recent tag label is picked without typing', async () => {
+test('a new tag label is saved without its stray spaces', async () => {
   await typeNewTitle();
 
-  await choose('Freezer');
+  await type('Tag label', ' Kitchen ');
   await press('Save');
 
-  expect(screen.getByText('Freezer · 10 seconds')).toBeOnTheScreen();
+  expect(screen.getByText('Kitchen').children).toEqual(['Kitchen']);
 });
 
 test('Cancel asks before it discards what was typed', async () => {
@@ -60,14 +60,13 @@ test('a failed save says so, and keeps what was typed', async () => {
 test('Save keeps a use-by date that was set while the form was open', async () => {
   const phone = await typeNewTitle();
   await hold(phone, tagOf(PILLS));
-  await press('Use-by date');
-  await press('In a year');
-  await press('Save');
+  await press(/^Use-by date/);
+  await choose(/^In a year/);
   await press('Back');
 
   await press('Save');
 
-  expect(screen.getByText('Use by 7 January 2028')).toBeOnTheScreen();
+  expect(screen.getByText('7 Jan 2028')).toBeOnTheScreen();
 });
 
 test('with titles on tags, Edit title says that the tag keeps the old one', async () => {
@@ -77,7 +76,7 @@ test('with titles on tags, Edit title says that the tag keeps the old one', asyn
   await openTab('My tags');
   await press(/^Pills/);
 
-  await press('Edit title');
+  await press('Edit title and label');
 
   expect(screen.getByText(/written on the tag stays there/)).toBeOnTheScreen();
 });

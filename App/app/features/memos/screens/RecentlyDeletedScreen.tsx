@@ -8,9 +8,10 @@ import ListPage from '@app/components/ListPage';
 import Placeholder from '@app/components/Placeholder';
 import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
+import { tileColorForLabel } from '@app/theme/tileColors';
 
 import { eraseAllDeleted, undeleteMemo } from '../deleteMemo';
-import { memoName } from '../describeMemo';
+import { describeDay, memoName } from '../describeMemo';
 import { selectRecentlyDeleted } from '../slice';
 
 function RecentlyDeletedScreen(): ReactElement {
@@ -28,7 +29,14 @@ function RecentlyDeletedScreen(): ReactElement {
         <Row
           icon="undo"
           label={memoName(memo, i18n)}
-          detail={t('deleted.undo')}
+          detail={[
+            memo.label,
+            describeDay('deleted', memo.deletedAt ?? memo.updatedAt, i18n),
+          ]
+            .filter(Boolean)
+            .join(' · ')}
+          tileColor={tileColorForLabel(memo.label)}
+          accessibilityHint={t('deleted.undo')}
           onPress={() => action.run(undeleteMemo(memo.id))}
         />
       )}
@@ -44,9 +52,10 @@ function RecentlyDeletedScreen(): ReactElement {
         )
       }
     >
-      <AppText>{t('deleted.explanation')}</AppText>
-      {memos.length === 0 && (
+      {memos.length === 0 ? (
         <Placeholder icon="delete" message={t('deleted.empty')} />
+      ) : (
+        <AppText>{t('deleted.explanation')}</AppText>
       )}
     </ListPage>
   );

@@ -10,7 +10,7 @@ import ChoiceRow from '@app/components/ChoiceRow';
 import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
-import { formatDate } from '@app/i18n/formats';
+import { formatDate, formatShortDate } from '@app/i18n/formats';
 import type { ScreenProps } from '@app/routes';
 
 import { saveUseBy, selectUseBy } from '../saveUseBy';
@@ -46,12 +46,12 @@ function UseByScreen({
       <Card>
         {CHOICES.map(({ name, shift }) => {
           const label = t(`useBy.in.${name}`);
-          const date = shiftedDay(today, shift, new Date());
+          const date = shiftedDay(today, shift);
           return (
             <ChoiceRow
               key={name}
               label={label}
-              value={formatDate(date, i18n)}
+              value={formatShortDate(date, i18n)}
               spokenLabel={`${label}, ${formatDate(date, i18n)}`}
               selected={date === useBy}
               onPress={() => save(date)}

@@ -19,7 +19,7 @@ export async function backUp(driver: Driver) {
   await driver.check('Backup', 'in progress', { inView: 'backup.working' });
 
   await driver.set({ zipStalls: false });
-  await driver.check('Backup', 'made', { shows: 'backup.lastMade' });
+  await driver.check('Backup', 'made', { shows: 'backup.doneMessage' });
 }
 
 export async function restore(driver: Driver) {
@@ -40,5 +40,16 @@ export async function restore(driver: Driver) {
   await driver.check('Restore', 'in progress', { inView: 'restore.working' });
 
   await driver.set({ zipStalls: false });
-  await driver.check('Restore', 'done', { shows: 'restore.done' });
+  await driver.check('Restore', 'done', { shows: 'restore.doneMessage' });
+}
+
+export async function backUpWithDamage(driver: Driver) {
+  await driver.launch(Object.values(MEMOS));
+  await driver.press('tabs.Settings');
+  await driver.press('backup.title');
+  await driver.set({ lostFile: MEMOS.plain.audioPath });
+  await driver.press('backup.start');
+  await driver.check('Backup', 'a memo left out', {
+    shows: 'backup.doneMessage',
+  });
 }

@@ -1,3 +1,5 @@
+import { asDeleted, withoutTag } from '@tapeko/data/memos/changes';
+
 import type { Driver } from '../driver';
 import { named } from '../texts';
 import { MEMOS } from '../tourMemos';
@@ -36,10 +38,60 @@ export async function edit(driver: Driver) {
   await driver.press('common.stop');
   await driver.press('common.save');
   await driver.check('MemoDetail', 'replaced', { shows: 'memo.undoReplace' });
+}
 
+export async function chooseDate(driver: Driver) {
+  await driver.launch([MEMOS.plain]);
+  await driver.press(named(MEMOS.plain.title));
   await driver.press('useBy.title');
-  await driver.check('UseBy', 'no date', { shows: 'useBy.none' });
+  await driver.check('UseBy', 'no date', { shows: 'useBy.another' });
 
   await driver.press('useBy.in.threeDays');
+  await driver.check('MemoDetail', 'date near', { shows: 'memo.replace' });
+
+  await driver.press('useBy.title');
   await driver.check('UseBy', 'date set', { shows: 'useBy.remove' });
+
+  await driver.press('useBy.another');
+  await driver.check('AnotherDate', 'filled in', { shows: 'useBy.month' });
+
+  await driver.set({ diskFull: true });
+  await driver.press('common.cancel');
+  await driver.press('useBy.remove');
+  await driver.check('UseBy', 'not saved', { inView: 'errors.notStored' });
+}
+
+export async function problems(driver: Driver) {
+  await driver.launch([
+    withoutTag(MEMOS.plain),
+    { ...MEMOS.greek, isOutdated: true },
+  ]);
+  await driver.press(named(MEMOS.plain.title));
+  await driver.check('MemoDetail', 'no tag', { shows: 'memo.noTag' });
+
+  await driver.set({ lostFile: MEMOS.plain.audioPath });
+  await driver.press('player.play');
+  await driver.check('MemoDetail', 'unplayable', {
+    inView: 'errors.playFailed',
+  });
+
+  await driver.press('common.backTo');
+  await driver.press(named(MEMOS.greek.title));
+  await driver.check('MemoDetail', 'outdated', {
+    shows: 'errors.memoOutdated',
+  });
+}
+
+export async function recentlyDeleted(driver: Driver) {
+  await driver.launch(
+    Object.values(MEMOS).map(memo => asDeleted(memo, new Date())),
+  );
+  await driver.press('tabs.Settings');
+  await driver.press('deleted.title');
+  await driver.check('RecentlyDeleted', 'some', {
+    shows: 'deleted.explanation',
+  });
+
+  await driver.press('deleted.eraseAll');
+  await driver.check('RecentlyDeleted', 'none', { shows: 'deleted.empty' });
 }

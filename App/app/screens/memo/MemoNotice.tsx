@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Memo } from '@tapeko/data/memos/memo';
+
+import SharingNotices from '@app/features/sharing/components/SharingNotices';
+import Notice from '@app/components/Notice';
+import type { Action } from '@app/hooks/useAction';
+import useAnnouncement from '@app/hooks/useAnnouncement';
+
+type Props = { memo: Memo; hasTag: boolean; action: Action };
+
+/** The most important thing that is wrong with the memo. The page's own error outranks it. */
+function MemoNotice({ memo, hasTag, action }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const outdated = memo.isOutdated ? t('errors.memoOutdated') : null;
+  const noTag = hasTag ? null : t('memo.noTag');
+  const problem = outdated ?? noTag;
+  useAnnouncement(problem);
+
+  if (action.error) return null;
+  if (problem) return <Notice message={problem} />;
+  return <SharingNotices memo={memo} run={action.run} />;
+}
+
+export default MemoNotice;

@@ -85,6 +85,11 @@ test.each([
     ({ files }) => files.writeText(audioFile(files, onePill.audioPath), ''),
   ],
   [
+    'recording is garbled',
+    ({ files }) =>
+      files.writeText(audioFile(files, onePill.audioPath), 'Noise'),
+  ],
+  [
     'record cannot be read',
     ({ storage }) => storage.set({ [`memo/${onePill.id}`]: '{' }),
   ],

@@ -1,5 +1,6 @@
 import { blankTag } from '@dev/standIns/tags';
 import {
+  act,
   button,
   heading,
   hold,

@@ -10,7 +10,7 @@ import {
   recordTake,
   scan,
 } from '@dev/testing/journeys';
-import { openAppWith, openMemo, PILLS, tagOf } from '@dev/testing/memos';
+import { openAppWith, openMemo, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 import ReadingCard from '@app/components/ReadingCard';
 
 describe('the player', () => {

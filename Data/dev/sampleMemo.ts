@@ -17,6 +17,7 @@ export function sampleMemo(number = 1, changes: Partial<Memo> = {}): Memo {
     durationMs: 10_000,
     createdAt: '2027-01-02T09:00:00.000Z',
     updatedAt: '2027-01-02T09:00:00.000Z',
+    versionAt: changes.updatedAt ?? '2027-01-02T09:00:00.000Z',
     ...changes,
   });
 }

@@ -21,3 +21,12 @@ test('a memo owns the recording behind Undo too', () => {
 
   expect(audioFilesOf(memo)).toEqual(['take-1.m4a', 'old.m4a']);
 });
+
+test('a share from version 1.0 is due to get its use-by date', () => {
+  const { versionAt, ...stored } = sampleMemo(1, {
+    shareId: 'abc',
+    useBy: '2027-09-30',
+  });
+
+  expect(memoSchema.parse(stored).shareUpdate).toBe('title');
+});

@@ -134,6 +134,9 @@ const storedMemoSchema = z.object({
 
 export const memoSchema = storedMemoSchema.transform(memo => {
   const { createdAt, updatedAt, title, useBy, previous } = memo;
+  // Version 1.0 left the use-by date out of shares, so it must be sent once.
+  const shareLacksDate =
+    !memo.versionAt && memo.shareId && useBy && memo.shareUpdate === 'none';
   return {
     ...memo,
     recordedAt: memo.recordedAt ?? updatedAt,
@@ -148,6 +151,7 @@ export const memoSchema = storedMemoSchema.transform(memo => {
       memo.retiredLinks.filter(link => link.startsWith('m/')).length,
     shareCount:
       memo.shareCount ?? memo.formerShareIds.length + (memo.shareId ? 1 : 0),
+    shareUpdate: shareLacksDate ? 'title' : memo.shareUpdate,
     previous: previous && { title, useBy, recordedAt: createdAt, ...previous },
   };
 });

@@ -25,6 +25,8 @@ function HomeScreen(): ReactElement {
   const canScan = useAppSelector(selectNfcAvailability) === 'on';
   const hasFailed = useAppSelector(selectLibraryStatus) === 'failed';
   const reminder = useReminder(action.run);
+  const canLabel = canScan && !hasFailed;
+  const canFind = memos.length > 0;
 
   return (
     <MemoListPage
@@ -34,22 +36,24 @@ function HomeScreen(): ReactElement {
       error={action.error}
       pill={<ScanPill run={action.run} />}
       buttons={
-        <>
-          {canScan && !hasFailed && (
-            <Button
-              icon="several"
-              label={t('several.title')}
-              onPress={() => action.run(labelSeveral())}
-            />
-          )}
-          {memos.length > 0 && (
-            <Button
-              icon="find"
-              label={t('find.title')}
-              onPress={() => navigation.navigate('Find')}
-            />
-          )}
-        </>
+        (canLabel || canFind) && (
+          <>
+            {canLabel && (
+              <Button
+                icon="several"
+                label={t('several.title')}
+                onPress={() => action.run(labelSeveral())}
+              />
+            )}
+            {canFind && (
+              <Button
+                icon="find"
+                label={t('find.title')}
+                onPress={() => navigation.navigate('Find')}
+              />
+            )}
+          </>
+        )
       }
     >
       <NfcNotice />

@@ -22,8 +22,7 @@ type Props = { memo: Memo; detail?: RowDetail; onPlay: () => void };
 
 function detailLine(memo: Memo, detail: RowDetail, i18n: I18n): string {
   const { label, recordedAt, useBy } = memo;
-  if (detail === 'useBy' && useBy)
-    return i18n.t('memoRow.useBy', { date: formatDate(useBy, i18n) });
+  if (detail === 'useBy' && useBy) return formatDate(useBy, i18n);
 
   const isNamedByLabel =
     !memo.title && !memo.text && memo.autoName?.label === label;

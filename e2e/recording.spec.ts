@@ -53,7 +53,7 @@ test('a ten-second memo is on Home and plays from its tag after a reload', async
 test('a recording is mono AAC in an m4a file', async ({ phone }) => {
   await labelTag(phone, TITLE, 2);
   await phone.press(ROW);
-  await phone.press('Share');
+  await phone.press(/^Share/);
 
   const path = await phone.fileSavedBy(() => phone.press(/^Send audio file/));
 
@@ -65,7 +65,7 @@ test('a recording is mono AAC in an m4a file', async ({ phone }) => {
 
 test.describe('after Replace', () => {
   async function replaceRecording(phone: Phone) {
-    await phone.press('Replace recording');
+    await phone.press(/^Replace recording/);
     await recordTake(phone);
     await phone.press('Save');
     await goHome(phone);
@@ -151,7 +151,7 @@ test.describe('Label several', () => {
     await speakForAWhile(phone);
     await phone.hold(await phone.panel.newBlankTag());
 
-    await expect(phone.app.getByText('2 memos saved')).toBeVisible();
+    await expect(phone.app.getByText('2 saved')).toBeVisible();
   });
 
   test('takes two presses and a touch on an iPhone', async ({ phone }) => {
@@ -162,17 +162,20 @@ test.describe('Label several', () => {
     await phone.press('Stop and save');
     await holdWhenAsked(phone, await phone.panel.newBlankTag());
 
-    await expect(phone.app.getByText('1 memo saved')).toBeVisible();
+    await expect(phone.app.getByText('1 saved')).toBeVisible();
   });
 
-  test('passes over a tag that holds text', async ({ phone }) => {
+  test('refuses a tag that holds text, and saves to the next', async ({
+    phone,
+  }) => {
     await phone.press('Label several');
     await speakForAWhile(phone);
 
     await phone.hold(TAGS.spareKeys);
+    await expect(phone.app.getByText(/already holds something/)).toBeVisible();
     await phone.hold(await phone.panel.newBlankTag());
 
-    await expect(phone.app.getByText('1 memo saved')).toBeVisible();
+    await expect(phone.app.getByText('1 saved')).toBeVisible();
     await expect(phone.panel.tag(TAGS.spareKeys)).toContainText('Spare keys');
   });
 });
@@ -191,16 +194,25 @@ for (const name of ['Memo text', 'Title (optional)', 'Tag label']) {
   });
 }
 
-for (const name of ['Memo text', 'Tag label']) {
-  test(`in Label several, the keyboard hides neither Save nor ${name}`, async ({
-    phone,
-  }) => {
-    await phone.press('Label several');
-    await phone.press('Type instead');
+test('in Label several, the keyboard hides neither Save nor the text', async ({
+  phone,
+}) => {
+  await phone.press('Label several');
+  await phone.press('Type instead');
 
-    const field = await typeWithLeastRoom(phone, name);
+  const field = await typeWithLeastRoom(phone, 'Memo text');
 
-    await expect(field).toBeInViewport(WHOLLY);
-    await expect(phone.button('Save')).toBeInViewport(WHOLLY);
-  });
-}
+  await expect(field).toBeInViewport(WHOLLY);
+  await expect(phone.button('Save')).toBeInViewport(WHOLLY);
+});
+
+test('a suggested tag label fills the field', async ({ phone }) => {
+  await phone.addSampleMemos();
+  await scan(phone, await phone.panel.newBlankTag());
+  const field = phone.app.getByRole('textbox', { name: 'Tag label' });
+  await field.fill('fre');
+
+  await phone.press('Freezer');
+
+  await expect(field).toHaveValue('Freezer');
+});

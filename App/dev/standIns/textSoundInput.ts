@@ -6,17 +6,18 @@ import type { SoundInput, Take } from './recorder';
 
 /** The length of a recording that was not made on this phone. */
 export const DEFAULT_DURATION_MS = 10_000;
-const SILENCE_MS = 1000;
+const SPEECH_LEVEL = 0.6;
 
 /** A microphone whose recordings are text: the words that were spoken. */
 type TextSoundInput = SoundInput & {
   isOpen(): boolean;
   /** Words spoken while the microphone is closed are lost. */
-  speak(words: string, ms?: number): void;
+  speak(words: string, ms?: number, level?: number): void;
 };
 
 type OpenRecording = {
   words: string[];
+  openedAt: number;
   elapsedMs: number;
   onTick(tick: RecorderTick): void;
 };
@@ -25,16 +26,21 @@ export function createTextSoundInput(): TextSoundInput {
   const durations = new Map<string, number>();
   let current: OpenRecording | null = null;
 
-  function toTake({ words, elapsedMs }: OpenRecording): Take {
+  function toTake({ words, openedAt, elapsedMs }: OpenRecording): Take {
     const text = words.join(' ') || '(silence)';
-    const durationMs = elapsedMs || SILENCE_MS;
+    const durationMs = elapsedMs || Date.now() - openedAt;
     durations.set(text, durationMs);
     return { bytes: strToU8(text), durationMs };
   }
 
   return {
     async open(onTick) {
-      const recording: OpenRecording = { words: [], elapsedMs: 0, onTick };
+      const recording: OpenRecording = {
+        words: [],
+        openedAt: Date.now(),
+        elapsedMs: 0,
+        onTick,
+      };
       current = recording;
       return async () => {
         current = null;
@@ -46,11 +52,11 @@ export function createTextSoundInput(): TextSoundInput {
       return durations.get(strFromU8(bytes)) ?? DEFAULT_DURATION_MS;
     },
     isOpen: () => current !== null,
-    speak(words, ms = DEFAULT_DURATION_MS) {
+    speak(words, ms = DEFAULT_DURATION_MS, level = words ? SPEECH_LEVEL : 0) {
       if (!current) return;
       current.words.push(words);
       current.elapsedMs += ms;
-      current.onTick({ elapsedMs: current.elapsedMs, level: words ? 0.6 : 0 });
+      current.onTick({ elapsedMs: current.elapsedMs, level });
     },
   };
 }

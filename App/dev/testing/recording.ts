@@ -1,3 +1,4 @@
+import type { Memo } from '@tapeko/data/memos/memo';
 import { readContent } from '@tapeko/data/tags/content';
 
 import type {
@@ -5,9 +6,11 @@ import type {
   TestPhoneOptions,
 } from '@dev/standIns/createTestPhone';
 import { blankTag, readTag, type SimulatedTag } from '@dev/standIns/tags';
+import { readMemos } from '@app/features/memos/memoStorage';
 
 import { press } from './driveApp';
 import { goHome, heard, openApp, recordTake, scan } from './journeys';
+import { openAppWith } from './memos';
 
 type Options = TestPhoneOptions & { tag?: SimulatedTag };
 
@@ -30,8 +33,11 @@ export async function openRecordWithTake(words: string, options: Options = {}) {
   return { phone, tag };
 }
 
-export async function openLabelSeveral(reading: Options['reading'] = 'always') {
-  const phone = await openApp({ reading });
+export async function openLabelSeveral(
+  reading: Options['reading'] = 'always',
+  memos: Memo[] = [],
+) {
+  const phone = await openAppWith(memos, { reading });
   await press('Label several');
   return phone;
 }
@@ -46,3 +52,15 @@ export async function rescan(phone: TestPhone, tag: SimulatedTag) {
 export function contentOf(tag: SimulatedTag) {
   return readContent(readTag(tag).records);
 }
+
+export async function storedMemos(phone: TestPhone) {
+  const { records } = await readMemos(phone.services.storage);
+  return records;
+}
+
+/** What makes a sample memo one that is shared online. */
+export const SHARED_ONLINE = {
+  shareState: 'shared',
+  shareId: 'shared-online',
+  shareKey: '00000009-0000-4000-8000-000000000001',
+} as const;

@@ -21,6 +21,9 @@ import {
   tagAssignmentSchema,
 } from './memo';
 
+/** A shorter take is a slip of the hand, not a recording. */
+export const MIN_TAKE_MS = 500;
+
 /**
  * An unsaved memo. It is stored, so it survives failed writes and restarts. It
  * holds only what the user changed, so saving it never reverts a later edit.
@@ -35,9 +38,11 @@ export const draftSchema = z.object({
   kind: z.enum(['new', 'replace', 'newContents', 'reuseLockedTag']),
   /** The existing memo that the draft is about. Null if `kind` is `new`. */
   memoId: z.guid().nullable(),
+  /** That memo's `versionAt` when the draft was begun, to notice a later change. */
+  memoVersionAt: z.iso.datetime().nullable().default(null),
   /** The tag first scanned. Without one, a new memo goes to any free tag. */
   scannedTag: tagSchema.nullable(),
-  /** The token of the latest try at saving, whose write may have landed. */
+  /** The token of the latest write, which may have landed, or of the locked tag to reuse. */
   nextTag: tagAssignmentSchema.nullable(),
   ...memoContentSchema.shape,
   /** The microphone's level never rose above silence during the take. */
@@ -95,10 +100,37 @@ export function detailsOf(draft: Draft, memo: Memo | undefined): MemoDetails {
   const kept = draft.kind === 'replace' ? memo : undefined;
   return {
     title: kept?.title ?? '',
-    label: memo?.label ?? '',
+    label: memo && isReplacement(draft) ? memo.label : '',
     useBy: kept?.useBy ?? null,
     ...draft.details,
   };
+}
+
+/** The text to show for a draft: its own or, until that is edited, its memo's. */
+export function textOf(draft: Draft, memo: Memo | undefined): string | null {
+  const showsMemoText = draft.kind === 'replace' && !draft.audioPath;
+  return draft.text ?? (memo && showsMemoText ? memo.text : null);
+}
+
+export function hasEditedDetails(
+  draft: Draft,
+  memo: Memo | undefined,
+): boolean {
+  const edited = detailsOf(draft, memo);
+  const original = detailsOf({ ...draft, details: {} }, memo);
+  return (
+    edited.title !== original.title ||
+    edited.label !== original.label ||
+    edited.useBy !== original.useBy
+  );
+}
+
+/** Whether saving gives the memo a new version, rather than only new details. */
+export function isNewVersion(draft: Draft, memo: Memo): boolean {
+  return (
+    hasContent(draft) &&
+    (draft.kind === 'newContents' || !isSameContent(draft, memo))
+  );
 }
 
 function detailsToSave(draft: Draft, memo?: Memo): MemoDetails {
@@ -119,16 +151,15 @@ export function memoFromDraft(draft: Draft, now: Date): Memo {
 }
 
 /**
- * A locked tag keeps its link, so the new memo takes the deleted one's token. Of
+ * A locked tag keeps its link, so the new memo takes the earlier one's token. Of
  * two memos with one token the later owns the tag, so this one must be later.
  */
-export function memoOnLockedTag(
-  deletedMemo: Memo,
-  draft: Draft,
-  now: Date,
-): Memo {
-  const { tagToken, tagUid, formerShareIds } = deletedMemo;
-  const later = new Date(nextTimestamp(deletedMemo, now));
+export function memoOnLockedTag(earlier: Memo, draft: Draft, now: Date): Memo {
+  // The earlier memo may have been brought back and moved while the draft waited.
+  const { tagToken, tagUid } = draft.nextTag ?? earlier;
+  const formerShareIds =
+    earlier.tagToken === tagToken ? earlier.formerShareIds : [];
+  const later = new Date(nextTimestamp(earlier, now));
   const memo = memoFromDraft(
     { ...draft, nextTag: { tagToken, tagUid } },
     later,
@@ -139,11 +170,9 @@ export function memoOnLockedTag(
 /** The memo once a replacement is saved. That also brings a deleted memo back. */
 export function replacedByDraft(memo: Memo, draft: Draft, now: Date): Memo {
   const { title, label, useBy } = detailsToSave(draft, memo);
-  const isNewVersion =
-    hasContent(draft) &&
-    (draft.kind === 'newContents' || !isSameContent(draft, memo));
   const live = hasContent(draft) ? asUndeleted(memo, now) : memo;
-  if (!isNewVersion) return withDetails(live, { title, label, useBy }, now);
+  if (!isNewVersion(draft, memo))
+    return withDetails(live, { title, label, useBy }, now);
 
   const version = {
     ...contentOf(draft),

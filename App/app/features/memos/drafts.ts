@@ -1,6 +1,11 @@
 import { v4 as uuid } from 'uuid';
 
-import { type Draft, isSavedAs, memoIdOf } from '@tapeko/data/memos/draft';
+import {
+  type Draft,
+  isSavedAs,
+  memoIdOf,
+  MIN_TAKE_MS,
+} from '@tapeko/data/memos/draft';
 import { hasContent, NO_CONTENT } from '@tapeko/data/memos/memo';
 
 import type { AppThunk } from '@app/redux/store';
@@ -29,6 +34,7 @@ export function createDraft(fields: Partial<Draft> = {}): AppThunk<string> {
       id: uuid(),
       kind: 'new',
       memoId: null,
+      memoVersionAt: null,
       scannedTag: null,
       nextTag: null,
       ...NO_CONTENT,
@@ -75,12 +81,13 @@ async function recoverAudio(
 
   if (recordingFile) {
     const durationMs = await recorder.measure(audioFile(files, recordingFile));
-    if (durationMs) {
+    if (durationMs && durationMs >= MIN_TAKE_MS) {
       return {
         ...draft,
+        ...NO_CONTENT,
         audioPath: recordingFile,
         durationMs: Math.round(durationMs),
-        text: null,
+        isSilent: false,
       };
     }
   }

@@ -15,5 +15,7 @@ export function draftName(state: RootState, draft: Draft, i18n: I18n): string {
   const memo = selectMemo(state, draft.memoId ?? '');
   if (memo && isReplacement(draft)) return memoName(memo, i18n);
   if (draft.text) return firstWords(draft.text);
-  return formatDuration(draft.durationMs, i18n);
+  return i18n.t('unsaved.recording', {
+    length: formatDuration(draft.durationMs, i18n),
+  });
 }

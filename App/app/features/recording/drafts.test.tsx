@@ -1,9 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { button, press, restart, type, wait } from '@dev/testing/driveApp';
+import { act, button, press, restart, type, wait } from '@dev/testing/driveApp';
 import { goHome, heard, saveTo, say, scan } from '@dev/testing/journeys';
 import { storedAudio } from '@dev/testing/memos';
-import { openRecord, openRecordWithTake, rescan } from '@dev/testing/recording';
+import {
+  openLabelSeveral,
+  openRecord,
+  openRecordWithTake,
+  rescan,
+} from '@dev/testing/recording';
 
 describe('leaving Record', () => {
   test('with nothing recorded asks nothing', async () => {
@@ -118,14 +123,53 @@ describe('after the app is killed', () => {
     expect(heard(phone)).toEqual(['Played: Aspirin']);
   });
 
+  test('a take that was cut off is said to be lost', async () => {
+    const { phone } = await openRecord();
+    await say(phone, 'Aspirin');
+
+    await restart(phone);
+
+    expect(phone.output).toContainEqual(
+      expect.stringMatching(/^Announced: .+that recording was lost/),
+    );
+  });
+
+  test('a lost take is mentioned only until the user has looked', async () => {
+    const { phone } = await openRecord();
+    await say(phone, 'Aspirin');
+    await restart(phone);
+
+    await press(/^A recording was lost/);
+    await goHome();
+
+    expect(button(/^A recording was lost/)).toBeNull();
+  });
+
   test('a second take that was cut off leaves the first', async () => {
     const { phone } = await openRecordWithTake('Aspirin');
     await press('Record again');
     await restart(phone);
 
-    await press(/^Unsaved memo/);
+    await press(/^A recording was lost/);
+    await press(/^Recording of 10 seconds/);
     await press('Listen');
 
     expect(heard(phone)).toEqual(['Played: Aspirin']);
   });
+});
+
+test('several unsaved memos are one row that opens a list of them', async () => {
+  const phone = await openLabelSeveral();
+  for (const seconds of [3, 4]) {
+    await say(phone, `${seconds} eggs`, seconds * 1000);
+    await act(phone.interruptRecording);
+    await press('Keep for later');
+  }
+  await press('Done');
+
+  await press('2 unsaved memos');
+  await press(/^Recording of 4 seconds/);
+  await press('Listen');
+
+  expect(heard(phone)).toEqual(['Played: 4 eggs']);
 });

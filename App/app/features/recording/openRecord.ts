@@ -8,6 +8,7 @@ import {
   draftEdited,
   selectUnsavedDrafts,
 } from '@app/features/memos/draftsSlice';
+import { getMemo } from '@app/features/memos/slice';
 import { requirePlan } from '@app/features/plans/requirePlan';
 import describeTagContent from '@app/features/tags/describeTagContent';
 import askUser, { type QuestionName } from '@app/utils/askUser';
@@ -43,6 +44,20 @@ export function recordOverTag(tag: Tag, question: QuestionName): AppThunk {
   };
 }
 
+/** Creates a draft about an existing memo, and returns its id. */
+export function createDraftFor(
+  memoId: string,
+  kind: Draft['kind'],
+): AppThunk<string> {
+  return (dispatch, getState) => {
+    const { tagToken, tagUid, versionAt } = getMemo(getState(), memoId);
+    const nextTag = kind === 'reuseLockedTag' ? { tagToken, tagUid } : null;
+    return dispatch(
+      createDraft({ kind, memoId, memoVersionAt: versionAt, nextTag }),
+    );
+  };
+}
+
 /** Opens Record for an existing memo. A waiting draft is resumed only if it is of the same kind. */
 function recordForMemo(memoId: string, kind: Draft['kind']): AppThunk {
   return async (dispatch, getState, { i18n, router, speaker }) => {
@@ -51,7 +66,7 @@ function recordForMemo(memoId: string, kind: Draft['kind']): AppThunk {
     const unsaved = selectUnsavedDrafts(getState()).find(
       draft => draft.memoId === memoId && draft.kind === kind,
     );
-    const draftId = unsaved?.id ?? dispatch(createDraft({ kind, memoId }));
+    const draftId = unsaved?.id ?? dispatch(createDraftFor(memoId, kind));
     router.open('Record', { draftId });
     if (unsaved) speaker.announce(i18n.t('record.takeWaits'));
   };

@@ -1,48 +1,37 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import useIsCompact from '@app/hooks/useIsCompact';
 import useReducedMotion from '@app/hooks/useReducedMotion';
 import { usePalette } from '@app/theme/themes';
 
-/** `level` is null while the microphone is closed. */
-type Props = { level: number | null };
+type Props = { level: number };
 
-const REST = 10;
-const TALLEST = 68;
-const FULL_HEIGHTS = [
-  14,
-  26,
-  44,
-  30,
-  56,
-  TALLEST,
-  40,
-  22,
-  48,
-  62,
-  34,
-  18,
-  38,
-  52,
-  28,
-  16,
+const BAR_WIDTH = 9;
+/** Each bar's height at full level, as a percentage of the tallest. */
+const SHAPE = [
+  5, 10, 22, 15, 55, 85, 48, 70, 100, 60, 32, 75, 52, 25, 40, 14, 6,
 ];
 
 function LevelBars({ level }: Props): ReactElement {
   const palette = usePalette();
   const isStill = useReducedMotion();
-  const backgroundColor =
-    level === null ? palette.outline : palette.destructive;
-  const scale = isStill ? 1 : (level ?? 0);
+  const height = useIsCompact() ? 48 : 120;
+  // An unknown level is drawn as a still picture too.
+  const scale = isStill || Number.isNaN(level) ? 1 : level;
+  const growth = (height - BAR_WIDTH) * scale;
 
   return (
-    <View aria-hidden style={styles.bars}>
-      {FULL_HEIGHTS.map(full => (
+    <View aria-hidden style={[styles.bars, { height }]}>
+      {SHAPE.map(percent => (
         <View
-          key={full}
+          key={percent}
           style={[
             styles.bar,
-            { backgroundColor, height: REST + (full - REST) * scale },
+            {
+              backgroundColor: palette.destructive,
+              height: BAR_WIDTH + (growth * percent) / 100,
+            },
           ]}
         />
       ))}
@@ -51,8 +40,14 @@ function LevelBars({ level }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bars: { height: TALLEST, flexDirection: 'row', alignItems: 'center', gap: 7 },
-  bar: { width: 9, borderRadius: 5 },
+  bars: {
+    width: '100%',
+    maxWidth: 280,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  bar: { width: BAR_WIDTH, borderRadius: BAR_WIDTH / 2 },
 });
 
 export default LevelBars;

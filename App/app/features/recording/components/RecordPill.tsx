@@ -5,41 +5,48 @@ import { useTranslation } from 'react-i18next';
 import Pill from '@app/components/Pill';
 import { useServices } from '@app/services/context';
 
-import type { DraftEditor } from '../hooks/useDraftEditor';
-import type { RecordStage } from '../hooks/useRecorder';
+import type { DraftEditor, Stage } from '../hooks/useDraftEditor';
 
 type Props = {
   editor: DraftEditor;
   stopLabel: string;
-  onRecord: () => void;
   onStop: () => void;
   onSave: () => void;
 };
 
 /** One button through every stage, so that the screen reader's focus never moves. */
 function RecordPill({
-  editor: { action, recorder },
+  editor: { action, draft, recorder, stage },
   stopLabel,
-  onRecord,
   onStop,
   onSave,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { microphone } = useServices();
   const stopPill = { icon: 'stop', label: stopLabel, recording: true } as const;
-  const pills: Record<RecordStage, ComponentProps<typeof Pill>> = {
+  const savePill = {
+    icon: 'done',
+    label: t('common.save'),
+    onPress: onSave,
+  } as const;
+  const pills: Record<Stage, ComponentProps<typeof Pill>> = {
     denied: {
       icon: 'settings',
       label: t('record.openSettings'),
       onPress: () => action.run(() => microphone.openSettings()),
     },
-    ready: { icon: 'microphone', label: t('record.record'), onPress: onRecord },
+    ready: {
+      icon: 'microphone',
+      label: t('record.record'),
+      onPress: () => recorder.start(draft.id),
+    },
     // The label changes early, so that it is not read into the take.
     starting: { ...stopPill, onPress: () => {} },
     recording: { ...stopPill, onPress: onStop },
-    unsaved: { icon: 'done', label: t('common.save'), onPress: onSave },
+    recorded: savePill,
+    typing: savePill,
   };
-  const pill = pills[recorder.stage];
+  const pill = pills[stage];
 
   return (
     <Pill

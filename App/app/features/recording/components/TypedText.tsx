@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_TYPED_MEMO_LENGTH } from '@tapeko/data/limits';
+import { textOf } from '@tapeko/data/memos/draft';
 
 import TextField from '@app/components/TextField';
 
@@ -9,10 +10,8 @@ import type { DraftEditor } from '../hooks/useDraftEditor';
 
 type Props = { editor: DraftEditor };
 
-/** The text of a typed memo. For a spoken one it draws nothing. */
-function TypedText({ editor: { draft, edit } }: Props): ReactElement | null {
+function TypedText({ editor }: Props): ReactElement {
   const { t } = useTranslation();
-  if (draft.text === null) return null;
 
   return (
     <TextField
@@ -21,8 +20,10 @@ function TypedText({ editor: { draft, edit } }: Props): ReactElement | null {
       label={t('record.text')}
       hint={t('record.textHint')}
       maxLength={MAX_TYPED_MEMO_LENGTH}
-      value={draft.text}
-      onChangeText={text => edit({ text })}
+      value={textOf(editor.draft, editor.memo) ?? ''}
+      onChangeText={editor.editText}
+      onFocus={() => editor.setIsFieldFocused(true)}
+      onBlur={() => editor.setIsFieldFocused(false)}
     />
   );
 }

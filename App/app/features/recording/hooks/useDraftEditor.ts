@@ -1,9 +1,15 @@
 import { useEffect, useState } from 'react';
 
-import { detailsOf, type Draft } from '@tapeko/data/memos/draft';
-import { hasContent, type MemoDetails } from '@tapeko/data/memos/memo';
+import {
+  detailsOf,
+  type Draft,
+  hasEditedDetails,
+  textOf,
+} from '@tapeko/data/memos/draft';
+import type { Memo, MemoDetails } from '@tapeko/data/memos/memo';
 
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import type { AppThunk } from '@app/redux/store';
 import { storeDraft } from '@app/features/memos/drafts';
 import { draftEdited, selectDraft } from '@app/features/memos/draftsSlice';
 import { selectMemo } from '@app/features/memos/slice';
@@ -12,54 +18,53 @@ import useLeaveGuard from '@app/hooks/useLeaveGuard';
 import askUser from '@app/utils/askUser';
 import { useServices } from '@app/services/context';
 
-import { discardDraft, saveDraft } from '../saveDraft';
-import { editingChanged } from '../slice';
+import { discardDraft } from '../saveDraft';
+import {
+  editingEnded,
+  editingStarted,
+  fieldFocusChanged,
+  selectHasTake,
+  selectIsHandlingTouch,
+  selectRecordingPhase,
+} from '../slice';
+import useMicrophonePermission from './useMicrophonePermission';
 import useRecorder, { type Recorder } from './useRecorder';
+
+export type Stage =
+  'denied' | 'ready' | 'starting' | 'recording' | 'recorded' | 'typing';
 
 export type DraftEditor = {
   draft: Draft;
+  /** The existing memo that the draft is about. */
+  memo: Memo | undefined;
   details: MemoDetails;
+  stage: Stage;
+  isRecording: boolean;
+  hasTake: boolean;
   recorder: Recorder;
   action: Action;
-  /** Saving failed or was cancelled, now or on an earlier visit. */
-  saveFailed: boolean;
-  edit(changes: Partial<Draft>): void;
+  /** How often Save has failed or been cancelled on this screen. */
+  failedSaves: number;
+  typeInstead(): void;
+  speakInstead(): void;
+  setIsFieldFocused(isFocused: boolean): void;
+  editText(text: string): void;
   editDetails(changes: Partial<MemoDetails>): void;
-  /** Resolves whether the draft was saved. */
-  save(options?: { toAnotherTag: boolean }): Promise<boolean>;
-  keepForLater(): void;
+  /** Runs a thunk that saves the draft, and resolves its result. */
+  save<Result>(thunk: AppThunk<Promise<Result>>): Promise<Result | undefined>;
   /** Closes the screen without asking. */
   leave(): void;
 };
 
 const AUTOSAVE_DEBOUNCE_MS = 400;
 
-/** Keeps returning a saved or discarded draft while its screen is closing. */
+/** Stores the draft as it is edited, and keeps returning it while its screen is closing. */
 function useDraft(id: string): Draft {
+  const dispatch = useAppDispatch();
+  const { logger } = useServices();
   const current = useAppSelector(state => selectDraft(state, id));
   const [last, setLast] = useState(current);
   if (current && current !== last) setLast(current);
-
-  const draft = current ?? last;
-  if (!draft) throw new Error('No draft has this id');
-  return draft;
-}
-
-/** What Record and Label several share. In a batch, an empty draft is nothing to lose. */
-export default function useDraftEditor(
-  id: string,
-  { isBatch = false } = {},
-): DraftEditor {
-  const dispatch = useAppDispatch();
-  const services = useServices();
-  const action = useAction();
-  const draft = useDraft(id);
-  const memo = useAppSelector(state => selectMemo(state, draft.memoId ?? ''));
-  const recorder = useRecorder(draft, action);
-
-  const hasTake = recorder.isRecording || hasContent(draft);
-  const isReadyToSave = hasTake && !recorder.isRecording;
-  const [failedDraftId, setFailedDraftId] = useState(isReadyToSave ? id : null);
 
   useEffect(() => {
     const timer = setTimeout(async () => {
@@ -67,28 +72,52 @@ export default function useDraftEditor(
         await dispatch(storeDraft(id));
       } catch (error) {
         // Save will fail too, and tell the user.
-        services.logger('drafts').warn('Typed text was not stored', error);
+        logger('drafts').warn('Typed text was not stored', error);
       }
     }, AUTOSAVE_DEBOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, services, id, draft.details, draft.text]);
+  }, [dispatch, logger, id, current?.details, current?.text]);
 
-  const shouldIgnoreTags = hasTake || !isBatch;
+  const draft = current ?? last;
+  if (!draft) throw new Error('No draft has this id');
+  return draft;
+}
+
+/** What Record and Label several share. A batch's tag label and date are nothing to lose. */
+export default function useDraftEditor(
+  id: string,
+  { isBatch = false } = {},
+): DraftEditor {
+  const dispatch = useAppDispatch();
+  const services = useServices();
+  const action = useAction();
+  const recorder = useRecorder(action);
+  const draft = useDraft(id);
+  const memo = useAppSelector(state => selectMemo(state, draft.memoId ?? ''));
+  const phase = useAppSelector(state => selectRecordingPhase(state, id));
+  const hasTake = useAppSelector(state => selectHasTake(state, id));
+  const isHandlingTouch = useAppSelector(selectIsHandlingTouch);
+  const [failedSaves, setFailedSaves] = useState(0);
+  const [isTyping, setIsTyping] = useState(textOf(draft, memo) !== null);
+  const isAllowed = useMicrophonePermission(!isTyping && !draft.audioPath);
+
+  function getStage(): Stage {
+    if (phase !== 'idle') return phase;
+    if (draft.audioPath) return 'recorded';
+    if (isTyping) return 'typing';
+    return isAllowed ? 'ready' : 'denied';
+  }
+
+  const hasUnsavedWork = hasTake || (!isBatch && hasEditedDetails(draft, memo));
   useEffect(() => {
-    if (!shouldIgnoreTags) return;
-    dispatch(editingChanged(true));
-    return () => void dispatch(editingChanged(false));
-  }, [dispatch, shouldIgnoreTags]);
+    if (!hasUnsavedWork) return;
+    dispatch(editingStarted());
+    return () => void dispatch(editingEnded());
+  }, [dispatch, hasUnsavedWork]);
 
-  // A tag touched before Save is ignored, and silence would pass for success.
-  useEffect(() => {
-    if (!isReadyToSave) return;
-    const { i18n, nfc, speaker } = services;
-    return nfc.onTag(() => speaker.announce(i18n.t('record.saveFirst')));
-  }, [isReadyToSave, services]);
+  // A field that closes with its screen reports no blur.
+  useEffect(() => () => void dispatch(fieldFocusChanged(false)), [dispatch]);
 
-  const hasUnsavedWork =
-    hasTake || (!isBatch && Object.keys(draft.details).length > 0);
   const leave = useLeaveGuard(hasUnsavedWork, async () => {
     await recorder.stopAndAnnounce();
     if (!(await askUser(services, 'discardDraft'))) return false;
@@ -98,28 +127,34 @@ export default function useDraftEditor(
 
   return {
     draft,
+    memo,
     details: detailsOf(draft, memo),
-    editDetails: changes =>
-      dispatch(
-        draftEdited({
-          id,
-          changes: { details: { ...draft.details, ...changes } },
-        }),
-      ),
+    stage: getStage(),
+    isRecording: phase !== 'idle',
+    hasTake,
     recorder,
     action,
+    failedSaves,
     leave,
-    saveFailed: isReadyToSave && failedDraftId === id,
-    edit: changes => dispatch(draftEdited({ id, changes })),
-    async save(options) {
-      if (await action.run(saveDraft(id, options))) return true;
-      setFailedDraftId(id);
-      return false;
+    typeInstead: () => setIsTyping(true),
+    speakInstead() {
+      setIsTyping(false);
+      dispatch(draftEdited({ id, changes: { text: null, textLang: null } }));
     },
-    keepForLater: () =>
-      action.run(async () => {
-        await dispatch(storeDraft(id));
-        leave();
-      }),
+    setIsFieldFocused: isFocused => dispatch(fieldFocusChanged(isFocused)),
+    editText(text) {
+      const textLang = services.i18n.language;
+      dispatch(draftEdited({ id, changes: { text, textLang } }));
+    },
+    editDetails(changes) {
+      const details = { ...draft.details, ...changes };
+      dispatch(draftEdited({ id, changes: { details } }));
+    },
+    async save(thunk) {
+      if (action.isRunning || isHandlingTouch) return undefined;
+      const result = await action.run(thunk);
+      if (!result) setFailedSaves(count => count + 1);
+      return result;
+    },
   };
 }

@@ -1,63 +1,60 @@
 import { useState } from 'react';
 
-import { useAppDispatch } from '@app/redux/hooks';
-import type { AppThunk } from '@app/redux/store';
-import { createDraft } from '@app/features/memos/drafts';
-import { getMemo } from '@app/features/memos/slice';
-import useAction from '@app/hooks/useAction';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { createDraft, storeDraft } from '@app/features/memos/drafts';
 import { useServices } from '@app/services/context';
 
-import labelOnTouch from '../labelOnTouch';
+import announceSaved from '../announceSaved';
+import labelOnTouch, { labelOnSave } from '../labelOnTouch';
+import { createDraftFor } from '../openRecord';
+import { selectHasTake } from '../slice';
 import useDraftEditor, { type DraftEditor } from './useDraftEditor';
+import useTouchToSave from './useTouchToSave';
 
 type LabelSeveral = {
   editor: DraftEditor;
-  savedCount: number;
-  /** Why a tag touched during the latest take was not written. */
-  touchError: string | null;
-  record(): void;
-  stopAndSave(): void;
+  /** The memos saved in this batch, the latest first. */
+  savedIds: string[];
   save(): void;
+  stopAndSave(): void;
+  redo(memoId: string): void;
+  keepForLater(): void;
 };
-
-/** The tag label carries over, and so does the choice to type. */
-function createDraftAfter(memoId: string): AppThunk<string> {
-  return (dispatch, getState) => {
-    const { label, text } = getMemo(getState(), memoId);
-    return dispatch(
-      createDraft({ details: { label }, text: text === null ? null : '' }),
-    );
-  };
-}
 
 export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
   const dispatch = useAppDispatch();
-  const { i18n, nfc, speaker } = useServices();
-  const [draftId, setDraftId] = useState(firstDraftId);
-  const [savedCount, setSavedCount] = useState(0);
-  const [skipNotice, setSkipNotice] = useState<string | null>(null);
+  const { i18n, speaker } = useServices();
+  const [savedIds, setSavedIds] = useState<string[]>([]);
+  const [nextBoxDraftId, setNextBoxDraftId] = useState(firstDraftId);
+  const [redoDraftId, setRedoDraftId] = useState('');
+  // A redo lasts only as long as its take, so that Record never redoes a box unnoticed.
+  const isRedo = useAppSelector(state => selectHasTake(state, redoDraftId));
+  const draftId = isRedo ? redoDraftId : nextBoxDraftId;
   const editor = useDraftEditor(draftId, { isBatch: true });
-  const saveOnTouch = useAction();
 
-  function startNextDraft(): void {
-    setDraftId(dispatch(createDraftAfter(draftId)));
-    setSavedCount(savedCount + 1);
-    speaker.announceSuccess(
-      i18n.t('several.savedNext', { number: savedCount + 1 }),
-    );
+  function goToNextBox(): void {
+    if (isRedo) setRedoDraftId('');
+    else
+      setNextBoxDraftId(
+        dispatch(createDraft({ details: editor.draft.details })),
+      );
   }
 
-  async function record(): Promise<void> {
-    if (saveOnTouch.isRunning) return;
-    setSkipNotice(null);
-    const session = await editor.recorder.start();
-    if (!session || nfc.reading !== 'always') return;
-    if (await saveOnTouch.run(labelOnTouch(draftId, session, setSkipNotice)))
-      startNextDraft();
+  function handleSaved(memoId: string): void {
+    goToNextBox();
+    setSavedIds(ids => [memoId, ...ids.filter(id => id !== memoId)]);
+    dispatch(announceSaved(memoId));
   }
+
+  useTouchToSave(editor, {
+    isEnabled: editor.hasTake,
+    waitAndSave: signal => labelOnTouch(draftId, editor.recorder, signal),
+    onSaved: handleSaved,
+  });
 
   async function save(): Promise<void> {
-    if (await editor.save()) startNextDraft();
+    const memoId = await editor.save(labelOnSave(draftId));
+    if (memoId) handleSaved(memoId);
   }
 
   async function stopAndSave(): Promise<void> {
@@ -66,12 +63,19 @@ export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
     await save();
   }
 
-  return {
-    editor,
-    savedCount,
-    touchError: saveOnTouch.error ?? skipNotice,
-    record,
-    stopAndSave,
-    save: () => !saveOnTouch.isRunning && save(),
-  };
+  function redo(memoId: string): void {
+    const id = dispatch(createDraftFor(memoId, 'replace'));
+    setRedoDraftId(id);
+    editor.recorder.start(id);
+  }
+
+  function keepForLater(): void {
+    void editor.action.run(async () => {
+      await dispatch(storeDraft(draftId));
+      goToNextBox();
+      speaker.announce(i18n.t('several.kept'));
+    });
+  }
+
+  return { editor, savedIds, save, stopAndSave, redo, keepForLater };
 }

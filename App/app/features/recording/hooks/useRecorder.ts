@@ -1,11 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
-import type { Draft } from '@tapeko/data/memos/draft';
-
-import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { getDraft, selectDraft } from '@app/features/memos/draftsSlice';
 import { AppError } from '@app/errors';
 import type { Action } from '@app/hooks/useAction';
-import useAnnouncement from '@app/hooks/useAnnouncement';
 import { formatDuration } from '@app/i18n/formats';
 import askUser from '@app/utils/askUser';
 import { useServices } from '@app/services/context';
@@ -15,65 +12,30 @@ import {
   startRecording,
   type Take,
 } from '../recordingSession';
-import { selectRecordingPhase } from '../slice';
-
-export type RecordStage =
-  'denied' | 'ready' | 'starting' | 'recording' | 'unsaved';
+import { selectIsHandlingTouch } from '../slice';
 
 export type Recorder = {
-  stage: RecordStage;
-  isRecording: boolean;
-  /** Resolves the session, or undefined if none was started. */
-  start(): Promise<RecordingSession | undefined>;
+  start(draftId: string): void;
   /** Stops without a sound. Resolves the take, or null if there is none. */
   stop(): Promise<Take | null>;
-  stopAndAnnounce(): Promise<void>;
+  stopAndAnnounce(): Promise<Take | null>;
 };
 
 /** A shorter take is quicker to say again than to be asked about. */
 const LONG_TAKE_MS = 15_000;
 
-/** Asks for the microphone once it is needed, and checks again after a visit to Settings. */
-function useMicrophonePermission(isNeeded: boolean): boolean {
-  const { lifecycle, microphone } = useServices();
-  const [isAllowed, setIsAllowed] = useState(true);
-
-  useEffect(() => {
-    if (!isNeeded) return;
-    void microphone.request().then(setIsAllowed);
-    return lifecycle.onChange(async appState => {
-      if (appState === 'active') setIsAllowed(await microphone.isAllowed());
-    });
-  }, [isNeeded, lifecycle, microphone]);
-
-  return isAllowed;
-}
-
 /** Starts and stops a screen's recording sessions, and tells the user how they end. */
-export default function useRecorder(draft: Draft, action: Action): Recorder {
-  const dispatch = useAppDispatch();
+export default function useRecorder(action: Action): Recorder {
   const services = useServices();
-  const { i18n, microphone, nfc, speaker } = services;
+  const { i18n, microphone, speaker } = services;
   const sessionRef = useRef<RecordingSession>(null);
   const takeRef = useRef<Promise<Take | null>>(null);
-  const phase = useAppSelector(state => selectRecordingPhase(state, draft.id));
-  const isEmpty = draft.audioPath === null && draft.text === null;
-  const isAllowed = useMicrophonePermission(isEmpty);
-
-  function getStage(): RecordStage {
-    if (phase !== 'idle') return phase;
-    if (!isEmpty) return 'unsaved';
-    return isAllowed ? 'ready' : 'denied';
-  }
-  const stage = getStage();
-  useAnnouncement(
-    stage === 'denied' ? i18n.t('errors.microphoneDenied') : null,
-  );
 
   // Even a crash that unmounts the screen must not leave the microphone open.
   useEffect(() => () => void sessionRef.current?.stop(), []);
 
-  function announceTake({ durationMs, endReason }: Take): void {
+  function announceTake({ durationMs, isSilent, endReason }: Take): void {
+    if (isSilent) return speaker.announceError(i18n.t('errors.silentTake'));
     const length = formatDuration(durationMs, i18n);
     speaker.cue('stopped');
     speaker.announce(i18n.t(`record.${endReason}`, { length }));
@@ -89,22 +51,26 @@ export default function useRecorder(draft: Draft, action: Action): Recorder {
       return null;
     } finally {
       sessionRef.current = null;
-      // Label several waits for a tag only as long as the microphone is open.
-      nfc.cancel();
     }
   }
 
-  async function start(): Promise<RecordingSession | undefined> {
-    if (sessionRef.current) return undefined;
-    const isLongTake = draft.durationMs > LONG_TAKE_MS;
-    if (isLongTake && !(await askUser(services, 'recordAgain')))
-      return undefined;
-    if (!(await microphone.request())) throw new AppError('microphoneDenied');
+  function start(draftId: string): void {
+    void action.run(async (dispatch, getState) => {
+      if (sessionRef.current || selectIsHandlingTouch(getState())) return;
+      const isLongTake =
+        getDraft(getState(), draftId).durationMs > LONG_TAKE_MS;
+      if (isLongTake && !(await askUser(services, 'recordAgain'))) return;
+      if (!(await microphone.request())) throw new AppError('microphoneDenied');
+      // A touch may have saved the draft while the user was being asked.
+      if (
+        selectIsHandlingTouch(getState()) ||
+        !selectDraft(getState(), draftId)
+      )
+        return;
 
-    const session = dispatch(startRecording(draft.id));
-    sessionRef.current = session;
-    takeRef.current = watchSession(session);
-    return session;
+      sessionRef.current = dispatch(startRecording(draftId));
+      takeRef.current = watchSession(sessionRef.current);
+    });
   }
 
   async function stop(): Promise<Take | null> {
@@ -113,14 +79,11 @@ export default function useRecorder(draft: Draft, action: Action): Recorder {
     return takeRef.current;
   }
 
-  return {
-    stage,
-    isRecording: phase !== 'idle',
-    start: () => action.run(start),
-    stop,
-    async stopAndAnnounce() {
-      const take = await stop();
-      if (take) announceTake(take);
-    },
-  };
+  async function stopAndAnnounce(): Promise<Take | null> {
+    const take = await stop();
+    if (take) announceTake(take);
+    return take;
+  }
+
+  return { start, stop, stopAndAnnounce };
 }

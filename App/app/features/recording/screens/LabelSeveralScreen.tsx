@@ -1,65 +1,124 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import NameFields from '@app/features/memos/components/NameFields';
+import { useAppSelector } from '@app/redux/hooks';
+import { memoName } from '@app/features/memos/describeMemo';
+import { selectMemo } from '@app/features/memos/slice';
 import AppText from '@app/components/AppText';
+import Button from '@app/components/Button';
+import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
+import Row from '@app/components/Row';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
 
+import PlayingMemoCard from '../components/PlayingMemoCard';
 import RecordPill from '../components/RecordPill';
-import SaveFallbacks from '../components/SaveFallbacks';
-import TakeControls from '../components/TakeControls';
-import TakeMeter from '../components/TakeMeter';
-import TypedText from '../components/TypedText';
+import SavedRow from '../components/SavedRow';
+import TakeButtons, { hasTakeButtons } from '../components/TakeButtons';
+import TakeCard from '../components/TakeCard';
+import UseByRow from '../components/UseByRow';
 import useLabelSeveral from '../hooks/useLabelSeveral';
+import { selectRefillOffer } from '../slice';
+
+const SAVED_ROWS = 3;
 
 function LabelSeveralScreen({
+  navigation,
   route,
 }: ScreenProps<'LabelSeveral'>): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { nfc } = useServices();
-  const { editor, savedCount, touchError, record, stopAndSave, save } =
-    useLabelSeveral(route.params.draftId);
-  const { action, draft } = editor;
+  const { editor, savedIds, ...batch } = useLabelSeveral(route.params.draftId);
+  const { action, details, draft, memo, stage } = editor;
+  const memoToRefill = useAppSelector(state =>
+    selectMemo(state, selectRefillOffer(state)?.memoId ?? ''),
+  );
+  const [lastSavedId] = savedIds;
+
+  function getWarning(): string | null {
+    if (action.error || editor.isRecording) return null;
+    if (draft.isSilent) return t('errors.silentTake');
+    if (!memoToRefill) return null;
+    return t(`several.refill.${nfc.reading}`, {
+      name: memoName(memoToRefill, i18n),
+    });
+  }
+
+  function renderButtons(): ReactNode {
+    if (stage === 'ready' && lastSavedId) {
+      return (
+        <Button
+          icon="microphone"
+          label={t('several.redo')}
+          onPress={() => batch.redo(lastSavedId)}
+        />
+      );
+    }
+    return hasTakeButtons(editor) && <TakeButtons editor={editor} />;
+  }
 
   return (
     <Page
       title={t('several.title')}
+      overline={memo && t('several.replacing', { name: memoName(memo, i18n) })}
       exit="done"
       error={action.error}
       initialFocus="pill"
-      buttons={<TakeControls editor={editor} onRecordAgain={record} />}
+      buttons={renderButtons()}
       pill={
         <RecordPill
           editor={editor}
           stopLabel={t('several.stop')}
-          onRecord={record}
-          onStop={stopAndSave}
-          onSave={save}
+          onStop={batch.stopAndSave}
+          onSave={batch.save}
         />
       }
     >
-      {draft.text === null && (
+      <Notice message={getWarning()} />
+      {stage === 'ready' ? (
         <AppText>{t(`several.steps.${nfc.reading}`)}</AppText>
-      )}
-      {savedCount > 0 && (
-        <Notice
-          tone="done"
-          message={t('several.count', { count: savedCount })}
+      ) : (
+        <TakeCard
+          editor={editor}
+          recordingHint={
+            nfc.reading === 'always' ? t('several.touchToFinish') : undefined
+          }
         />
       )}
-      <Notice message={touchError} />
-      <TypedText editor={editor} />
-      {draft.text === null && (
-        <TakeMeter
-          stage={editor.recorder.stage}
-          durationMs={draft.durationMs}
-        />
+
+      {!editor.isRecording && (
+        <>
+          {editor.hasTake && (
+            <Card>
+              <Row
+                icon="draft"
+                label={t('record.keepForLater')}
+                onPress={batch.keepForLater}
+              />
+            </Card>
+          )}
+          <Card>
+            <Row
+              opens
+              icon="label"
+              label={t('several.label')}
+              value={details.label || t('record.none')}
+              onPress={() =>
+                navigation.navigate('ChooseLabel', { draftId: draft.id })
+              }
+            />
+            <UseByRow draftId={draft.id} useBy={details.useBy} />
+          </Card>
+          <Card heading={t('several.count', { count: savedIds.length })}>
+            {savedIds.slice(0, SAVED_ROWS).map(id => (
+              <SavedRow key={id} memoId={id} run={action.run} />
+            ))}
+          </Card>
+          <PlayingMemoCard onFailure={action.showError} />
+        </>
       )}
-      <NameFields label={editor.details.label} onChange={editor.editDetails} />
-      <SaveFallbacks editor={editor} />
     </Page>
   );
 }

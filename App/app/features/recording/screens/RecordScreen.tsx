@@ -1,82 +1,136 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { memoIdOf } from '@tapeko/data/memos/draft';
+import { isReplacement, memoIdOf } from '@tapeko/data/memos/draft';
 
 import { useAppDispatch } from '@app/redux/hooks';
-import type { AppThunk } from '@app/redux/store';
 import NameFields from '@app/features/memos/components/NameFields';
 import { memoName } from '@app/features/memos/describeMemo';
-import { getMemo } from '@app/features/memos/slice';
+import { storeDraft } from '@app/features/memos/drafts';
 import describeTagContent from '@app/features/tags/describeTagContent';
+import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
+import Row from '@app/components/Row';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
 
+import announceSaved from '../announceSaved';
 import RecordPill from '../components/RecordPill';
-import SaveFallbacks from '../components/SaveFallbacks';
-import TakeControls from '../components/TakeControls';
-import TakeMeter from '../components/TakeMeter';
-import TypedText from '../components/TypedText';
+import TakeButtons, { hasTakeButtons } from '../components/TakeButtons';
+import TakeCard from '../components/TakeCard';
+import UseByRow from '../components/UseByRow';
 import useDraftEditor from '../hooks/useDraftEditor';
-
-function showSavedMemo(memoId: string): AppThunk<void> {
-  return (_dispatch, getState, { i18n, router, speaker }) => {
-    const name = memoName(getMemo(getState(), memoId), i18n);
-    router.showScanResult('MemoDetail', { memoId });
-    speaker.announceSuccess(i18n.t('record.saved', { name }));
-  };
-}
+import useTouchToSave from '../hooks/useTouchToSave';
+import { saveDraft } from '../saveDraft';
+import saveOnTouch from '../saveOnTouch';
 
 function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
-  const { t } = useTranslation();
+  const { draftId } = route.params;
+  const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const services = useServices();
-  const editor = useDraftEditor(route.params.draftId);
-  const { action, draft, recorder } = editor;
-  const content =
-    draft.scannedTag && describeTagContent(services, draft.scannedTag);
-  const replaceTitle =
-    draft.text === null ? t('memo.replace') : t('memo.editText');
+  const editor = useDraftEditor(draftId);
+  const { action, details, draft, memo } = editor;
+  const [wasResumed] = useState(editor.hasTake);
+  const isReadyToSave = editor.hasTake && !editor.isRecording;
+  const saveFailed =
+    wasResumed || editor.failedSaves > 0 || action.error !== null;
 
-  async function save(toAnotherTag = false): Promise<void> {
-    if (!(await editor.save({ toAnotherTag }))) return;
+  useTouchToSave(editor, {
+    isEnabled: isReadyToSave,
+    waitAndSave: signal => saveOnTouch(draftId, signal),
+    onSaved: showMemo,
+  });
+
+  function showMemo(memoId: string): void {
     editor.leave();
-    dispatch(showSavedMemo(memoIdOf(draft)));
+    services.router.showScanResult('MemoDetail', { memoId });
+    dispatch(announceSaved(memoId));
   }
+
+  async function stop(): Promise<void> {
+    const take = await editor.recorder.stopAndAnnounce();
+    const savesOnTouch = draft.scannedTag && services.nfc.reading === 'always';
+    if (take && !take.isSilent && savesOnTouch)
+      services.speaker.announce(t('record.touchToSave'));
+  }
+
+  async function save({ toAnotherTag = false } = {}): Promise<void> {
+    if (await editor.save(saveDraft(draftId, { toAnotherTag })))
+      showMemo(memoIdOf(draft));
+  }
+
+  function keepForLater(): void {
+    void action.run(async () => {
+      await dispatch(storeDraft(draftId));
+      editor.leave();
+    });
+  }
+
+  function getWarning(): string | null {
+    if (action.error || editor.isRecording) return null;
+    if (draft.isSilent) return t('errors.silentTake');
+    const content =
+      draft.scannedTag && describeTagContent(services, draft.scannedTag);
+    return content && t('record.willErase', { content });
+  }
+
+  const isEditingText =
+    draft.kind === 'replace' &&
+    Boolean(memo?.text) &&
+    editor.stage === 'typing';
 
   return (
     <Page
-      title={draft.kind === 'replace' ? replaceTitle : t('record.title')}
+      title={t(`record.title.${isEditingText ? 'editText' : draft.kind}`)}
+      overline={memo && isReplacement(draft) ? memoName(memo, i18n) : undefined}
       exit="cancel"
       error={action.error}
       initialFocus="pill"
-      buttons={<TakeControls editor={editor} onRecordAgain={recorder.start} />}
+      buttons={hasTakeButtons(editor) && <TakeButtons editor={editor} />}
       pill={
         <RecordPill
           editor={editor}
           stopLabel={t('common.stop')}
-          onRecord={recorder.start}
-          onStop={recorder.stopAndAnnounce}
+          onStop={stop}
           onSave={save}
         />
       }
     >
-      <Notice message={content && t('record.willErase', { content })} />
-      <TypedText editor={editor} />
-      {draft.text === null && (
-        <TakeMeter
-          stage={editor.recorder.stage}
-          durationMs={draft.durationMs}
-        />
+      <Notice message={getWarning()} />
+      <TakeCard editor={editor} />
+
+      {isReadyToSave && saveFailed && (
+        <Card>
+          {draft.scannedTag && (
+            <Row
+              icon="move"
+              label={t('record.anotherTag')}
+              onPress={() => save({ toAnotherTag: true })}
+            />
+          )}
+          <Row
+            icon="draft"
+            label={t('record.keepForLater')}
+            onPress={keepForLater}
+          />
+        </Card>
       )}
-      <NameFields
-        title={editor.details.title}
-        label={editor.details.label}
-        onChange={editor.editDetails}
-      />
-      <SaveFallbacks editor={editor} onUseAnotherTag={() => save(true)} />
+
+      {!editor.isRecording && editor.stage !== 'denied' && (
+        <>
+          <NameFields
+            title={details.title}
+            label={details.label}
+            onChange={editor.editDetails}
+            onFocusChange={editor.setIsFieldFocused}
+          />
+          <Card>
+            <UseByRow draftId={draftId} useBy={details.useBy} />
+          </Card>
+        </>
+      )}
     </Page>
   );
 }

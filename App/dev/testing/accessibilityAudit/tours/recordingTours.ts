@@ -1,4 +1,4 @@
-import { blankTag, linkTag, textTag } from '@dev/standIns/tags';
+import { blankTag, linkTag, lockedTag, textTag } from '@dev/standIns/tags';
 
 import type { Driver } from '../driver';
 import { named, RUNNING_TIMER } from '../texts';
@@ -29,7 +29,7 @@ export async function newMemo(driver: Driver) {
   });
 
   await driver.press('record.keepForLater');
-  await driver.check('Home', 'unsaved memo', { shows: 'home.draft' });
+  await driver.check('Home', 'unsaved memo', { shows: 'unsaved.one' });
 }
 
 export async function typing(driver: Driver) {
@@ -52,7 +52,7 @@ export async function typing(driver: Driver) {
   await driver.set({ microphoneDenied: true });
   await driver.hold(blankTag());
   await driver.check('Record', 'microphone denied', {
-    shows: 'record.openSettings',
+    inView: 'record.denied',
   });
 
   await driver.press('record.typeInstead');
@@ -64,31 +64,75 @@ export async function typing(driver: Driver) {
   await driver.check('Record', 'typed', { shows: 'common.save' });
 }
 
+export async function newContents(driver: Driver) {
+  await driver.launch([MEMOS.plain, MEMOS.typed, MEMOS.locked]);
+  await driver.press(named(MEMOS.plain.title));
+  await driver.press('record.title.newContents');
+  await driver.check('Record', 'new contents', { shows: 'record.limit' });
+
+  await driver.type('memo.labelField', 'Ba');
+  await driver.check('Record', 'editing the tag label', {
+    shows: 'record.limit',
+  });
+
+  await driver.press('record.record');
+  await driver.speak();
+  await driver.restart();
+  await driver.press('unsaved.lost');
+  await driver.check('UnsavedMemos', 'take lost', {
+    shows: 'unsaved.lostReason',
+  });
+}
+
 export async function labelSeveral(driver: Driver) {
-  await driver.launch();
+  const usedTag = `/m/${MEMOS.plain.tagToken}`;
+  await driver.launch([MEMOS.plain, MEMOS.typed]);
   await driver.press('several.title');
   await driver.check('LabelSeveral', 'ready', {
     shows: 'several.steps.always',
   });
 
-  await driver.type('memo.labelField', 'Freezer');
+  await driver.press('several.label');
+  await driver.check('ChooseLabel', 'labels in use', {
+    shows: 'several.newLabel',
+  });
+
+  await driver.press(named(MEMOS.typed.label));
   await driver.press('record.record');
   await driver.speak();
   await driver.check('LabelSeveral', 'recording', { inView: RUNNING_TIMER });
 
   await driver.hold(textTag('Spare keys'));
-  await driver.check('LabelSeveral', 'used tag skipped', {
-    shows: 'several.skipped.used',
+  await driver.check('LabelSeveral', 'tag refused', {
+    inView: 'errors.notBlank',
   });
 
   await driver.hold(blankTag());
-  await driver.check('LabelSeveral', 'one saved', { shows: 'record.record' });
+  await driver.check('LabelSeveral', 'one saved', { shows: 'several.redo' });
+
+  await driver.holdLink(usedTag);
+  await driver.check('LabelSeveral', 'checking a tag', {
+    inView: 'several.playing',
+  });
 
   await driver.press('record.record');
   await driver.speak();
-  await driver.set({ slip: 'unchanged' });
-  await driver.hold(blankTag());
-  await driver.check('LabelSeveral', 'write failed', {
-    inView: 'errors.writeFailed',
+  await driver.holdLink(usedTag);
+  await driver.check('LabelSeveral', 'refill offered', {
+    shows: 'record.keepForLater',
   });
+}
+
+export async function keepingForLater(driver: Driver) {
+  await driver.launch();
+  await driver.press('several.title');
+  for (const tag of [lockedTag(), textTag('Spare keys')]) {
+    await driver.press('record.record');
+    await driver.speak();
+    await driver.hold(tag);
+    await driver.press('record.keepForLater');
+  }
+  await driver.press('common.done');
+  await driver.press('unsaved.several_other');
+  await driver.check('UnsavedMemos', 'two waiting', { shows: 'unsaved.title' });
 }

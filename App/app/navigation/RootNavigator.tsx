@@ -15,8 +15,10 @@ import RecentlyDeletedScreen from '@app/features/memos/screens/RecentlyDeletedSc
 import UseByScreen from '@app/features/memos/screens/UseByScreen';
 import PlacePlayerScreen from '@app/features/places/screens/PlacePlayerScreen';
 import PaywallScreen from '@app/features/plans/screens/PaywallScreen';
+import ChooseLabelScreen from '@app/features/recording/screens/ChooseLabelScreen';
 import LabelSeveralScreen from '@app/features/recording/screens/LabelSeveralScreen';
 import RecordScreen from '@app/features/recording/screens/RecordScreen';
+import UnsavedMemosScreen from '@app/features/recording/screens/UnsavedMemosScreen';
 import TagNoticeScreen from '@app/features/scan/screens/TagNoticeScreen';
 import TextReaderScreen from '@app/features/scan/screens/TextReaderScreen';
 import LanguageScreen from '@app/features/settings/screens/LanguageScreen';
@@ -73,6 +75,7 @@ function RootNavigator({ router }: Props): ReactElement | null {
         )}
         <Stack.Screen name="MemoDetail" component={MemoDetailScreen} />
         <Stack.Screen name="Share" component={ShareScreen} />
+        <Stack.Screen name="UnsavedMemos" component={UnsavedMemosScreen} />
         <Stack.Screen name="Find" component={FindScreen} />
         <Stack.Screen name="TagLabel" component={TagLabelScreen} />
         <Stack.Screen name="UseSoon" component={UseSoonScreen} />
@@ -102,6 +105,7 @@ function RootNavigator({ router }: Props): ReactElement | null {
         >
           <Stack.Screen name="Record" component={RecordScreen} />
           <Stack.Screen name="LabelSeveral" component={LabelSeveralScreen} />
+          <Stack.Screen name="ChooseLabel" component={ChooseLabelScreen} />
           <Stack.Screen name="EditMemo" component={EditMemoScreen} />
           <Stack.Screen name="UseBy" component={UseByScreen} />
           <Stack.Screen name="AnotherDate" component={AnotherDateScreen} />

@@ -17,6 +17,8 @@ export type StackRouter = Router & {
 const REPLACEABLE_SCREENS: string[] = [
   'ScanSheet',
   'Paywall',
+  // While Record holds unsaved work, tags are ignored.
+  'Record',
   'MemoDetail',
   'Share',
   'TagNotice',

@@ -35,8 +35,8 @@ function StartFamilyPage(): ReactElement {
       }
     >
       <AppText>{t('family.start.intro')}</AppText>
-      <PhoneNameField {...nameField} />
       <WhatIsSharedCard audience={t('family.start.audience')} />
+      <PhoneNameField {...nameField} />
       <Card>
         <Row
           icon="link"

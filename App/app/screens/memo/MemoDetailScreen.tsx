@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
 import { selectToday } from '@app/features/app/slice';
+import { fetchRecordingNow } from '@app/features/family/sync';
 import AudioPlayer from '@app/features/memos/components/AudioPlayer';
 import PlayPill from '@app/features/memos/components/PlayPill';
 import { memoLanguage, memoName } from '@app/features/memos/describeMemo';
@@ -24,7 +25,10 @@ import MemoNotice from './MemoNotice';
 import MoveRow from './MoveRow';
 import useCloseWhenDeleted from './useCloseWhenDeleted';
 
-function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
+function MemoDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'MemoDetail'>): ReactElement {
   const { t, i18n } = useTranslation();
   const action = useAction();
   const memo = useAppSelector(state => getMemo(state, route.params.memoId));
@@ -35,7 +39,13 @@ function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
   useCloseWhenDeleted(memo);
 
   function play(): void {
-    void action.run(async dispatch => dispatch(playMemo(memo)));
+    void action.run(async (dispatch, getState, { speaker }) => {
+      const signal = speaker.getSignal();
+      if (memo.isOutdated) await dispatch(fetchRecordingNow(memo.id));
+      // The user may have left, or scanned another tag, during the download.
+      if (signal.aborted || !navigation.isFocused()) return;
+      dispatch(playMemo(getMemo(getState(), memo.id)));
+    });
   }
 
   return (

@@ -10,14 +10,29 @@ import type { Sound } from '@app/services/speaker';
 import useAudioControls from '../hooks/useAudioControls';
 import PlaybackProgress from './PlaybackProgress';
 
-type Props = { sound: Sound | null; durationMs?: number; onPlay: () => void };
+type Props = {
+  sound: Sound | null;
+  durationMs?: number;
+  onPlay: () => void;
+  /** Asked before each rewind, because a shared recording may have changed. */
+  confirmRewind?: () => Promise<boolean>;
+};
 
-function AudioPlayer({ sound, durationMs, onPlay }: Props): ReactElement {
+function AudioPlayer({
+  sound,
+  durationMs,
+  onPlay,
+  confirmRewind,
+}: Props): ReactElement {
   const { t, i18n } = useTranslation();
 
   const isLoaded = sound !== null && sound.isAudio && sound.status !== 'failed';
   const controls = useAudioControls(isLoaded);
   const speed = formatNumber(controls.speed, i18n);
+
+  async function rewind(): Promise<void> {
+    if (!confirmRewind || (await confirmRewind())) controls.rewind();
+  }
 
   return (
     <Card padded>
@@ -28,7 +43,7 @@ function AudioPlayer({ sound, durationMs, onPlay }: Props): ReactElement {
           icon="rewind"
           label={t('player.rewind')}
           spokenLabel={t('player.rewindSpoken')}
-          onPress={isLoaded ? controls.rewind : onPlay}
+          onPress={isLoaded ? rewind : onPlay}
         />
         <Button
           icon="speed"

@@ -17,6 +17,7 @@ test.describe('on a German phone', () => {
       phone.app.getByRole('heading', { name: 'Die Nebelglocke' }),
     ).toBeVisible();
     await expect(phone.lines(/^Spoke/)).toHaveText([
+      'Spoke [de]: Die Nebelglocke',
       /^Spoke \[de\]: Die Seeleute nannten sie/,
     ]);
   });
@@ -77,4 +78,28 @@ test('a recent place can be heard in another of its languages', async ({
   await phone.tap(phone.app.getByRole('radio', { name: 'Français' }));
 
   await expect(phone.lines('Spoke [fr]: Les marins')).toHaveCount(1);
+});
+
+test('a venue’s other items can be heard without their tags in airplane mode', async ({
+  phone,
+}) => {
+  await finishOnboarding(phone);
+  await scan(phone, TAGS.harbourLens);
+  await phone.press('More at this venue');
+  await expect(phone.app.getByText('The fog bell')).toBeVisible();
+  await phone.panel.turnOn('Offline');
+
+  await phone.press('The fog bell');
+
+  await expect(phone.lines(BELL)).toHaveCount(1);
+});
+
+test('Sections jumps to a menu’s desserts', async ({ phone }) => {
+  await finishOnboarding(phone);
+  await scan(phone, TAGS.quayMenu);
+  await phone.press(/^Sections/);
+
+  await phone.press('Desserts');
+
+  await expect(phone.lines('Spoke [en]: Lemon tart')).toHaveCount(1);
 });

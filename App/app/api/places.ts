@@ -1,8 +1,8 @@
 import {
-  type Place,
-  placeSchema,
-  type VenuePlaces,
-  venuePlacesSchema,
+  type PlaceAnswer,
+  placeAnswerSchema,
+  type VenueChanges,
+  venueChangesSchema,
 } from '@tapeko/data/api/places';
 
 import { type ApiServices, request } from './request';
@@ -13,25 +13,31 @@ const VENUE_PAGE_TIMEOUT_MS = 60 * 1000;
 export function getPlace(
   services: ApiServices,
   id: string,
-  lang: string,
-): Promise<Place> {
-  const query = new URLSearchParams({ lang });
-  return request(services, { path: `/places/${id}?${query}` }, placeSchema);
+  languages: string[],
+  timeoutMs: number,
+): Promise<PlaceAnswer> {
+  const query = new URLSearchParams({ lang: languages.join(',') });
+  return request(
+    services,
+    { path: `/places/${id}?${query}`, timeoutMs },
+    placeAnswerSchema,
+  );
 }
 
-export function getVenuePlaces(
+/** Without `since`, the changes are the whole venue. */
+export function getVenueChanges(
   services: ApiServices,
   venueId: string,
   lang: string,
-  after: string | null,
-): Promise<VenuePlaces> {
-  const query = new URLSearchParams({ lang, ...(after && { after }) });
+  since: string | null,
+): Promise<VenueChanges> {
+  const query = new URLSearchParams({ lang, ...(since && { since }) });
   return request(
     services,
     {
-      path: `/venues/${venueId}/places?${query}`,
+      path: `/venues/${venueId}/changes?${query}`,
       timeoutMs: VENUE_PAGE_TIMEOUT_MS,
     },
-    venuePlacesSchema,
+    venueChangesSchema,
   );
 }

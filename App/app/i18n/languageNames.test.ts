@@ -12,10 +12,18 @@ describe('languageName', () => {
   });
 
   it('adds the region to the name of a regional variant', () => {
-    expect(languageName('de-AT')).toBe('Deutsch (AT)');
+    expect(languageName('de-AT')).toBe('Deutsch (Austria)');
   });
 
-  it('shows an unlisted language as its tag', () => {
-    expect(languageName('sw-KE')).toBe('sw-KE');
+  it.each([
+    ['sw-KE', 'Swahili (Kenya)'],
+    ['yue', 'Cantonese'],
+    ['uz-Cyrl', 'Uzbek (Cyrillic)'],
+  ])('calls the rarer %s by its English name', (tag, name) => {
+    expect(languageName(tag)).toBe(name);
+  });
+
+  it('shows a code that names no language as it is', () => {
+    expect(languageName('qaa')).toBe('qaa');
   });
 });

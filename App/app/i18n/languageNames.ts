@@ -1,6 +1,8 @@
-import { baseLanguage } from '@tapeko/data/languages';
+import languages from 'cldr-localenames-full/main/en/languages.json';
+import scripts from 'cldr-localenames-full/main/en/scripts.json';
+import territories from 'cldr-localenames-full/main/en/territories.json';
 
-/** Each language by its own name, so that its speakers can always find it. */
+/** The common languages by their own names, so that their speakers can always find them. */
 const OWN_NAMES: Record<string, string> = {
   ar: 'العربية',
   bg: 'Български',
@@ -52,12 +54,22 @@ const OWN_NAMES: Record<string, string> = {
   'zh-Hant': '繁體中文',
 };
 
-/** "Deutsch (AT)" for `de-AT`. A language not listed is shown as its tag. */
+/** Unicode's name for every subtag, because Hermes lacks Intl.DisplayNames. */
+const ENGLISH_NAMES: Record<string, string> = {
+  ...languages.main.en.localeDisplayNames.languages,
+  ...scripts.main.en.localeDisplayNames.scripts,
+  ...territories.main.en.localeDisplayNames.territories,
+};
+
+/** "Deutsch (Austria)" for `de-AT`. A rarer language has its English name. */
 export function languageName(tag: string): string {
-  const base = baseLanguage(tag);
-  const variant = tag.slice(base.length + 1);
-  return (
-    OWN_NAMES[tag] ??
-    (OWN_NAMES[base] ? `${OWN_NAMES[base]} (${variant})` : tag)
-  );
+  const ownName = OWN_NAMES[tag];
+  if (ownName) return ownName;
+
+  const [language = tag, ...variants] = tag
+    .split('-')
+    .map(subtag => OWN_NAMES[subtag] ?? ENGLISH_NAMES[subtag] ?? subtag);
+  return variants.length > 0
+    ? `${language} (${variants.join(', ')})`
+    : language;
 }

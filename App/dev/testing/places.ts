@@ -9,7 +9,7 @@ import {
 import { createTestServer } from '@dev/standIns/server/createTestServer';
 import { linkTag } from '@dev/standIns/tags';
 
-import { act } from './driveApp';
+import { act, choose, press } from './driveApp';
 import { goHome, openApp, scan } from './journeys';
 
 export const BELL: PlaceItem = {
@@ -26,7 +26,7 @@ export const MENU: PlaceItem = {
   ...BELL,
   id: 'menu',
   title: { en: 'Café menu' },
-  text: { en: 'Fish soup\nApple cake\nCoffee' },
+  text: { en: '# Soups\nFish soup\n# Desserts\nApple cake' },
 };
 
 export function placeTag({ id }: PlaceItem) {
@@ -52,8 +52,18 @@ export async function visitEarlier(phone: TestPhone, item: PlaceItem) {
   phone.output.length = 0;
 }
 
-/** Scans, and lets the phone finish saying the saved copy's date. */
-export async function scanAndHearDate(phone: TestPhone, item: PlaceItem) {
+/** Lets the phone finish all that it has to say. */
+export async function hearToEnd(phone: TestPhone) {
+  while (phone.isSpeaking()) await act(phone.finishSpeaking);
+}
+
+export async function scanAndHear(phone: TestPhone, item: PlaceItem) {
   await scan(phone, placeTag(item));
-  await act(phone.finishSpeaking);
+  await hearToEnd(phone);
+}
+
+/** From a place's screen back to it. */
+export async function chooseLanguage(name: string) {
+  await press(/^Language/);
+  await choose(new RegExp(`^${name}`));
 }

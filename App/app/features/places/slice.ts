@@ -6,14 +6,27 @@ import {
 import * as z from 'zod';
 
 import {
+  latestVisits,
   type PlaceVisit,
   placeVisitSchema,
+  withChanges,
+  withTranslations,
   withVisit,
 } from '@tapeko/data/placeVisit';
+
+const languageChoiceSchema = z.object({
+  venueId: z.string(),
+  lang: z.string(),
+});
+type LanguageChoice = z.infer<typeof languageChoiceSchema>;
 
 export const placesStateSchema = z.object({
   /** The latest first, one for each item and language. */
   visits: z.array(placeVisitSchema).catch([]),
+  /** One for each venue where the visitor has picked a language. */
+  languageChoices: z.array(languageChoiceSchema).catch([]),
+  /** When a place last timed out, unless the server has answered since. */
+  timedOutAt: z.number().nullable().catch(null),
 });
 
 export const placesSlice = createSlice({
@@ -27,21 +40,53 @@ export const placesSlice = createSlice({
     placeVisited(state, { payload: visit }: PayloadAction<PlaceVisit>) {
       state.visits = withVisit(state.visits, visit);
     },
-    placeWithdrawn(state, { payload: placeId }: PayloadAction<string>) {
-      state.visits = state.visits.filter(visit => visit.placeTagId !== placeId);
+    placesChanged(state, { payload: copies }: PayloadAction<PlaceVisit[]>) {
+      state.visits = withChanges(state.visits, copies);
+    },
+    placesTranslated(state, { payload: copies }: PayloadAction<PlaceVisit[]>) {
+      state.visits = withTranslations(state.visits, copies);
+    },
+    placesHidden(state, { payload: ids }: PayloadAction<string[]>) {
+      state.visits = state.visits.filter(
+        visit => !ids.includes(visit.placeTagId),
+      );
+    },
+    languageChosen(state, { payload: choice }: PayloadAction<LanguageChoice>) {
+      const others = state.languageChoices.filter(
+        other => other.venueId !== choice.venueId,
+      );
+      state.languageChoices = [choice, ...others];
+    },
+    languageChoicesCleared(state) {
+      state.languageChoices = [];
+    },
+    requestTimedOut(state, { payload: now }: PayloadAction<number>) {
+      state.timedOutAt = now;
+    },
+    serverAnswered(state) {
+      state.timedOutAt = null;
     },
   },
-  selectors: { selectVisits: state => state.visits },
+  selectors: {
+    selectChosenLanguage: (state, venueId: string | undefined) =>
+      state.languageChoices.find(choice => choice.venueId === venueId)?.lang,
+    selectTimedOutAt: state => state.timedOutAt,
+    selectVisits: state => state.visits,
+  },
 });
 
-export const { placesStateLoaded, placeVisited, placeWithdrawn } =
-  placesSlice.actions;
-export const { selectVisits } = placesSlice.selectors;
+export const {
+  languageChoicesCleared,
+  languageChosen,
+  placesChanged,
+  placesHidden,
+  placesStateLoaded,
+  placesTranslated,
+  placeVisited,
+  requestTimedOut,
+  serverAnswered,
+} = placesSlice.actions;
+export const { selectChosenLanguage, selectTimedOutAt, selectVisits } =
+  placesSlice.selectors;
 
-/** Each item once, in the language it was last heard in. */
-export const selectRecentPlaces = createSelector([selectVisits], visits =>
-  visits.filter(
-    visit =>
-      visit === visits.find(first => first.placeTagId === visit.placeTagId),
-  ),
-);
+export const selectRecentPlaces = createSelector([selectVisits], latestVisits);

@@ -1,6 +1,13 @@
+import { v4 as uuid } from 'uuid';
+
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
-import { type Place, venuePlacesQuerySchema } from '@tapeko/data/api/places';
-import { closestLanguage } from '@tapeko/data/languages';
+import {
+  type Place,
+  type PlaceAnswer,
+  type VenueChanges,
+  venueChangesQuerySchema,
+} from '@tapeko/data/api/places';
+import { preferredLanguage } from '@tapeko/data/languages';
 
 import type { HttpResponse } from '@app/services/network';
 
@@ -9,12 +16,16 @@ import { json, problem } from './answers';
 type PlaceStore = {
   put(item: PlaceItem): void;
   get(id: string, query: URLSearchParams): HttpResponse;
+  /** Answers with one page of the venue's changes. */
   listVenue(venueId: string, query: URLSearchParams): HttpResponse;
 };
 
+type Edit = { item: PlaceItem; revision: string };
+
 function inLanguage(item: PlaceItem, wanted: string): Place {
   const languages = Object.keys(item.text);
-  const lang = closestLanguage(wanted, languages) ?? item.defaultLang;
+  const lang =
+    preferredLanguage(wanted.split(','), languages) ?? item.defaultLang;
   return {
     id: item.id,
     venueId: item.venueId,
@@ -28,28 +39,47 @@ function inLanguage(item: PlaceItem, wanted: string): Place {
 }
 
 export function createPlaceStore(): PlaceStore {
-  const items = new Map<string, PlaceItem>();
+  const edits: Edit[] = [];
+  const lastEdits = new Map<string, Edit>();
+  const venueRevisions = new Map<string, string>();
 
   return {
-    put: item => void items.set(item.id, item),
+    put(item) {
+      const edit = { item, revision: uuid() };
+      edits.push(edit);
+      lastEdits.set(item.id, edit);
+      venueRevisions.set(item.venueId, edit.revision);
+    },
     get(id, query) {
-      const item = items.get(id);
+      const item = lastEdits.get(id)?.item;
       if (!item?.active) return problem(404);
-      return json(inLanguage(item, query.get('lang') ?? ''));
+      return json({
+        ...inLanguage(item, query.get('lang') ?? ''),
+        venueRevision: venueRevisions.get(item.venueId) ?? '',
+      } satisfies PlaceAnswer);
     },
     listVenue(venueId, query) {
       const {
         lang = '',
-        after = '',
+        since,
         limit,
-      } = venuePlacesQuerySchema.parse(Object.fromEntries(query));
-      const rest = [...items.values()]
-        .filter(item => item.venueId === venueId && item.active)
-        .filter(item => item.id > after)
-        .sort((one, other) => (one.id < other.id ? -1 : 1));
-      const page = rest.slice(0, limit).map(item => inLanguage(item, lang));
-      const next = rest.length > limit ? page.at(-1)?.id : null;
-      return json({ items: page, next });
+      } = venueChangesQuerySchema.parse(Object.fromEntries(query));
+      const start = edits.findIndex(edit => edit.revision === since);
+      const rest = edits
+        .slice(start + 1)
+        .filter(edit => edit.item.venueId === venueId)
+        .filter(edit => edit === lastEdits.get(edit.item.id));
+      const page = rest.slice(0, limit);
+      const items = page.map(edit => edit.item);
+      return json({
+        isReset: since !== undefined && start === -1,
+        items: items
+          .filter(item => item.active)
+          .map(item => inLanguage(item, lang)),
+        hiddenIds: items.filter(item => !item.active).map(item => item.id),
+        revision: (page.at(-1) ?? edits[start])?.revision ?? null,
+        hasMore: rest.length > limit,
+      } satisfies VenueChanges);
     },
   };
 }

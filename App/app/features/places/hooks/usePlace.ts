@@ -1,66 +1,75 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import type { i18n as I18n } from 'i18next';
 
 import type { PlaceVisit } from '@tapeko/data/placeVisit';
 
 import { useAppDispatch } from '@app/redux/hooks';
 import speakText, { type Reading } from '@app/features/text-reader/speakText';
 import { countUsage } from '@app/features/usage/slice';
+import { getErrorCode } from '@app/errors';
 import { formatDate } from '@app/i18n/formats';
+import { languageName } from '@app/i18n/languageNames';
+import type { Routes } from '@app/routes';
 import { useServices } from '@app/services/context';
 
-import fetchPlace from '../fetchPlace';
+import fetchPlace, { type FetchedPlace } from '../fetchPlace';
+import { rememberFailure, rememberVisit } from '../rememberPlace';
 
-type PlacePlayer = {
-  place: (PlaceVisit & Reading) | undefined;
-  /** Null while loading. */
-  error: Error | null;
-  retry(): void;
-  chooseLanguage(lang: string): void;
-};
+type PlaceState =
+  | { place: PlaceVisit; reading: Reading; error: null }
+  /** The error is null while the place is loading. */
+  | { place: null; reading: null; error: Error | null };
 
-/** Fetches a place, and speaks it each time it arrives. */
-export default function usePlace(placeId: string, scanId: string): PlacePlayer {
+function readingOf(fetched: FetchedPlace, i18n: I18n): Reading {
+  const { itemTitle: title, text, lang, fetchedAt } = fetched.place;
+  if (fetched.source === 'server') return { title, text, lang };
+
+  const date = formatDate(fetchedAt, i18n);
+  const preface = fetched.unsavedLang
+    ? i18n.t('places.savedInOtherLanguage', {
+        date,
+        language: languageName(fetched.unsavedLang),
+      })
+    : i18n.t('places.savedCopy', { date });
+  return { preface, title, text, lang };
+}
+
+/** Fetches a place once, speaks it and remembers the visit. */
+export default function usePlace({
+  scanId,
+  placeId,
+  lang,
+}: Routes['PlacePlayer']): PlaceState {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { i18n, speaker } = useServices();
-  const [lang, setLang] = useState(i18n.language);
-  const signal = useRef(speaker.getSignal());
+  const [signal] = useState(speaker.getSignal);
 
-  const query = useQuery({
+  const { data: fetched, error } = useQuery({
     queryKey: ['place', placeId, lang, scanId],
     queryFn: () => dispatch(fetchPlace(placeId, lang)),
   });
 
-  const place = useMemo(() => {
-    if (!query.data) return undefined;
-    const { visit, isSavedCopy } = query.data;
-    const date = formatDate(visit.fetchedAt, i18n);
-    return {
-      ...visit,
-      preface: isSavedCopy ? i18n.t('places.savedCopy', { date }) : undefined,
-    };
-  }, [i18n, query.data]);
+  useEffect(() => {
+    if (!fetched) return;
+    // A late response must not speak over a newer scan or another screen.
+    if (!signal.aborted && navigation.isFocused()) {
+      dispatch(speakText(scanId, readingOf(fetched, i18n)));
+      dispatch(countUsage('place_heard'));
+    }
+    void dispatch(rememberVisit(fetched));
+  }, [dispatch, fetched, i18n, navigation, scanId, signal]);
 
   useEffect(() => {
-    // A late response must not speak over a newer scan or another screen.
-    if (!place || signal.current.aborted || !navigation.isFocused()) return;
-    dispatch(speakText(scanId, place));
-    dispatch(countUsage('place_heard'));
-  }, [dispatch, navigation, place, scanId]);
+    if (error) void dispatch(rememberFailure(placeId, getErrorCode(error)));
+  }, [dispatch, error, placeId]);
 
-  function chooseLanguage(chosen: string): void {
-    speaker.stop();
-    signal.current = speaker.getSignal();
-    if (chosen === lang) void query.refetch();
-    else setLang(chosen);
-  }
-
+  if (!fetched) return { place: null, reading: null, error };
   return {
-    place: query.isError ? undefined : place,
-    error: query.isFetching ? null : query.error,
-    retry: () => chooseLanguage(lang),
-    chooseLanguage,
+    place: fetched.place,
+    reading: readingOf(fetched, i18n),
+    error: null,
   };
 }

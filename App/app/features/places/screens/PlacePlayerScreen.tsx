@@ -1,58 +1,114 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { v4 as uuid } from 'uuid';
 
+import { sectionsOf } from '@tapeko/data/paragraphs';
+
+import ScanNextButton from '@app/features/scan/components/ScanNextButton';
+import ScanNextRow from '@app/features/scan/components/ScanNextRow';
 import ScanPill from '@app/features/scan/components/ScanPill';
 import ReadingPage from '@app/features/text-reader/components/ReadingPage';
+import Card from '@app/components/Card';
+import Notice from '@app/components/Notice';
 import Pill from '@app/components/Pill';
+import Row from '@app/components/Row';
 import WaitingPage from '@app/components/WaitingPage';
 import { getErrorCode } from '@app/errors';
 import useAction from '@app/hooks/useAction';
+import { languageName } from '@app/i18n/languageNames';
 import type { ScreenProps } from '@app/routes';
 
-import PlaceLanguagePicker from '../components/PlaceLanguagePicker';
 import usePlace from '../hooks/usePlace';
 
-function PlacePlayerScreen({
-  route,
-}: ScreenProps<'PlacePlayer'>): ReactElement {
+type Props = ScreenProps<'PlacePlayer'>;
+
+function PlacePlayer({ navigation, route }: Props): ReactElement {
   const { t } = useTranslation();
   const action = useAction();
-  const { placeId, scanId } = route.params;
-  const { place, error, retry, chooseLanguage } = usePlace(placeId, scanId);
+  const { scanId } = route.params;
+  const { place, reading, error } = usePlace(route.params);
 
   if (!place) {
-    const reason = getErrorCode(error);
+    const isGone = getErrorCode(error) === 'placeGone';
+    const tryAgain = (
+      <Pill
+        icon="replay"
+        label={t('common.tryAgain')}
+        onPress={() => navigation.setParams({ scanId: uuid() })}
+      />
+    );
     return (
       <WaitingPage
         title={t('places.place')}
-        icon={reason === 'placeOffline' ? 'offline' : 'place'}
+        icon={isGone ? 'place' : 'offline'}
         error={error}
-        pill={
-          reason === 'placeGone' ? (
-            <ScanPill run={action.run} />
-          ) : (
-            <Pill icon="replay" label={t('common.tryAgain')} onPress={retry} />
+        pill={isGone ? <ScanPill run={action.run} /> : tryAgain}
+        buttons={!isGone && <ScanNextButton run={action.run} />}
+      >
+        <Notice tone="error" message={action.error} />
+      </WaitingPage>
+    );
+  }
+
+  const { placeTagId, venueId, venueName } = place;
+  const sectionCount = sectionsOf(place.text).length;
+  const moreAtVenue = venueId && (
+    <Card>
+      <Row
+        opens
+        icon="venue"
+        label={t('places.more')}
+        onPress={() =>
+          navigation.navigate(
+            'VenuePlaces',
+            { venueId, venueName, fromPlaceId: placeTagId },
+            // A place that was opened from the list goes back to it, so lists never pile up.
+            { pop: true },
           )
         }
       />
-    );
-  }
+    </Card>
+  );
 
   return (
     <ReadingPage
       title={place.itemTitle}
       lang={place.lang}
-      overline={place.venueName}
+      overline={venueName}
+      error={action.error}
       soundId={scanId}
-      reading={place}
+      reading={reading}
+      footer={moreAtVenue}
+      scanNextButton={<ScanNextButton run={action.run} />}
+      scanNextRow={<ScanNextRow run={action.run} />}
     >
-      <PlaceLanguagePicker
-        languages={place.languages}
-        current={place.lang}
-        onChoose={chooseLanguage}
-      />
+      <Card>
+        <Row
+          opens
+          icon="language"
+          label={t('settings.language')}
+          value={languageName(place.lang)}
+          onPress={() => navigation.navigate('PlaceLanguage', { place })}
+        />
+        {sectionCount > 0 && (
+          <Row
+            opens
+            icon="sections"
+            label={t('places.sections')}
+            value={String(sectionCount)}
+            onPress={() =>
+              navigation.navigate('PlaceSections', { scanId, place })
+            }
+          />
+        )}
+      </Card>
     </ReadingPage>
   );
+}
+
+/** Try again and a new language set a new `scanId`, which starts the player afresh. */
+function PlacePlayerScreen(props: Props): ReactElement {
+  return <PlacePlayer key={props.route.params.scanId} {...props} />;
 }
 
 export default PlacePlayerScreen;

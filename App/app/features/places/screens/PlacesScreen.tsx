@@ -12,6 +12,7 @@ import ListPage from '@app/components/ListPage';
 import Placeholder from '@app/components/Placeholder';
 import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
+import { tileColorForLabel } from '@app/theme/tileColors';
 
 import { selectRecentPlaces } from '../slice';
 
@@ -33,6 +34,7 @@ function PlacesScreen(): ReactElement {
         <Row
           opens
           icon="place"
+          tileColor={tileColorForLabel(place.venueName)}
           lang={place.lang}
           label={place.itemTitle}
           detail={place.venueName}
@@ -40,15 +42,18 @@ function PlacesScreen(): ReactElement {
             navigation.navigate('PlacePlayer', {
               scanId: uuid(),
               placeId: place.placeTagId,
+              lang: place.lang,
             })
           }
         />
       )}
+      footer={
+        <AppText variant="detail" color="secondary" centered>
+          {t('places.free')}
+        </AppText>
+      }
     >
       <NfcNotice />
-      <AppText variant="detail" color="secondary" centered>
-        {t('places.free')}
-      </AppText>
       {places.length > 0 ? (
         <Heading>{t('places.recent')}</Heading>
       ) : (

@@ -13,7 +13,10 @@ import AnotherDateScreen from '@app/features/memos/screens/AnotherDateScreen';
 import EditMemoScreen from '@app/features/memos/screens/EditMemoScreen';
 import RecentlyDeletedScreen from '@app/features/memos/screens/RecentlyDeletedScreen';
 import UseByScreen from '@app/features/memos/screens/UseByScreen';
+import PlaceLanguageScreen from '@app/features/places/screens/PlaceLanguageScreen';
 import PlacePlayerScreen from '@app/features/places/screens/PlacePlayerScreen';
+import PlaceSectionsScreen from '@app/features/places/screens/PlaceSectionsScreen';
+import VenuePlacesScreen from '@app/features/places/screens/VenuePlacesScreen';
 import PaywallScreen from '@app/features/plans/screens/PaywallScreen';
 import ChooseLabelScreen from '@app/features/recording/screens/ChooseLabelScreen';
 import LabelSeveralScreen from '@app/features/recording/screens/LabelSeveralScreen';
@@ -83,6 +86,9 @@ function RootNavigator({ router }: Props): ReactElement | null {
         <Stack.Screen name="TextReader" component={TextReaderScreen} />
         <Stack.Screen name="SharedPlayer" component={SharedPlayerScreen} />
         <Stack.Screen name="PlacePlayer" component={PlacePlayerScreen} />
+        <Stack.Screen name="PlaceLanguage" component={PlaceLanguageScreen} />
+        <Stack.Screen name="PlaceSections" component={PlaceSectionsScreen} />
+        <Stack.Screen name="VenuePlaces" component={VenuePlacesScreen} />
         <Stack.Screen name="Language" component={LanguageScreen} />
         <Stack.Screen name="SpeechRate" component={SpeechRateScreen} />
         <Stack.Screen name="Family" component={FamilyScreen} />

@@ -8,6 +8,7 @@ import { loadFamily } from '@app/features/family/pull';
 import { addFamilySyncListener } from '@app/features/family/sync';
 import { eraseExpiredMemos } from '@app/features/memos/deleteMemo';
 import { loadLibrary, nameUntitledMemos } from '@app/features/memos/library';
+import addPlacesListeners from '@app/features/places/listeners';
 import watchPlan from '@app/features/plans/watchPlan';
 import {
   addScanListeners,
@@ -93,6 +94,7 @@ export default function createRuntime(
     addFamilySyncListener(listeners.startListening);
     addReplayListener(listeners.startListening);
     addOutboxListeners(listeners.startListening);
+    addPlacesListeners(listeners.startListening);
     listeners.startListening({
       actionCreator: dayChanged,
       effect: (_action, { dispatch }) => dispatch(eraseExpiredMemos()),

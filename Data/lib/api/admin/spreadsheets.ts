@@ -7,22 +7,34 @@ import { languageSchema, venueNameSchema } from './places';
 export const importQuerySchema = z.strictObject({
   venueName: venueNameSchema.optional(),
   defaultLang: languageSchema.optional(),
+  /** What becomes of translations that the file lacks, where it changes their original. */
+  otherLanguages: z.enum(['keep', 'remove']).optional(),
   dryRun: z.stringbool().default(false),
 });
 export type ImportQuery = z.infer<typeof importQuerySchema>;
+
+const rowColumnsSchema = z.object({
+  row: z.int(),
+  id: z.string(),
+  columns: z.array(z.string()),
+});
 
 /** The answer to `POST /admin/venues/{venueId}/import`. */
 export const importReportSchema = z.object({
   dryRun: z.boolean(),
   created: z.int(),
   updated: z.int(),
+  unchanged: z.int(),
   languages: z.array(z.string()),
   /** Languages that the items have and the file lacks. They stay as they were. */
   keptLanguages: z.array(z.string()),
   ignoredColumns: z.array(z.string()),
-  missingTranslations: z.array(
-    z.object({ row: z.int(), id: z.string(), columns: z.array(z.string()) }),
+  missingTranslations: z.array(rowColumnsSchema),
+  removedTranslations: z.array(
+    z.object({ id: z.string(), languages: z.array(z.string()) }),
   ),
+  /** Cells whose HTML became plain text. */
+  convertedHtml: z.array(rowColumnsSchema),
   items: z.array(
     z.object({
       id: z.string(),

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { strToU8, zipSync } from 'fflate';
 
 import { columnLetter } from '../../lib/spreadsheets/table';
@@ -14,6 +16,11 @@ export const CHART = 'chart';
 /** Style 1 is a date. */
 const STYLES =
   '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>';
+
+/** A file of `spreadsheets/`. */
+export function sampleFile(name: string): Buffer {
+  return readFileSync(new URL(`spreadsheets/${name}`, import.meta.url));
+}
 
 export function rowXml(cells: Cell[], index: number): string {
   const cellsXml = cells.map((cell, column) => {

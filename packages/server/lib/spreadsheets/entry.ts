@@ -7,10 +7,11 @@ import {
 import type { CellError } from '@tapeko/data/api/admin/spreadsheets';
 import { idSchema } from '@tapeko/data/api/fields';
 
-import { FORMULA_ERROR, unescapeFormula } from './formulas';
+import { explainErrorCode, unescapeFormula } from './formulas';
 import type { Column } from './header';
 import { MAX_CELL_ERRORS } from './limits';
 import { type Cell, columnLetter, type Row } from './table';
+import { htmlToText, isDoubleEncoded, isHtml } from './text';
 
 /** One parsed row, without its empty cells. */
 export type Entry = {
@@ -19,6 +20,9 @@ export type Entry = {
   title: Record<string, string>;
   text: Record<string, string>;
   active?: boolean;
+  url?: string;
+  /** The columns whose HTML became plain text. */
+  htmlColumns: string[];
 };
 
 // Spreadsheet programs write TRUE and FALSE in their own language.
@@ -38,7 +42,11 @@ function readCell(
   column: Column | undefined,
   entry: Entry,
 ): string | undefined {
-  if (column?.field === 'other' || column?.field === 'url') return undefined;
+  if (column?.field === 'other') return undefined;
+  if (column?.field === 'url') {
+    entry.url = String(cell).trim();
+    return undefined;
+  }
   if (cell instanceof Date) return 'This became a date. Format it as text';
   // 0.5 may be shown as 0.50, 0,5 or 50%, and the workbook reader cannot tell.
   if (typeof cell === 'number' && !Number.isSafeInteger(cell)) {
@@ -46,13 +54,17 @@ function readCell(
   }
 
   const value = unescapeFormula(String(cell).trim());
-  if (FORMULA_ERROR.test(value)) return `${value} is a failed formula`;
+  const explanation = explainErrorCode(value);
+  if (explanation) return explanation;
   if (column?.field === 'id') {
     entry.id = value;
     return idSchema.safeParse(value).error?.issues[0]?.message;
   }
   if (value === '') return undefined;
   if (value.includes('\ufffd')) return 'A wrong encoding destroyed a character';
+  if (isDoubleEncoded(value)) {
+    return 'A wrong encoding garbled this text, as when ä shows as Ã¤. Export it again as UTF-8, or retype it';
+  }
 
   if (column?.field === 'active') {
     const { data, error } = activeSchema.safeParse(value);
@@ -60,7 +72,14 @@ function readCell(
     return error?.issues[0]?.message;
   }
   if (column && 'lang' in column) {
-    const { data, error } = TRANSLATION_SCHEMAS[column.field].safeParse(value);
+    const schema = TRANSLATION_SCHEMAS[column.field];
+    // The length is checked first, so that no oversized cell is parsed as HTML.
+    let result = schema.safeParse(value);
+    if (result.success && isHtml(result.data)) {
+      result = schema.safeParse(htmlToText(result.data));
+      entry.htmlColumns.push(column.name);
+    }
+    const { data, error } = result;
     if (data) entry[column.field][column.lang] = data;
     return error?.issues[0]?.message;
   }
@@ -71,7 +90,7 @@ export function readRow(
   { number: row, cells }: Row,
   columns: Column[],
 ): { entry: Entry; errors: CellError[] } {
-  const entry: Entry = { row, id: '', title: {}, text: {} };
+  const entry: Entry = { row, id: '', title: {}, text: {}, htmlColumns: [] };
   const errors: CellError[] = [];
   const width = Math.max(cells.length, columns.length);
 

@@ -66,7 +66,7 @@ test('an export imports back unchanged', async () => {
 
       const response = await admin.importVenue(venueId, csv, '');
 
-      assert.equal((await response.json()).updated, 1);
+      assert.equal((await response.json()).unchanged, 1);
       assert.deepEqual(await admin.json(`/admin/places/${id}`), before);
     },
   );

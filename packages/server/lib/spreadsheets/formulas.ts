@@ -6,7 +6,22 @@
 export const FORMULA_START = /^'*[=+\-@＝＋－＠]/;
 
 /** What a failed formula shows, in any language: #NAME?, #WERT!, #DIV/0!, #N/A. */
-export const FORMULA_ERROR = /^#([¿¡]?[\p{Lu}/0]{3,12}[?!]|N\/[ABD]|NV)$/u;
+const FORMULA_ERROR = /^#([¿¡]?[\p{Lu}/0]{3,12}[?!]|N\/[ABD]|NV)$/u;
+
+/** The workbook reader writes these into cells that it cannot read as they look. */
+export const MERGED_CELL = '#MERGED!';
+export const UNCALCULATED_CELL = '#UNCALCULATED!';
+
+/** Says why a cell holds an error code in place of a value, if it does. */
+export function explainErrorCode(cell: string): string | undefined {
+  if (cell === MERGED_CELL) {
+    return 'This cell is merged with others. Unmerge them, and fill in each';
+  }
+  if (cell === UNCALCULATED_CELL) {
+    return 'This formula has no value. Open the file in a spreadsheet program, and save it again';
+  }
+  return FORMULA_ERROR.test(cell) ? `${cell} is a failed formula` : undefined;
+}
 
 export function unescapeFormula(cell: string): string {
   const isEscaped = cell.startsWith("'") && FORMULA_START.test(cell);

@@ -5,12 +5,14 @@ import { runSql } from '../../dev/postgres';
 import { problemOf } from '../../dev/testing/client';
 import { MUSEUM_CSV } from '../../dev/testing/samples';
 import { startInstance, testDatabase } from '../../dev/testing/testServer';
+import { sampleFile } from '../../dev/testing/workbook';
 
 const { api } = await startInstance();
 const admin = api.asAdmin();
 
 const HEADER = 'id,title_en,text_en\n';
 const ITALIAN = 'id,title_it,text_it\nbell,La campana,Suonava.';
+const CRACKED = `${HEADER}bell,The bell,It cracked.`;
 
 beforeEach(() => runSql('delete from places', testDatabase.url));
 
@@ -48,6 +50,7 @@ test('an import counts new and changed items', async () => {
 
   const { created, updated } = await importMuseum(
     `${HEADER}bell,a,b\nlens,c,d\nmap,e,f`,
+    'otherLanguages=keep',
   );
 
   assert.deepEqual({ created, updated }, { created: 2, updated: 1 });
@@ -63,7 +66,7 @@ test('an import shows to visitors at once', async () => {
   await putBell();
   await api.json('/places/bell');
 
-  await importMuseum(`${HEADER}bell,The bell,It cracked.`);
+  await importMuseum(CRACKED, 'otherLanguages=keep');
 
   assert.equal((await api.json('/places/bell')).text, 'It cracked.');
 });
@@ -147,10 +150,10 @@ test('an emptied cell removes its translation', async () => {
   assert.deepEqual((await api.json('/places/bell')).languages, ['en', 'pt-BR']);
 });
 
-test('the active column deactivates an item', async () => {
+test('the active column alone deactivates an item', async () => {
   await putBell();
 
-  await importMuseum(`active,${HEADER}FALSE,bell,a,b`);
+  await importMuseum('id,active\nbell,FALSE');
 
   assert.equal(await api.status('/places/bell'), 404);
 });
@@ -189,6 +192,137 @@ test('English is the default language wherever its columns are', async () => {
 
 test('a language with gaps does not become the default', async () => {
   await importMuseum(`title_de,text_de,${HEADER}a,b,bell,,`);
+
+  assert.equal((await api.json('/places/bell')).lang, 'de');
+});
+
+test('a change that would leave translations stale is refused, naming them', async () => {
+  await putBell();
+
+  const { detail } = await importMuseum(CRACKED);
+
+  assert.match(detail, /bell changes, .* old text in de, pt-BR/);
+});
+
+test('the operator can keep the translations of a changed text', async () => {
+  const { text } = await putBell();
+
+  await importMuseum(CRACKED, 'otherLanguages=keep');
+
+  assert.deepEqual((await admin.json('/admin/places/bell')).text, {
+    ...text,
+    en: 'It cracked.',
+  });
+});
+
+test('the operator can remove the translations of a changed text', async () => {
+  await putBell();
+
+  await importMuseum(CRACKED, 'otherLanguages=remove');
+
+  assert.equal((await api.json('/places/bell?lang=de')).text, 'It cracked.');
+});
+
+test('removing stale translations spares those of an unchanged text', async () => {
+  const { text } = await putBell();
+
+  await importMuseum(
+    `${HEADER}bell,The bell,It rang.`,
+    'otherLanguages=remove',
+  );
+
+  assert.deepEqual((await admin.json('/admin/places/bell')).text, text);
+});
+
+test('removed translations are reported', async () => {
+  await putBell();
+
+  const report = await importMuseum('id,title_de,text_de\nbell,,');
+
+  assert.deepEqual(report.removedTranslations, [
+    { id: 'bell', languages: ['de'] },
+  ]);
+});
+
+test('rows that change nothing are not counted as updated', async () => {
+  await importMuseum(MUSEUM_CSV);
+
+  const { updated, unchanged } = await importMuseum(MUSEUM_CSV);
+
+  assert.deepEqual({ updated, unchanged }, { updated: 0, unchanged: 3 });
+});
+
+test('an id that differs from a stored one only in capitals is refused', async () => {
+  await putBell();
+
+  const { detail } = await importMuseum(`${HEADER}Bell,a,b`);
+
+  assert.match(detail, /Row 2, column id: .* from bell only in capitals/);
+});
+
+test('two new ids that differ only in capitals are refused', async () => {
+  const { detail } = await importMuseum(`${HEADER}bell,a,b\nBELL,c,d`);
+
+  assert.match(detail, /Row 3, column id: .* from bell only in capitals/);
+});
+
+test("an id that disagrees with its row's url is refused", async () => {
+  const { detail } = await importMuseum(
+    `url,${HEADER}https://tapeko.example/p/007,7,a,b`,
+  );
+
+  assert.match(detail, /Row 2, column id: .* has the id 007/);
+});
+
+test("another site's url is ignored", async () => {
+  const { created } = await importMuseum(
+    `url,${HEADER}https://shop.example/p/007,7,a,b`,
+  );
+
+  assert.equal(created, 1);
+});
+
+test('HTML becomes plain text with its paragraphs', async () => {
+  await importMuseum(sampleFile('html-in-text.csv'));
+
+  const { title, text } = await api.json('/places/out-html');
+
+  assert.equal(title, 'Bell & clapper');
+  assert.equal(text, 'Cast in 1890.\n\nTin\u00a0and copper.\nIt rang in fog.');
+});
+
+test('converted HTML is reported', async () => {
+  const { convertedHtml } = await importMuseum(sampleFile('html-in-text.csv'));
+
+  assert.deepEqual(convertedHtml, [
+    { row: 2, id: 'out-html', columns: ['title_en', 'text_en'] },
+  ]);
+});
+
+for (const name of ['merged-cells.xlsx', 'formula-without-value.xlsx']) {
+  test(`${name} erases no translation`, async () => {
+    await importMuseum(sampleFile('before-two-languages.csv'));
+
+    await importMuseum(sampleFile(name));
+
+    assert.equal(
+      (await api.json('/places/out-b?lang=de')).text,
+      'Enthält Nüsse.',
+    );
+  });
+}
+
+test("a venue's name is read as the manual's curl command encodes it", async () => {
+  await importMuseum(CRACKED, 'venueName=Caf%c3%a9+M%c3%bcller');
+
+  assert.equal((await api.json('/places/bell')).venueName, 'Café Müller');
+});
+
+test('plain title and text columns are in the default language', async () => {
+  await importMuseum(
+    'id,title,text\nbell,Glocke,Sie läutete.',
+    'venueName=Museum&defaultLang=de',
+  );
 
   assert.equal((await api.json('/places/bell')).lang, 'de');
 });

@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
+import type { CellError } from '@tapeko/data/api/admin/spreadsheets';
 import { closestLanguage } from '@tapeko/data/languages';
 
 import {
@@ -12,7 +13,13 @@ import { places } from '../database/schema';
 import { HttpError } from '../http/httpError';
 import { listItems, saveItems } from '../places/queries';
 import type { Entry } from './entry';
-import { checkItem, type ImportOptions, mergeEntry } from './merge';
+import {
+  checkItem,
+  findStaleLanguages,
+  type ImportOptions,
+  isChanged,
+  mergeEntry,
+} from './merge';
 import type { Sheet } from './sheet';
 import { assertNoCellErrors } from './table';
 
@@ -23,7 +30,9 @@ export type ImportedItem = {
   defaultLang: string;
   active: boolean;
   isNew: boolean;
+  isChanged: boolean;
   languages: string[];
+  removedLanguages: string[];
 };
 
 /** Picks a language that every row has, and prefers English for visitors from abroad. */
@@ -49,6 +58,32 @@ async function newItemDefaults(
   }
   const content = { title: {}, text: {}, active: true };
   return { id: '', venueId, venueName: name, defaultLang, ...content };
+}
+
+/** A new id that differs from another only in capitals would leave that one's tag unchanged. */
+async function findCaseConflicts(
+  transaction: Queryable,
+  entries: Entry[],
+): Promise<CellError[]> {
+  const lowercaseIds = entries.map(entry => entry.id.toLowerCase());
+  const stored = await transaction
+    .select({ id: places.id })
+    .from(places)
+    .where(sql`lower(${places.id}) = any(${sql.param(lowercaseIds)})`);
+  const storedIds = new Set(stored.map(({ id }) => id));
+  const spellings = new Map(stored.map(({ id }) => [id.toLowerCase(), id]));
+
+  const errors: CellError[] = [];
+  for (const { id, row } of entries.filter(entry => !storedIds.has(entry.id))) {
+    const other = spellings.get(id.toLowerCase());
+    if (other) {
+      const message = `This id differs from ${other} only in capitals`;
+      errors.push({ row, column: 'id', message });
+    } else {
+      spellings.set(id.toLowerCase(), id);
+    }
+  }
+  return errors;
 }
 
 async function lockStoredItems(
@@ -85,6 +120,28 @@ async function renameVenue(
     .where(and(eq(places.venueId, venueId), ne(places.venueName, venueName)));
 }
 
+/** Returns the item as the row would leave it, and any reasons to refuse the row. */
+function applyRow(
+  before: PlaceItem,
+  entry: Entry,
+  { languages }: Sheet,
+  options: ImportOptions,
+): { item: PlaceItem; rowErrors: CellError[] } {
+  const stale = findStaleLanguages(before, entry, languages, options);
+  const removed = options.otherLanguages === 'remove' ? stale : [];
+  const item = mergeEntry(before, entry, [...languages, ...removed], options);
+
+  const rowErrors = checkItem(item, entry.row, options.venueId);
+  if (rowErrors.length === 0 && stale.length > 0 && !options.otherLanguages) {
+    rowErrors.push({
+      row: entry.row,
+      column: `text_${item.defaultLang}`,
+      message: `${item.id} changes, but would keep its old text in ${stale.join(', ')}. Add those columns, or pass otherLanguages=keep or otherLanguages=remove`,
+    });
+  }
+  return { item, rowErrors };
+}
+
 /** Saves every row or none. */
 export function importSheet(
   database: Database,
@@ -97,7 +154,8 @@ export function importSheet(
       sql`select pg_advisory_xact_lock(hashtext('import'))`,
     );
     const defaults = await newItemDefaults(transaction, sheet, options);
-    const errors = [...sheet.errors];
+    const caseConflicts = await findCaseConflicts(transaction, sheet.entries);
+    const errors = [...sheet.errors, ...caseConflicts];
     const imported: ImportedItem[] = [];
 
     for (let start = 0; start < sheet.entries.length; start += BATCH_SIZE) {
@@ -106,18 +164,23 @@ export function importSheet(
       const batch: PlaceItem[] = [];
       for (const entry of entries) {
         const before = stored.get(entry.id) ?? defaults;
-        const item = mergeEntry(before, entry, sheet.languages, options);
-        batch.push(item);
-        errors.push(...checkItem(item, entry.row, options.venueId));
+        const { item, rowErrors } = applyRow(before, entry, sheet, options);
+        const isItemChanged = isChanged(before, item);
+        if (isItemChanged) batch.push(item);
+        errors.push(...rowErrors);
         imported.push({
           id: item.id,
           defaultLang: item.defaultLang,
           active: item.active,
           isNew: before === defaults,
+          isChanged: isItemChanged,
           languages: Object.keys(item.text),
+          removedLanguages: Object.keys(before.text).filter(
+            lang => !item.text[lang],
+          ),
         });
       }
-      if (!options.dryRun && errors.length === 0) {
+      if (!options.dryRun && errors.length === 0 && batch.length > 0) {
         await saveBatch(transaction, batch);
       }
     }

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
 import type {
   CellError,
@@ -18,8 +20,29 @@ function omitLanguages(
 }
 
 /**
- * A file changes only the columns it has, so a translator's file with one
- * language erases no other. An empty cell removes that translation.
+ * The stored translations that the row would leave stale, because it changes
+ * the default language and the file has no columns for them.
+ */
+export function findStaleLanguages(
+  stored: PlaceItem,
+  entry: Entry,
+  fileLanguages: string[],
+  { defaultLang = stored.defaultLang }: ImportOptions,
+): string[] {
+  const changesOriginal = [stored.defaultLang, defaultLang]
+    .filter(lang => fileLanguages.includes(lang) && stored.text[lang])
+    .some(
+      lang =>
+        entry.text[lang] !== stored.text[lang] ||
+        entry.title[lang] !== stored.title[lang],
+    );
+  if (!changesOriginal) return [];
+  return Object.keys(omitLanguages(fileLanguages, stored.text));
+}
+
+/**
+ * Replaces only the given languages, so a translator's file with one language
+ * erases no other. An empty cell removes that translation.
  */
 export function mergeEntry(
   item: PlaceItem,
@@ -36,6 +59,10 @@ export function mergeEntry(
     defaultLang: options.defaultLang ?? item.defaultLang,
     active: entry.active ?? item.active,
   };
+}
+
+export function isChanged(before: PlaceItem, after: PlaceItem): boolean {
+  return !isDeepStrictEqual(before, { ...before, ...after });
 }
 
 export function checkItem(

@@ -18,10 +18,12 @@ export function buildImportReport(
   origin: string,
 ): Omit<ImportReport, 'dryRun'> {
   const created = items.filter(item => item.isNew).length;
+  const changed = items.filter(item => item.isChanged).length;
   const allLanguages = new Set(items.flatMap(item => item.languages));
   return {
     created,
-    updated: items.length - created,
+    updated: changed - created,
+    unchanged: items.length - changed,
     languages,
     keptLanguages: [...allLanguages].filter(lang => !languages.includes(lang)),
     ignoredColumns: columns
@@ -34,6 +36,12 @@ export function buildImportReport(
         columns: emptyColumns(entry, columns),
       }))
       .filter(missing => missing.columns.length > 0),
+    removedTranslations: items
+      .filter(item => item.removedLanguages.length > 0)
+      .map(item => ({ id: item.id, languages: item.removedLanguages })),
+    convertedHtml: entries
+      .filter(entry => entry.htmlColumns.length > 0)
+      .map(({ row, id, htmlColumns }) => ({ row, id, columns: htmlColumns })),
     items: items.map(({ id, defaultLang, active }) => ({
       id,
       defaultLang,

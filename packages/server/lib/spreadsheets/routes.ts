@@ -71,7 +71,10 @@ export function spreadsheetRoutes({
     const report = await oneAtATime(async () => {
       // Give the import the memory that cached audio holds.
       sliceCache.clear();
-      const sheet = await readSheet(await readBody(request, uploadFolder));
+      const sheet = await readSheet(await readBody(request, uploadFolder), {
+        defaultLang: query.defaultLang,
+        origin,
+      });
       const items = await importSheet(database, sheet, { ...query, venueId });
       return buildImportReport(sheet, items, origin);
     });

@@ -4,7 +4,13 @@ import { beforeEach, test } from 'node:test';
 import { runSql } from '../../dev/postgres';
 import { problemOf } from '../../dev/testing/client';
 import { startInstance, testDatabase } from '../../dev/testing/testServer';
-import { CHART, rowXml, sheetXml, workbook } from '../../dev/testing/workbook';
+import {
+  CHART,
+  rowXml,
+  sampleFile,
+  sheetXml,
+  workbook,
+} from '../../dev/testing/workbook';
 import { MAX_CSV_DELIMITERS, MAX_ITEMS, MAX_UNPACKED_BYTES } from './limits';
 
 const { api } = await startInstance();
@@ -26,6 +32,14 @@ const SAME_AS_CLEAN = {
   'Windows line ends': (HEADER + ROW).replaceAll('\n', '\r\n'),
   'old Mac line ends': (HEADER + ROW).replaceAll('\n', '\r'),
   'capitals and spaces in the header': ` ID ,Title EN, TEXT_En \n${ROW}`,
+  'language names in the header': `id,Title (English),Text (English)\n${ROW}`,
+  'a column named Text author': `Text author,${HEADER}Curator,${ROW}`,
+  'a calculated formula': workbook(
+    sheetXml([
+      NAMES,
+      ['cafe', { xml: 't="str"><f>Z1</f><v>Café</v>' }, CELLS[2]],
+    ]),
+  ),
   'empty rows': `\n${HEADER},,\n\n${ROW},,\n`,
   'a title row': `Our café; menu, 2027\n\n${HEADER}${ROW}`,
   'empty columns': `,id,title_en,text_en,\n,${ROW}`,
@@ -49,6 +63,38 @@ const FAR_CORNER = [...Array(16_000).fill(''), 'x'];
 
 const REFUSED = [
   ['nothing in it', '', /No header/],
+  [
+    'double-encoded text',
+    sampleFile('double-encoded.csv'),
+    /Row 2, column title_de: A wrong encoding/,
+  ],
+  [
+    'merged cells',
+    sampleFile('merged-cells.xlsx'),
+    /Row 2, column text_de: .* merged/,
+  ],
+  [
+    'a formula without a value',
+    sampleFile('formula-without-value.xlsx'),
+    /Row 3, column text_de: .* no value/,
+  ],
+  [
+    'the xls format or a password',
+    sampleFile('old-or-password-signature.xls'),
+    /save it as xlsx/,
+  ],
+  ['the ods format', sampleFile('venue.ods'), /save it as xlsx/],
+  [
+    'no cell addresses',
+    sampleFile('no-cell-addresses.xlsx'),
+    /save it as xlsx/,
+  ],
+  ['no language at all', `id,title,text\n${ROW}`, /needs defaultLang/],
+  [
+    'a misspelt language',
+    `Title Germn,Text Germn,${HEADER}a,b,${ROW}`,
+    /column Title Germn: End the name with a language/,
+  ],
   ['only a header', HEADER, /No rows/],
   [
     'an unknown encoding',
@@ -156,6 +202,22 @@ for (const [kind, file, cause] of REFUSED) {
     const response = await admin.importVenue('museum', file);
 
     assert.match((await problemOf(response)).detail, cause);
+  });
+}
+
+for (const text of [
+  'a < b and c > d',
+  'Contains <nuts>',
+  'R&D; fish & chips',
+  '„Gruß“',
+  '“MAÇÃ”',
+  '«\u00a0café\u00a0»',
+  'Úžasný',
+]) {
+  test(`the text ${text} stays as typed`, async () => {
+    await admin.importVenue('museum', `${HEADER}cafe,Café,${text}`);
+
+    assert.equal((await api.json('/places/cafe')).text, text);
   });
 }
 

@@ -8,15 +8,19 @@ import { invalidFileError, type Row } from './table';
 import { unpackedXmlBytes } from './xlsxParts';
 import type { Worksheet } from './xlsxProcess';
 
-const DAMAGED = 'The file is damaged, or is no xlsx workbook.';
+const UNREADABLE =
+  'The file is damaged, has a password, or is in another format, such as xls or ods. Open it in a spreadsheet program, and save it as xlsx without a password.';
 const TOO_LARGE =
   'The workbook is too large once unpacked. Delete unused sheets, rows and columns, or save it as CSV.';
 
 const READER_MEMORY_MB = 128;
 const READER_TIMEOUT_MS = 20_000;
 
-export function isZip(file: Buffer): boolean {
-  return file.toString('latin1', 0, 4) === 'PK\x03\x04';
+/** The first bytes of a zip (xlsx and ods), and of an xls or password-protected file. */
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+
+export function isWorkbook(file: Buffer): boolean {
+  return WORKBOOK_SIGNATURES.includes(file.toString('hex', 0, 4));
 }
 
 function checkUnpackedSize(file: Buffer): void {
@@ -24,7 +28,7 @@ function checkUnpackedSize(file: Buffer): void {
   try {
     size = unpackedXmlBytes(file);
   } catch {
-    throw invalidFileError(DAMAGED);
+    throw invalidFileError(UNREADABLE);
   }
   if (size > MAX_UNPACKED_BYTES) throw new HttpError(413, TOO_LARGE);
 }
@@ -49,7 +53,7 @@ async function readWorksheets(file: Buffer): Promise<Worksheet[]> {
 
   const [, signal] = await once(reader, 'close');
   if (worksheets) return worksheets;
-  throw signal ? new HttpError(413, TOO_LARGE) : invalidFileError(DAMAGED);
+  throw signal ? new HttpError(413, TOO_LARGE) : invalidFileError(UNREADABLE);
 }
 
 /** The rows of the one sheet that has a header. */

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import readWorkbook from 'read-excel-file/universal';
 
 import type { Cell, Row } from './table';
-import { withErrorsAsText } from './xlsxParts';
+import { markUnreadableCells } from './xlsxParts';
 
 export type Worksheet = { name: string; rows: Row[] };
 
@@ -19,7 +19,7 @@ function toRow(values: unknown[], index: number): Row[] {
 }
 
 const [file] = await once(process, 'message');
-const sheets = await readWorkbook(withErrorsAsText(file));
+const sheets = await readWorkbook(markUnreadableCells(file));
 process.send?.(
   // A sheet that is only a chart has no data.
   sheets.map(({ sheet, data = [] }): Worksheet => ({

@@ -4,6 +4,8 @@ const UNLIMITED = '1000000000';
 
 export const DEV_SETTINGS = {
   ADMIN_TOKEN: DEV_ADMIN_TOKEN,
+  OPERATOR_NAME: 'Tapeko development server',
+  OPERATOR_CONTACT: 'privacy@tapeko.example',
   PRICE_YEARLY: '19.99',
   PRICE_LIFETIME: '59.99',
   CURRENCY: 'EUR',

@@ -39,6 +39,14 @@ const settingsSchema = z
     TRUSTED_PROXIES: z.coerce.number().int().min(0).default(0),
     LOG_LEVEL: z.enum(['info', 'error', 'silent']).default('info'),
 
+    OPERATOR_NAME: z.string().optional(),
+    OPERATOR_CONTACT: z
+      .union(
+        [z.email(), webAddress],
+        'Use an email address or an https:// address',
+      )
+      .optional(),
+
     APP_IDS: list.default(['app.tapeko', 'app.tapeko.dev']),
     APPLE_TEAM_ID: z
       .string()

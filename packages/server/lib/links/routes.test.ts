@@ -10,13 +10,18 @@ const { api } = await startInstance({
   ANDROID_CERT_SHA256: FINGERPRINT,
 });
 
-test('iOS is told to open memo, share and place links in the app', async () => {
+test('iOS is told to open memo, share, place and invitation links in the app', async () => {
   const file = await api.json('/.well-known/apple-app-site-association');
 
   assert.deepEqual(file.applinks.details, [
     {
       appIDs: ['TEAM123456.app.tapeko', 'TEAM123456.app.tapeko.dev'],
-      components: [{ '/': '/m/*' }, { '/': '/s/*' }, { '/': '/p/*' }],
+      components: [
+        { '/': '/m/*' },
+        { '/': '/s/*' },
+        { '/': '/p/*' },
+        { '/': '/f/*' },
+      ],
     },
   ]);
 });
@@ -41,4 +46,15 @@ test('no Android app is trusted until a certificate is set', async () => {
   const instance = await startInstance();
 
   assert.deepEqual(await instance.api.json('/.well-known/assetlinks.json'), []);
+});
+
+test("an invitation's page says to open the link again", async () => {
+  assert.match(
+    await api.asBrowser().text('/f/invitation'),
+    /open this link again/,
+  );
+});
+
+test("an invitation's page has no script that could read the family's key", async () => {
+  assert.doesNotMatch(await api.asBrowser().text('/f/invitation'), /<script/);
 });

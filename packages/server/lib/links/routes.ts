@@ -3,13 +3,15 @@ import { Router } from 'express';
 import { linkPath } from '@tapeko/data/links';
 
 import type { Context } from '../context';
+import { pageRoutes } from '../pages/routes';
 import type { Settings } from '../settings';
 
 function appleAssociation({ APPLE_TEAM_ID, APP_IDS }: Settings): object {
   const appIDs = APP_IDS.map(id => `${APPLE_TEAM_ID}.${id}`);
-  const components = (['memo', 'share', 'place'] as const).map(kind => ({
-    '/': `/${linkPath({ kind, id: '*' })}`,
-  }));
+  const tagPaths = (['memo', 'share', 'place'] as const).map(
+    kind => `/${linkPath({ kind, id: '*' })}`,
+  );
+  const components = [...tagPaths, '/f/*'].map(path => ({ '/': path }));
   const details = APPLE_TEAM_ID ? [{ appIDs, components }] : [];
   return { applinks: { details } };
 }
@@ -29,8 +31,9 @@ function androidAssociation({
   }));
 }
 
-/** Serves the files that let links open the app, and a personal tag's web page. */
-export function linkRoutes({ settings, sendPage }: Context): Router {
+/** Serves the files that let links open the app, and the pages for people without it. */
+export function linkRoutes(context: Context): Router {
+  const { settings, sendPage } = context;
   const router = Router();
 
   router.get(
@@ -47,6 +50,14 @@ export function linkRoutes({ settings, sendPage }: Context): Router {
   router.get('/m/:token', (_request, response) => {
     sendPage(response, { template: 'notice', notice: 'memoTag' });
   });
+
+  // This page looks nothing up and has no script, so it can neither use the
+  // invitation up nor read the family's key in the fragment.
+  router.get('/f/:invitation', (_request, response) => {
+    sendPage(response, { template: 'invitation' });
+  });
+
+  router.use(pageRoutes(context));
 
   return router;
 }

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import type { Price } from '@tapeko/data/api/orders';
+import { paragraphsOf } from '@tapeko/data/paragraphs';
 
 const languageNames = new LRUCache<string, string>({
   max: 500,
@@ -16,8 +17,21 @@ export function languageName(tag: string): string {
   return languageNames.memo(tag);
 }
 
-export function paragraphs(text: string): string[] {
-  return text.split('\n').filter(line => line.trim());
+export const paragraphs = paragraphsOf;
+
+type PlaceLine = { id: string; text: string; isHeading: boolean };
+
+/** A line that starts with `# ` is a section's heading. */
+export function placeLines(text: string): PlaceLine[] {
+  return paragraphs(text).map((line, index) => ({
+    id: `line-${index + 1}`,
+    text: line.replace(/^# +/, ''),
+    isHeading: line.startsWith('# '),
+  }));
+}
+
+export function contactUrl(contact: string): string {
+  return URL.canParse(contact) ? contact : `mailto:${contact}`;
 }
 
 export function price({ amount, currency }: Price, lang: string): string {

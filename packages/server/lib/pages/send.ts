@@ -13,13 +13,22 @@ import { preferredLanguage, UI_LANGUAGES } from '@tapeko/data/languages';
 import { requestedLanguages } from '../languages';
 import type { Settings } from '../settings';
 import * as format from './format';
+import { ICONS } from './icons';
 import { type Notice, STRINGS } from './strings';
 
 /** A file in `templates/`, and what it shows. */
 type Page =
   | { template: 'place'; place: Place }
-  | { template: 'share'; title: string; mediaPath: string }
+  | {
+      template: 'venue';
+      venueName: string;
+      places: Place[];
+      next: string | null;
+    }
+  | { template: 'share'; title: string; useBy: string; mediaPath: string }
   | { template: 'order'; order: OrderRecord; instructions: string }
+  | { template: 'privacy'; operator: string; contact?: string }
+  | { template: 'home' | 'invitation' }
   | { template: 'notice'; notice: Notice };
 
 export type PageSender = (response: Response, page: Page) => void;
@@ -65,6 +74,13 @@ export function prefersHtml(request: Request): boolean {
   return request.accepts('json', 'html') === 'html';
 }
 
+/** Links carry the language that the visitor chose on to the next page. */
+function languageQuery({ query }: Request): string {
+  return typeof query.lang === 'string'
+    ? `?${new URLSearchParams({ lang: query.lang })}`
+    : '';
+}
+
 export function createPageSender(settings: Settings): PageSender {
   const stores = [
     { name: 'App Store', url: settings.APP_STORE_URL },
@@ -74,9 +90,16 @@ export function createPageSender(settings: Settings): PageSender {
   return (response, page) => {
     const wanted = requestedLanguages(response.req);
     const lang = preferredLanguage(wanted, UI_LANGUAGES) ?? 'en';
-    const strings = STRINGS[lang];
-    const data = { ...page, lang, strings, stores, assets, format };
-    const html = templates.render(page.template, data);
+    const html = templates.render(page.template, {
+      ...page,
+      lang,
+      langQuery: languageQuery(response.req),
+      strings: STRINGS[lang],
+      icons: ICONS,
+      stores,
+      assets,
+      format,
+    });
     setPageHeaders(response.req, response, () => response.send(html));
   };
 }

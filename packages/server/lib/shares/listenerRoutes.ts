@@ -42,7 +42,7 @@ export function listenerRoutes({
     const { title, useBy } = share;
     const mediaPath = `/media/${shareId}/${share.recording.id}.m4a`;
     if (prefersHtml(request)) {
-      sendPage(response, { template: 'share', title, mediaPath });
+      sendPage(response, { template: 'share', title, useBy, mediaPath });
     } else {
       const mediaUrl = settings.PUBLIC_URL + mediaPath;
       response.json({ title, useBy, mediaUrl } satisfies SharedMemo);

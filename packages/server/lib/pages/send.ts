@@ -61,6 +61,7 @@ const setPageHeaders = helmet({
       baseUri: ["'none'"],
       formAction: ["'none'"],
       frameAncestors: ["'none'"],
+      connectSrc: ["'self'"],
       fontSrc: ["'self'"],
       mediaSrc: ["'self'"],
       imgSrc: ['data:'],

@@ -9,7 +9,7 @@ import { idSchema } from '@tapeko/data/api/fields';
 
 import { explainErrorCode, unescapeFormula } from './formulas';
 import type { Column } from './header';
-import { MAX_CELL_ERRORS } from './limits';
+import { MAX_CELL_ERRORS, MAX_HTML_TAGS } from './limits';
 import { type Cell, columnLetter, type Row } from './table';
 import { htmlToText, isDoubleEncoded, isHtml } from './text';
 
@@ -76,6 +76,8 @@ function readCell(
     // The length is checked first, so that no oversized cell is parsed as HTML.
     let result = schema.safeParse(value);
     if (result.success && isHtml(result.data)) {
+      if (value.split('<').length > MAX_HTML_TAGS)
+        return 'This has too many HTML tags. Paste it as plain text';
       result = schema.safeParse(htmlToText(result.data));
       entry.htmlColumns.push(column.name);
     }

@@ -9,3 +9,5 @@ export const MAX_CSV_DELIMITERS = 2_000_000;
 export const MAX_HEADER_ROW = 50;
 /** An import stops reading after this many errors. */
 export const MAX_CELL_ERRORS = 1000;
+/** In one cell. The HTML converter recurses, so far more could overflow the stack. */
+export const MAX_HTML_TAGS = 1500;

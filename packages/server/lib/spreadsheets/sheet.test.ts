@@ -95,6 +95,11 @@ const REFUSED = [
     `Title Germn,Text Germn,${HEADER}a,b,${ROW}`,
     /column Title Germn: End the name with a language/,
   ],
+  [
+    'deeply nested HTML',
+    `${HEADER}cafe,Café,${'<b>'.repeat(6000)}Soup</b>`,
+    /too many HTML tags/,
+  ],
   ['only a header', HEADER, /No rows/],
   [
     'an unknown encoding',

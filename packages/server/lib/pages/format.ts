@@ -1,7 +1,11 @@
 import { LRUCache } from 'lru-cache';
 
 import type { Price } from '@tapeko/data/api/orders';
-import { paragraphsOf } from '@tapeko/data/paragraphs';
+import {
+  isHeading,
+  paragraphsOf,
+  withoutHeadingMark,
+} from '@tapeko/data/paragraphs';
 
 const languageNames = new LRUCache<string, string>({
   max: 500,
@@ -21,12 +25,12 @@ export const paragraphs = paragraphsOf;
 
 type PlaceLine = { id: string; text: string; isHeading: boolean };
 
-/** A line that starts with `# ` is a section's heading. */
+/** Each line gets an id, so that Sections can link to the headings. */
 export function placeLines(text: string): PlaceLine[] {
   return paragraphs(text).map((line, index) => ({
     id: `line-${index + 1}`,
-    text: line.replace(/^# +/, ''),
-    isHeading: line.startsWith('# '),
+    text: withoutHeadingMark(line),
+    isHeading: isHeading(line),
   }));
 }
 

@@ -7,12 +7,16 @@ import type { Memo } from '@tapeko/data/memos/memo';
 
 import { useAppSelector } from '@app/redux/hooks';
 import { selectToday } from '@app/features/app/slice';
-import { dateBadge, memoName } from '@app/features/memos/describeMemo';
+import {
+  dateBadge,
+  describeDay,
+  memoName,
+} from '@app/features/memos/describeMemo';
 import useShareBadge from '@app/features/sharing/hooks/useShareBadge';
 import type { BadgeProps } from '@app/components/Badge';
 import Icon from '@app/components/Icon';
 import Row from '@app/components/Row';
-import { dayForm, formatDate } from '@app/i18n/formats';
+import { formatDate } from '@app/i18n/formats';
 import { tileColorForLabel } from '@app/theme/tileColors';
 
 /** What the line under the name says. A memo that lacks it shows when it was made. */
@@ -28,10 +32,7 @@ function detailLine(memo: Memo, detail: RowDetail, i18n: I18n): string {
     !memo.title && !memo.text && memo.autoName?.label === label;
   if (detail === 'label' && label && !isNamedByLabel) return label;
 
-  const made = memo.audioPath ? 'recorded' : 'typed';
-  return i18n.t(`memoRow.${made}.${dayForm(recordedAt)}`, {
-    date: formatDate(recordedAt, i18n),
-  });
+  return describeDay(memo.audioPath ? 'created' : 'written', recordedAt, i18n);
 }
 
 function MemoRow({ memo, detail = 'label', onPlay }: Props): ReactElement {
@@ -44,7 +45,7 @@ function MemoRow({ memo, detail = 'label', onPlay }: Props): ReactElement {
   const name = memoName(memo, i18n);
   const line = detailLine(memo, detail, i18n);
   const problem: BadgeProps | null = memo.isOutdated
-    ? { icon: 'offline', label: t('memoRow.outdated'), tone: 'past' }
+    ? { icon: 'offline', label: t('home.outdated'), tone: 'past' }
     : shareBadge;
   const spoken = [
     name,

@@ -21,7 +21,7 @@ async function openEditTitle() {
   const phone = await openApp();
   await labelTag(phone, 'Lentil soup');
   await press(/^Lentil soup/);
-  await press('Edit title');
+  await press('Edit title and label');
   return phone;
 }
 

@@ -39,6 +39,7 @@ function MemoRow({ memo, detail = 'label', onPlay }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const shareBadge = useShareBadge(memo);
+  const familyBadge = useFamilyBadge(memo);
   // The badge and the line count from today, so a new day must redraw them.
   useAppSelector(selectToday);
 
@@ -46,7 +47,7 @@ function MemoRow({ memo, detail = 'label', onPlay }: Props): ReactElement {
   const line = detailLine(memo, detail, i18n);
   const problem: BadgeProps | null = memo.isOutdated
     ? { icon: 'offline', label: t('home.outdated'), tone: 'past' }
-    : shareBadge;
+    : (shareBadge ?? familyBadge);
   const spoken = [
     name,
     problem?.label,

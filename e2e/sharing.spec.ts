@@ -14,12 +14,12 @@ const NO_LONGER_SHARED = 'This memo is no longer shared';
 
 async function openShareScreen(phone: Phone) {
   await phone.press(/^Heart pills/);
-  await phone.press('Share');
+  await phone.press(/^Share(,|$)/);
 }
 
 /** From Home to the Share screen. Resolves the tag, which holds the link. */
-async function shareNewMemo(phone: Phone) {
-  const tag = await labelTag(phone, 'Heart pills');
+async function shareNewMemo(phone: Phone, seconds = 1) {
+  const tag = await labelTag(phone, 'Heart pills', seconds);
   await openShareScreen(phone);
   await phone.press(/^Share online/);
   await holdWhenAsked(phone, tag);
@@ -38,8 +38,8 @@ async function restore(phone: Phone, file: string) {
   await openTab(phone, 'Settings');
   await phone.press(/^Restore/);
   await phone.pickFile(file, () => phone.press('Choose a file'));
-  await expect(phone.app.getByText(/Added: 1\./)).toBeVisible();
-  await phone.press('Back to Settings');
+  await expect(phone.app.getByText('1 memo restored')).toBeVisible();
+  await phone.press('Done');
   await openTab(phone, 'My tags');
 }
 
@@ -84,6 +84,20 @@ test('a revoked link says on another phone that it is no longer shared', async (
   await expect(secondPhone.app.getByText(NO_LONGER_SHARED)).toBeVisible();
 });
 
+test('a listener who has paused cannot play on after a revocation', async ({
+  phone,
+  secondPhone,
+}) => {
+  const tag = await shareNewMemo(phone, 10);
+  await scan(secondPhone, tag);
+  await secondPhone.press('Pause');
+  await stopSharing(phone);
+
+  await secondPhone.press('Play');
+
+  await expect(secondPhone.app.getByText(NO_LONGER_SHARED)).toBeVisible();
+});
+
 test('a listener hears the new recording after Replace', async ({
   phone,
   secondPhone,
@@ -93,7 +107,7 @@ test('a listener hears the new recording after Replace', async ({
   await goHome(secondPhone);
 
   await phone.press('Back');
-  await phone.press('Replace recording');
+  await phone.press(/^Replace recording/);
   await recordTake(phone, oldSeconds + 3);
   await phone.press('Save');
   await expect(phone.lines('Your shared memo is up to date')).toHaveCount(1);

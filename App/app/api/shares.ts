@@ -21,6 +21,7 @@ import {
 type ShareUpload = {
   key: string;
   title: string;
+  useBy: string | null;
   audio: UploadPart | null;
   onProgress?: OnProgress;
 };
@@ -31,11 +32,13 @@ const UPLOAD_TIMEOUT_MS = 4 * 60 * 1000;
 function uploadOptions({
   key,
   title,
+  useBy,
   audio,
   onProgress,
 }: ShareUpload): Partial<RequestOptions> {
   const body = new FormData();
   body.append('title', title);
+  body.append('useBy', useBy ?? '');
   if (audio) body.append('audio', audio as Blob);
   return {
     body,
@@ -98,4 +101,18 @@ export async function getSharedMemo(
 export function isShareGone(error: unknown): boolean {
   const status = getHttpStatus(error);
   return status === 404 || status === 410;
+}
+
+/** Rejects if the server does not say either way. */
+export async function isShareLive(
+  services: ApiServices,
+  shareId: string,
+): Promise<boolean> {
+  try {
+    await getSharedMemo(services, shareId);
+    return true;
+  } catch (error) {
+    if (isShareGone(error)) return false;
+    throw error;
+  }
 }

@@ -1,3 +1,7 @@
+import { numberedId } from '@tapeko/data/dev/sampleMemo';
+import type { Memo } from '@tapeko/data/memos/memo';
+import { withShareCreated } from '@tapeko/data/memos/shareJobs';
+
 import type {
   TestPhone,
   TestPhoneOptions,
@@ -6,38 +10,57 @@ import {
   createTestServer,
   type TestServer,
 } from '@dev/standIns/server/createTestServer';
+import { linkTag } from '@dev/standIns/tags';
+import { createShare, revokeShare, updateShare } from '@app/api/shares';
 
-import { act, hold, kill, press } from './driveApp';
-import { labelTag, openApp, recordTake } from './journeys';
+import { act, hold, newPhone, press } from './driveApp';
+import { createRelative } from './family';
+import { openMemo, PILLS, tagOf } from './memos';
 
-/** From Home to the memo that `openShareScreen` made. */
-export async function openOnePill() {
-  await press(/^One pill/);
+/** Puts the memo's share on the server, without any app. Its recording says its title. */
+export async function putShare(server: TestServer, memo: Memo = PILLS) {
+  const { services } = newPhone({ server });
+  const key = numberedId(3, server.liveShares().length + 1);
+  const upload = { key, title: memo.title, useBy: memo.useBy, audio: null };
+  const link = await createShare(services, {
+    ...upload,
+    audio: new Blob([memo.title]),
+  });
+  const { shareId, url } = link;
+
+  return {
+    /** The owner's record, once the link is on the tag. */
+    memo: {
+      ...withShareCreated(memo, memo, link),
+      shareKey: key,
+      tagShareId: shareId,
+    },
+    tag: { ...linkTag(url), uid: memo.tagUid },
+    replace: (words: string) =>
+      updateShare(services, shareId, { ...upload, audio: new Blob([words]) }),
+    setUseBy: (useBy: string) =>
+      updateShare(services, shareId, { ...upload, useBy }),
+    revoke: () => revokeShare(services, key),
+  };
 }
 
-/** A phone on the Share screen of its one memo, "One pill". */
-export async function openShareScreen(options: TestPhoneOptions = {}) {
-  const server = createTestServer();
-  const phone = await openApp({ server, ...options });
-  const tag = await labelTag(phone, 'One pill');
-  await openOnePill();
-  await press('Share');
-  return { server, phone, tag };
+/** A phone on the Share screen of its only memo. */
+export async function openShareScreen(
+  memo: Memo = PILLS,
+  { server = createTestServer(), ...switches }: TestPhoneOptions = {},
+) {
+  const phone = await openMemo(memo, { server, ...switches });
+  await press(/^Share(,|$)/);
+  return { server, phone };
 }
 
-/** The same, with the memo shared online and its link on the tag. */
+/** The same, with "Pills" shared online and its link on the tag. */
 export async function shareMemo() {
-  const { server, phone, tag } = await openShareScreen();
-  await press(/^Share online/);
+  const { server, phone } = await openShareScreen();
+  const tag = tagOf(PILLS);
+  await press('Share online');
   await hold(phone, tag);
   return { server, phone, tag };
-}
-
-/** From Memo Detail. */
-export async function replaceRecording(phone: TestPhone, words: string) {
-  await press('Replace recording');
-  await recordTake(phone, words);
-  await press('Save');
 }
 
 /** The words of the shared recording that the phone is playing, or null. */
@@ -52,15 +75,29 @@ export function requestsTo(phone: TestPhone, route: string) {
   );
 }
 
-/** Closes the owner's app, and opens a fresh install on another phone. */
-export async function openOtherPhone(
-  owner: TestPhone,
-  options: TestPhoneOptions = {},
+export function failTimes(
+  server: TestServer,
+  times: number,
+  route: string,
+  status = 503,
 ) {
-  kill(owner);
-  return openApp(options);
+  for (let time = 0; time < times; time++) server.failNext(status, route);
 }
 
 export async function setOffline(phone: TestPhone, offline: boolean) {
   await act(() => phone.set({ offline }));
+}
+
+/** The app without its screens, with "Pills" shared online and any other memos beside it. */
+export async function createSharingOwner(otherMemos: Memo[] = []) {
+  const server = createTestServer();
+  const { memo, tag } = await putShare(server);
+  const owner = await createRelative('Mum', server, [memo, ...otherMemos]);
+  return { server, owner, phone: owner.phone, tag };
+}
+
+export function announcements(phone: TestPhone) {
+  return phone.output
+    .filter(line => line.startsWith('Announced: '))
+    .map(line => line.replace('Announced: ', ''));
 }

@@ -1,5 +1,5 @@
 import { numberedId, sampleMemo } from '../../dev/sampleMemo';
-import { shareJobsOf, withSentConfirmed } from './shareJobs';
+import { shareJobsOf, shareProblemOf, withSentConfirmed } from './shareJobs';
 
 const KEY = numberedId(3, 1);
 const ENDED_KEY = numberedId(3, 2);
@@ -42,12 +42,33 @@ describe('withSentConfirmed', () => {
     expect(withSentConfirmed(sent, sent).shareUpdate).toBe('none');
   });
 
-  test.each([{ title: 'Two pills' }, { audioPath: 'newer.m4a' }])(
-    'the update is still due after a change to %j',
-    change => {
-      const memo = { ...sent, ...change };
+  test.each([
+    { title: 'Two pills' },
+    { useBy: '2027-03-01' },
+    { audioPath: 'newer.m4a' },
+  ])('the update is still due after a change to %j', change => {
+    const memo = { ...sent, ...change };
 
-      expect(withSentConfirmed(memo, sent).shareUpdate).toBe('audio');
-    },
-  );
+    expect(withSentConfirmed(memo, sent).shareUpdate).toBe('audio');
+  });
+});
+
+describe('shareProblemOf', () => {
+  const SHARED = { shareState: 'shared', shareKey: KEY, shareId: 'pills' };
+
+  test.each([
+    ['oldRecording', { ...SHARED, shareUpdate: 'audio' }],
+    ['oldDetails', { ...SHARED, shareUpdate: 'title' }],
+    ['notRevoked', { shareState: 'ended', keysToRevoke: [KEY] }],
+    ['ended', { shareState: 'ended' }],
+    ['failed', { shareState: 'failed', shareUpdate: 'audio' }],
+    ['notUploaded', { shareState: 'uploading', shareUpdate: 'audio' }],
+    ['linkNotOnTag', SHARED],
+    [null, { ...SHARED, tagShareId: 'pills' }],
+    [null, { ...SHARED, locked: true }],
+    [null, { ...SHARED, retiredLinks: [`m/${numberedId(2, 1)}`] }],
+    [null, {}],
+  ])('finds %s in %j', (problem, changes) => {
+    expect(shareProblemOf(sampleMemo(1, changes))).toBe(problem);
+  });
 });

@@ -1,9 +1,13 @@
 import type { ShareLink } from '../api/shares';
+import { withShareEnded } from './changes';
 import { isSameVersion, type Memo } from './memo';
 import { tokenLink } from './memoLinks';
 
+/** The most urgent first. */
+export const SHARE_JOB_KINDS = ['revoke', 'update', 'upload'] as const;
+
 export type ShareJob = {
-  kind: 'revoke' | 'update' | 'upload';
+  kind: (typeof SHARE_JOB_KINDS)[number];
   memoId: string;
   key: string;
 };
@@ -72,5 +76,19 @@ export function withShareCreated(
     shareId,
     shareUrl: url,
     shareCount: memo.shareCount + 1,
+  };
+}
+
+/** Ends a share that its owner did not ask to end, and marks it so that they are told. */
+export function withShareLost(memo: Memo): Memo {
+  return { ...withShareEnded(memo), shareState: 'ended' };
+}
+
+/** Adopts a share that was found on the memo's tag, so that its link plays the memo on this phone. */
+export function withFormerShare(memo: Memo, shareId: string): Memo {
+  return {
+    ...memo,
+    tagShareId: null,
+    formerShareIds: [...memo.formerShareIds, shareId],
   };
 }

@@ -1,88 +1,97 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { type ShareJob, shareJobsOf } from '@tapeko/data/memos/shareJobs';
-
-import type { AppListenerApi, AppStartListening } from '@app/redux/store';
+import type { Memo } from '@tapeko/data/memos/memo';
 import {
-  appResumed,
-  appStarted,
-  networkChanged,
-  selectIsOnline,
-} from '@app/features/app/slice';
+  SHARE_JOB_KINDS,
+  type ShareJob,
+  shareJobsOf,
+} from '@tapeko/data/memos/shareJobs';
+
+import type {
+  AppListenerApi,
+  AppStartListening,
+  RootState,
+} from '@app/redux/store';
+import { appStarted, networkChanged } from '@app/features/app/slice';
+import { familyLeft, familyStored } from '@app/features/family/slice';
 import { getMemo, memosStored } from '@app/features/memos/slice';
 
-import { handleSendError, sendShareJob } from './sendShareJob';
-import { jobsOverdue, selectOutbox } from './slice';
+import { addOutboxAnnouncer } from './outboxAnnouncer';
+import { sendShareJob } from './sendShareJob';
+import {
+  jobEnded,
+  jobsOverdue,
+  selectFailureCount,
+  selectSending,
+  selectTries,
+  selectWaitingJobs,
+} from './slice';
 
 const FIRST_BACKOFF_MS = 2000;
-const OVERDUE_AFTER_MS = 5000;
 const MAX_BACKOFF_MS = 5 * 60 * 1000;
+const OVERDUE_AFTER_MS = 5000;
 
-/** Sends the outbox's jobs of one kind, one at a time, for as long as the app runs. */
-async function runOutbox(
-  kind: ShareJob['kind'],
-  listener: AppListenerApi,
-): Promise<void> {
-  const { dispatch, getState, extra: services } = listener;
-  const triesByKey = new Map<string, number>();
-  const triesOf = (job: ShareJob): number => triesByKey.get(job.key) ?? 0;
+/**
+ * One job of each kind is sent at a time, so that a correction never waits for a
+ * slow upload. The one with the fewest tries is next, so that a failing job blocks no other.
+ */
+function selectNextJobs(state: RootState): ShareJob[] {
+  const busyKinds = selectSending(state).map(job => job.kind);
+  const freeKinds = SHARE_JOB_KINDS.filter(kind => !busyKinds.includes(kind));
+  const waiting = selectWaitingJobs(state).sort(
+    (one, other) => selectTries(state, one) - selectTries(state, other),
+  );
+  return freeKinds.flatMap(
+    kind => waiting.find(job => job.kind === kind) ?? [],
+  );
+}
 
-  while (!listener.signal.aborted) {
-    // The job with the fewest tries goes first, so a failing one blocks no other.
-    const [job] = selectOutbox(getState())
-      .filter(waiting => waiting.kind === kind)
-      .sort((one, other) => triesOf(one) - triesOf(other));
-    if (!job || !selectIsOnline(getState())) {
-      await listener.take(isAnyOf(memosStored, networkChanged));
-      continue;
-    }
+/** Sends what the server must still be told, for as long as the app runs. */
+async function runOutbox(listener: AppListenerApi): Promise<void> {
+  const { condition, dispatch, getState, signal, take } = listener;
 
-    try {
-      await dispatch(sendShareJob(job));
-      triesByKey.delete(job.key);
-    } catch (error) {
-      services.logger('outbox').warn(`A share's ${kind} failed`, error);
-      // Time offline uses no try.
-      if (!selectIsOnline(getState())) continue;
-
-      const tries = triesOf(job) + 1;
-      const wasDropped = await dispatch(handleSendError(job, error, tries));
-      if (wasDropped) {
-        triesByKey.delete(job.key);
-        continue;
-      }
-      triesByKey.set(job.key, tries);
-      const backoffMs = Math.min(
-        FIRST_BACKOFF_MS * 2 ** (tries - 1),
-        MAX_BACKOFF_MS,
+  while (!signal.aborted) {
+    // The whole outbox backs off. The slice resets the count when waiting no longer makes sense.
+    const failureCount = selectFailureCount(getState());
+    if (failureCount > 0) {
+      await condition(
+        () => selectFailureCount(getState()) === 0,
+        Math.min(FIRST_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS),
       );
-      await listener.take(isAnyOf(networkChanged, appResumed), backoffMs);
     }
+
+    for (const job of selectNextJobs(getState()))
+      void dispatch(sendShareJob(job));
+
+    await take(
+      isAnyOf(jobEnded, memosStored, networkChanged, familyStored, familyLeft),
+    );
   }
 }
 
-/**
- * The outbox is what the server must still be told: see `selectOutbox`. An upload
- * can take minutes, so each kind of job has its own loop and waits for no other.
- */
-export function addOutboxListeners(startListening: AppStartListening): void {
-  for (const kind of ['revoke', 'update', 'upload'] as const) {
-    startListening({
-      actionCreator: appStarted,
-      effect: (_action, listener) => runOutbox(kind, listener),
-    });
+/** Marks those of these memos that are still in the outbox a few seconds from now. */
+async function markWhenOverdue(
+  memos: Memo[],
+  { delay, dispatch, getState }: AppListenerApi,
+): Promise<void> {
+  function isInOutbox(memoId: string): boolean {
+    return shareJobsOf(getMemo(getState(), memoId)).length > 0;
   }
 
+  const memoIds = memos.map(memo => memo.id).filter(isInOutbox);
+  if (memoIds.length === 0) return;
+  await delay(OVERDUE_AFTER_MS);
+  dispatch(jobsOverdue(memoIds.filter(isInOutbox)));
+}
+
+export function addOutboxListeners(startListening: AppStartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    effect: (_action, listener) => runOutbox(listener),
+  });
   startListening({
     actionCreator: memosStored,
-    async effect({ payload: memos }, { delay, dispatch, getState }) {
-      const waiting = memos.filter(memo => shareJobsOf(memo).length > 0);
-      if (waiting.length === 0) return;
-      await delay(OVERDUE_AFTER_MS);
-      const stillWaiting = waiting.filter(
-        ({ id }) => shareJobsOf(getMemo(getState(), id)).length > 0,
-      );
-      dispatch(jobsOverdue(stillWaiting.map(memo => memo.id)));
-    },
+    effect: ({ payload }, listener) => markWhenOverdue(payload, listener),
   });
+  addOutboxAnnouncer(startListening);
 }

@@ -1,68 +1,180 @@
 import {
   createSelector,
   createSlice,
+  isAnyOf,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 import {
   SHARE_PROBLEMS,
+  type ShareJob,
   shareJobsOf,
   type ShareProblem,
   shareProblemOf,
 } from '@tapeko/data/memos/shareJobs';
 
 import type { RootState } from '@app/redux/store';
-import { memosStored, selectAllRecords } from '@app/features/memos/slice';
+import {
+  appResumed,
+  networkChanged,
+  selectIsOnline,
+} from '@app/features/app/slice';
+import {
+  selectIsAcceptedByFamily,
+  selectIsFamilyLoaded,
+} from '@app/features/family/slice';
+import {
+  getMemo,
+  memosStored,
+  selectAllRecords,
+} from '@app/features/memos/slice';
+import { selectNfcAvailability } from '@app/features/tags/slice';
+import type { ErrorCode } from '@app/errors';
 
-type Upload = { key: string; fraction: number };
-type SharingState = {
-  upload: Upload | null;
-  /** The ids of memos that have been in the outbox for more than a few seconds. */
-  overdue: Record<string, true>;
+export type JobResult = {
+  job: ShareJob;
+  /** After `retry` the job stays in the outbox. `skipped` counts as no try at all. */
+  outcome:
+    'shared' | 'updated' | 'revoked' | 'failed' | 'ended' | 'retry' | 'skipped';
+  error?: ErrorCode;
 };
 
-const initialState: SharingState = { upload: null, overdue: {} };
+type Upload = { key: string; fraction: number };
+
+type SharingState = {
+  /** The jobs whose requests are under way. */
+  sending: ShareJob[];
+  /** How often each share's job has failed, by the share's key. */
+  tries: Record<string, number>;
+  /** Failures in a row across all jobs, which set the length of the backoff. */
+  failureCount: number;
+  /** Why each memo's last upload or update failed. */
+  errors: Record<string, ErrorCode | undefined>;
+  /** Whether each memo has been in the outbox for more than a few seconds. */
+  overdue: Record<string, boolean>;
+  upload: Upload | null;
+};
+
+const initialState: SharingState = {
+  sending: [],
+  tries: {},
+  failureCount: 0,
+  errors: {},
+  overdue: {},
+  upload: null,
+};
 
 export const sharingSlice = createSlice({
   name: 'sharing',
   initialState,
   reducers: {
-    uploadProgressed(state, { payload }: PayloadAction<Upload>) {
-      state.upload = payload;
+    jobStarted(state, { payload: job }: PayloadAction<ShareJob>) {
+      state.sending.push(job);
+    },
+    jobEnded(state, { payload }: PayloadAction<JobResult>) {
+      const { job, outcome, error } = payload;
+      state.sending = state.sending.filter(other => other.kind !== job.kind);
+      if (job.kind === 'upload') state.upload = null;
+      if (outcome === 'skipped') return;
+
+      const earlierTries = state.tries[job.key] ?? 0;
+      state.tries[job.key] = outcome === 'retry' ? earlierTries + 1 : 0;
+      // A share that has ended must be revoked at once, with no backoff.
+      const hasFailed = outcome === 'retry' || outcome === 'failed';
+      state.failureCount = hasFailed ? state.failureCount + 1 : 0;
+      if (job.kind !== 'revoke') state.errors[job.memoId] = error;
     },
     jobsOverdue(state, { payload: memoIds }: PayloadAction<string[]>) {
       for (const id of memoIds) state.overdue[id] = true;
     },
+    retryRequested(state) {
+      state.failureCount = 0;
+    },
+    uploadProgressed(state, { payload }: PayloadAction<Upload>) {
+      state.upload = payload;
+    },
   },
   extraReducers: builder =>
-    builder.addCase(memosStored, (state, { payload: memos }) => {
-      for (const memo of memos) {
-        if (shareJobsOf(memo).length === 0) delete state.overdue[memo.id];
-      }
-    }),
+    builder
+      .addCase(memosStored, (state, { payload: memos }) => {
+        for (const memo of memos) {
+          // A new correction must not wait for the backoff of older jobs.
+          if (shareJobsOf(memo).length > 0) state.failureCount = 0;
+          else state.overdue[memo.id] &&= false;
+        }
+      })
+      .addMatcher(isAnyOf(appResumed, networkChanged), state => {
+        state.failureCount = 0;
+      }),
   selectors: {
+    selectSending: state => state.sending,
+    selectTries: (state, job: ShareJob) => state.tries[job.key] ?? 0,
+    selectFailureCount: state => state.failureCount,
+    selectShareError: (state, memoId: string) => state.errors[memoId],
     selectOverdue: state => state.overdue,
     selectUploadFraction: ({ upload }, key: string | null) =>
       upload?.key === key ? upload.fraction : 0,
   },
 });
 
-export const { jobsOverdue, uploadProgressed } = sharingSlice.actions;
-export const { selectOverdue, selectUploadFraction } = sharingSlice.selectors;
+export const {
+  jobStarted,
+  jobEnded,
+  jobsOverdue,
+  retryRequested,
+  uploadProgressed,
+} = sharingSlice.actions;
+export const {
+  selectSending,
+  selectTries,
+  selectFailureCount,
+  selectShareError,
+  selectOverdue,
+  selectUploadFraction,
+} = sharingSlice.selectors;
 
 /** The uploads, updates and revocations that the server has not confirmed yet. */
 export const selectOutbox = createSelector([selectAllRecords], memos =>
   memos.flatMap(shareJobsOf),
 );
 
-/** Most jobs are done within seconds, so until then they need nobody. */
+/** False while the phone is offline, or its family may have a newer version of the memo. */
+export function selectCanSend(state: RootState, job: ShareJob): boolean {
+  if (!selectIsOnline(state)) return false;
+  if (job.kind === 'revoke') return true;
+
+  const memo = getMemo(state, job.memoId);
+  if (!selectIsFamilyLoaded(state) || memo.shareKey !== job.key) return false;
+  return job.kind === 'update'
+    ? selectIsAcceptedByFamily(state, memo)
+    : !memo.isOutdated;
+}
+
+/** The jobs that can be sent, and wait only for their turn. */
+export function selectWaitingJobs(state: RootState): ShareJob[] {
+  const sending = selectSending(state);
+  return selectOutbox(state).filter(
+    job =>
+      selectCanSend(state, job) &&
+      !sending.some(({ kind, key }) => kind === job.kind && key === job.key),
+  );
+}
+
+const selectConditions = createSelector(
+  [selectIsOnline, selectNfcAvailability, selectOverdue],
+  (isOnline, nfc, overdue) => ({ isOnline, hasNfc: nfc !== 'absent', overdue }),
+);
+
 function problemForOwner(
   memo: Memo,
-  overdue: SharingState['overdue'],
+  { hasNfc, isOnline, overdue }: ReturnType<typeof selectConditions>,
 ): ShareProblem | null {
-  const isJustQueued = shareJobsOf(memo).length > 0 && !overdue[memo.id];
-  return isJustQueued ? null : shareProblemOf(memo);
+  // Online, most jobs are done within seconds, so until then they need nobody.
+  if (isOnline && !overdue[memo.id] && shareJobsOf(memo).length > 0)
+    return null;
+  const problem = shareProblemOf(memo);
+  return problem === 'linkNotOnTag' && !hasNfc ? null : problem;
 }
 
 /** Why the memo's share needs its owner, if it does. */
@@ -70,14 +182,14 @@ export function selectShareProblem(
   state: RootState,
   memo: Memo,
 ): ShareProblem | null {
-  return problemForOwner(memo, selectOverdue(state));
+  return problemForOwner(memo, selectConditions(state));
 }
 
 /** The most urgent problem that needs the owner, with the memos that have it. */
 export const selectWorstShareProblem = createSelector(
-  [selectAllRecords, selectOverdue],
-  (all, overdue) => {
-    const affected = all.filter(memo => problemForOwner(memo, overdue));
+  [selectAllRecords, selectConditions],
+  (all, conditions) => {
+    const affected = all.filter(memo => problemForOwner(memo, conditions));
     for (const problem of SHARE_PROBLEMS) {
       const [memo, ...others] = affected.filter(
         each => shareProblemOf(each) === problem,

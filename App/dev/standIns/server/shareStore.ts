@@ -1,4 +1,4 @@
-import { SHARE_KEY_HEADER, shareTitleSchema } from '@tapeko/data/api/shares';
+import { SHARE_KEY_HEADER, shareFieldsSchema } from '@tapeko/data/api/shares';
 import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
 import { linkUrl } from '@tapeko/data/links';
 
@@ -10,6 +10,7 @@ export type LiveShare = {
   shareId: string;
   url: string;
   title: string;
+  useBy: string;
   /** A test phone's recordings are text. */
   words: string;
 };
@@ -63,6 +64,7 @@ export function createShareStore(origin: string): ShareStore {
       shareId,
       url: linkUrl({ kind: 'share', id: shareId }, origin),
       title: '',
+      useBy: '',
       words: '',
       device: request.headers.Authorization,
       key: request.headers[SHARE_KEY_HEADER],
@@ -80,15 +82,19 @@ export function createShareStore(origin: string): ShareStore {
     status: number,
   ): Promise<HttpResponse> {
     const audio = form.get('audio');
-    const title = shareTitleSchema.nullable().safeParse(form.get('title'));
-    if (typeof audio === 'string' || !title.success) return problem(400);
+    const fields = shareFieldsSchema.safeParse({
+      title: form.get('title') ?? undefined,
+      useBy: form.get('useBy') ?? undefined,
+    });
+    if (typeof audio === 'string' || !fields.success) return problem(400);
     if (audio && audio.size > MAX_UPLOAD_BYTES) return problem(413);
     if (audio?.size === 0) return problem(415);
 
     const words = await audio?.text();
     const share = chooseShare();
     if (share.revoked) return problem(410);
-    share.title = title.data ?? share.title;
+    share.title = fields.data.title ?? share.title;
+    share.useBy = fields.data.useBy ?? share.useBy;
     if (words) {
       recordingCount += 1;
       share.words = words;
@@ -121,13 +127,15 @@ export function createShareStore(origin: string): ShareStore {
       const share = find(shareId);
       if (!share) return problem(404);
       if (share.revoked) return problem(410);
-      return json({ title: share.title, mediaUrl: share.mediaUrl });
+      const { title, useBy, mediaUrl } = share;
+      return json({ title, useBy, mediaUrl });
     },
     live: () =>
-      unrevoked().map(({ shareId, url, title, words }) => ({
+      unrevoked().map(({ shareId, url, title, useBy, words }) => ({
         shareId,
         url,
         title,
+        useBy,
         words,
       })),
     wordsAt: mediaUrl =>

@@ -9,44 +9,28 @@ import Row from '@app/components/Row';
 import type { Action } from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 
-import useShareStatus from '../hooks/useShareStatus';
-import { shareOnline, writeShareLink } from '../shareOnline';
-import UploadProgress from './UploadProgress';
+import useShareNotice from '../hooks/useShareNotice';
+import { leaveUnshared } from '../shareOnline';
 
 type Props = { memo: Memo; run: Action['run'] };
 
-/** Where what others hear differs from the memo, and what to do about it. */
-function SharingNotices({ memo, run }: Props): ReactElement {
+/** For a memo's screen: the one thing that its share needs most, with the remedy. */
+function SharingNotices({ memo, run }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const status = useShareStatus(memo);
-  const tagLacksLink =
-    memo.shareId !== null && memo.tagShareId !== memo.shareId && !memo.locked;
-
-  useAnnouncement(status);
+  const notice = useShareNotice(memo, run);
+  useAnnouncement(notice?.announcement ?? null);
+  if (!notice) return null;
 
   return (
     <>
-      <Notice
-        tone={memo.shareState === 'uploading' ? 'info' : 'warning'}
-        message={status}
-      />
-      {memo.shareState === 'uploading' && (
-        <UploadProgress shareKey={memo.shareKey} />
-      )}
+      <Notice message={notice.message} />
       <Card>
-        {memo.shareState === 'failed' && (
+        {notice.remedy && <Row {...notice.remedy} />}
+        {notice.canDismiss && (
           <Row
-            icon="replay"
-            label={t('common.tryAgain')}
-            onPress={() => run(shareOnline(memo.id))}
-          />
-        )}
-        {tagLacksLink && (
-          <Row
-            icon="link"
-            label={t('share.writeLink')}
-            detail={t('share.writeLinkDetail')}
-            onPress={() => run(writeShareLink(memo.id))}
+            icon="clear"
+            label={t('share.dismiss')}
+            onPress={() => run(leaveUnshared(memo.id))}
           />
         )}
       </Card>

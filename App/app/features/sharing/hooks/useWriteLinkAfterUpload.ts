@@ -2,24 +2,37 @@ import { useEffect, useRef } from 'react';
 import { useNavigation } from '@react-navigation/native';
 
 import type { Memo } from '@tapeko/data/memos/memo';
+import { needsLinkOnTag } from '@tapeko/data/memos/shareJobs';
 
+import { useAppSelector } from '@app/redux/hooks';
+import { selectNfcAvailability } from '@app/features/tags/slice';
 import type { Action } from '@app/hooks/useAction';
 
 import { writeShareLink } from '../shareOnline';
+import { selectSending } from '../slice';
 
 /** Asks for the tag if the upload ends while the user is still on this screen. */
 export default function useWriteLinkAfterUpload(
-  { id, locked, shareState }: Memo,
+  memo: Memo,
   run: Action['run'],
 ): void {
+  const { id } = memo;
   const navigation = useNavigation();
-  const earlierState = useRef(shareState);
+  const canWrite =
+    useAppSelector(selectNfcAvailability) === 'on' && needsLinkOnTag(memo);
+  const isUploading = useAppSelector(state =>
+    selectSending(state).some(
+      job => job.kind === 'upload' && job.memoId === id,
+    ),
+  );
+  // The job's end is awaited too, so that its result is announced before the scan sheet opens.
+  const isShared = memo.shareState === 'shared' && !isUploading;
+  const wasShared = useRef(isShared);
 
   useEffect(() => {
-    const hasJustEnded =
-      earlierState.current !== 'shared' && shareState === 'shared';
-    earlierState.current = shareState;
-    if (hasJustEnded && !locked && navigation.isFocused())
+    const hasJustEnded = isShared && !wasShared.current;
+    wasShared.current = isShared;
+    if (hasJustEnded && canWrite && navigation.isFocused())
       void run(writeShareLink(id));
-  }, [id, locked, navigation, run, shareState]);
+  }, [canWrite, id, isShared, navigation, run]);
 }

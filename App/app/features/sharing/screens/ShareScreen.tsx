@@ -1,59 +1,122 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useAppSelector } from '@app/redux/hooks';
+import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
+import { selectIsOnline } from '@app/features/app/slice';
 import { memoName } from '@app/features/memos/describeMemo';
 import { getMemo } from '@app/features/memos/slice';
+import Button from '@app/components/Button';
 import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
+import Pill from '@app/components/Pill';
 import Row from '@app/components/Row';
 import useAction from '@app/hooks/useAction';
+import useAnnouncement from '@app/hooks/useAnnouncement';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
 
-import SharingNotices from '../components/SharingNotices';
+import OtherWaysCard from '../components/OtherWaysCard';
+import ShareStatusCard from '../components/ShareStatusCard';
+import UploadProgress from '../components/UploadProgress';
+import useShareNotice from '../hooks/useShareNotice';
 import useWriteLinkAfterUpload from '../hooks/useWriteLinkAfterUpload';
-import { sendAudioFile } from '../sendAudioFile';
-import { shareOnline, stopSharing } from '../shareOnline';
+import { sendMemoText } from '../sendCopy';
+import {
+  checkShare,
+  leaveUnshared,
+  shareOnline,
+  stopSharing,
+} from '../shareOnline';
 
 function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
   const { t, i18n } = useTranslation();
+  const dispatch = useAppDispatch();
   const services = useServices();
-  const { shareSheet } = services;
   const { run, error } = useAction();
+  const isOnline = useAppSelector(selectIsOnline);
   const memo = useAppSelector(state => getMemo(state, route.params.memoId));
-  const { id, audioPath, locked, shareState, shareUrl, text } = memo;
+  const { id, audioPath, deletedAt, shareState, shareUrl } = memo;
+  const notice = useShareNotice(memo, run);
+  const isUploading = shareState === 'uploading' && isOnline;
+
+  // After an upload the scan sheet asks for the tag, so the missing link needs no words.
+  const spokenNotice =
+    notice && notice.problem !== 'linkNotOnTag' ? notice.announcement : null;
+  useAnnouncement(isUploading ? t('share.uploading') : spokenNotice);
   useWriteLinkAfterUpload(memo, run);
+  useEffect(() => {
+    if (isOnline) void dispatch(checkShare(id));
+  }, [dispatch, id, isOnline]);
+
+  function sendLink(url: string): void {
+    void run(() => services.shareSheet.sendText(url));
+  }
+
+  function renderStatus(): ReactElement {
+    if (isUploading) return <UploadProgress shareKey={memo.shareKey} />;
+    if (notice) return <Notice message={notice.message} />;
+    if (deletedAt)
+      return <Notice tone="done" message={t('share.status.off')} />;
+    return <ShareStatusCard memo={memo} />;
+  }
+
+  function renderPill(): ReactElement | null {
+    if (notice && !isUploading)
+      return notice.remedy && <Pill {...notice.remedy} />;
+    if (shareUrl)
+      return (
+        <Pill
+          icon="send"
+          label={t('share.sendLink')}
+          onPress={() => sendLink(shareUrl)}
+        />
+      );
+    if (deletedAt) return null;
+    if (!audioPath)
+      return (
+        <Pill
+          icon="send"
+          label={t('share.sendText')}
+          onPress={() => run(() => sendMemoText(services, memo))}
+        />
+      );
+    return (
+      <Pill
+        icon="online"
+        busy={isUploading}
+        label={isUploading ? t('share.uploading') : t('share.online')}
+        onPress={() => run(shareOnline(id))}
+      />
+    );
+  }
 
   return (
     <Page
       title={t('share.title')}
       overline={memoName(memo, i18n)}
       error={error}
-    >
-      <SharingNotices memo={memo} run={run} />
-      <Card
-        heading={shareUrl ? t('memo.shared') : t('share.onlineHeading')}
-        footnote={locked ? t('share.lockedTag') : undefined}
-      >
-        {audioPath && shareState === 'none' && (
-          <Row
-            icon="online"
-            label={t('share.online')}
-            detail={t('share.onlineDetail')}
-            onPress={() => run(shareOnline(id))}
+      pill={renderPill()}
+      buttons={
+        notice?.canDismiss && (
+          <Button
+            label={t('share.dismiss')}
+            onPress={() => run(leaveUnshared(id))}
           />
-        )}
-        {shareUrl && (
+        )
+      }
+    >
+      {renderStatus()}
+      <Card>
+        {shareUrl && notice && (
           <Row
             opens
-            icon="link"
+            icon="send"
             label={t('share.sendLink')}
-            onPress={() => run(() => shareSheet.sendText(shareUrl))}
+            onPress={() => sendLink(shareUrl)}
           />
         )}
-        {shareState !== 'none' && (
+        {(shareState === 'shared' || shareState === 'uploading') && (
           <Row
             destructive
             icon="unlink"
@@ -62,29 +125,7 @@ function ShareScreen({ route }: ScreenProps<'Share'>): ReactElement {
           />
         )}
       </Card>
-      {audioPath && memo.useBy && (
-        <Notice tone="info" message={t('share.withoutDate')} />
-      )}
-      <Card heading={t('share.fileHeading')} footnote={t('share.fileFootnote')}>
-        {audioPath && (
-          <Row
-            opens
-            icon="file"
-            label={t('share.sendAudio')}
-            detail={t('share.reachesNearby')}
-            onPress={() => run(() => sendAudioFile(services, memo))}
-          />
-        )}
-        {text && (
-          <Row
-            opens
-            icon="text"
-            label={t('share.sendText')}
-            detail={t('share.reachesNearby')}
-            onPress={() => run(() => shareSheet.sendText(text))}
-          />
-        )}
-      </Card>
+      {!deletedAt && <OtherWaysCard memo={memo} run={run} />}
     </Page>
   );
 }

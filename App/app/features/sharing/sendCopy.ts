@@ -18,6 +18,7 @@ export async function sendAudioFile(
   memo: Memo,
 ): Promise<void> {
   const { files, i18n, shareSheet } = services;
+  if (memo.isOutdated) throw new AppError('memoOutdated');
   if (!memo.audioPath) return;
 
   // The share sheet sends a file under its own name, and only from the cache.
@@ -29,4 +30,12 @@ export async function sendAudioFile(
     throw new AppError('notSendable', { cause });
   }
   await shareSheet.sendFile(copy, 'audio/mp4');
+}
+
+export async function sendMemoText(
+  { shareSheet }: Services,
+  memo: Memo,
+): Promise<void> {
+  if (memo.isOutdated) throw new AppError('memoOutdated');
+  if (memo.text) await shareSheet.sendText(memo.text);
 }

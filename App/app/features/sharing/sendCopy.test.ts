@@ -1,4 +1,4 @@
-import { audioFileName } from './sendAudioFile';
+import { audioFileName } from './sendCopy';
 
 test.each([
   ['血圧の薬', '血圧の薬.m4a'],

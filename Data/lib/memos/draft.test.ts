@@ -1,6 +1,7 @@
 import { numberedId, sampleMemo } from '../../dev/sampleMemo';
 import {
   draftSchema,
+  hasEditedDetails,
   isSavedAs,
   memoFromDraft,
   memoOnLockedTag,
@@ -141,4 +142,20 @@ describe('a draft found at launch', () => {
 
     expect(isSavedAs(replacing(deleted, TYPED), deleted)).toBe(false);
   });
+});
+
+test('a locked tag keeps its own token if its earlier memo has since moved', () => {
+  const moved = sampleMemo(1, { formerShareIds: ['on-the-new-tag'] });
+  const draft = replacing(moved, { kind: 'reuseLockedTag', nextTag: NEXT_TAG });
+
+  expect(memoOnLockedTag(moved, draft, NOW)).toMatchObject({
+    ...NEXT_TAG,
+    formerShareIds: [],
+  });
+});
+
+test('a title that was typed and erased again is no edit', () => {
+  const draft = draftWith({ details: { title: '' } });
+
+  expect(hasEditedDetails(draft, undefined)).toBe(false);
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 
 import AppText from '@app/components/AppText';
@@ -26,7 +27,7 @@ function TakeCard({ editor, recordingHint }: Props): ReactElement {
       return (
         <Card padded fill>
           <IconCircle icon="microphoneOff" />
-          <KeepInView>
+          <KeepInView style={styles.reason}>
             <AppText variant="strong" centered>
               {t('record.denied')}
             </AppText>
@@ -78,5 +79,7 @@ function TakeCard({ editor, recordingHint }: Props): ReactElement {
       );
   }
 }
+
+const styles = StyleSheet.create({ reason: { marginTop: 8 } });
 
 export default TakeCard;

@@ -7,7 +7,7 @@ import type { Tag } from '@tapeko/data/tags/tag';
 
 /** Why the user is asked to hold a tag. It chooses the scan sheet's words. */
 export type ScanPurpose =
-  'scan' | 'save' | 'blank' | 'confirm' | 'lock' | 'share';
+  'scan' | 'save' | 'blank' | 'label' | 'confirm' | 'lock' | 'share';
 
 /** `tag` is null when only the tag's link arrived, as from a notification. */
 type Scan = { scanId: string; tag: Tag | null };

@@ -19,7 +19,6 @@ import PlaceSectionsScreen from '@app/features/places/screens/PlaceSectionsScree
 import VenuePlacesScreen from '@app/features/places/screens/VenuePlacesScreen';
 import PaywallScreen from '@app/features/plans/screens/PaywallScreen';
 import ChooseLabelScreen from '@app/features/recording/screens/ChooseLabelScreen';
-import LabelSeveralScreen from '@app/features/recording/screens/LabelSeveralScreen';
 import RecordScreen from '@app/features/recording/screens/RecordScreen';
 import UnsavedMemosScreen from '@app/features/recording/screens/UnsavedMemosScreen';
 import TagNoticeScreen from '@app/features/scan/screens/TagNoticeScreen';
@@ -33,6 +32,7 @@ import ScanSheetScreen from '@app/features/tags/screens/ScanSheetScreen';
 import useReducedMotion from '@app/hooks/useReducedMotion';
 import FindScreen from '@app/screens/find/FindScreen';
 import TagLabelScreen from '@app/screens/find/TagLabelScreen';
+import LabelSeveralScreen from '@app/screens/label-several/LabelSeveralScreen';
 import MemoDetailScreen from '@app/screens/memo/MemoDetailScreen';
 import FeaturesScreen from '@app/screens/onboarding/FeaturesScreen';
 import OnboardingScreen from '@app/screens/onboarding/OnboardingScreen';

@@ -86,7 +86,7 @@ export function labelOnSave(draftId: string): AppThunk<Promise<string | null>> {
     if (memoId) return dispatch(saveToMemo(draftId, memoId));
 
     let outcome: TouchOutcome | undefined;
-    const tag = await withTag(services, 'blank', async heldTag => {
+    const tag = await withTag(services, 'label', async heldTag => {
       outcome = await dispatch(writeUnlessMemo(draftId, heldTag));
     });
     if (!tag) return null;

@@ -70,6 +70,16 @@ describe('a touch writes nothing', () => {
     expect(lastAnnouncement(phone)).toMatch(/^Not saved yet/);
   });
 
+  test('and asks for no second hold if an unformatted tag comes too early', async () => {
+    const { phone, tag } = await stopOnAndroid('Aspirin', {
+      tag: unformattedTag(),
+    });
+
+    await act(() => phone.hold(tag));
+
+    expect(lastAnnouncement(phone)).toMatch(/^Not saved yet/);
+  });
+
   test('while a field is edited', async () => {
     const { phone, tag } = await stopOnAndroid();
     await act(() =>

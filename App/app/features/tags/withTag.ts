@@ -34,6 +34,7 @@ export default async function withTag(
   const isSilent = purpose === 'touch';
   const prompt = isSilent ? '' : i18n.t(`scanSheet.${purpose}`);
   const showsOwnSheet = !isSilent && nfc.reading === 'always';
+  let wasFormatted = false;
 
   function toUserError(cause: unknown): unknown {
     const code = WRITE_ERRORS[nfc.reading][getErrorCode(cause)];
@@ -43,7 +44,14 @@ export default async function withTag(
   async function handleTag(heldTag: HeldTag): Promise<Tag> {
     const { write, lock, ...tag } = heldTag;
     try {
-      await work?.(heldTag);
+      await work?.({
+        ...heldTag,
+        async write(message) {
+          const records = await heldTag.write(message);
+          wasFormatted = records === null;
+          return records;
+        },
+      });
       return tag;
     } finally {
       // A tag that stays against the phone afterwards is not a new scan.
@@ -75,7 +83,7 @@ export default async function withTag(
   } finally {
     if (showsOwnSheet) router.close('ScanSheet');
   }
-  if (!work || tag.access !== 'unformatted') return tag;
+  if (!work || !wasFormatted) return tag;
 
   // The write formatted the tag, which can be read back only on a second touch.
   return withTag(services, 'confirm', async sameTag => {

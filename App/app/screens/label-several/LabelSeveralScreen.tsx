@@ -4,6 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '@app/redux/hooks';
 import { memoName } from '@app/features/memos/describeMemo';
 import { selectMemo } from '@app/features/memos/slice';
+import PlayingMemoCard from '@app/features/recording/components/PlayingMemoCard';
+import RecordPill from '@app/features/recording/components/RecordPill';
+import SavedRow from '@app/features/recording/components/SavedRow';
+import TakeButtons, {
+  hasTakeButtons,
+} from '@app/features/recording/components/TakeButtons';
+import TakeCard from '@app/features/recording/components/TakeCard';
+import UseByRow from '@app/features/recording/components/UseByRow';
+import useLabelSeveral from '@app/features/recording/hooks/useLabelSeveral';
+import { selectRefillOffer } from '@app/features/recording/slice';
+import { scanTag } from '@app/features/scan/scanTag';
 import AppText from '@app/components/AppText';
 import Button from '@app/components/Button';
 import Card from '@app/components/Card';
@@ -12,15 +23,6 @@ import Page from '@app/components/Page';
 import Row from '@app/components/Row';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
-
-import PlayingMemoCard from '../components/PlayingMemoCard';
-import RecordPill from '../components/RecordPill';
-import SavedRow from '../components/SavedRow';
-import TakeButtons, { hasTakeButtons } from '../components/TakeButtons';
-import TakeCard from '../components/TakeCard';
-import UseByRow from '../components/UseByRow';
-import useLabelSeveral from '../hooks/useLabelSeveral';
-import { selectRefillOffer } from '../slice';
 
 const SAVED_ROWS = 3;
 
@@ -47,16 +49,30 @@ function LabelSeveralScreen({
   }
 
   function renderButtons(): ReactNode {
-    if (stage === 'ready' && lastSavedId) {
-      return (
-        <Button
-          icon="microphone"
-          label={t('several.redo')}
-          onPress={() => batch.redo(lastSavedId)}
-        />
-      );
-    }
-    return hasTakeButtons(editor) && <TakeButtons editor={editor} />;
+    if (stage !== 'ready')
+      return hasTakeButtons(editor) && <TakeButtons editor={editor} />;
+
+    return (
+      <>
+        {/* Android reads any tag that is touched, so it needs no button for that. */}
+        {nfc.reading === 'systemSheet' && (
+          <Button
+            icon="scan"
+            label={t('several.check')}
+            onPress={() => action.run(scanTag())}
+          />
+        )}
+        {lastSavedId ? (
+          <Button
+            icon="microphone"
+            label={t('several.redo')}
+            onPress={() => batch.redo(lastSavedId)}
+          />
+        ) : (
+          <TakeButtons editor={editor} />
+        )}
+      </>
+    );
   }
 
   return (

@@ -108,6 +108,16 @@ describe('checking a tag', () => {
     expect(heading('Label several')).toBeOnTheScreen();
   });
 
+  test('has a button on an iPhone', async () => {
+    const phone = await openLabelSeveral('systemSheet', [SOUP]);
+
+    await press('Check a tag');
+    await hold(phone, tagOf(SOUP));
+
+    expect(heard(phone)).toEqual(['Played: Soup']);
+    expect(heading('Label several')).toBeOnTheScreen();
+  });
+
   test('begins with the warning of an ordinary scan', async () => {
     const phone = await openLabelSeveral('always', [
       { ...SOUP, useBy: '2026-12-01' },

@@ -7,6 +7,7 @@ import type { Memo } from '@tapeko/data/memos/memo';
 
 import { useAppSelector } from '@app/redux/hooks';
 import { selectToday } from '@app/features/app/slice';
+import useFamilyBadge from '@app/features/family/hooks/useFamilyBadge';
 import {
   dateBadge,
   describeDay,

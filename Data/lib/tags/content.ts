@@ -31,6 +31,14 @@ const LANGUAGE_LENGTH_BITS = 0x3f;
 const UNDECODABLE = '\uFFFD';
 /** ISO 639's codes for undetermined, several, uncoded and no language. */
 const NO_ONE_LANGUAGE = ['und', 'mul', 'mis', 'zxx'];
+/** Country codes that people type in place of the language's code. */
+const LANGUAGES_BY_COUNTRY = new Map([
+  ['cn', 'zh'],
+  ['cz', 'cs'],
+  ['dk', 'da'],
+  ['gr', 'el'],
+  ['jp', 'ja'],
+]);
 
 const KINDS_BY_TYPE = new Map<string, ContentKind>([
   ['text/vcard', 'contact'],
@@ -124,9 +132,9 @@ export function kindsIn(content: TagContent, origin: string): ContentKind[] {
 }
 
 function namedLanguage(code: string): string | null {
-  return NO_ONE_LANGUAGE.includes(baseLanguage(code))
-    ? null
-    : normalizeLanguage(code);
+  const base = baseLanguage(code);
+  if (NO_ONE_LANGUAGE.includes(base)) return null;
+  return LANGUAGES_BY_COUNTRY.get(base) ?? normalizeLanguage(code);
 }
 
 /** Joins the texts in the app's language, or else in the tag's first one. */

@@ -34,6 +34,7 @@ test('the user’s language comes before the script’s usual one', () => {
 test.each([
   ['あさのくすり', 'en', 'ja'],
   ['しょうゆ', 'jp', 'ja'],
+  ['醤油', 'jp', 'ja'],
   ['Πρωινά χάπια', '', 'el'],
 ])('a tag’s "%s" marked "%s" is spoken in %s', (text, lang, spoken) => {
   expect(textToSpeak([{ text, lang }], 'en')).toEqual({ text, lang: spoken });

@@ -68,8 +68,8 @@ test('an unpaid order keeps the Paywall open and gives its reference', async () 
   await press('Continue');
   await leaveAndReturn(phone);
 
-  expect(screen.getByText(/Its reference is ORDER-1/)).toBeOnTheScreen();
-  expect(phone.output.at(-1)).toMatch(/^Announced: Your order is waiting/);
+  expect(screen.getByText(/^Order ORDER-1 is waiting/)).toBeOnTheScreen();
+  expect(phone.output.at(-1)).toMatch(/^Announced: Order ORDER-1 is waiting/);
 });
 
 test('an order marked paid unlocks recording', async () => {

@@ -8,6 +8,7 @@ import {
 } from '@dev/standIns/tags';
 import { act, button, heading, hold, press } from '@dev/testing/driveApp';
 import { heard, openApp, scan } from '@dev/testing/journeys';
+import { createScreenReaderUser } from '@dev/testing/screenReaderUser';
 
 async function scanText(tag, options) {
   const phone = await openApp(options);
@@ -88,6 +89,19 @@ test.each([
   await hold(phone, textTag('Spare keys'));
 
   expect(heard(phone).at(-1)).toBe('Spoke [en]: Spare keys');
+});
+
+test.each([
+  ['Replay', 1],
+  ['Scan next', 2],
+])('with a screen reader, %s takes %i gestures', async (name, gestures) => {
+  const phone = await scanText(textTag('Spare keys'));
+  const user = createScreenReaderUser(phone);
+  await act(phone.finishSpeaking);
+
+  await user.activate(name);
+
+  expect(user.gestures()).toBe(gestures);
 });
 
 describe('when TalkBack cancels the speech', () => {

@@ -136,5 +136,5 @@ test('onboarding waits behind a link on the first launch', async () => {
 
   await press('Back');
 
-  expect(screen.getByText('Step 1 of 3')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Step 1 of 3')).toBeOnTheScreen();
 });

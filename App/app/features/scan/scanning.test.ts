@@ -64,7 +64,7 @@ describe('a tag with nothing to play', () => {
     [
       'an unsupported tag',
       unsupportedTag(),
-      /^This tag can't be used\. Tapeko can’t write/,
+      /^This tag can't be used\..* Tapeko can’t write/,
     ],
     ['a small tag', tooSmallTag(), /^This tag is too small/],
     [

@@ -7,7 +7,7 @@ import {
   unsupportedTag,
 } from '@dev/standIns/tags';
 import { act, button, heading, hold, press, wait } from '@dev/testing/driveApp';
-import { lastAnnouncement } from '@dev/testing/journeys';
+import { lastAnnouncement, openApp } from '@dev/testing/journeys';
 import { openRecordWithTake } from '@dev/testing/recording';
 
 const PROMPT = 'Hold your phone near the tag again to save.';
@@ -46,7 +46,8 @@ test('a phone that has its own sheet gets the words and no second sheet', async 
 });
 
 test('Cancel ends the wait without a failure', async () => {
-  const phone = await pressSave('always');
+  const phone = await openApp({ reading: 'always' });
+  await press('Scan tag');
 
   await press('Cancel scan');
 

@@ -30,7 +30,7 @@ export async function scan(phone: Phone, tag: number) {
 }
 
 export async function recordTake(phone: Phone, seconds = 1) {
-  const clock = phone.app.getByText(/^0:\d\d$/);
+  const clock = phone.app.getByText(/^0:\d\d$/).visible();
   await phone.press('Record');
   await expect
     .poll(async () => Number((await clock.innerText()).slice(2)), {

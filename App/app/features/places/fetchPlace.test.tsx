@@ -160,6 +160,19 @@ test('offline, an item speaks the edit that a scan of another item fetched', asy
   expect(heard(phone).at(-1)).toBe('Spoke [en]: Contains peanuts.');
 });
 
+test('scanning a hidden item also fetches its venue’s other edits', async () => {
+  const { phone, server } = await enterMuseum();
+  await visitEarlier(phone, MENU);
+  server.putPlace({ ...MENU, text: { en: 'Contains peanuts.' } });
+  server.putPlace({ ...BELL, active: false });
+  await visitEarlier(phone, BELL);
+  phone.set({ offline: true });
+
+  await scan(phone, placeTag(MENU));
+
+  expect(screen.getByText('Contains peanuts.')).toBeOnTheScreen();
+});
+
 test('an item that a venue update hides during the wait stays silent', async () => {
   const { phone, server } = await enterMuseum();
   await visitEarlier(phone, MENU);

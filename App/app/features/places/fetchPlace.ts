@@ -39,13 +39,13 @@ function hasJustTimedOut(state: RootState): boolean {
 function describeFailure(
   cause: unknown,
   isOnline: boolean,
-  waitedMs: number,
+  hasTimedOut: boolean,
 ): ErrorCode {
   const status = getHttpStatus(cause);
   if (status === 404) return 'placeGone';
   if (status !== null) return 'placeServerFailed';
   if (!isOnline) return 'placeOffline';
-  return waitedMs >= SHORT_TIMEOUT_MS ? 'placeTimedOut' : 'placeUnreachable';
+  return hasTimedOut ? 'placeTimedOut' : 'placeUnreachable';
 }
 
 /**
@@ -85,7 +85,9 @@ export default function fetchPlace(
       return { source: 'server', place, venueRevision: answer.venueRevision };
     } catch (cause) {
       const isOnline = services.network.isOnline();
-      const failure = describeFailure(cause, isOnline, Date.now() - startedAt);
+      // A timer can fire a little early by the clock.
+      const hasTimedOut = Date.now() - startedAt > 0.9 * timeoutMs;
+      const failure = describeFailure(cause, isOnline, hasTimedOut);
       // The copies are read again, because a venue update may have arrived during the wait.
       const saved = bestCopy(await dispatch(readSavedCopies(placeId)), wanted);
       if (!saved || failure === 'placeGone')

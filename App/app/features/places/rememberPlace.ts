@@ -55,17 +55,23 @@ export function rememberVisit(fetched: FetchedPlace): AppThunk {
 
 /** Notes a timeout for the next scan, and removes every copy of a place that is gone. */
 export function rememberFailure(placeId: string, failure: ErrorCode): AppThunk {
-  return async (dispatch, _getState, { cache, logger }) => {
+  return async (dispatch, _getState, services) => {
+    const { cache, logger } = services;
     if (failure === 'placeTimedOut') dispatch(requestTimedOut(Date.now()));
     if (failure !== 'placeGone') return;
 
     dispatch(placesHidden([placeId]));
     try {
-      for (const venue of await readVenues(cache))
+      for (const venue of await readVenues(cache)) {
         await removeItems(cache, venue, [placeId]);
+        // The venue that hid the item may have changed others too.
+        if (venue.items.some(item => item.id === placeId))
+          await markVenueUsed(services, venue.venueId, [], undefined);
+      }
+      await dispatch(syncVenues());
     } catch (error) {
-      // The venue's next update removes it.
-      logger('places').warn('A hidden place is still saved', error);
+      // The next scan at the venue tries again.
+      logger('places').warn('A hidden place’s venue was not updated', error);
     }
   };
 }

@@ -215,15 +215,20 @@ describe('sections', () => {
     expect(button(/^Sections/)).toBeNull();
   });
 
-  test('a screen-reader user reaches Desserts in a few gestures', async () => {
-    const { phone } = await enterMuseum();
+  test('a screen-reader user reaches the desserts of a long menu in a few gestures', async () => {
+    const { phone, server } = await enterMuseum();
+    const soups = 'Fish soup\n'.repeat(28);
+    server.putPlace({
+      ...MENU,
+      text: { en: `# Soups\n${soups}# Desserts\nApple cake` },
+    });
     const user = createScreenReaderUser(phone);
     await scanAndHear(phone, MENU);
 
-    await user.activate(/^Sections/);
+    await user.activate('Jump to a section');
     await user.activate('Desserts');
 
-    expect(user.gestures()).toBeLessThanOrEqual(13);
+    expect(user.gestures()).toBeLessThanOrEqual(9);
   });
 });
 

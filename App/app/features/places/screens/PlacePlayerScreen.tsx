@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
 
-import { sectionsOf } from '@tapeko/data/paragraphs';
+import { paragraphsOf, sectionsOf } from '@tapeko/data/paragraphs';
 
 import ScanNextButton from '@app/features/scan/components/ScanNextButton';
 import ScanNextRow from '@app/features/scan/components/ScanNextRow';
@@ -21,6 +21,9 @@ import type { ScreenProps } from '@app/routes';
 import usePlace from '../hooks/usePlace';
 
 type Props = ScreenProps<'PlacePlayer'>;
+
+/** A longer text offers its sections again at its end, as the top is many swipes from the pill. */
+const LONG_TEXT_PARAGRAPHS = 10;
 
 function PlacePlayer({ navigation, route }: Props): ReactElement {
   const { t } = useTranslation();
@@ -52,21 +55,35 @@ function PlacePlayer({ navigation, route }: Props): ReactElement {
 
   const { placeTagId, venueId, venueName } = place;
   const sectionCount = sectionsOf(place.text).length;
-  const moreAtVenue = venueId && (
+  const isLong = paragraphsOf(place.text).length > LONG_TEXT_PARAGRAPHS;
+  const openSections = (): void =>
+    navigation.navigate('PlaceSections', { scanId, place });
+
+  const footer = (
     <Card>
-      <Row
-        opens
-        icon="venue"
-        label={t('places.more')}
-        onPress={() =>
-          navigation.navigate(
-            'VenuePlaces',
-            { venueId, venueName, fromPlaceId: placeTagId },
-            // A place that was opened from the list goes back to it, so lists never pile up.
-            { pop: true },
-          )
-        }
-      />
+      {sectionCount > 0 && isLong && (
+        <Row
+          opens
+          icon="sections"
+          label={t('places.jumpToSection')}
+          onPress={openSections}
+        />
+      )}
+      {venueId !== undefined && (
+        <Row
+          opens
+          icon="venue"
+          label={t('places.more')}
+          onPress={() =>
+            navigation.navigate(
+              'VenuePlaces',
+              { venueId, venueName, fromPlaceId: placeTagId },
+              // A place that was opened from the list goes back to it, so lists never pile up.
+              { pop: true },
+            )
+          }
+        />
+      )}
     </Card>
   );
 
@@ -78,7 +95,7 @@ function PlacePlayer({ navigation, route }: Props): ReactElement {
       error={action.error}
       soundId={scanId}
       reading={reading}
-      footer={moreAtVenue}
+      footer={footer}
       scanNextButton={<ScanNextButton run={action.run} />}
       scanNextRow={<ScanNextRow run={action.run} />}
     >
@@ -96,9 +113,7 @@ function PlacePlayer({ navigation, route }: Props): ReactElement {
             icon="sections"
             label={t('places.sections')}
             value={String(sectionCount)}
-            onPress={() =>
-              navigation.navigate('PlaceSections', { scanId, place })
-            }
+            onPress={openSections}
           />
         )}
       </Card>

@@ -74,7 +74,7 @@ async function launchAndRestore(phone: TestPhone, file: OutsideFile) {
   await launch(phone);
   await press('Restore a backup');
   await chooseFile(phone, file);
-  await press('Back');
+  await press('Done');
 }
 
 /** A fresh install that has restored this file, on Home. */

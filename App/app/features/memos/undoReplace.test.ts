@@ -16,9 +16,7 @@ const REPLACED = { ...PILLS, previous: EARLIER };
 test('the Undo row says what it brings back', async () => {
   await openMemo(REPLACED);
 
-  expect(
-    screen.getByText('Back to “Sleeping pills” from 1 January'),
-  ).toBeOnTheScreen();
+  expect(screen.getByText('Back to “Sleeping pills”')).toBeOnTheScreen();
 });
 
 test('Undo plays the earlier recording', async () => {

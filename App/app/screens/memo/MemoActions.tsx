@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { isSameDay } from 'date-fns/isSameDay';
 
-import type { Memo } from '@tapeko/data/memos/memo';
+import type { Memo, MemoVersion } from '@tapeko/data/memos/memo';
 
 import { deleteMemo } from '@app/features/memos/deleteMemo';
 import { describeDay, memoName } from '@app/features/memos/describeMemo';
@@ -39,6 +39,13 @@ function MemoActions({ memo, hasTag, run }: Props): ReactElement {
       describeDay('changed', updatedAt, i18n),
   ];
 
+  function describeUndo(version: MemoVersion): string {
+    const name = memoName({ ...memo, ...version }, i18n);
+    return name === memoName(memo, i18n)
+      ? t('memo.undoToDate', { date: formatDate(version.recordedAt, i18n) })
+      : t('memo.undoToName', { name });
+  }
+
   return (
     <>
       <Card>
@@ -57,10 +64,7 @@ function MemoActions({ memo, hasTag, run }: Props): ReactElement {
           <Row
             icon="undo"
             label={t('memo.undoReplace')}
-            detail={t('memo.undoDetail', {
-              name: memoName({ ...memo, ...previous }, i18n),
-              date: formatDate(previous.recordedAt, i18n),
-            })}
+            detail={describeUndo(previous)}
             onPress={() => run(undoReplace(memoId))}
           />
         )}

@@ -18,6 +18,11 @@ function RestoreScreen(): ReactElement {
           label={t('restore.safe')}
           detail={t('restore.safeDetail')}
         />
+        <Row
+          icon="tag"
+          label={t('restore.tags')}
+          detail={t('restore.tagsDetail')}
+        />
       </Card>
     </TransferPage>
   );

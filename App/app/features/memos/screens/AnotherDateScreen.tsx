@@ -65,9 +65,11 @@ function AnotherDateScreen({
           />
         ))}
       </Card>
-      <AppText variant="strong" centered>
-        {t('useBy.badge', { date: formatFullDate(date, i18n) })}
-      </AppText>
+      <Card padded>
+        <AppText variant="pill" centered>
+          {formatFullDate(date, i18n)}
+        </AppText>
+      </Card>
     </Page>
   );
 }

@@ -23,6 +23,21 @@ export async function kinds(driver: Driver) {
   await driver.check('MemoDetail', 'typed', { shows: 'memo.editText' });
 }
 
+export async function longText(driver: Driver) {
+  const paragraphs = Array(6).fill(
+    'Take one tablet with a full glass of water, before food.',
+  );
+  const text = [...paragraphs, 'Keep it cool.'].join('\n');
+  await driver.launch([{ ...MEMOS.typed, text }]);
+  await driver.holdLink(`/m/${MEMOS.typed.tagToken}`);
+  await driver.waitFor('common.stop');
+  for (let spoken = 0; spoken < paragraphs.length; spoken++)
+    await driver.finishSound();
+  await driver.check('MemoDetail', 'last paragraph', {
+    inView: /^Keep it cool/,
+  });
+}
+
 export async function edit(driver: Driver) {
   await driver.launch([MEMOS.plain]);
   await driver.press(named(MEMOS.plain.title));

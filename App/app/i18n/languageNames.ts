@@ -2,6 +2,8 @@ import languages from 'cldr-localenames-full/main/en/languages.json';
 import scripts from 'cldr-localenames-full/main/en/scripts.json';
 import territories from 'cldr-localenames-full/main/en/territories.json';
 
+import { baseLanguage, normalizeLanguage } from '@tapeko/data/languages';
+
 /** The common languages by their own names, so that their speakers can always find them. */
 const OWN_NAMES: Record<string, string> = {
   ar: 'العربية',
@@ -72,4 +74,12 @@ export function languageName(tag: string): string {
   return variants.length > 0
     ? `${language} (${variants.join(', ')})`
     : language;
+}
+
+/** False for a code that is well formed but names no language, such as `xx`. */
+export function isKnownLanguage(code: string): boolean {
+  return Object.hasOwn(
+    ENGLISH_NAMES,
+    baseLanguage(normalizeLanguage(code) ?? ''),
+  );
 }

@@ -8,6 +8,7 @@ import { isAssignedTag, isSameUid } from '@tapeko/data/tags/intendedTag';
 import type { Tag } from '@tapeko/data/tags/tag';
 
 import type { AppThunk, RootState } from '@app/redux/store';
+import { isKnownLanguage } from '@app/i18n/languageNames';
 import type { Services } from '@app/services';
 
 import { selectUnsavedDrafts } from './draftsSlice';
@@ -26,14 +27,21 @@ export function classifyContent(
   { build, i18n }: Services,
   content: TagContent,
 ): ScanOutcome {
-  return classify(content, {
-    origin: build.linkOrigin,
-    appLanguage: i18n.language,
-    drafts: selectUnsavedDrafts(state),
-    findMemo: path => selectMemoByLink(state, path),
-    isDamagedLink: id => selectIsDamagedLink(state, id),
-    isOwnToken: token => selectIsOwnToken(state, token),
-  });
+  // An unknown language code counts as a missing one.
+  const texts = content.texts.map(text =>
+    isKnownLanguage(text.lang) ? text : { ...text, lang: '' },
+  );
+  return classify(
+    { ...content, texts },
+    {
+      origin: build.linkOrigin,
+      appLanguage: i18n.language,
+      drafts: selectUnsavedDrafts(state),
+      findMemo: path => selectMemoByLink(state, path),
+      isDamagedLink: id => selectIsDamagedLink(state, id),
+      isOwnToken: token => selectIsOwnToken(state, token),
+    },
+  );
 }
 
 /** Whether the tag is free, or holds only what an earlier try wrote for this memo or draft. */

@@ -181,3 +181,11 @@ describe('Use this tag for a memo', () => {
     expect(button('Use this tag for a memo')).toBeNull();
   });
 });
+
+test('a text with an unknown language code is spoken in the app’s language', async () => {
+  const phone = await openApp();
+
+  await scan(phone, textTag('Spare keys', 'xx'));
+
+  expect(heard(phone)).toEqual(['Spoke [en]: Spare keys']);
+});

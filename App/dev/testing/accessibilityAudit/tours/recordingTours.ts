@@ -94,7 +94,7 @@ export async function labelSeveral(driver: Driver) {
 
   await driver.press('several.label');
   await driver.check('ChooseLabel', 'labels in use', {
-    shows: 'several.newLabel',
+    shows: named(MEMOS.typed.label),
   });
 
   await driver.press(named(MEMOS.typed.label));

@@ -127,7 +127,7 @@ function SharedPlayerScreen({
         )}
       </Card>
       <Card fill>
-        <Placeholder icon="speech" message={t('share.alwaysLatest')} />
+        <Placeholder icon="speech" message={t('share.checksEachPlay')} />
       </Card>
     </Page>
   );

@@ -1,6 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 
-import type en from '@app/i18n/locales/en';
+import type en from '@app/i18n/locales/en.json';
 
 export type ErrorCode = keyof typeof en.errors;
 

@@ -2,7 +2,7 @@ import type { UiLanguage } from '@tapeko/data/languages';
 
 import de from './locales/de.json';
 import el from './locales/el.json';
-import en from './locales/en';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import it from './locales/it.json';

@@ -1,4 +1,4 @@
-import type en from '@app/i18n/locales/en';
+import type en from '@app/i18n/locales/en.json';
 import type { Services } from '@app/services';
 
 export type QuestionName = keyof typeof en.questions;

@@ -42,7 +42,11 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     { displayName: 'data', roots: ['<rootDir>/Data'], transformIgnorePatterns },
-    appAs('ios'),
+    // The fault tests choose their own platform, so one project is enough.
+    {
+      ...appAs('ios'),
+      testPathIgnorePatterns: ['/App/app/(faults|randomUse)'],
+    },
     appAs('android'),
   ],
 };

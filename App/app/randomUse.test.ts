@@ -1,70 +1,42 @@
-import fc from 'fast-check';
+import '@dev/testing/faults/productionMode';
 
 import { ACTIONS } from '@dev/testing/faults/actions';
-import { FAULT_KINDS } from '@dev/testing/faults/injectFault';
 import { violatedInvariants } from '@dev/testing/faults/invariants';
-import { createWorld } from '@dev/testing/faults/world';
+import {
+  randomSteps,
+  SEEDS,
+  shortestFailure,
+} from '@dev/testing/faults/randomSteps';
+import { createUser } from '@dev/testing/faults/user';
+import { addBox, createWorld } from '@dev/testing/faults/world';
 
-const TOTAL_STEPS = Number(process.env.MODEL_STEPS ?? 1000);
-const STEPS_A_RUN = 50;
+/** Takes each step that the app offers, and resolves the first violations. */
+async function play(reading, steps) {
+  const world = createWorld();
+  const user = await createUser('Mum', { server: world.server, reading });
+  for (let count = 0; count < 3; count++) addBox(world, user);
 
-const anyStep = fc.record({
-  box: fc.nat(3),
-  choice: fc.nat(1000),
-  fault: fc.option(
-    fc.record({
-      kind: fc.constantFrom(...FAULT_KINDS),
-      step: fc.oneof(fc.nat(8), fc.nat(30)),
-    }),
-    { freq: 3 },
-  ),
-  // Checking scans every tag, which would never let half-done work pile up.
-  isChecked: fc.nat(9).map(number => number === 9),
-});
-
-async function firstViolations(steps, tried) {
-  const world = await createWorld();
-  const story = [];
-
-  for (const { box: number, choice, fault, isChecked } of steps) {
-    const box = world.boxes[number];
-    const offered = Object.keys(ACTIONS).filter(name =>
-      ACTIONS[name].isOffered(box),
-    );
-    const name = offered[choice % offered.length];
-    tried.add(name);
-    story.push(`${name} ${box.name} ${JSON.stringify(fault)}`);
-    await box.owner.injectFault(fault, () => ACTIONS[name].run(box, world));
-
-    const violations = isChecked ? await violatedInvariants(world) : [];
-    if (violations.length > 0) return [...story, ...violations];
+  for (const step of steps) {
+    const action = ACTIONS[step.action];
+    const box = world.boxes[step.box];
+    if (step.action === 'check') {
+      const violations = await violatedInvariants(user, world);
+      if (violations.length > 0) return violations;
+    } else if (box && action.isOffered(user, box, world)) {
+      await user.injectFault(step.fault, () => action.run(user, box, world));
+    }
   }
-  const violations = await violatedInvariants(world);
-  return violations.length > 0 ? [...story, ...violations] : [];
+  return violatedInvariants(user, world);
 }
 
-test(
-  'random actions and faults on two phones violate no invariant',
-  async () => {
-    const tried = new Set();
-    const anyRun = fc.array(anyStep, {
-      minLength: STEPS_A_RUN,
-      maxLength: STEPS_A_RUN,
-    });
+test.each(SEEDS)(
+  'random use with faults keeps every invariant (seed %i)',
+  async seed => {
+    const reading = seed % 2 === 0 ? 'always' : 'systemSheet';
+    const story = randomSteps(seed, Object.keys(ACTIONS));
 
-    await fc.assert(
-      fc.asyncProperty(anyRun, async steps => {
-        expect(await firstViolations(steps, tried)).toEqual([]);
-      }),
-      {
-        seed: 20270107,
-        numRuns: TOTAL_STEPS / STEPS_A_RUN,
-        endOnFailure: true,
-        includeErrorInReport: true,
-      },
-    );
+    const failure = await shortestFailure(story, steps => play(reading, steps));
 
-    expect(tried).toEqual(new Set(Object.keys(ACTIONS)));
+    expect(failure).toEqual([]);
   },
-  TOTAL_STEPS * 200,
 );

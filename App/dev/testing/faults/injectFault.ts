@@ -7,69 +7,78 @@ export const FAULT_KINDS = [
 ] as const;
 
 /** Strikes the call with this number, counted from the start of an action. */
-export type Fault = { kind: (typeof FAULT_KINDS)[number]; step: number };
+export type Fault = { kind: (typeof FAULT_KINDS)[number]; call: number };
 
-const FALLIBLE = [
-  'documents',
-  'files',
-  'recorder',
-  'secrets',
-  'shareSheet',
-  'storage',
-  'zip',
-] as const;
+/** Only a call that leaves the phone can take effect and still report failure. */
+function canLoseAnswer(callName: string) {
+  return callName.startsWith('network.') || callName.startsWith('tag.');
+}
 
-export function createFaultInjector(kill: () => void) {
+/** Each fault that can strike an action that makes these calls. */
+export function everyFault(callNames: string[]): Fault[] {
+  return callNames.flatMap((name, call) =>
+    FAULT_KINDS.filter(
+      kind => kind !== 'answer is lost' || canLoseAnswer(name),
+    ).map(kind => ({ kind, call })),
+  );
+}
+
+export function createFaultInjector(killApp: () => void) {
   let fault: Fault | null = null;
-  let steps = 0;
+  let calls: string[] = [];
 
-  /** Only a call that leaves the phone can take effect and still report failure. */
-  async function step(call: () => Promise<unknown>, leavesPhone: boolean) {
-    const kind = fault?.step === steps++ ? fault.kind : null;
+  async function makeCall(name: string, call: () => Promise<unknown>) {
+    const kind = fault?.call === calls.length ? fault.kind : null;
+    calls.push(name);
     if (kind === null) return call();
 
     if (kind === 'app is killed') {
-      await call().catch(() => {});
-      kill();
+      await Promise.allSettled([call()]);
+      killApp();
       return new Promise(() => {});
     }
-    if (kind === 'answer is lost' && leavesPhone) await call();
+    if (kind === 'answer is lost' && canLoseAnswer(name)) await call();
     throw new Error('Injected fault');
   }
 
-  function fallible(service: object, leavesPhone = false) {
-    const members = Object.entries(service).map(([name, member]) => {
-      const isCall =
-        typeof member === 'function' && !/^(on|is)[A-Z]/.test(name);
-      return [
-        name,
-        isCall ? (...args) => step(() => member(...args), leavesPhone) : member,
-      ];
-    });
-    return Object.fromEntries(members);
+  /** Subscriptions (`onTick`) and synchronous getters (`isOnline`) cannot fail. */
+  function fallible(serviceName: string, service) {
+    const wrapped = { ...service };
+    for (const [name, member] of Object.entries(service)) {
+      if (typeof member !== 'function' || /^(on|is)[A-Z]/.test(name)) continue;
+      wrapped[name] = (...args) =>
+        makeCall(`${serviceName}.${name}`, () => member(...args));
+    }
+    return wrapped;
   }
 
   return {
-    arm(next: Fault | null) {
-      fault = next;
-      steps = 0;
-    },
-    stepsTaken: () => steps,
     wrap: (services: DeviceServices): DeviceServices => ({
       ...services,
-      ...Object.fromEntries(
-        FALLIBLE.map(name => [name, fallible(services[name])]),
-      ),
-      network: fallible(services.network, true),
+      documents: fallible('documents', services.documents),
+      files: fallible('files', services.files),
+      network: fallible('network', services.network),
+      recorder: fallible('recorder', services.recorder),
+      secrets: fallible('secrets', services.secrets),
+      storage: fallible('storage', services.storage),
+      zip: fallible('zip', services.zip),
       nfc: {
         ...services.nfc,
         runSession: (texts, work) =>
-          services.nfc.runSession(texts, held =>
-            step(async () => held, false).then(() =>
-              work(fallible(held, true)),
-            ),
-          ),
+          services.nfc.runSession(texts, async tag => {
+            await makeCall('nfc.read', async () => tag);
+            return work(fallible('tag', tag));
+          }),
       },
     }),
+
+    /** Runs the action under the fault, and resolves the names of the calls it made. */
+    async injectFault(next: Fault | null, action: () => Promise<unknown>) {
+      fault = next;
+      calls = [];
+      await action();
+      fault = null;
+      return [...calls];
+    },
   };
 }

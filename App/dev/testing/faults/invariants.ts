@@ -1,88 +1,144 @@
-import { ACTIONS } from './actions';
-import { type Box, draftOf, isLive, memoOf } from './box';
-import { MISSING_FILE } from './user';
-import type { World } from './world';
+import { ZodError } from 'zod';
 
-export async function scanAll(box: Box, user, { server }: World) {
-  const heard = [];
-  for (const tag of box.tags) {
-    const { played, shareId } = await user.scan(tag);
-    const share = server.liveShares().find(live => live.shareId === shareId);
-    heard.push(played ?? share?.words ?? null);
-  }
-  return heard;
+import { readContent } from '@tapeko/data/tags/content';
+
+import { readTag } from '@dev/standIns/tags';
+import { selectUnsavedDrafts } from '@app/features/memos/draftsSlice';
+import { selectAllRecords } from '@app/features/memos/slice';
+
+import { MISSING_FILE, type User } from './user';
+import {
+  type Box,
+  draftOf,
+  memoOf,
+  storedState,
+  type Version,
+  versionInUse,
+  type World,
+} from './world';
+
+export function describeVersion(version: Version | null) {
+  if (!version) return 'nothing';
+  const { words, title, useBy } = version;
+  return `${words} (${title || 'no title'}, ${useBy || 'no date'})`;
 }
 
-async function wrongMemos(box: Box, world: World) {
-  // The first scans finish whatever a fault left half done.
-  const whileRecovering = await scanAll(box, box.owner, world);
-  const byOwner = await scanAll(box, box.owner, world);
-  const byListener = await scanAll(box, box.listener, world);
-  const memo = memoOf(box);
-  const shown = isLive(box) ? await box.owner.wordsOf(memo) : null;
-
+/** Scans each of the box's tags once. A scan also finishes what a fault left half done. */
+export async function wrongScans(user: User, box: Box, world: World) {
   const violations = [];
-  if (!box.mayShow.includes(shown)) violations.push(`its memo says "${shown}"`);
-  if (byOwner.filter(Boolean).length > 1) violations.push('two tags play it');
-  for (const [index, tag] of box.tags.entries()) {
-    const [own, other] = [byOwner[index], byListener[index]];
-    if (own !== shown && (own !== null || tag === box.sureTag))
-      violations.push(`its owner hears "${own}"`);
-    const first = whileRecovering[index];
-    if (first !== shown && (first !== null || own !== null))
-      violations.push(`its owner first hears "${first}"`);
-    if (other !== null && other !== own)
-      violations.push(`a listener hears "${other}"`);
+  for (const tag of world.tags.filter(each => each.box === box)) {
+    const { played, notice, shareId } = await user.scan(tag);
+    const heard = describeVersion(played);
+    const stored = describeVersion(versionInUse(await storedState(user, box)));
+    const memo = memoOf(user, box);
+    const [url] = readContent(readTag(tag).records).uris;
+    const mustPlay =
+      tag === box.confirmedTag || (memo && url?.endsWith(memo.tagToken));
+
+    if ((played || mustPlay) && heard !== stored)
+      violations.push(`${user.name} hears ${heard} instead of ${stored}`);
+    if (played && tag.uid !== memo?.tagUid)
+      violations.push(`${user.name} hears ${heard} from a former tag`);
+    if (tag.writtenBy === user && (notice?.kind === 'otherPhone' || shareId))
+      violations.push(`${user.name} disowns a tag written for ${box.name}`);
   }
   return violations;
 }
 
-async function lostRecordings(box: Box) {
-  const memo = memoOf(box);
-  const contents = [draftOf(box), memo, memo?.previous].filter(Boolean);
-  const kept = await Promise.all(contents.map(box.owner.wordsOf));
+/** The memo must be as the actions left it. Rules out the states that it is not in. */
+export async function wrongMemo(user: User, box: Box) {
+  const stored = describeVersion(versionInUse(await storedState(user, box)));
+  const expected = box.possibleStates.map(versionInUse).map(describeVersion);
+  if (!expected.includes(stored))
+    return [`${box.name} has ${stored} instead of ${expected.join(' or ')}`];
+
+  // A later scan may still finish the save of a waiting draft.
+  if (draftOf(user, box)) return [];
+  box.possibleStates = box.possibleStates.filter(
+    (_state, index) => expected[index] === stored,
+  );
+  return [];
+}
+
+/** All that the user can still get at: in use, deleted, behind Undo or unsaved. */
+export function wordsKeptBy(user: User) {
+  const memos = selectAllRecords(user.state());
+  const contents = [
+    ...memos,
+    ...memos.flatMap(memo => memo.previous ?? []),
+    ...selectUnsavedDrafts(user.state()),
+  ];
+  return Promise.all(contents.map(user.wordsOf));
+}
+
+export async function lostTakes(users: User[], world: World) {
+  const kept = (await Promise.all(users.map(wordsKeptBy))).flat();
   if (kept.includes(MISSING_FILE)) return ['a recording has lost its file'];
-  return box.lastFinishedTake && !kept.includes(box.lastFinishedTake)
-    ? [`"${box.lastFinishedTake}" is lost`]
-    : [];
+  return world.boxes
+    .flatMap(box => box.takes)
+    .filter(take => !take.isGivenUp && !kept.includes(take.words))
+    .map(take => `${take.words} is lost`);
 }
 
-/** A tag that passes for another phone's is cut off from its recording. */
-async function disownedTags({ justWritten, owner }: Box) {
-  if (!justWritten) return [];
-  const { notice } = await owner.scan(justWritten);
-  return notice?.kind === 'otherPhone'
-    ? ['the phone does not know the tag that it wrote']
-    : [];
-}
+/** A listener must get the memo's recording, title and date, and someone must be able to stop that. */
+export async function wrongShares(users: User[], world: World) {
+  const violations = [];
+  for (const share of world.server.liveShares()) {
+    const box = world.boxes.find(({ name }) =>
+      share.words.startsWith(`${name},`),
+    );
+    const shared = describeVersion(share);
+    const tags = world.tags.filter(tag =>
+      readContent(readTag(tag).records).uris.includes(share.url),
+    );
+    if (tags.some(tag => tag.box !== box))
+      violations.push(`a listener gets ${shared} from another box`);
+    if (world.stoppedShareIds.includes(share.shareId))
+      violations.push(`the share of ${shared} was stopped, but is live`);
 
-/** A memo whose upload failed knows its share's key, but not its id. */
-function canRevoke(box: Box, { shareId, title }) {
-  if (!ACTIONS.revoke.isOffered(box)) return false;
-  return memoOf(box).shareState === 'failed'
-    ? title.startsWith(box.name)
-    : memoOf(box).shareId === shareId;
-}
-
-/** Lets both phones reach the server, then lists each invariant that does not hold. */
-export async function violatedInvariants(world: World) {
-  for (const user of world.users) {
-    user.phone.set({ offline: false });
-    await user.restart();
+    // After a failed upload a phone has the share's key, and nobody has its link.
+    if (users.some(user => memoOf(user, box)?.shareState === 'failed'))
+      continue;
+    for (const user of users) {
+      const memo = memoOf(user, box);
+      const stored = describeVersion(
+        versionInUse(await storedState(user, box)),
+      );
+      if (memo?.shareId !== share.shareId || !memo.shareKey)
+        violations.push(`${user.name} cannot revoke the share of ${shared}`);
+      else if (shared !== stored)
+        violations.push(`a listener gets ${shared} instead of ${stored}`);
+    }
   }
+  return violations;
+}
 
+/** The app catches and logs errors, which must not hide a bug. */
+export function programmingErrors(user: User) {
+  return user.phone.logs
+    .flatMap(({ error }) => [error, error?.cause])
+    .filter(error => error instanceof TypeError || error instanceof ZodError)
+    .map(error => error.stack);
+}
+
+/** Lists what is wrong on a phone without a family, both as it is and after a restart. */
+export async function violatedInvariants(user: User, world: World) {
   const violations = [];
   for (const box of world.boxes) {
-    const faults = [
-      ...(await wrongMemos(box, world)),
-      ...(await lostRecordings(box)),
-      ...(await disownedTags(box)),
-    ];
-    violations.push(...faults.map(fault => `${box.name}: ${fault}`));
+    violations.push(...(await wrongScans(user, box, world)));
+    violations.push(...(await wrongMemo(user, box)));
   }
-  for (const share of world.server.liveShares()) {
-    if (!world.boxes.some(box => canRevoke(box, share)))
-      violations.push(`the share of "${share.words}" is beyond revoking`);
+
+  user.phone.set({ offline: false });
+  await user.restart();
+  for (const box of world.boxes) {
+    violations.push(...(await wrongScans(user, box, world)));
+    violations.push(...(await wrongMemo(user, box)));
   }
-  return violations;
+  return [
+    ...violations,
+    ...(await lostTakes([user], world)),
+    ...(await wrongShares([user], world)),
+    ...programmingErrors(user),
+  ];
 }

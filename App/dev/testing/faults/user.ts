@@ -1,3 +1,4 @@
+import type { FamilyRecord } from '@tapeko/data/api/family';
 import type { MemoContent } from '@tapeko/data/memos/memo';
 
 import startHeadless from '@dev/headless/startHeadless';
@@ -6,116 +7,143 @@ import {
   type TestPhoneOptions,
 } from '@dev/standIns/createTestPhone';
 import type { SimulatedTag } from '@dev/standIns/tags';
-import type { AppThunk } from '@app/redux/store';
-import { audioFile, audioFolder } from '@app/features/memos/audioFiles';
-import { selectLibraryStatus } from '@app/features/memos/slice';
+import { audioFile } from '@app/features/memos/audioFiles';
+import { selectLibraryStatus, selectMemo } from '@app/features/memos/slice';
 import { scanTag } from '@app/features/scan/scanTag';
 
-import { createFaultInjector, type Fault } from './injectFault';
+import { clockOffset } from './clocks';
+import { createFaultInjector } from './injectFault';
 
 export type User = Awaited<ReturnType<typeof createUser>>;
 
+type Options = TestPhoneOptions & { clockOffsetMs?: number };
+
 export const MISSING_FILE = 'a missing file';
 
-const SOUND = /^(Played|Spoke \[.+?\]): /;
+/** Matches a memo's words in the phone's output, and no warning. */
+const TAKE_HEARD = /^(?:Played|Spoke \[.+?\]): (.+, take \d+)$/;
 
 /** The stand-ins use no timers, so one turn of the event loop finishes all work. */
-function settle() {
-  return jest.advanceTimersByTimeAsync(1);
+export function wait(ms = 1) {
+  return jest.advanceTimersByTimeAsync(ms);
 }
 
 /** Someone with a phone, who opens the app again whenever it has been killed. */
-export async function createUser(options: TestPhoneOptions) {
-  const phone = createTestPhone(options);
-  const injector = createFaultInjector(kill);
+export async function createUser(
+  name: string,
+  { clockOffsetMs = 0, ...phoneOptions }: Options,
+) {
+  const phone = createTestPhone(phoneOptions);
+  const { wrap, injectFault } = createFaultInjector(kill);
+  const recordsReceived: FamilyRecord[] = [];
   let app;
-  let shown;
+  let screenParams;
   let isKilled = false;
 
   function kill() {
     app.stop();
     phone.close();
+    recordsReceived.length = 0;
     isKilled = true;
   }
 
   async function open() {
+    const services = wrap(phone.services);
+    const { send } = services.network;
+    services.network.send = async request => {
+      const response = await send(request);
+      if (request.url.includes('/family/changes') && response.status === 200)
+        recordsReceived.push(...JSON.parse(response.body).records);
+      return response;
+    };
+
     isKilled = false;
-    app = startHeadless(
-      injector.wrap(phone.services),
-      (_name, params) => (shown = params),
+    app = clockOffset.run(clockOffsetMs, () =>
+      startHeadless(services, (_screen, params) => (screenParams = params)),
     );
-    await settle();
+    await wait();
     // A fault can strike the launch too.
     if (!isKilled && selectLibraryStatus(app.store.getState()) === 'failed')
       kill();
     if (isKilled) await open();
   }
 
-  /** Resolves whether the app reported success. Holds the tag whenever asked. */
-  async function attempt(
-    thunk: AppThunk<Promise<unknown>>,
-    tag?: SimulatedTag,
-  ) {
+  function dispatch(action) {
+    return clockOffset.run(clockOffsetMs, () => app.store.dispatch(action));
+  }
+
+  /** Resolves whether the app reported success. Holds the tag whenever asked, twice at most. */
+  async function run(thunk, tag?: SimulatedTag) {
     let succeeded = false;
-    let failure;
-    app.store.dispatch(thunk).then(
-      result => (succeeded = result !== false),
-      error => (failure = error),
+    dispatch(thunk).then(
+      result => (succeeded = result !== false && result !== null),
+      error => phone.services.logger('user').error('An action failed', error),
     );
-    await settle();
-    while (tag && phone.isWaitingForTag()) {
+    await wait();
+    for (let holds = 0; holds < 2 && tag && phone.isWaitingForTag(); holds++) {
       phone.hold(tag);
-      await settle();
+      await wait();
     }
-    if (failure instanceof TypeError) throw failure;
+    if (phone.isWaitingForTag()) {
+      phone.failScan('readFailed');
+      await wait();
+    }
     if (isKilled) await open();
     return succeeded;
   }
 
-  function wordsIn(audioPath: string) {
-    return phone.services.files.readText(
-      audioFile(phone.services.files, audioPath),
-    );
-  }
-
   await open();
   return {
+    name,
     phone,
-    attempt,
+    /** The family's records that have reached the app since it was opened. */
+    recordsReceived,
+    dispatch,
+    injectFault,
+    run,
     state: () => app.store.getState(),
-    dispatch: action => app.store.dispatch(action),
-    wordsOf: async ({ audioPath, text }: MemoContent) =>
-      audioPath ? wordsIn(audioPath).catch(() => MISSING_FILE) : text,
-    async hasFileWith(words: string) {
-      const names = await phone.services.files.list(
-        audioFolder(phone.services.files),
-      );
-      return (await Promise.all(names.map(wordsIn))).includes(words);
+
+    async wordsOf({ audioPath, text }: MemoContent) {
+      if (!audioPath) return text;
+      const { files } = phone.services;
+      const path = audioFile(files, audioPath);
+      return (await files.exists(path)) ? files.readText(path) : MISSING_FILE;
     },
-    /** Resolves how many fallible calls the action made. */
-    async injectFault(fault: Fault | null, action: () => Promise<void>) {
-      injector.arm(fault);
-      await action();
-      const steps = injector.stepsTaken();
-      injector.arm(null);
-      return steps;
+
+    /** Lets the app's background work run, which a fault can strike too. */
+    async idle(ms = 1) {
+      await wait(ms);
+      if (isKilled) await open();
     },
+
     async restart() {
       kill();
       await open();
     },
+
     async reinstall() {
       kill();
       await phone.reinstall();
       await open();
     },
-    /** Resolves what the tag played, and what its screen was opened with. */
+
+    /** Resolves the parameters of the screen that opened, and the version that played. */
     async scan(tag: SimulatedTag) {
       phone.output.length = 0;
-      shown = null;
-      await attempt(scanTag(), tag);
-      const played = phone.output.find(line => SOUND.test(line));
-      return { ...shown, played: played?.replace(SOUND, '') };
+      screenParams = {};
+      await run(scanTag(), tag);
+      while (phone.isSpeaking()) {
+        phone.finishSpeaking();
+        await wait();
+      }
+      phone.finishPlaying();
+
+      const words = phone.output
+        .flatMap(line => TAKE_HEARD.exec(line)?.[1] ?? [])
+        .join(' and then ');
+      const memo = selectMemo(app.store.getState(), screenParams.memoId);
+      const version = { words, title: memo?.title, useBy: memo?.useBy };
+      return { ...screenParams, played: words ? version : null };
     },
   };
 }

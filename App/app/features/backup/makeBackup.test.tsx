@@ -152,7 +152,7 @@ describe('the backup reminder', () => {
   test('leads to Backup once ten memos are in none', async () => {
     await openAppHavingMade(10);
 
-    await press('Back up your memos, 10 memos are in no backup');
+    await press('Back up your memos, 10 memos are not backed up');
 
     expect(screen.getByText('The file is private')).toBeOnTheScreen();
   });

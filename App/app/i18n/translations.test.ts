@@ -7,14 +7,23 @@ import { TRANSLATIONS } from './translations';
 
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
-/** Each text that tells the user what to press, with the button it names. */
+/** Each text that names a button, tab or row, with the label that it names. */
 const NAMED_BUTTONS = [
   ['home.empty', 'scan.button'],
   ['onboarding.scan.systemSheet', 'scan.button'],
+  ['home.emptyNoNfc', 'tabs.Settings'],
+  ['features.useSoon.text', 'tabs.Home'],
+  ['record.saveFirst', 'common.save'],
   ['several.steps.always', 'record.record'],
   ['several.steps.systemSheet', 'record.record'],
   ['several.steps.systemSheet', 'several.stop'],
+  ['several.refill.systemSheet', 'common.save'],
+  ['several.kept', 'tabs.Home'],
+  ['family.unsendable.more_other', 'tabs.Home'],
+  ['family.leave.delete', 'deleted.title'],
+  ['family.leave.deleted', 'deleted.title'],
   ['plans.pending', 'plans.continue'],
+  ['questions.takeLockedTag.message', 'tabs.Home'],
   ['errors.linkMissing', 'memo.move'],
 ];
 

@@ -71,7 +71,9 @@ describe.each(UI_LANGUAGES)('the %s translation', language => {
 
   it('has the placeholders of the English texts', () => {
     const mismatched = keys.filter(key => {
-      const source = english[key.replace(PLURAL_SUFFIX, '_other')] ?? '';
+      // A plural form that English lacks follows the English `other` form.
+      const source =
+        english[key] ?? english[key.replace(PLURAL_SUFFIX, '_other')] ?? '';
       return placeholdersIn(texts[key]) !== placeholdersIn(source);
     });
 

@@ -11,11 +11,14 @@ import {
   shortestFailure,
 } from '@dev/testing/faults/randomSteps';
 
-/** Some are listed again, so that the phones are mostly in the family and memos often shared. */
+/** Some are listed again, because they are rarely offered or make changes meet. */
 const ACTION_NAMES = [
   ...Object.keys(FAMILY_ACTIONS),
   ...Array(6).fill('join'),
   ...Array(3).fill('share'),
+  ...Array(3).fill('eraseAll'),
+  'delete',
+  'goOffline',
   ...Array(3).fill('waitForCheck'),
 ];
 

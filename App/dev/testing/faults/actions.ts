@@ -47,6 +47,10 @@ const ignoreProgress = () => {};
 const always = () => true;
 const onlyInScenarios = () => false;
 
+function removeDate({ version }) {
+  return { version: version && { ...version, useBy: null } };
+}
+
 function formerTagOf(user: User, box: Box, world: World) {
   const current = tagOf(user, box, world);
   return world.tags.find(tag => tag.box === box && tag !== current);
@@ -55,9 +59,7 @@ function formerTagOf(user: User, box: Box, world: World) {
 /** The user answers yes to every question, so a move removes the date. */
 async function moveTo(user: User, box: Box, tag: Tag) {
   const moved = await writeTag(user, box, tag, moveToNewTag(box.memoId));
-  expectChange(user, box, moved, ({ version }) => ({
-    version: { ...version, useBy: null },
-  }));
+  expectChange(user, box, moved, removeDate);
 }
 
 async function backUp(user: User, world: World) {
@@ -94,6 +96,8 @@ async function restore(user: User, world: World) {
       version: version ?? saved,
       isDeleted: false,
     }));
+    // The backup may hold an unfinished move, which a scan completes.
+    if (memoOf(user, box)?.nextTag) expectChange(user, box, false, removeDate);
   }
   return restored;
 }

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { parseInvitationUrl } from '@tapeko/data/family/invitationLink';
+import type { Memo } from '@tapeko/data/memos/memo';
 
 import { TEST_ORIGIN } from '@dev/standIns/createTestPhone';
 import {
@@ -50,7 +51,7 @@ export async function join(user: User, family: Family) {
 export async function createFamily(clockOffsetsMs = [0, 0, 0]) {
   const world = createWorld();
   const identity = createPhoneIdentity();
-  const acceptedContents = new Set<string>();
+  const acceptedCopies: Memo[] = [];
   const requestsByTime = new Map<number, number>();
   const users: User[] = [];
 
@@ -65,7 +66,7 @@ export async function createFamily(clockOffsetsMs = [0, 0, 0]) {
       const { data } = JSON.parse(request.body);
       const { services } = users[0].phone;
       const { memo } = decryptRecord(services, identity.key, memoId, data);
-      acceptedContents.add(memo.audioPath ?? memo.text ?? '');
+      acceptedCopies.push(memo);
     }
     return response;
   }
@@ -82,8 +83,8 @@ export async function createFamily(clockOffsetsMs = [0, 0, 0]) {
     users,
     mum: users[0],
     key: identity.key,
-    /** The file name or text of each version that the server has taken. */
-    acceptedContents,
+    /** Every copy of a memo that the server has taken. */
+    acceptedCopies,
     /** What each box had when the phones last agreed. */
     agreedVersions: new Map<Box, Version | null>(),
     /** For each removed phone, the words of all takes made until then. */

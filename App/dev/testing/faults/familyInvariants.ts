@@ -89,6 +89,13 @@ async function disagreements(box: Box, family: Family) {
   const tagUids = family.users.map(user => memoOf(user, box)?.tagUid);
   if (version && new Set(tagUids).size > 1)
     return [`the phones have ${box.name} on different tags`];
+  const hasLaterVersion = family.acceptedCopies.some(
+    copy =>
+      copy.id === box.memoId &&
+      copy.versionAt > memoOf(family.mum, box)?.versionAt,
+  );
+  if (version && hasLaterVersion)
+    return [`${described[0]} has won over a later version`];
   if (box.changedBy.size === 0 && described[0] !== before)
     return [`${before} became ${described[0]} by itself`];
   return box.changedBy.size === 1 ? wrongMemo(family.mum, box) : [];
@@ -96,7 +103,7 @@ async function disagreements(box: Box, family: Family) {
 
 /** Lists what is wrong once every phone is online and in the family again. */
 export async function violatedFamilyInvariants(family: Family) {
-  const { users, acceptedContents } = family;
+  const { users, acceptedCopies } = family;
   await reunite(family);
   const violations = await needlessRequests(family);
 
@@ -109,8 +116,13 @@ export async function violatedFamilyInvariants(family: Family) {
       violations.push(...(await wrongScans(user, box, family)));
 
     // A take that reached the family may be displaced by later ones.
-    for (const take of box.takes.slice(0, -1))
-      take.isGivenUp ||= acceptedContents.has(take.audioPath ?? take.words);
+    for (const take of box.takes) {
+      take.isGivenUp ||= acceptedCopies.some(copy =>
+        take.audioPath
+          ? copy.audioPath === take.audioPath
+          : copy.text === take.words,
+      );
+    }
   }
   return [
     ...violations,

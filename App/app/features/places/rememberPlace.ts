@@ -6,6 +6,7 @@ import type { ErrorCode } from '@app/errors';
 import type { Services } from '@app/services';
 
 import type { FetchedPlace } from './fetchPlace';
+import { removeOutdatedItems } from './savedPlaces';
 import {
   placesHidden,
   placeVisited,
@@ -14,7 +15,7 @@ import {
   serverAnswered,
 } from './slice';
 import { markVenueUsed, syncVenues } from './syncVenues';
-import { readVenues, removeItems } from './venueStorage';
+import { readVenues } from './venueStorage';
 import { appLanguages } from './wantedLanguages';
 
 /** A venue is saved in the app's languages, and again if another was chosen there. */
@@ -44,7 +45,7 @@ export function rememberVisit(fetched: FetchedPlace): AppThunk {
     const langs = langsToSave(getState(), services, place);
     const revision = isFresh ? fetched.venueRevision : undefined;
     try {
-      await markVenueUsed(services, place.venueId, langs, revision);
+      await dispatch(markVenueUsed(place.venueId, langs, revision));
       await dispatch(syncVenues());
     } catch (error) {
       // The older copy still works and says its date. The next scan tries again.
@@ -55,18 +56,17 @@ export function rememberVisit(fetched: FetchedPlace): AppThunk {
 
 /** Notes a timeout for the next scan, and removes every copy of a place that is gone. */
 export function rememberFailure(placeId: string, failure: ErrorCode): AppThunk {
-  return async (dispatch, _getState, services) => {
-    const { cache, logger } = services;
+  return async (dispatch, _getState, { cache, logger }) => {
     if (failure === 'placeTimedOut') dispatch(requestTimedOut(Date.now()));
     if (failure !== 'placeGone') return;
 
     dispatch(placesHidden([placeId]));
     try {
       for (const venue of await readVenues(cache)) {
-        await removeItems(cache, venue, [placeId]);
+        await dispatch(removeOutdatedItems(venue, [placeId]));
         // The venue that hid the item may have changed others too.
         if (venue.items.some(item => item.id === placeId))
-          await markVenueUsed(services, venue.venueId, [], undefined);
+          await dispatch(markVenueUsed(venue.venueId, [], undefined));
       }
       await dispatch(syncVenues());
     } catch (error) {

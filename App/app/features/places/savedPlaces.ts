@@ -2,11 +2,34 @@ import { bestCopy, type PlaceVisit } from '@tapeko/data/placeVisit';
 
 import type { AppThunk } from '@app/redux/store';
 
-import { selectVisits } from './slice';
-import { readItems, readVenue, readVenues } from './venueStorage';
+import type { SavedVenue } from './savedVenue';
+import {
+  removalFailed,
+  removalSucceeded,
+  selectIsItemOutdated,
+  selectVisits,
+} from './slice';
+import { readItems, readVenue, readVenues, removeItems } from './venueStorage';
 import { venueLanguages } from './wantedLanguages';
 
 type VenuePlaces = { places: PlaceVisit[]; isComplete: boolean };
+
+/** Removes changed or hidden items from a saved venue, in all its languages. */
+export function removeOutdatedItems(
+  venue: SavedVenue,
+  placeIds: string[],
+): AppThunk {
+  return async (dispatch, _getState, { cache }) => {
+    try {
+      await removeItems(cache, venue, placeIds);
+      dispatch(removalSucceeded(placeIds));
+    } catch (error) {
+      // A full disk can refuse even a removal, and these texts must not be spoken.
+      dispatch(removalFailed(placeIds));
+      throw error;
+    }
+  };
+}
 
 /** Every copy of the item on this phone, from the visits and from the saved venues. */
 export function readSavedCopies(
@@ -26,6 +49,7 @@ export function readSavedCopies(
       .filter(visit => visit.placeTagId === placeId)
       // A visit that version 1 stored does not name its venue.
       .map(visit => ({ venueId: venueCopies[0]?.venueId, ...visit }));
+    if (selectIsItemOutdated(getState(), placeId)) return visits;
     return [...visits, ...venueCopies];
   };
 }
@@ -39,7 +63,9 @@ export function readVenuePlaces(
     const venue = await readVenue(cache, venueId);
     if (!venue) return { places: [], isComplete: false };
 
-    const placeIds = venue.items.map(item => item.id);
+    const placeIds = venue.items
+      .map(item => item.id)
+      .filter(id => !selectIsItemOutdated(getState(), id));
     const copiesById = new Map<string, PlaceVisit[]>(
       placeIds.map(id => [id, []]),
     );

@@ -14,6 +14,8 @@ const venueCopySchema = z.object({
   revision: z.string().nullable(),
   /** Whether the server may have pages that the phone lacks. */
   isBehind: z.boolean(),
+  /** Other revisions that scans have named since the copy was last up to date. */
+  scannedRevisions: z.array(z.string()).default([]),
 });
 type VenueCopy = z.infer<typeof venueCopySchema>;
 
@@ -42,8 +44,8 @@ export function newVenue(venueId: string): SavedVenue {
   };
 }
 
-function newCopy(lang: string): VenueCopy {
-  return { lang, revision: null, isBehind: true };
+export function newCopy(lang: string): VenueCopy {
+  return { lang, revision: null, isBehind: true, scannedRevisions: [] };
 }
 
 /** Gives the venue a copy for each of `langs`, in place of the least recently wanted one. */
@@ -63,10 +65,12 @@ export function withServerRevision(
   venue: SavedVenue,
   revision: string | undefined,
 ): SavedVenue {
-  const copies = venue.copies.map(copy => ({
-    ...copy,
-    isBehind: copy.isBehind || copy.revision !== revision,
-  }));
+  const copies = venue.copies.map(copy => {
+    if (revision === copy.revision) return copy;
+    const scanned = new Set(copy.scannedRevisions);
+    if (revision) scanned.add(revision);
+    return { ...copy, isBehind: true, scannedRevisions: [...scanned] };
+  });
   return { ...venue, copies };
 }
 
@@ -76,9 +80,22 @@ export function withCursorAfter(
   lang: string,
   { revision, hasMore }: VenueChanges,
 ): SavedVenue {
-  const copies = venue.copies.map(copy =>
-    copy.lang === lang ? { lang, revision, isBehind: hasMore } : copy,
-  );
+  const copies = venue.copies.map(copy => {
+    if (copy.lang !== lang) return copy;
+    if (hasMore) return { ...copy, revision, isBehind: true };
+
+    // The last page has the newest revision, so a scan that named another may have
+    // stored a stale answer. Fetching the changes since then corrects that visit.
+    const [older, ...rest] = copy.scannedRevisions.filter(
+      scanned => scanned !== revision,
+    );
+    return {
+      lang,
+      revision: older ?? revision,
+      isBehind: older !== undefined,
+      scannedRevisions: rest,
+    };
+  });
   return { ...venue, copies };
 }
 

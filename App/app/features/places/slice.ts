@@ -27,6 +27,8 @@ export const placesStateSchema = z.object({
   languageChoices: z.array(languageChoiceSchema).catch([]),
   /** When a place last timed out, unless the server has answered since. */
   timedOutAt: z.number().nullable().catch(null),
+  /** The items whose outdated copies could not be removed from a saved venue. */
+  outdatedIds: z.array(z.string()).catch([]),
 });
 
 export const placesSlice = createSlice({
@@ -51,6 +53,13 @@ export const placesSlice = createSlice({
         visit => !ids.includes(visit.placeTagId),
       );
     },
+    removalFailed(state, { payload: ids }: PayloadAction<string[]>) {
+      state.outdatedIds = [...new Set([...state.outdatedIds, ...ids])];
+    },
+    removalSucceeded(state, { payload: ids }: PayloadAction<string[]>) {
+      if (state.outdatedIds.length === 0) return;
+      state.outdatedIds = state.outdatedIds.filter(id => !ids.includes(id));
+    },
     languageChosen(state, { payload: choice }: PayloadAction<LanguageChoice>) {
       const others = state.languageChoices.filter(
         other => other.venueId !== choice.venueId,
@@ -70,6 +79,8 @@ export const placesSlice = createSlice({
   selectors: {
     selectChosenLanguage: (state, venueId: string | undefined) =>
       state.languageChoices.find(choice => choice.venueId === venueId)?.lang,
+    selectIsItemOutdated: (state, placeId: string) =>
+      state.outdatedIds.includes(placeId),
     selectTimedOutAt: state => state.timedOutAt,
     selectVisits: state => state.visits,
   },
@@ -83,10 +94,16 @@ export const {
   placesStateLoaded,
   placesTranslated,
   placeVisited,
+  removalFailed,
+  removalSucceeded,
   requestTimedOut,
   serverAnswered,
 } = placesSlice.actions;
-export const { selectChosenLanguage, selectTimedOutAt, selectVisits } =
-  placesSlice.selectors;
+export const {
+  selectChosenLanguage,
+  selectIsItemOutdated,
+  selectTimedOutAt,
+  selectVisits,
+} = placesSlice.selectors;
 
 export const selectRecentPlaces = createSelector([selectVisits], latestVisits);

@@ -9,6 +9,7 @@ import { rememberVisit } from './rememberPlace';
 import { readSavedCopies, readVenuePlaces } from './savedPlaces';
 import { languageChosen, selectRecentPlaces } from './slice';
 
+const ANCHOR = { ...BELL, id: 'anchor', text: { en: 'It held fast.' } };
 const PEANUTS = { en: 'Contains peanuts.', de: 'Enthält Erdnüsse.' };
 
 async function setUp(items, cache = {}) {
@@ -190,7 +191,7 @@ describe('a signal that is lost before the last of three pages', () => {
 
 describe('an update that cannot be written', () => {
   async function failToWrite() {
-    const app = await setUp([BELL, MENU]);
+    const app = await setUp([ANCHOR, BELL, MENU]);
     const { server } = app.internet;
     await app.visit('menu');
     server.putPlace({ ...BELL, text: PEANUTS });
@@ -203,10 +204,16 @@ describe('an update that cannot be written', () => {
     return app;
   }
 
-  test('leaves the old copy', async () => {
+  test('leaves the items that did not change', async () => {
     const app = await failToWrite();
 
-    expect(await app.savedTexts('bell')).toEqual([BELL.text.en]);
+    expect(await app.savedTexts('anchor')).toEqual([ANCHOR.text.en]);
+  });
+
+  test('removes the old text of the item that changed', async () => {
+    const app = await failToWrite();
+
+    expect(await app.savedTexts('bell')).toEqual([]);
   });
 
   test('comes again at the next scan', async () => {
@@ -214,6 +221,93 @@ describe('an update that cannot be written', () => {
     app.phone.set({ diskFull: false });
 
     await app.visit('menu');
+
+    expect(await app.savedTexts('bell')).toEqual([PEANUTS.en]);
+  });
+});
+
+describe('with storage full', () => {
+  async function fillStorage() {
+    const app = await setUp([BELL, MENU]);
+    await app.visit('menu');
+    app.phone.set({ diskFull: true });
+    return app;
+  }
+
+  function refuseNextRemoval({ phone }) {
+    jest
+      .spyOn(phone.services.cache, 'remove')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  }
+
+  test.each([
+    ['changed', { text: PEANUTS }],
+    ['hidden', { active: false }],
+  ])('a scan still removes another item that was %s', async (_name, edit) => {
+    const app = await fillStorage();
+    app.internet.server.putPlace({ ...BELL, ...edit });
+
+    await app.visit('menu');
+
+    expect(await app.savedTexts('bell')).toEqual([]);
+  });
+
+  test('an outdated text that cannot be removed is not used', async () => {
+    const app = await fillStorage();
+    app.internet.server.putPlace({ ...BELL, text: PEANUTS });
+    refuseNextRemoval(app);
+
+    await app.visit('menu');
+
+    expect(await app.savedTexts('bell')).toEqual([]);
+    expect(await app.savedPlaces()).toMatchObject([{ placeTagId: 'menu' }]);
+  });
+
+  test('the new text is saved once there is room again', async () => {
+    const app = await fillStorage();
+    app.internet.server.putPlace({ ...BELL, text: PEANUTS });
+    refuseNextRemoval(app);
+    await app.visit('menu');
+    app.phone.set({ diskFull: false });
+
+    await app.visit('menu');
+
+    expect(await app.savedTexts('bell')).toEqual([PEANUTS.en]);
+  });
+});
+
+describe('a stale answer that is stored after a newer update of its venue', () => {
+  async function updateDuringAnswer(edit) {
+    const app = await setUp([BELL, MENU]);
+    const staleAnswer = await app.store.dispatch(fetchPlace('bell'));
+    app.internet.server.putPlace({ ...BELL, ...edit });
+    await app.visit('menu');
+    return { app, staleAnswer };
+  }
+
+  test('gives way to the new text', async () => {
+    const { app, staleAnswer } = await updateDuringAnswer({ text: PEANUTS });
+
+    await app.store.dispatch(rememberVisit(staleAnswer));
+
+    expect(await app.savedTexts('bell')).toEqual([PEANUTS.en]);
+  });
+
+  test('does not bring a hidden item back', async () => {
+    const { app, staleAnswer } = await updateDuringAnswer({ active: false });
+
+    await app.store.dispatch(rememberVisit(staleAnswer));
+
+    expect(await app.savedTexts('bell')).toEqual([]);
+  });
+
+  test('is corrected when a lost signal returns', async () => {
+    const { app, staleAnswer } = await updateDuringAnswer({ text: PEANUTS });
+    app.phone.set({ offline: true });
+    await app.store.dispatch(rememberVisit(staleAnswer));
+
+    app.phone.set({ offline: false });
+    await wait();
 
     expect(await app.savedTexts('bell')).toEqual([PEANUTS.en]);
   });

@@ -1,11 +1,10 @@
-import type { VenueChanges } from '@tapeko/data/api/places';
 import { copyOf } from '@tapeko/data/placeVisit';
 
 import type { AppThunk } from '@app/redux/store';
 import { getVenueChanges } from '@app/api/places';
 import createLock from '@app/utils/createLock';
-import type { Services } from '@app/services';
 
+import { removeOutdatedItems } from './savedPlaces';
 import {
   applyMainPage,
   newVenue,
@@ -24,7 +23,6 @@ import {
   putVenueFirst,
   readVenue,
   readVenues,
-  removeItems,
   updateVenue,
   writeItems,
 } from './venueStorage';
@@ -34,17 +32,23 @@ const withLock = createLock();
 
 /** Notes that the venue was just used, and which copies of it `syncVenues` should fetch. */
 export function markVenueUsed(
-  services: Services,
   venueId: string,
   langs: string[],
   serverRevision: string | undefined,
-): Promise<void> {
-  const { cache } = services;
-  return withLock(services, async () => {
-    const saved = (await readVenue(cache, venueId)) ?? newVenue(venueId);
-    const venue = withCopiesFor(saved, langs);
-    await putVenueFirst(cache, withServerRevision(venue, serverRevision));
-  });
+): AppThunk {
+  return (dispatch, _getState, services) =>
+    withLock(services, async () => {
+      const { cache, logger } = services;
+      const saved = (await readVenue(cache, venueId)) ?? newVenue(venueId);
+      const venue = withServerRevision(saved, serverRevision);
+      try {
+        await putVenueFirst(cache, withCopiesFor(venue, langs));
+      } catch (error) {
+        logger('places').warn('A venue’s use was not stored', error);
+        // A full disk has no room for new texts, but the outdated ones must still go.
+        await dispatch(syncPageOf(venue));
+      }
+    });
 }
 
 /** Brings every copy that is behind up to date, page by page. It never rejects. */
@@ -63,45 +67,41 @@ export function syncVenues(): AppThunk {
 
 /** Resolves true if no page was left to fetch. */
 function syncNextPage(): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, services) => {
-    for (const venue of await readVenues(services.cache)) {
-      const copy = venue.copies.find(({ isBehind }) => isBehind);
-      if (!copy) continue;
-
-      const { lang, revision } = copy;
-      const page = await getVenueChanges(
-        services,
-        venue.venueId,
-        lang,
-        revision,
-      );
-      dispatch(serverAnswered());
-      await dispatch(storePage(venue, lang, page));
-      return false;
-    }
-    return true;
+  return async (dispatch, _getState, { cache }) => {
+    const venue = (await readVenues(cache)).find(({ copies }) =>
+      copies.some(copy => copy.isBehind),
+    );
+    if (!venue) return true;
+    await dispatch(syncPageOf(venue));
+    return false;
   };
 }
 
-function storePage(
-  before: SavedVenue,
-  lang: string,
-  page: VenueChanges,
-): AppThunk {
-  return async (dispatch, _getState, { cache }) => {
+/** Fetches and stores one page for the venue's first copy that is behind. */
+function syncPageOf(before: SavedVenue): AppThunk {
+  return async (dispatch, _getState, services) => {
+    const { cache } = services;
     const { venueId, copies } = before;
-    const [mainCopy, ...otherCopies] = copies;
+    const [mainCopy] = copies;
+    const copy = copies.find(({ isBehind }) => isBehind);
+    if (!copy) return;
+
+    const { lang, revision } = copy;
+    const page = await getVenueChanges(services, venueId, lang, revision);
+    dispatch(serverAnswered());
     const items = page.items.map(place => copyOf(place, new Date()));
     let venue = before;
 
-    if (lang === mainCopy?.lang) {
+    if (copy === mainCopy) {
       const applied = applyMainPage(before, page);
       const changedIds = page.items.map(place => place.id);
       venue = applied.venue;
       dispatch(placesHidden(applied.goneIds));
       dispatch(placesChanged(items));
-      await removeItems(cache, venue, applied.goneIds);
-      await removeItems(cache, { venueId, copies: otherCopies }, changedIds);
+      // The old texts go first, so that none is left if the new ones do not fit.
+      await dispatch(
+        removeOutdatedItems(venue, [...applied.goneIds, ...changedIds]),
+      );
     } else {
       dispatch(placesTranslated(items));
     }

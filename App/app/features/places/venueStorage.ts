@@ -5,7 +5,12 @@ import { type PlaceVisit, placeVisitSchema } from '@tapeko/data/placeVisit';
 
 import type { StorageService } from '@app/services/storage';
 
-import { newVenue, type SavedVenue, savedVenueSchema } from './savedVenue';
+import {
+  newCopy,
+  newVenue,
+  type SavedVenue,
+  savedVenueSchema,
+} from './savedVenue';
 
 const INDEX_KEY = 'venues';
 const VENUES_KEPT = 5;
@@ -30,8 +35,7 @@ function parseVersion1Index(text: string | null): SavedVenue[] {
     return {
       ...newVenue(venueId),
       copies: entries.map(({ lang }) => ({
-        lang,
-        revision: null,
+        ...newCopy(lang),
         isBehind: false,
       })),
       items: [...placeIds].map(id => ({ id, characters: 0 })),

@@ -7,54 +7,31 @@ import { type Entitlement, type Plan, TRIAL_DAYS } from './entitlement';
 /** Times are in milliseconds since 1970. */
 export const trialSchema = z.object({
   startedAt: z.number(),
-  /** The time as the trial counts it. */
-  countedAt: z.number(),
-  /** What the phone's clock showed then. */
+  /** What the phone's clock showed at the last look. */
   clockAt: z.number(),
-  /** How much of the counted time came in leaps, and may be a clock's error. */
+  /** The sum of the clock's leaps, forward and back. */
   leapMs: z.number().default(0),
-  isStartCorrected: z.boolean().default(false),
 });
 export type Trial = z.infer<typeof trialSchema>;
 
-/** A step this long between two looks at the clock may be a wrong month. */
-const LEAP_MS = 28 * millisecondsInDay;
-/** A step this long is more likely a wrong year than a user who stayed away. */
-const WRONG_YEAR_MS = 180 * millisecondsInDay;
+/** A step this long is more likely a corrected year than a user who stayed away. */
+const LEAP_MS = 180 * millisecondsInDay;
+
+/** Starts the trial, or notes how the clock has moved since the last look. */
+export function advanceTrial(trial: Trial | null, now: number): Trial {
+  if (!trial) return { startedAt: now, clockAt: now, leapMs: 0 };
+
+  const step = now - trial.clockAt;
+  const leap = Math.abs(step) >= LEAP_MS ? step : 0;
+  return { ...trial, clockAt: now, leapMs: trial.leapMs + leap };
+}
 
 /**
- * Starts the trial or moves it on. A clock that is wrong for a while does not end
- * it, and a clock set back neither halts it nor returns days that were used.
+ * The time since the start, leaps forward aside. No count of used days is stored,
+ * so a wrong clock has no effect once it is right again.
  */
-export function advanceTrial(trial: Trial | null, now: number): Trial {
-  if (!trial)
-    return trialSchema.parse({ startedAt: now, countedAt: now, clockAt: now });
-
-  const elapsed = now - trial.clockAt;
-  if (elapsed < 0) {
-    // The clock went back, which undoes earlier leaps and nothing else.
-    const undone = Math.min(-elapsed, trial.leapMs);
-    return {
-      ...trial,
-      countedAt: trial.countedAt - undone,
-      leapMs: trial.leapMs - undone,
-      clockAt: now,
-    };
-  }
-
-  // A clock that was set back and is put right again costs no days.
-  const countedAt = now >= trial.countedAt ? now : trial.countedAt + elapsed;
-  const step = countedAt - trial.countedAt;
-  const advanced = { ...trial, countedAt, clockAt: now };
-
-  if (step >= WRONG_YEAR_MS && !trial.isStartCorrected)
-    return {
-      ...advanced,
-      startedAt: trial.startedAt + step,
-      isStartCorrected: true,
-    };
-  if (step >= LEAP_MS) return { ...advanced, leapMs: trial.leapMs + step };
-  return advanced;
+function usedMs({ startedAt, leapMs }: Trial, now: number): number {
+  return Math.max(0, now - startedAt - Math.max(0, leapMs));
 }
 
 export function entitlementOf(
@@ -75,8 +52,7 @@ export function entitlementOf(
     return { state, expiresAt: paidUntil };
   }
 
-  const trialLeft =
-    trial.startedAt + TRIAL_DAYS * millisecondsInDay - trial.countedAt;
+  const trialLeft = TRIAL_DAYS * millisecondsInDay - usedMs(trial, now);
   if (trialLeft <= 0) return { state: 'expired', expiresAt: null };
   return { state: 'trial', expiresAt: new Date(now + trialLeft).toISOString() };
 }

@@ -42,14 +42,14 @@ describe('the trial', () => {
     expect(phone.requests).toEqual([]);
   });
 
-  test('stays over when the clock is set back', async () => {
+  test('goes on once a clock that was two weeks ahead is right again', async () => {
     const { phone, plans } = await firstStart();
     moveClockByDays(15);
     await plans.getEntitlement();
 
     moveClockByDays(-14);
 
-    expect((await entitlementAtNextStart(phone)).state).toBe('expired');
+    expect((await entitlementAtNextStart(phone)).state).toBe('trial');
   });
 });
 

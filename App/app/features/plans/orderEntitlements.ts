@@ -145,7 +145,7 @@ export default function createOrderEntitlements(
       if (order) await links.open(order.url);
     },
     onChange(listener) {
-      checkInBackground();
+      void checkInBackground();
       return combineUnsubscribes(
         changes.subscribe(listener),
         onAppResume(lifecycle, checkInBackground),

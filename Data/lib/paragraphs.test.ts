@@ -23,3 +23,35 @@ test('a line that starts with "# " begins a section', () => {
 test('a number sign without a space is no heading', () => {
   expect(sectionsOf('#1 Soup')).toEqual([]);
 });
+
+describe('a long line', () => {
+  const OPENING = `It is ${'very '.repeat(50)}long`;
+
+  test('is split between sentences', () => {
+    expect(paragraphsOf(`${OPENING}. No nuts. No milk.`)).toEqual([
+      `${OPENING}.`,
+      'No nuts. No milk.',
+    ]);
+  });
+
+  test('is split after a Japanese full stop', () => {
+    const sentence = `「${'あ'.repeat(250)}。」`;
+
+    expect(paragraphsOf(sentence + sentence)).toEqual([sentence, sentence]);
+  });
+
+  test.each(['with no nuts', 'at 2.5 mg', 'at max. 2 a day', 'e.g. at night'])(
+    'stays whole in a sentence that ends "%s"',
+    ending => {
+      expect(paragraphsOf(`${OPENING} ${ending}`)).toHaveLength(1);
+    },
+  );
+
+  test('stays whole if it is a heading', () => {
+    expect(paragraphsOf(`# ${OPENING}. Desserts`)).toHaveLength(1);
+  });
+
+  test('gets no section from a number sign in its middle', () => {
+    expect(sectionsOf(`${OPENING}. # 4 is sold out.`)).toEqual([]);
+  });
+});

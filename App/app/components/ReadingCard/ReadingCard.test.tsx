@@ -22,3 +22,12 @@ test('the highlight follows the speech', async () => {
   expect(screen.getByText('Soup')).toHaveStyle({ color: LIGHT.text });
   expect(screen.getByText('Fish')).toHaveStyle({ color: LIGHT.tint });
 });
+
+test('the highlight moves on within one long paragraph', async () => {
+  const phone = await openApp();
+  await scan(phone, textTag(`It is ${'very '.repeat(50)}long. It ends here.`));
+
+  await act(phone.finishSpeaking);
+
+  expect(screen.getByText('It ends here.')).toHaveStyle({ color: LIGHT.tint });
+});

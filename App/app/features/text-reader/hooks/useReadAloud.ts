@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-import { paragraphsOf } from '@tapeko/data/paragraphs';
+import { linesOf, paragraphsOf } from '@tapeko/data/paragraphs';
 
 import { useAppDispatch } from '@app/redux/hooks';
 import useSound from '@app/hooks/useSound';
@@ -8,7 +8,7 @@ import useSound from '@app/hooks/useSound';
 import speakText, { type Reading } from '../speakText';
 
 type ReadAloud = {
-  /** Whether the text has several paragraphs. */
+  /** Whether the text was written as several paragraphs. */
   isLong: boolean;
   isSpeaking: boolean;
   /** Whether TalkBack or a call cut the speech off partway through the text. */
@@ -40,7 +40,7 @@ export default function useReadAloud(
   }
 
   return {
-    isLong: count > 1,
+    isLong: linesOf(reading.text).length > 1,
     isSpeaking: sound?.status === 'playing',
     canContinue: sound?.status === 'paused' && position > 0 && position < count,
     currentParagraph: sound?.paragraph,

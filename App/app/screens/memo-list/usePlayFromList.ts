@@ -4,18 +4,21 @@ import { useTranslation } from 'react-i18next';
 import type { Memo } from '@tapeko/data/memos/memo';
 
 import { dateWarning } from '@app/features/memos/describeMemo';
-import playMemo, { listSoundId } from '@app/features/memos/playMemo';
+import { listSoundId } from '@app/features/memos/playMemo';
 import useAction from '@app/hooks/useAction';
 import useSound from '@app/hooks/useSound';
+
+import usePlayMemo from '../memo/usePlayMemo';
 
 type ListPlayer = { play(memo: Memo): void; error: string | null };
 
 /** Plays a row's memo. The list owns the sound, so opening any memo stops it. */
 export default function usePlayFromList(): ListPlayer {
   const { i18n } = useTranslation();
-  const { run, showError, error } = useAction();
+  const action = useAction();
+  const playMemo = usePlayMemo(action);
   const [soundId, setSoundId] = useState('');
-  useSound(soundId, showError);
+  useSound(soundId, action.showError);
 
   function play(memo: Memo): void {
     const options = {
@@ -23,8 +26,8 @@ export default function usePlayFromList(): ListPlayer {
       soundId: listSoundId(memo.id),
     };
     setSoundId(options.soundId);
-    void run(async dispatch => dispatch(playMemo(memo, options)));
+    void playMemo(memo, options);
   }
 
-  return { play, error };
+  return { play, error: action.error };
 }

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
 import { selectToday } from '@app/features/app/slice';
-import { fetchRecordingNow } from '@app/features/family/sync';
 import AudioPlayer from '@app/features/memos/components/AudioPlayer';
 import PlayPill from '@app/features/memos/components/PlayPill';
 import { memoLanguage, memoName } from '@app/features/memos/describeMemo';
-import playMemo from '@app/features/memos/playMemo';
 import { getMemo, selectHasTag } from '@app/features/memos/slice';
 import { newContents } from '@app/features/recording/openRecord';
 import ScanNextButton from '@app/features/scan/components/ScanNextButton';
@@ -24,29 +22,18 @@ import MemoBadges from './MemoBadges';
 import MemoNotice from './MemoNotice';
 import MoveRow from './MoveRow';
 import useCloseWhenDeleted from './useCloseWhenDeleted';
+import usePlayMemo from './usePlayMemo';
 
-function MemoDetailScreen({
-  navigation,
-  route,
-}: ScreenProps<'MemoDetail'>): ReactElement {
+function MemoDetailScreen({ route }: ScreenProps<'MemoDetail'>): ReactElement {
   const { t, i18n } = useTranslation();
   const action = useAction();
   const memo = useAppSelector(state => getMemo(state, route.params.memoId));
   const hasTag = useAppSelector(state => selectHasTag(state, memo));
   const sound = useSound(memo.id, action.showError);
+  const play = usePlayMemo(action);
   // Relative dates such as "Use today" must change at midnight.
   useAppSelector(selectToday);
   useCloseWhenDeleted(memo);
-
-  function play(): void {
-    void action.run(async (dispatch, getState, { speaker }) => {
-      const signal = speaker.getSignal();
-      if (memo.isOutdated) await dispatch(fetchRecordingNow(memo.id));
-      // The user may have left, or scanned another tag, during the download.
-      if (signal.aborted || !navigation.isFocused()) return;
-      dispatch(playMemo(getMemo(getState(), memo.id)));
-    });
-  }
 
   return (
     <Page
@@ -64,7 +51,11 @@ function MemoDetailScreen({
         </>
       }
       pill={
-        <PlayPill sound={sound} isSpeech={memo.text !== null} onPlay={play} />
+        <PlayPill
+          sound={sound}
+          isSpeech={memo.text !== null}
+          onPlay={() => play(memo)}
+        />
       }
     >
       <MemoBadges memo={memo} />
@@ -75,7 +66,11 @@ function MemoDetailScreen({
         </Card>
       )}
       {memo.text === null ? (
-        <AudioPlayer sound={sound} durationMs={memo.durationMs} onPlay={play} />
+        <AudioPlayer
+          sound={sound}
+          durationMs={memo.durationMs}
+          onPlay={() => play(memo)}
+        />
       ) : (
         <ReadingCard
           text={memo.text}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useAppDispatch } from '@app/redux/hooks';
+import { fetchRecordingNow } from '@app/features/family/sync';
+import playMemo from '@app/features/memos/playMemo';
+import { getMemo } from '@app/features/memos/slice';
+import type { Action } from '@app/hooks/useAction';
+import { useServices } from '@app/services/context';
+
+type Play = (...args: Parameters<typeof playMemo>) => Promise<void>;
+
+/** Plays a memo, and first fetches its recording if the family has changed it. */
+export default function usePlayMemo({ run, showError }: Action): Play {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const { logger, speaker } = useServices();
+
+  /** Resolves false if the download failed, or the user has left or played something else. */
+  async function fetchRecording(memoId: string): Promise<boolean> {
+    speaker.stop();
+    const signal = speaker.getSignal();
+    const isWanted = (): boolean => !signal.aborted && navigation.isFocused();
+    try {
+      await dispatch(fetchRecordingNow(memoId));
+      return isWanted();
+    } catch (error) {
+      // A late error would seem to be about the memo that is playing now.
+      if (isWanted()) showError(error);
+      else logger('memos').warn('A recording was not fetched', error);
+      return false;
+    }
+  }
+
+  return async ({ id, isOutdated }, options) => {
+    if (isOutdated && !(await fetchRecording(id))) return;
+    await run(async (_dispatch, getState) =>
+      dispatch(playMemo(getMemo(getState(), id), options)),
+    );
+  };
+}

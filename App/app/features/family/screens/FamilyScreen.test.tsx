@@ -16,10 +16,32 @@ import {
 } from '@dev/testing/familyJourneys';
 import { goHome, lastAnnouncement } from '@dev/testing/journeys';
 import { openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
+import en from '@app/i18n/locales/en.json';
 
 function manyMemos(length) {
   return Array.from({ length }, (_, index) => sampleMemo(index + 1));
 }
+
+describe('when storage cannot be read', () => {
+  test('the screen says so, and does not offer to start a family', async () => {
+    await openAppWith([], { listingFails: true });
+
+    await openFamilyScreen();
+
+    expect(screen.getByText(en.errors.libraryUnreadable)).toBeVisible();
+    expect(button('Start a family')).toBeNull();
+  });
+
+  test('Try again loads the screen', async () => {
+    const phone = await openAppWith([], { listingFails: true });
+    await openFamilyScreen();
+    phone.set({ listingFails: false });
+
+    await press('Try again');
+
+    expect(button('Start a family')).toBeVisible();
+  });
+});
 
 describe('without a family', () => {
   test('the screen says how many memos starting one will share', async () => {

@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import Page from '@app/components/Page';
+import Pill from '@app/components/Pill';
 import Placeholder from '@app/components/Placeholder';
 import useAction from '@app/hooks/useAction';
 
@@ -23,15 +24,24 @@ function FamilyScreen(): ReactElement {
   const isLoaded = useAppSelector(selectIsFamilyLoaded);
   const membership = useAppSelector(selectMembership);
 
-  useEffect(() => {
+  const load = useCallback(() => {
     // Loading may have failed at launch.
     void run(loadFamily());
     dispatch(syncRequested());
   }, [dispatch, run]);
 
+  useEffect(load, [load]);
+
   if (!isLoaded) {
     return (
-      <Page title={t('family.title')}>
+      <Page
+        title={t('family.title')}
+        pill={
+          error !== null && (
+            <Pill icon="replay" label={t('common.tryAgain')} onPress={load} />
+          )
+        }
+      >
         <Placeholder
           icon="family"
           loading={!error}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
+import { selectToday } from '@app/features/app/slice';
 import AppText from '@app/components/AppText';
 import Card from '@app/components/Card';
 import ListPage from '@app/components/ListPage';
@@ -18,6 +19,8 @@ function RecentlyDeletedScreen(): ReactElement {
   const { t, i18n } = useTranslation();
   const action = useAction();
   const memos = useAppSelector(selectRecentlyDeleted);
+  // "Deleted today" must change at midnight.
+  useAppSelector(selectToday);
 
   return (
     <ListPage

@@ -47,6 +47,17 @@ test('a tag label opens its memos', async () => {
   expect(button(/^Pills/)).toBeNull();
 });
 
+test('among 150 tag labels, "Box 1" opens without Box 10 or Box 100', async () => {
+  const memos = Array.from({ length: 150 }, (_, index) =>
+    sampleMemo(index + 1, { label: `Box ${index + 1}` }),
+  );
+  await openFind(memos);
+
+  await press('Box 1, 1 memo');
+
+  expect(memoRows()).toHaveLength(1);
+});
+
 test('typing shows the memos that match', async () => {
   await openFind();
 

@@ -9,8 +9,6 @@ import Heading from '../Heading';
 
 type Props = {
   heading?: string;
-  /** A few quiet words at the right of the heading. */
-  note?: string | null;
   footnote?: string | null;
   /** Adds the padding that content other than rows needs. */
   padded?: boolean;
@@ -22,7 +20,6 @@ type Props = {
 /** A group of rows, or other content. Without any it draws nothing. */
 function Card({
   heading,
-  note,
   footnote,
   padded,
   fill,
@@ -34,7 +31,7 @@ function Card({
 
   return (
     <View style={[styles.group, fill && styles.fill]}>
-      {heading ? <Heading note={note}>{heading}</Heading> : null}
+      {heading ? <Heading>{heading}</Heading> : null}
       <View
         style={[
           styles.card,

@@ -14,22 +14,16 @@ type Props = Pick<
   | 'value'
   | 'spokenLabel'
 > & {
-  /** Use `checkbox` where several rows can be selected at once. */
-  role?: 'radio' | 'checkbox';
   selected: boolean;
   onPress: () => void;
 };
 
 /** One choice among several, with a tick while it is selected. */
-function ChoiceRow({
-  role = 'radio',
-  selected,
-  ...rowProps
-}: Props): ReactElement {
+function ChoiceRow({ selected, ...rowProps }: Props): ReactElement {
   return (
     <Row
       {...rowProps}
-      {...choiceProps(role, selected)}
+      {...choiceProps(selected)}
       bold={selected}
       ticked={selected}
     />

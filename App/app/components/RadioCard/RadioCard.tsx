@@ -25,7 +25,7 @@ function RadioCard({ label, detail, selected, onPress }: Props): ReactElement {
 
   return (
     <Control
-      {...choiceProps('radio', selected)}
+      {...choiceProps(selected)}
       label={`${label}, ${detail}`}
       onPress={onPress}
       style={[styles.card, { backgroundColor: palette.card, borderColor }]}

@@ -14,20 +14,13 @@ import Separator from '../Row/Separator';
 type Props = {
   label: string;
   value: string;
-  /** What screen readers say after each step, in place of the value. */
-  spokenValue?: string;
   onStep: (step: 1 | -1) => void;
 };
 
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** A value that − and + change. Screen readers adjust it by swiping up or down. */
-function StepperRow({
-  label,
-  value,
-  spokenValue = value,
-  onStep,
-}: Props): ReactElement {
+function StepperRow({ label, value, onStep }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const palette = usePalette();
   const isTextLarge = useIsTextLarge();
@@ -45,7 +38,7 @@ function StepperRow({
         accessible
         accessibilityRole="adjustable"
         aria-label={label}
-        aria-valuetext={spokenValue}
+        aria-valuetext={value}
         accessibilityLanguage={i18n.language}
         accessibilityActions={ACTIONS}
         onAccessibilityAction={handleAction}

@@ -14,6 +14,7 @@ import {
   placesStateSchema,
 } from '@app/features/places/slice';
 import { settingsChanged } from '@app/features/settings/slice';
+import type { Services } from '@app/services';
 
 import type { AppStartListening, AppThunk } from './store';
 
@@ -70,6 +71,16 @@ export function loadPersistedSlices(): AppThunk {
   };
 }
 
+/** The stored visits may hold a text that has changed since, which must not return at launch. */
+async function removeStoredVisits({ cache, logger }: Services): Promise<void> {
+  try {
+    await cache.remove(['persist:places']);
+  } catch (error) {
+    // Nothing more can be done, and a saved copy says its date.
+    logger('persistence').error('The old visits were not removed', error);
+  }
+}
+
 export function addPersistenceListeners(
   startListening: AppStartListening,
 ): void {
@@ -88,6 +99,7 @@ export function addPersistenceListeners(
             `The ${name} slice was not stored`,
             error,
           );
+          if (name === 'places') await removeStoredVisits(services);
           // The other slices hold nothing that the user chose.
           if (name !== 'settings') return;
           dispatch(settingsNotStored());

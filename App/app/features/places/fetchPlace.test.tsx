@@ -160,6 +160,20 @@ test('offline, an item speaks the edit that a scan of another item fetched', asy
   expect(heard(phone).at(-1)).toBe('Spoke [en]: Contains peanuts.');
 });
 
+test('with storage full, an outdated text stays silent after a restart', async () => {
+  const { phone, server } = await enterMuseum();
+  await visitEarlier(phone, MENU);
+  server.putPlace({ ...MENU, text: { en: 'Contains peanuts.' } });
+  phone.set({ diskFull: true });
+  await visitEarlier(phone, BELL);
+  phone.set({ offline: true });
+  await restart(phone);
+
+  await scan(phone, placeTag(MENU));
+
+  expect(heard(phone)).toEqual([]);
+});
+
 test('scanning a hidden item also fetches its venue’s other edits', async () => {
   const { phone, server } = await enterMuseum();
   await visitEarlier(phone, MENU);

@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import type { Price } from '@tapeko/data/api/orders';
 import {
   isHeading,
-  paragraphsOf,
+  linesOf,
   withoutHeadingMark,
 } from '@tapeko/data/paragraphs';
 
@@ -21,7 +21,7 @@ export function languageName(tag: string): string {
   return languageNames.memo(tag);
 }
 
-export const paragraphs = paragraphsOf;
+export const paragraphs = linesOf;
 
 type PlaceLine = { id: string; text: string; isHeading: boolean };
 

@@ -21,7 +21,11 @@ export async function seedDemoVenues(
   for (const venue of VENUES) {
     const path = new URL(`venues/${venue.venueId}.csv`, import.meta.url);
     const sheet = await readSheet(await readFile(path));
-    await importSheet(database, sheet, { ...venue, dryRun: false });
+    await importSheet(database, sheet, {
+      ...venue,
+      dryRun: false,
+      otherLanguages: 'keep',
+    });
   }
   await database.$client.end();
 }

@@ -25,6 +25,7 @@ import {
   usageQuerySchema,
 } from '@tapeko/data/api/admin/usage';
 
+import { MAX_HTML_TAGS } from '../spreadsheets/limits';
 import { json, type Operation } from './operation';
 
 const XLSX =
@@ -51,6 +52,7 @@ const operations: Operation[] = [
     summary: 'Create or replace an item',
     body: json(placeItemInputSchema),
     response: json(taggedPlaceItemSchema),
+    errorStatuses: [409],
   },
   {
     method: 'delete',
@@ -62,7 +64,7 @@ const operations: Operation[] = [
   {
     method: 'post',
     path: '/admin/venues/{venueId}/import',
-    summary: 'Import a spreadsheet, all of it or nothing',
+    summary: `Import a spreadsheet, all of it or nothing. A cell may have ${MAX_HTML_TAGS} HTML tags`,
     query: importQuerySchema,
     body: { 'text/csv': z.file(), [XLSX]: z.file() },
     response: json(importReportSchema),

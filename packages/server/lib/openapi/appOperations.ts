@@ -6,6 +6,7 @@ import {
   orderSchema,
   pricesSchema,
 } from '@tapeko/data/api/orders';
+import { pageQuerySchema } from '@tapeko/data/api/paging';
 import {
   placeAnswerSchema,
   placeQuerySchema,
@@ -158,6 +159,26 @@ export const APP_OPERATIONS: Operation[] = [
     method: 'get',
     path: '/m/{token}',
     summary: 'Explain a personal tag',
+    response: HTML,
+  },
+  {
+    method: 'get',
+    path: '/more/{placeId}',
+    summary: "Show the other items of a place's venue",
+    query: placeQuerySchema.extend({ after: pageQuerySchema.shape.after }),
+    response: HTML,
+  },
+  {
+    method: 'get',
+    path: '/f/{id}',
+    summary: 'Explain an invitation, without using it up',
+    response: HTML,
+  },
+  { method: 'get', path: '/', summary: 'Say what Tapeko is', response: HTML },
+  {
+    method: 'get',
+    path: '/privacy',
+    summary: 'Show the privacy policy',
     response: HTML,
   },
   {

@@ -1,8 +1,7 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 
-import { type Request, Router } from 'express';
+import { Router } from 'express';
 import pLimit from 'p-limit';
 
 import {
@@ -12,46 +11,14 @@ import {
 import { idSchema } from '@tapeko/data/api/fields';
 
 import type { Context } from '../context';
+import { withBodyFile } from '../http/bodyFile';
 import { HttpError, validate } from '../http/httpError';
 import { idParam } from '../http/params';
-import { randomId } from '../secrets';
 import { exportVenue, venueLanguages } from './export';
 import { importSheet } from './import';
 import { MAX_FILE_BYTES } from './limits';
 import { buildImportReport } from './report';
 import { readSheet } from './sheet';
-
-/**
- * Reads the body through a temporary file. `express.raw` would hold it in memory
- * twice, which takes the largest imports past an instance's 512 MB.
- */
-async function readBody(request: Request, folder: string): Promise<Buffer> {
-  async function* chunksUpToLimit(): AsyncGenerator<Buffer> {
-    let received = 0;
-    for await (const chunk of request.iterator({ destroyOnReturn: false })) {
-      received += chunk.length;
-      if (received > MAX_FILE_BYTES) {
-        throw new HttpError(
-          413,
-          `The body is larger than ${MAX_FILE_BYTES} bytes.`,
-        );
-      }
-      yield chunk;
-    }
-  }
-
-  if (request.get('Content-Encoding')) {
-    throw new HttpError(415, 'Send the body without a Content-Encoding.');
-  }
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  const path = join(folder, randomId());
-  try {
-    await writeFile(path, chunksUpToLimit());
-    return await readFile(path);
-  } finally {
-    await rm(path, { force: true });
-  }
-}
 
 export function spreadsheetRoutes({
   settings,
@@ -71,7 +38,13 @@ export function spreadsheetRoutes({
     const report = await oneAtATime(async () => {
       // Give the import the memory that cached audio holds.
       sliceCache.clear();
-      const sheet = await readSheet(await readBody(request, uploadFolder), {
+      // `express.raw` would hold the body twice, which takes the largest imports past 512 MB.
+      const body = await withBodyFile(
+        request,
+        { folder: uploadFolder, limit: MAX_FILE_BYTES },
+        path => readFile(path),
+      );
+      const sheet = await readSheet(body, {
         defaultLang: query.defaultLang,
         origin,
       });

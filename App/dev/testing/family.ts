@@ -6,8 +6,13 @@ import type { Memo } from '@tapeko/data/memos/memo';
 
 import startHeadless from '@dev/headless/startHeadless';
 import { createTestPhone, TEST_ORIGIN } from '@dev/standIns/createTestPhone';
-import type { TestServer } from '@dev/standIns/server/createTestServer';
+import {
+  createTestServer,
+  type TestServer,
+} from '@dev/standIns/server/createTestServer';
 import type { SimulatedTag } from '@dev/standIns/tags';
+import { makeBackup } from '@app/features/backup/makeBackup';
+import restoreBackup from '@app/features/backup/restoreBackup';
 import {
   createInvitationUrl,
   createPhoneIdentity,
@@ -20,6 +25,10 @@ import { selectMemo } from '@app/features/memos/slice';
 import { scanTag } from '@app/features/scan/scanTag';
 
 import { wait } from './driveApp';
+import { PILLS, SOUP } from './memos';
+
+export const NEXT_CHECK_MS = 30_000;
+export const CHANGED = 'Changed today by Dad.';
 
 export type Relative = Awaited<ReturnType<typeof createRelative>>;
 
@@ -93,4 +102,31 @@ export async function createRelative(
       await wait();
     },
   };
+}
+
+/** Mum has the pills and Dad the soup, and both phones are up to date. */
+export async function createCouple() {
+  const server = createTestServer();
+  const mum = await createRelative('Mum', server, [PILLS]);
+  const dad = await createRelative('Dad', server, [SOUP]);
+  await mum.startFamily();
+  await dad.join(await mum.invite());
+  await wait(NEXT_CHECK_MS);
+  return { server, mum, dad };
+}
+
+/** Moves the clock without running timers, as while the app is in the background. */
+export function sleep(ms: number) {
+  jest.setSystemTime(Date.now() + ms);
+}
+
+export async function setOffline(relative: Relative, offline: boolean) {
+  relative.phone.set({ offline });
+  await wait();
+}
+
+export async function restoreBackupOf(from: Relative, to: Relative) {
+  await from.run(makeBackup(() => {}));
+  to.phone.pickNext(from.phone.savedFiles.at(-1));
+  await to.run(restoreBackup(() => {}));
 }

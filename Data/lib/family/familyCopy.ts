@@ -29,15 +29,33 @@ export function forFamily(memo: Memo): Memo {
   });
 }
 
-/** What this phone must send, or null if the family's copy has all its changes. */
-export function copyToSend(local: Memo, familyCopy: Memo | null): Memo | null {
-  // What was deleted before the family had it stays private.
-  if (!familyCopy)
-    return local.deletedAt || local.isOutdated ? null : forFamily(local);
+/**
+ * The same on every phone. One that has not erased the memo keeps its own times of
+ * recording and editing, and two phones would overwrite each other's for ever.
+ */
+function asTombstone(memo: Memo): Memo {
+  const { editedAt, versionAt } = memo;
+  return {
+    ...asErased(memo),
+    recordedAt: versionAt,
+    editedAt: { ...editedAt, title: versionAt, useBy: versionAt },
+  };
+}
 
+/** What this phone must send of a memo that the family lacks, if anything. */
+export function firstCopyToSend(local: Memo, joinedAt: string): Memo | null {
+  if (local.isOutdated) return null;
+  if (!local.deletedAt) return forFamily(local);
+  // A deleted memo may have taken over a locked tag. One from before joining stays private.
+  return local.createdAt > joinedAt ? forFamily(asTombstone(local)) : null;
+}
+
+/** What this phone must send, or null if the family's copy has all its changes. */
+export function copyToSend(local: Memo, familyCopy: Memo): Memo | null {
   // Most memos are unchanged, and comparing is far cheaper than merging.
   if (
-    JSON.stringify({ ...local, previous: null }) === JSON.stringify(familyCopy)
+    JSON.stringify({ ...local, previous: null, isOutdated: false }) ===
+    JSON.stringify(familyCopy)
   )
     return null;
 
@@ -45,7 +63,7 @@ export function copyToSend(local: Memo, familyCopy: Memo | null): Memo | null {
   // Once any phone has erased a deleted memo, the server need not keep its recording.
   const isErased =
     merged.deletedAt && !(hasContent(local) && hasContent(familyCopy));
-  const copy = forFamily(isErased ? asErased(merged) : merged);
+  const copy = forFamily(isErased ? asTombstone(merged) : merged);
   return JSON.stringify(copy) === JSON.stringify(forFamily(familyCopy))
     ? null
     : copy;
@@ -64,8 +82,8 @@ export function withFamilyCopy(
     };
 
   const merged = withoutInvalidShare(mergeMemo(local, familyCopy));
-  // The latest version was erased elsewhere, and an older one must not take its place.
-  if (!hasContent(merged))
+  // The latest version was erased before it got here, and an older one must not take its place.
+  if (!hasContent(merged) || (merged.isOutdated && !hasContent(familyCopy)))
     return asErased(merged.deletedAt ? merged : asDeleted(merged, now));
   // What this phone has erased stays erased, unless it is back in use.
   if (merged.deletedAt && !hasContent(local)) return asErased(merged);

@@ -53,6 +53,7 @@ function mergeVersionAndDetails(copies: Memo[]): Partial<Memo> {
     Date.parse(copy.versionAt),
     hasContent(copy),
     JSON.stringify([copy.audioPath, copy.text, copy.textLang, copy.recordedAt]),
+    copy.durationMs,
   ]);
   const ofThisVersion = copies.filter(
     copy => copy.versionAt === winner.versionAt && isSameContent(copy, winner),
@@ -108,6 +109,7 @@ function mergeShare(copies: Memo[], moved: Memo): Partial<Memo> {
     copy.shareCount,
     copy.shareId === null,
     copy.shareId ?? '',
+    copy.shareUrl ?? '',
   ]);
   const stillUploading = onThisTag.filter(
     copy => copy.shareId === null && copy.shareCount === latest.shareCount,
@@ -145,9 +147,16 @@ function mergeShare(copies: Memo[], moved: Memo): Partial<Memo> {
  */
 export function mergeMemo(local: Memo, incoming: Memo): Memo {
   const copies = [local, incoming];
-  const moved = highest(copies, copy => [copy.moveCount, copy.tagToken]);
+  const moved = highest(copies, copy => [
+    copy.moveCount,
+    copy.tagToken,
+    copy.tagUid ?? '',
+  ]);
+  // Two phones can each save the same draft, if one was set up from the other's backup.
+  const { createdAt } = highest(copies, copy => [copy.createdAt]);
   const merged: Memo = {
     ...local,
+    createdAt,
     ...mergeDeletion(copies),
     ...mergeVersionAndDetails(copies),
     ...mergeTag(copies, moved),

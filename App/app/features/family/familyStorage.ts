@@ -9,6 +9,7 @@ import {
   type Records,
   writeRecords,
 } from '@app/features/memos/memoStorage';
+import { AppError } from '@app/errors';
 import type { DeviceServices } from '@app/services';
 import type { SecretsService, StorageService } from '@app/services/storage';
 
@@ -48,6 +49,8 @@ const pulledRecordSchema = z.object({
   recordingId: z.guid().nullable(),
   /** Null if the record could not be decrypted or parsed. */
   memo: memoSchema.nullable(),
+  /** The version of the app that could not read the record. A later one tries again. */
+  unreadableIn: z.string().optional(),
   /** The name of the phone that last changed the recording or text. */
   changedBy: z.string(),
   /** That change came from another phone, and no scan has mentioned it yet. */
@@ -57,10 +60,16 @@ const pulledRecordSchema = z.object({
 });
 export type PulledRecord = z.infer<typeof pulledRecordSchema>;
 
-export async function readCredentials(
-  secrets: SecretsService,
-): Promise<Credentials | null> {
-  return parseJson(credentialsSchema, await secrets.get(CREDENTIALS_KEY));
+export async function getCredentials({
+  secrets,
+}: DeviceServices): Promise<Credentials> {
+  const credentials = parseJson(
+    credentialsSchema,
+    await secrets.get(CREDENTIALS_KEY),
+  );
+  // An iPhone restored from its own backup has the membership, but not the keychain.
+  if (!credentials) throw new AppError('notAMember');
+  return credentials;
 }
 
 export function writeCredentials(

@@ -1,8 +1,4 @@
-import {
-  millisecondsInDay,
-  millisecondsInMinute,
-  millisecondsInWeek,
-} from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
 import type { i18n as I18n } from 'i18next';
 
 import { isSameContent, type Memo } from '@tapeko/data/memos/memo';
@@ -15,8 +11,10 @@ import { getMemo } from '@app/features/memos/slice';
 import { describeError } from '@app/errors';
 import { dayForm, formatDate, formatWeekday } from '@app/i18n/formats';
 
-import { markChangeHeard, pullChanges } from './pull';
+import endsWithin from './endsWithin';
+import { markChangeHeard, tryPullChanges } from './pull';
 import {
+  isLastCheckRecent,
   playingMemoChanged,
   selectIsFamilyMember,
   selectMembership,
@@ -27,35 +25,19 @@ import { fetchRecordingNow } from './sync';
 /** How long a scan waits for a check before it plays what the phone has. */
 export const SCAN_WAIT_MS = 1500;
 
-/** A clock that was set back makes the last check look as old as one set forward. */
-function lastCheckAge(state: RootState): number {
-  const lastCheckedAt = selectMembership(state)?.lastCheckedAt;
-  return lastCheckedAt
-    ? Math.abs(Date.now() - Date.parse(lastCheckedAt))
-    : Infinity;
-}
-
 export function canCheckFamily(state: RootState): boolean {
   return selectIsFamilyMember(state) && selectIsOnline(state);
 }
 
 export function isFamilyCheckDue(state: RootState): boolean {
-  return canCheckFamily(state) && lastCheckAge(state) >= millisecondsInMinute;
+  return canCheckFamily(state) && !isLastCheckRecent(state);
 }
 
 /** Checks for changes, but waits no longer than `waitMs`. The check itself goes on. */
 export function checkFamily(waitMs: number): AppThunk {
-  return (dispatch, _getState, { logger }) =>
-    new Promise(resolve => {
-      const timer = setTimeout(resolve, waitMs);
-      dispatch(pullChanges())
-        // The scan goes on with what the phone has, and warns if that is old.
-        .catch(error => logger('family').warn('A scan’s check failed', error))
-        .finally(() => {
-          clearTimeout(timer);
-          resolve();
-        });
-    });
+  return async dispatch => {
+    await endsWithin(dispatch(tryPullChanges()), waitMs);
+  };
 }
 
 /** What a scan must say first: that the memo may be stale, or that someone changed it. */
@@ -112,19 +94,18 @@ export function addReplayListener(startListening: AppStartListening): void {
     ) {
       const { i18n, logger, speaker } = extra;
       const signal = speaker.getSignal();
-
-      const { id, deletedAt, isOutdated, tagToken } = getMemo(
-        getState(),
-        before.id,
-      );
-      if (deletedAt) return speaker.announceError(i18n.t('family.justDeleted'));
-      if (tagToken !== before.tagToken)
-        return speaker.announceError(i18n.t('family.justMoved'));
+      const { id } = before;
 
       try {
-        if (isOutdated) await dispatch(fetchRecordingNow(id));
+        if (!getMemo(getState(), id).deletedAt)
+          await dispatch(fetchRecordingNow(id));
         if (signal.aborted) return;
+
         const memo = getMemo(getState(), id);
+        if (memo.deletedAt)
+          return speaker.announceError(i18n.t('family.justDeleted'));
+        if (memo.tagToken !== before.tagToken)
+          return speaker.announceError(i18n.t('family.justMoved'));
         dispatch(
           playMemo(memo, {
             warnings: [i18n.t('family.justChanged'), dateWarning(memo, i18n)],

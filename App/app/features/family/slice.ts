@@ -5,16 +5,28 @@ import {
   type PayloadAction,
   weakMapMemoize,
 } from '@reduxjs/toolkit';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-import { copyToSend } from '@tapeko/data/family/familyCopy';
+import { copyToSend, firstCopyToSend } from '@tapeko/data/family/familyCopy';
 import { isSameVersion, type Memo } from '@tapeko/data/memos/memo';
 
 import type { RootState } from '@app/redux/store';
-import { appResumed } from '@app/features/app/slice';
-import { memosStored, selectAllRecords } from '@app/features/memos/slice';
+import { appResumed, networkChanged } from '@app/features/app/slice';
+import {
+  memosStored,
+  selectAllRecords,
+  selectMemosById,
+} from '@app/features/memos/slice';
 import type { ErrorCode } from '@app/errors';
 
 import type { Membership, PulledRecord } from './familyStorage';
+
+/** Trying again does not mend these, so they wait for a change or the next visit. */
+export const LASTING_ERRORS: ErrorCode[] = [
+  'notSendable',
+  'tooManyMemos',
+  'familyStorageFull',
+];
 
 type StoredFamily = { membership: Membership | null; records: PulledRecord[] };
 
@@ -22,8 +34,12 @@ type FamilyState = {
   isLoaded: boolean;
   membership: Membership | null;
   records: Record<string, PulledRecord>;
-  /** Memos that could not be sent or fetched. They wait for a change or the next visit. */
+  /** Why each memo could not be sent or fetched. It is not tried while it is listed. */
   failures: Record<string, ErrorCode | undefined>;
+  /** How often each memo's transfer has failed since the memo last changed. */
+  tries: Record<string, number>;
+  /** The uploads and downloads that the sync has stopped waiting for. */
+  slowTransfers: string[];
   /** Why the last sync stopped early. */
   syncError: ErrorCode | null;
 };
@@ -39,8 +55,15 @@ const initialState: FamilyState = {
   membership: null,
   records: {},
   failures: {},
+  tries: {},
+  slowTransfers: [],
   syncError: null,
 };
+
+function forgetFailure(state: FamilyState, memoId: string): void {
+  state.failures[memoId] &&= undefined;
+  state.tries[memoId] &&= 0;
+}
 
 export const familySlice = createSlice({
   name: 'family',
@@ -51,7 +74,7 @@ export const familySlice = createSlice({
       state.membership = payload.membership;
       for (const record of payload.records) {
         state.records[record.id] = record;
-        state.failures[record.id] &&= undefined;
+        forgetFailure(state, record.id);
       }
     },
     familyLeft: () => ({ ...initialState, isLoaded: true }),
@@ -60,6 +83,25 @@ export const familySlice = createSlice({
       { payload }: PayloadAction<{ id: string; code: ErrorCode }>,
     ) {
       state.failures[payload.id] = payload.code;
+      state.tries[payload.id] = (state.tries[payload.id] ?? 0) + 1;
+    },
+    memosPostponed(
+      state,
+      { payload }: PayloadAction<{ ids: string[]; code: ErrorCode }>,
+    ) {
+      for (const id of payload.ids) state.failures[id] ??= payload.code;
+    },
+    backoffEnded(state) {
+      for (const [id, code] of Object.entries(state.failures)) {
+        if (code && !LASTING_ERRORS.includes(code))
+          state.failures[id] = undefined;
+      }
+    },
+    transferSlowed(state, { payload: key }: PayloadAction<string>) {
+      state.slowTransfers.push(key);
+    },
+    slowTransferEnded(state, { payload: key }: PayloadAction<string>) {
+      state.slowTransfers = state.slowTransfers.filter(other => other !== key);
     },
     syncRequested(state) {
       state.failures = {};
@@ -71,10 +113,15 @@ export const familySlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(memosStored, (state, { payload: memos }) => {
-        for (const memo of memos) state.failures[memo.id] &&= undefined;
+        for (const memo of memos) forgetFailure(state, memo.id);
       })
       .addCase(appResumed, state => {
         state.failures = {};
+      })
+      .addCase(networkChanged, state => {
+        state.failures = {};
+        // Their connections are gone, so they start again without waiting for a timeout.
+        state.slowTransfers = [];
       }),
   selectors: {
     selectIsFamilyLoaded: state => state.isLoaded,
@@ -84,6 +131,8 @@ export const familySlice = createSlice({
       membership !== null && !membership.isCutOff,
     selectPulledRecords: state => state.records,
     selectSyncFailures: state => state.failures,
+    selectSyncTries: state => state.tries,
+    selectSlowTransfers: state => state.slowTransfers,
     selectSyncError: state => state.syncError,
   },
 });
@@ -92,6 +141,10 @@ export const {
   familyStored,
   familyLeft,
   memoSyncFailed,
+  memosPostponed,
+  backoffEnded,
+  transferSlowed,
+  slowTransferEnded,
   syncRequested,
   syncEnded,
 } = familySlice.actions;
@@ -101,65 +154,77 @@ export const {
   selectIsFamilyMember,
   selectPulledRecords,
   selectSyncFailures,
+  selectSyncTries,
+  selectSlowTransfers,
   selectSyncError,
 } = familySlice.selectors;
 
-const memoizedCopyToSend = weakMapMemoize(copyToSend);
-
-/** The copies that this phone has yet to push, the latest change first. */
-export const selectUnsentCopies = createSelector(
-  [selectAllRecords, selectPulledRecords],
-  (memos, records) =>
-    memos
-      .flatMap(memo => {
-        const record = records[memo.id];
-        return (
-          memoizedCopyToSend(memo, record?.revision ? record.memo : null) ?? []
-        );
-      })
-      .sort(
-        (one, other) => Date.parse(other.updatedAt) - Date.parse(one.updatedAt),
-      ),
+/** What this phone has yet to push of the memo, given the record that it last pulled. */
+export const unsentCopyOf = weakMapMemoize(
+  (memo: Memo, record: PulledRecord | undefined, joinedAt: string) =>
+    record?.revision && record.memo
+      ? copyToSend(memo, record.memo)
+      : firstCopyToSend(memo, joinedAt),
 );
 
-/** The memos whose recording has yet to be fetched, the latest change first. */
+export const selectUnsentCopies = createSelector(
+  [
+    selectAllRecords,
+    selectPulledRecords,
+    (state: RootState) => selectMembership(state)?.joinedAt,
+  ],
+  (memos, records, joinedAt) =>
+    joinedAt
+      ? memos.flatMap(
+          memo => unsentCopyOf(memo, records[memo.id], joinedAt) ?? [],
+        )
+      : [],
+);
+
+/** The memos whose recording has yet to be fetched. */
 export const selectOutdatedMemos = createSelector([selectAllRecords], memos =>
-  memos
-    .filter(memo => memo.isOutdated)
-    .sort(
-      (one, other) => Date.parse(other.versionAt) - Date.parse(one.versionAt),
-    ),
+  memos.filter(memo => memo.isOutdated),
 );
 
 /** This phone has every change up to this revision, recordings included. */
 export const selectHasRevision = createSelector(
   [
     (state: RootState) => selectMembership(state)?.cursor?.number ?? 0,
-    selectOutdatedMemos,
+    selectMemosById,
     selectPulledRecords,
   ],
-  (pulled, outdated, records) =>
-    outdated.reduce(
-      (has, memo) =>
-        Math.min(has, (records[memo.id]?.revision?.number ?? Infinity) - 1),
-      pulled,
-    ),
+  (pulled, memosById, records) => {
+    let has = pulled;
+    for (const { id, memo, revision } of Object.values(records)) {
+      const isMissing = !memo || memosById[id]?.isOutdated;
+      if (revision && isMissing) has = Math.min(has, revision.number - 1);
+    }
+    return has;
+  },
 );
 
-/** Whether the memo's version is the family's too. True without a family. */
+/** Whether the last check is under a minute old. A clock that was set back makes it old too. */
+export function isLastCheckRecent(state: RootState): boolean {
+  const checkedAt = selectMembership(state)?.lastCheckedAt;
+  if (!checkedAt) return false;
+  return Math.abs(Date.now() - Date.parse(checkedAt)) < millisecondsInMinute;
+}
+
+/** Whether a recent check found that the memo's version is the family's too. True without a family. */
 export function selectIsAcceptedByFamily(
   state: RootState,
   memo: Memo,
 ): boolean {
   if (!selectMembership(state)) return true;
-  const familyCopy = selectPulledRecords(state)[memo.id]?.memo;
-  if (!familyCopy || memo.isOutdated) return false;
-  return selectIsFamilyMember(state) && isSameVersion(familyCopy, memo);
+  if (!selectIsFamilyMember(state) || !isLastCheckRecent(state)) return false;
+  const record = selectPulledRecords(state)[memo.id];
+  if (!record?.revision || !record.memo || memo.isOutdated) return false;
+  return isSameVersion(record.memo, memo);
 }
 
-export function selectIsRecordUnreadable(
+export function selectHasReadableRecord(
   state: RootState,
   memoId: string,
 ): boolean {
-  return selectPulledRecords(state)[memoId]?.memo === null;
+  return Boolean(selectPulledRecords(state)[memoId]?.memo);
 }

@@ -11,10 +11,16 @@ import {
 import { problem } from '@dev/standIns/server/answers';
 import { createTestServer } from '@dev/standIns/server/createTestServer';
 import { wait } from '@dev/testing/driveApp';
-import { createRelative } from '@dev/testing/family';
+import {
+  CHANGED,
+  createCouple,
+  createRelative,
+  NEXT_CHECK_MS,
+  restoreBackupOf,
+  setOffline,
+  sleep,
+} from '@dev/testing/family';
 import { PILLS, SOUP, tagOf } from '@dev/testing/memos';
-import { makeBackup } from '@app/features/backup/makeBackup';
-import restoreBackup from '@app/features/backup/restoreBackup';
 import { selectUnsavedDrafts } from '@app/features/memos/draftsSlice';
 import { updateMemo } from '@app/features/memos/library';
 import { selectMemos, selectRecentlyDeleted } from '@app/features/memos/slice';
@@ -27,36 +33,6 @@ import {
   removePhone,
 } from './membership';
 import { selectMembership, selectSyncFailures } from './slice';
-
-const NEXT_CHECK_MS = 30_000;
-const CHANGED = 'Changed today by Dad.';
-
-/** Mum has the pills and Dad the soup, and both phones are up to date. */
-async function createCouple() {
-  const server = createTestServer();
-  const mum = await createRelative('Mum', server, [PILLS]);
-  const dad = await createRelative('Dad', server, [SOUP]);
-  await mum.startFamily();
-  await dad.join(await mum.invite());
-  await wait(NEXT_CHECK_MS);
-  return { server, mum, dad };
-}
-
-/** Moves the clock without running timers, as while the app is in the background. */
-function sleep(ms) {
-  jest.setSystemTime(Date.now() + ms);
-}
-
-async function setOffline(relative, offline) {
-  relative.phone.set({ offline });
-  await wait();
-}
-
-async function restoreBackupOf(from, to) {
-  await from.run(makeBackup(() => {}));
-  to.phone.pickNext(from.phone.savedFiles.at(-1));
-  await to.run(restoreBackup(() => {}));
-}
 
 test('every tag plays on every phone, also offline', async () => {
   const { mum, dad } = await createCouple();
@@ -128,6 +104,8 @@ describe('a scan', () => {
   test('waits a second and a half for a check that hangs', async () => {
     const { server, mum } = await createCouple();
     sleep(61_000);
+    // One check starts when Scan is pressed, and another when the tag is read.
+    server.hangNext('GET /family/changes');
     server.hangNext('GET /family/changes');
     const atOnce = await mum.scan(tagOf(PILLS));
 

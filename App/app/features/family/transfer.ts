@@ -17,7 +17,7 @@ import { AppError } from '@app/errors';
 import { makeTempFolder, removeTempFolder } from '@app/utils/tempFolders';
 import type { Services } from '@app/services';
 
-import type { Credentials } from './familyStorage';
+import { getCredentials } from './familyStorage';
 
 /** Characters of base64, so 48 KB of audio. Encrypting that takes a phone a few frames. */
 const CHUNK_LENGTH = 64 * 1024;
@@ -90,7 +90,6 @@ function yieldToEventLoop(): Promise<void> {
 /** Encrypts and uploads the memo's recording, and resolves its id on the server. */
 export async function uploadRecording(
   services: Services,
-  { key, secret }: Credentials,
   memo: Memo,
 ): Promise<string> {
   const { files } = services;
@@ -98,6 +97,7 @@ export async function uploadRecording(
   const audio = (await files.exists(path)) ? await files.readBase64(path) : '';
   if (!audio) throw new AppError('notSendable');
 
+  const { key, secret } = await getCredentials(services);
   const count = Math.ceil(audio.length / CHUNK_LENGTH);
   const chunks: string[] = [];
   for (let index = 0; index < count; index++) {
@@ -116,13 +116,13 @@ export async function uploadRecording(
 /** Downloads and decrypts the memo's recording, unless the phone has its file. */
 export async function downloadRecording(
   services: Services,
-  { key, secret }: Credentials,
   memo: Memo,
 ): Promise<void> {
   const { files } = services;
   const path = audioFile(files, memo.audioPath ?? '');
   if (await files.exists(path)) return;
 
+  const { key, secret } = await getCredentials(services);
   const { chunks } = await getRecording(services, secret, recordingIdOf(memo));
   let audio = '';
   try {

@@ -65,7 +65,7 @@ function writeRecord(
   if ((family.records.get(id)?.revision.id ?? null) !== baseRevisionId)
     return problem(409, 'staleWrite');
   if (recordingId && !family.recordings.has(recordingId))
-    return problem(409, 'recordingMissing');
+    return problem(404, 'recordingMissing');
 
   const replacedId = family.records.get(id)?.recordingId;
   if (replacedId && replacedId !== recordingId)
@@ -85,7 +85,7 @@ function listChanges(
   const after = query.get('after');
   const afterNumber = after ? family.revisionIds.lastIndexOf(after) + 1 : 0;
   const isReset = after !== null && afterNumber === 0;
-  phone.hasRevision = isReset ? 0 : Number(query.get('has'));
+  if (!isReset) phone.hasRevision = Number(query.get('has'));
   phone.lastCheckedAt = new Date().toISOString();
 
   const isUpToDate = afterNumber === family.revisionIds.length;
@@ -157,7 +157,7 @@ export function createFamilyStore(): FamilyStore {
       case 'PUT records':
         return writeRecord(family, id, input);
       case 'PUT recordings':
-        family.recordings.set(id, input);
+        if (!family.recordings.has(id)) family.recordings.set(id, input);
         return NO_CONTENT;
       case 'GET recordings':
         return family.recordings.has(id)
@@ -177,7 +177,7 @@ export function createFamilyStore(): FamilyStore {
     serve,
     dump() {
       const dumped = structuredClone(families);
-      return () => void (families = dumped);
+      return () => void (families = structuredClone(dumped));
     },
     damageRecord(memoId) {
       for (const family of families) {

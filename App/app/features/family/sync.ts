@@ -34,8 +34,6 @@ import { addBackoffListener, queueOf, runForOneRound } from './transferQueue';
 
 const CHECK_INTERVAL_MS = 30_000;
 
-const isReasonToCheck = isAnyOf(appResumed, networkChanged, syncRequested);
-
 /** Syncs with the family for as long as the app runs. */
 export function addFamilySyncListener(startListening: AppStartListening): void {
   let isSyncing = false;
@@ -60,7 +58,13 @@ export function addFamilySyncListener(startListening: AppStartListening): void {
         }
         isSyncing = false;
         await listener.take(
-          isAnyOf(isReasonToCheck, memosStored, slowTransferEnded),
+          isAnyOf(
+            appResumed,
+            networkChanged,
+            syncRequested,
+            memosStored,
+            slowTransferEnded,
+          ),
           Math.max(0, CHECK_INTERVAL_MS - Math.abs(Date.now() - startedAt)),
         );
       }
@@ -69,7 +73,7 @@ export function addFamilySyncListener(startListening: AppStartListening): void {
 
   // A sync that is under way may be waiting on a dead connection, so check beside it.
   startListening({
-    matcher: isReasonToCheck,
+    matcher: isAnyOf(appResumed, networkChanged),
     async effect(_action, { dispatch, getState }) {
       if (isSyncing && selectIsOnline(getState()))
         await dispatch(tryPullChanges());

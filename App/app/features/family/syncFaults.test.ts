@@ -255,7 +255,7 @@ describe('an unreadable record', () => {
     const { server, mum, dad } = await createCouple();
     server.damageFamilyRecord(PILLS.id);
     await wait(NEXT_CHECK_MS);
-    return { mum, dad };
+    return { server, mum, dad };
   }
 
   test('leaves an unsent recording as an unsaved memo', async () => {
@@ -279,11 +279,14 @@ describe('an unreadable record', () => {
     expect(selectUnsavedDrafts(mum.state())).toEqual([]);
   });
 
-  test('is not a change that the phone has', async () => {
-    const { mum } = await damagePills();
+  test('is not a change that a new phone reports having', async () => {
+    const { server, mum } = await damagePills();
+    const carer = await createRelative('Carer', server);
 
-    const { revision } = selectPulledRecords(mum.state())[PILLS.id];
-    expect(selectHasRevision(mum.state())).toBe(revision.number - 1);
+    await carer.join(await mum.invite());
+
+    const { revision } = selectPulledRecords(carer.state())[PILLS.id];
+    expect(selectHasRevision(carer.state())).toBe(revision.number - 1);
   });
 
   test('keeps its memo silent in the phone’s next family', async () => {
@@ -315,9 +318,10 @@ describe('an online share', () => {
     const { server, mum, dad } = await createCouple();
     await mum.run(shareOnline(PILLS.id));
     await wait(NEXT_CHECK_MS);
-    server.failNext(503, 'PUT /shares');
+    server.hangNext('PUT /shares');
     await mum.replace(PILLS.id, 'Two pills');
     await setOffline(mum, true);
+    await mum.restart();
     await wait(3 * NEXT_CHECK_MS);
     await dad.replace(PILLS.id, 'Three pills');
 

@@ -28,7 +28,13 @@ import {
   type Membership,
   writeCredentials,
 } from './familyStorage';
-import { loadFamily, markCutOff, pullChanges, setMembership } from './pull';
+import {
+  loadFamily,
+  markCutOff,
+  pullChanges,
+  setMembership,
+  storeRestoredFamily,
+} from './pull';
 import {
   backoffEnded,
   LASTING_ERRORS,
@@ -180,15 +186,13 @@ function detachMemos(
 }
 
 /** Memos restored from a family phone's backup go stale, so the phone counts as cut off. */
-export function markRestoredFromFamily(lastCheckedAt: string): AppThunk {
+export function markRestoredFromFamily(
+  lastCheckedAt: string,
+  memos: Memo[] = [],
+): AppThunk {
   return async (dispatch, getState) => {
     if (selectMembership(getState())) return;
-    await dispatch(
-      setMembership({
-        ...newMembership('', ''),
-        isCutOff: true,
-        lastCheckedAt,
-      }),
-    );
+    const cutOff = { ...newMembership('', ''), isCutOff: true, lastCheckedAt };
+    await dispatch(storeRestoredFamily(cutOff, memos));
   };
 }

@@ -326,6 +326,7 @@ describe('an online share', () => {
     await dad.replace(PILLS.id, 'Three pills');
 
     server.hangNext('GET /family/changes');
+    server.hangNext('GET /family/changes');
     await setOffline(mum, false);
 
     expect(server.liveShares()).toMatchObject([{ words: 'Three pills' }]);

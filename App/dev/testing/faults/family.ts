@@ -52,6 +52,7 @@ export async function createFamily(clockOffsetsMs = [0, 0, 0]) {
   const world = createWorld();
   const identity = createPhoneIdentity();
   const acceptedCopies: Memo[] = [];
+  const copiesSinceRestore: Memo[] = [];
   const requestsByTime = new Map<number, number>();
   const users: User[] = [];
 
@@ -67,6 +68,7 @@ export async function createFamily(clockOffsetsMs = [0, 0, 0]) {
       const { services } = users[0].phone;
       const { memo } = decryptRecord(services, identity.key, memoId, data);
       acceptedCopies.push(memo);
+      copiesSinceRestore.push(memo);
     }
     return response;
   }
@@ -85,6 +87,8 @@ export async function createFamily(clockOffsetsMs = [0, 0, 0]) {
     key: identity.key,
     /** Every copy of a memo that the server has taken. */
     acceptedCopies,
+    /** Those of them that no restored dump has undone. */
+    copiesSinceRestore,
     /** What each box had when the phones last agreed. */
     agreedVersions: new Map<Box, Version | null>(),
     /** For each removed phone, the words of all takes made until then. */
@@ -120,6 +124,13 @@ export const FAMILY_ACTIONS = {
       for (const each of deleted)
         expectChange(user, each, false, () => ({ isDeleted: true }));
     },
+  },
+
+  /** A phone that has left cannot end the family's share, whose link the locked tag may hold. */
+  reuseLockedTag: {
+    ...ACTIONS.reuseLockedTag,
+    isOffered: (user, box, family) =>
+      isMember(user) && ACTIONS.reuseLockedTag.isOffered(user, box, family),
   },
 
   waitForCheck: {
@@ -174,6 +185,7 @@ export const FAMILY_ACTIONS = {
     async run(_user, _box, family) {
       family.restoreDump();
       family.restoreDump = null;
+      family.copiesSinceRestore.length = 0;
       // The dump knows nothing of later removals.
       family.takesBeforeRemoval.clear();
     },

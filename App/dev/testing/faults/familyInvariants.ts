@@ -89,7 +89,7 @@ async function disagreements(box: Box, family: Family) {
   const tagUids = family.users.map(user => memoOf(user, box)?.tagUid);
   if (version && new Set(tagUids).size > 1)
     return [`the phones have ${box.name} on different tags`];
-  const hasLaterVersion = family.acceptedCopies.some(
+  const hasLaterVersion = family.copiesSinceRestore.some(
     copy =>
       copy.id === box.memoId &&
       copy.versionAt > memoOf(family.mum, box)?.versionAt,

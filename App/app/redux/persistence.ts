@@ -39,7 +39,7 @@ const PERSISTED_SLICES = [
   },
 ] as const;
 
-/** A stored slice is a JSON object whose values are JSON texts themselves. */
+/** Version 1.0 set the format: a JSON object whose values are JSON texts themselves. */
 function serialize(slice: object): string {
   const fields = Object.entries(slice).map(([key, value]) => [
     key,

@@ -68,7 +68,7 @@ export function createStore(
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
-        // Both checks walk the whole library, so being slow is no news.
+        // Both checks walk the whole library, so they would always warn that they are slow.
         immutableCheck: { warnAfter: Infinity },
         serializableCheck: { warnAfter: Infinity },
       }).prepend(listenerMiddleware),

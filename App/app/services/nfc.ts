@@ -51,14 +51,15 @@ export type NfcService = {
   openSettings(): Promise<void>;
   /** Starts the reader. Call it each time the app mounts. Never rejects. */
   start(): Promise<void>;
-  /** The tag that launched the app, once. Call it before any `runSession`. */
+  /** The tag that launched the app, once. Call it before any `runSession`. Never rejects. */
   takeLaunchTag(): Promise<Tag | null>;
   /** Every tag touched outside `runSession`, repeats and bank cards included. */
   onTag: Subscribe<Tag>;
   /**
    * Waits up to a minute for a tag, runs `work` while it is held, and settles
-   * as soon as sound can be heard. A new call cancels one
-   * that is still waiting. Rejects with `AppError` or with what `work` threw.
+   * as soon as sound can be heard. An iPhone's sheet is then still closing, and
+   * its app `inactive`. A new call cancels one that is still waiting. Rejects
+   * with `AppError` or with what `work` threw.
    */
   runSession<Result>(
     texts: SheetTexts,

@@ -9,7 +9,7 @@ export type ScanTracker = {
   /** Whether the same tag was seen a moment ago, as when a hand shakes. */
   isDuplicateScan(scan: ScanEvent): boolean;
   rememberScan(scan: ScanEvent): void;
-  /** A signal that the next scan aborts. */
+  /** A signal that only the next scan aborts. The speaker's is aborted by any sound. */
   getSignal(): AbortSignal;
   abortEarlierWork(): void;
 };

@@ -26,7 +26,7 @@ export type AlertService = {
 };
 
 export type LinkService = {
-  /** The address that launched the app, once. */
+  /** The address that launched the app, once. Never rejects. */
   takeLaunchUrl(): Promise<string | null>;
   onUrl: Subscribe<string>;
   /** Opens a page in the phone's browser. */

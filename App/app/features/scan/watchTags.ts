@@ -25,16 +25,11 @@ export function watchTags(): AppThunk<Unsubscribe> {
 
 /** Handles the tag or link that launched the app. Android reports a tag as both. */
 export function openLaunchTag(): AppThunk {
-  return async (dispatch, _getState, { links, logger, nfc }) => {
-    try {
-      const url = await links.takeLaunchUrl();
-      if (url) dispatch(scanArrived(linkScanEvent(url)));
-      const tag = await nfc.takeLaunchTag();
-      if (tag) dispatch(scanArrived(tagScanEvent(tag)));
-    } catch (error) {
-      // The app opens as usual, and the user can touch the tag again.
-      logger('scan').warn('What launched the app is unknown', error);
-    }
+  return async (dispatch, _getState, { links, nfc }) => {
+    const url = await links.takeLaunchUrl();
+    if (url) dispatch(scanArrived(linkScanEvent(url)));
+    const tag = await nfc.takeLaunchTag();
+    if (tag) dispatch(scanArrived(tagScanEvent(tag)));
     void nfc.start();
   };
 }

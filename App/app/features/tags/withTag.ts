@@ -37,11 +37,13 @@ export default async function withTag(
   let wasFormatted = false;
 
   function toUserError(cause: unknown): unknown {
+    if (purpose === 'scan' || purpose === 'touch') return cause;
     const code = WRITE_ERRORS[nfc.reading][getErrorCode(cause)];
-    return code && work && !isSilent ? new AppError(code, { cause }) : cause;
+    return code ? new AppError(code, { cause }) : cause;
   }
 
   async function handleTag(heldTag: HeldTag): Promise<Tag> {
+    // The tag goes into the store and into routes, so it must be plain data.
     const { write, lock, ...tag } = heldTag;
     try {
       await work?.({
@@ -83,11 +85,11 @@ export default async function withTag(
   } finally {
     if (showsOwnSheet) router.close('ScanSheet');
   }
-  if (!work || !wasFormatted) return tag;
+  if (!wasFormatted) return tag;
 
   // The write formatted the tag, which can be read back only on a second touch.
   return withTag(services, 'confirm', async sameTag => {
     if (sameTag.uid !== tag.uid) throw new AppError('differentTag');
-    await work(sameTag);
+    await work?.(sameTag);
   });
 }

@@ -46,23 +46,29 @@ function waitForEnd(
   { lifecycle, recorder }: Services,
   controller: AbortController,
 ): Promise<EndReason> {
-  return new Promise(resolve => {
-    function end(reason: EndReason): void {
-      resolve(reason);
-      unsubscribe();
-      controller.abort();
-    }
+  // An abort from outside this function is the user's Stop.
+  let endReason: EndReason = 'stopped';
 
-    const unsubscribe = combineUnsubscribes(
-      recorder.onTick(({ elapsedMs }) => {
-        if (elapsedMs >= MAX_RECORDING_MS) end('limitReached');
-      }),
-      recorder.onInterruption(() => end('interrupted')),
-      lifecycle.onChange(appState => {
-        if (appState !== 'active') end('interrupted');
-      }),
-    );
-    controller.signal.addEventListener('abort', () => end('stopped'));
+  function endTake(reason: EndReason): void {
+    endReason = reason;
+    controller.abort();
+  }
+
+  const unsubscribe = combineUnsubscribes(
+    recorder.onTick(({ elapsedMs }) => {
+      if (elapsedMs >= MAX_RECORDING_MS) endTake('limitReached');
+    }),
+    recorder.onInterruption(() => endTake('interrupted')),
+    lifecycle.onChange(appState => {
+      if (appState !== 'active') endTake('interrupted');
+    }),
+  );
+
+  return new Promise(resolve => {
+    controller.signal.addEventListener('abort', () => {
+      unsubscribe();
+      resolve(endReason);
+    });
   });
 }
 
@@ -95,8 +101,8 @@ async function closeMicrophone(
   }
 }
 
-/** Removes the file of a take that came to nothing, or the next launch would report it as lost. */
-function removeFailedTake(draftId: string, fileName: string): AppThunk {
+/** Cleans up after a take that came to nothing, or the next launch would report it as lost. */
+function removeTakeIfUnfinished(draftId: string, fileName: string): AppThunk {
   return async (dispatch, getState, { logger }) => {
     if (selectDraft(getState(), draftId)?.recordingFile !== fileName) return;
     try {
@@ -117,7 +123,7 @@ function recordTake(
     const { cueSounds, haptics, i18n, recorder, screenReader, speaker } =
       services;
     const fileName = `${uuid()}.m4a`;
-    const end = waitForEnd(services, controller);
+    const ended = waitForEnd(services, controller);
     const levels: number[] = [];
     const stopMetering = recorder.onTick(({ level }) => levels.push(level));
 
@@ -134,13 +140,13 @@ function recordTake(
       haptics.trigger('started');
       await cueSounds.play('started');
       if (controller.signal.aborted) {
-        if ((await end) === 'interrupted') return null;
+        if ((await ended) === 'interrupted') return null;
         throw new AppError('nothingHeard');
       }
 
       await openMicrophone(services, fileName);
       dispatch(microphoneOpened());
-      const endReason = await end;
+      const endReason = await ended;
       const durationMs = Math.round(await closeMicrophone(services, fileName));
       if (durationMs < MIN_TAKE_MS) throw new AppError('nothingHeard');
       // An unknown level is NaN, which fails the comparison and so is not silence.
@@ -165,7 +171,7 @@ function recordTake(
     } finally {
       controller.abort();
       stopMetering();
-      await dispatch(removeFailedTake(draftId, fileName));
+      await dispatch(removeTakeIfUnfinished(draftId, fileName));
       speaker.setMuted(false);
       dispatch(sessionEnded(Date.now()));
     }

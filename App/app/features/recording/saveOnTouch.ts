@@ -39,7 +39,7 @@ export default function saveOnTouch(
         scans.isDuplicateScan(tagScanEvent(tag)) ||
         isEditingDetails(getState(), router);
       if (!hasOwnTag || mayBeAccidental) {
-        // Silence would pass for success.
+        // If nothing were said, the user would think that the touch had saved.
         speaker.announce(i18n.t('record.saveFirst'));
         return 'ignored';
       }
@@ -51,17 +51,17 @@ export default function saveOnTouch(
         throw new AppError('differentTag');
       if (isSilent) throw new AppError('silentTake');
       if (memoId) return 'read';
-      return (await dispatch(writeToScannedTag(draftId, tag)))
-        ? 'written'
-        : 'read';
+      const wasWritten = await dispatch(writeToScannedTag(draftId, tag));
+      return wasWritten ? 'written' : 'read';
     }
 
+    /** The tag needs no write, or another app has changed it since its scan. */
     async function afterRead(tag: Tag): Promise<string | null> {
       const draft = getDraft(getState(), draftId);
-      const save = draft.memoId
-        ? saveDraft(draftId)
-        : saveOverChangedTag(draftId, tag);
-      return (await dispatch(save)) ? memoIdOf(draft) : null;
+      const isSaved = draft.memoId
+        ? await dispatch(saveDraft(draftId))
+        : await dispatch(saveOverChangedTag(draftId, tag));
+      return isSaved ? memoIdOf(draft) : null;
     }
 
     return dispatch(waitForTouches(draftId, signal, { whileHeld, afterRead }));

@@ -13,7 +13,7 @@ import {
   selectIsFieldFocused,
 } from './slice';
 
-/** `read` means that the touch counts, but the tag was not written. */
+/** After `written` the memo is created. After `read`, `afterRead` decides. */
 export type TouchOutcome = 'ignored' | 'read' | 'written';
 
 type TouchHandlers = {
@@ -52,6 +52,7 @@ export function waitForTouches(
           services.speaker.stop();
           outcome = await whileHeld(heldTag);
         });
+        // The wait was cancelled before any tag came.
         if (!outcome) return null;
         // The user cancelled the second hold that a newly formatted tag needs.
         if (!tag) continue;
@@ -64,7 +65,7 @@ export function waitForTouches(
         if (memoId) return memoId;
       } catch (error) {
         // The reader gives up after a minute, and a take can be longer.
-        if (outcome || getErrorCode(error) !== 'timeout') throw error;
+        if (getErrorCode(error) !== 'timeout') throw error;
       } finally {
         dispatch(handlingTouchChanged(false));
       }

@@ -32,11 +32,22 @@ import {
 import { selectNfcAvailability } from '@app/features/tags/slice';
 import type { ErrorCode } from '@app/errors';
 
-export type JobResult = {
+export type JobOutcome =
+  | 'shared'
+  | 'updated'
+  | 'revoked'
+  /** The first upload was given up. */
+  | 'failed'
+  /** The share is gone or cannot be corrected, so it was ended. */
+  | 'ended'
+  /** This try failed, and the job stays in the outbox. */
+  | 'retry'
+  /** The phone went offline or the memo changed meanwhile. It counts as no try. */
+  | 'skipped';
+
+type JobResult = {
   job: ShareJob;
-  /** After `retry` the job stays in the outbox. `skipped` counts as no try at all. */
-  outcome:
-    'shared' | 'updated' | 'revoked' | 'failed' | 'ended' | 'retry' | 'skipped';
+  outcome: JobOutcome;
   error?: ErrorCode;
 };
 

@@ -83,7 +83,7 @@ function useDraft(id: string): Draft {
   return draft;
 }
 
-/** What Record and Label several share. A batch's tag label and date are nothing to lose. */
+/** The state and the actions that Record and Label several share. */
 export default function useDraftEditor(
   id: string,
   { isBatch = false } = {},
@@ -108,6 +108,7 @@ export default function useDraftEditor(
     return isAllowed ? 'ready' : 'denied';
   }
 
+  // In Label several, the tag label and date are settings for the batch, not unsaved work.
   const hasUnsavedWork = hasTake || (!isBatch && hasEditedDetails(draft, memo));
   useEffect(() => {
     if (!hasUnsavedWork) return;

@@ -33,11 +33,9 @@ export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
   const editor = useDraftEditor(draftId, { isBatch: true });
 
   function goToNextBox(): void {
-    if (isRedo) setRedoDraftId('');
-    else
-      setNextBoxDraftId(
-        dispatch(createDraft({ details: editor.draft.details })),
-      );
+    if (isRedo) return setRedoDraftId('');
+    const { details } = editor.draft;
+    setNextBoxDraftId(dispatch(createDraft({ details })));
   }
 
   function handleSaved(memoId: string): void {

@@ -29,6 +29,7 @@ export default function useRecorder(action: Action): Recorder {
   const services = useServices();
   const { i18n, microphone, speaker } = services;
   const sessionRef = useRef<RecordingSession>(null);
+  /** The session's result, which is null once a failure has been shown. */
   const takeRef = useRef<Promise<Take | null>>(null);
 
   // Even a crash that unmounts the screen must not leave the microphone open.

@@ -34,7 +34,8 @@ function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
   const { action, details, draft, memo } = editor;
   const [wasResumed] = useState(editor.hasTake);
   const isReadyToSave = editor.hasTake && !editor.isRecording;
-  const saveFailed =
+  // A resumed draft may be here because an earlier Save failed.
+  const showsFallbacks =
     wasResumed || editor.failedSaves > 0 || action.error !== null;
 
   useTouchToSave(editor, {
@@ -101,7 +102,7 @@ function RecordScreen({ route }: ScreenProps<'Record'>): ReactElement {
       <Notice message={getWarning()} />
       <TakeCard editor={editor} />
 
-      {isReadyToSave && saveFailed && (
+      {isReadyToSave && showsFallbacks && (
         <Card>
           {draft.scannedTag && (
             <Row

@@ -3,9 +3,9 @@ import { Platform } from 'react-native';
 import type { BuildSettings, DeviceServices } from '@app/services';
 
 import createCueSounds from './audio/createCueSounds';
+import createMicrophone from './audio/createMicrophone';
 import createPlayer from './audio/createPlayer';
 import createRecorder from './audio/createRecorder';
-import microphone from './audio/microphone';
 import createNetwork from './createNetwork';
 import documents from './files/documents';
 import files from './files/files';
@@ -54,7 +54,7 @@ export default function createPhoneServices({
     links: createLinks(logger('links')),
     locale,
     logger,
-    microphone,
+    microphone: createMicrophone(logger('microphone')),
     network: createNetwork(),
     nfc: createNfc(logger('nfc')),
     player: createPlayer(logger('player')),

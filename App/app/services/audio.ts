@@ -68,9 +68,9 @@ export type CueSoundService = {
 export type HapticsService = { trigger(cue: Cue): void };
 
 export type MicrophoneService = {
-  /** Never shows a dialog. */
+  /** Never shows a dialog, and never rejects. */
   isAllowed(): Promise<boolean>;
-  /** Shows the system's dialog if the user can still be asked. */
+  /** Shows the system's dialog if the user can still be asked. Never rejects. */
   request(): Promise<boolean>;
   openSettings(): Promise<void>;
 };

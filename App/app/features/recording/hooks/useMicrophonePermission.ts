@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import useAnnouncement from '@app/hooks/useAnnouncement';
+import onAppResume from '@app/utils/onAppResume';
 import { useServices } from '@app/services/context';
 
 /** Asks for the microphone once it is needed, and checks again after a visit to Settings. */
@@ -11,9 +12,9 @@ export default function useMicrophonePermission(isNeeded: boolean): boolean {
   useEffect(() => {
     if (!isNeeded) return;
     void microphone.request().then(setIsAllowed);
-    return lifecycle.onChange(async appState => {
-      if (appState === 'active') setIsAllowed(await microphone.isAllowed());
-    });
+    return onAppResume(lifecycle, async () =>
+      setIsAllowed(await microphone.isAllowed()),
+    );
   }, [isNeeded, lifecycle, microphone]);
 
   useAnnouncement(

@@ -160,12 +160,23 @@ describe('with the microphone denied', () => {
 
   test('Record is ready once the user comes back having allowed it', async () => {
     const { phone } = await openRecord({ microphoneDenied: true });
+    await act(() => phone.setAppState('background'));
     phone.set({ microphoneDenied: false });
 
     await act(() => phone.setAppState('active'));
 
     expect(button('Record')).toBeOnTheScreen();
   });
+});
+
+test('a scan sheet that closes behind the microphone’s dialog is no refusal', async () => {
+  const phone = await openAppWith([], { microphoneDenied: true });
+  phone.services.microphone.request = () => new Promise(() => {});
+  await scan(phone, blankTag());
+
+  await act(() => phone.setAppState('active'));
+
+  expect(button('Open settings')).toBeNull();
 });
 
 describe('tag label suggestions', () => {

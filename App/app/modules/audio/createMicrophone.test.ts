@@ -1,11 +1,13 @@
 import { Platform } from 'react-native';
 import { check, request } from 'react-native-permissions';
 
-import microphone from './microphone';
+import createMicrophone from './createMicrophone';
 
 jest.mock('react-native-permissions', () =>
   jest.requireActual('react-native-permissions/mock'),
 );
+
+const microphone = createMicrophone({ warn: jest.fn() });
 
 beforeEach(() => jest.clearAllMocks());
 
@@ -29,6 +31,15 @@ test.each([
   request.mockResolvedValueOnce(answer);
 
   expect(await microphone.request()).toBe(isAllowed);
+});
+
+test.each([
+  ['request', request],
+  ['isAllowed', check],
+])('%s answers no if the system’s call fails', async (method, systemCall) => {
+  systemCall.mockRejectedValueOnce(new Error('Not attached to an Activity'));
+
+  expect(await microphone[method]()).toBe(false);
 });
 
 test('checking shows no dialog', async () => {

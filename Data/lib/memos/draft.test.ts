@@ -58,8 +58,9 @@ describe('a new memo', () => {
 
   test('on a locked tag is later than the deleted memo, whatever the clock says', () => {
     const deleted = sampleMemo(1, DELETED);
+    const draft = draftWith({ nextTag: NEXT_TAG });
 
-    const memo = memoOnLockedTag(deleted, draftWith(), new Date(0));
+    const memo = memoOnLockedTag(deleted, draft, new Date(0));
 
     expect(Date.parse(memo.createdAt)).toBeGreaterThan(
       Date.parse(deleted.createdAt),
@@ -111,6 +112,23 @@ describe('a replacement', () => {
     expect(Date.parse(replaced.updatedAt)).toBeGreaterThan(
       Date.parse(memo.updatedAt),
     );
+  });
+});
+
+describe('a redo', () => {
+  const memo = sampleMemo();
+  const redo = replacing(memo, { isRedo: true, memoVersionAt: memo.versionAt });
+
+  test('of a new memo keeps the first take for Undo', () => {
+    expect(replacedByDraft(memo, redo, NOW).previous.audioPath).toBe(
+      memo.audioPath,
+    );
+  });
+
+  test('keeps for Undo a version that was made while it waited', () => {
+    const newer = replacedByDraft(memo, replacing(memo, TYPED), NOW);
+
+    expect(replacedByDraft(newer, redo, NOW).previous).toMatchObject(TYPED);
   });
 });
 

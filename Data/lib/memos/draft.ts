@@ -40,10 +40,14 @@ export const draftSchema = z.object({
   memoId: z.guid().nullable(),
   /** That memo's `versionAt` when the draft was begun, to notice a later change. */
   memoVersionAt: z.iso.datetime().nullable().default(null),
+  /** The draft is from "Redo the last one", which corrects a take that was just saved. */
+  isRedo: z.boolean().default(false),
   /** The tag first scanned. Without one, a new memo goes to any free tag. */
   scannedTag: tagSchema.nullable(),
   /** The token of the latest write, which may have landed, or of the locked tag to reuse. */
   nextTag: tagAssignmentSchema.nullable(),
+  /** The locked tag to reuse may hold the link of one of these shares, in place of its token. */
+  formerShareIds: z.array(z.string()).default([]),
   ...memoContentSchema.shape,
   /** The microphone's level never rose above silence during the take. */
   isSilent: z.boolean().default(false),
@@ -143,6 +147,8 @@ export function memoFromDraft(draft: Draft, now: Date): Memo {
   return memoSchema.parse({
     id: draft.id,
     ...draft.nextTag,
+    locked: draft.kind === 'reuseLockedTag',
+    formerShareIds: draft.formerShareIds,
     ...contentOf(draft),
     ...detailsToSave(draft),
     createdAt: now.toISOString(),
@@ -155,16 +161,7 @@ export function memoFromDraft(draft: Draft, now: Date): Memo {
  * two memos with one token the later owns the tag, so this one must be later.
  */
 export function memoOnLockedTag(earlier: Memo, draft: Draft, now: Date): Memo {
-  // The earlier memo may have been brought back and moved while the draft waited.
-  const { tagToken, tagUid } = draft.nextTag ?? earlier;
-  const formerShareIds =
-    earlier.tagToken === tagToken ? earlier.formerShareIds : [];
-  const later = new Date(nextTimestamp(earlier, now));
-  const memo = memoFromDraft(
-    { ...draft, nextTag: { tagToken, tagUid } },
-    later,
-  );
-  return { ...memo, locked: true, formerShareIds };
+  return memoFromDraft(draft, new Date(nextTimestamp(earlier, now)));
 }
 
 /** The memo once a replacement is saved. That also brings a deleted memo back. */
@@ -180,7 +177,14 @@ export function replacedByDraft(memo: Memo, draft: Draft, now: Date): Memo {
     useBy,
     recordedAt: now.toISOString(),
   };
-  return withDetails(withVersion(live, version, now), { label }, now);
+  const replaced = withDetails(withVersion(live, version, now), { label }, now);
+
+  // After a redone refill, Undo brings back the box's old contents, not the bad take.
+  const redoesCurrentVersion =
+    draft.isRedo && draft.memoVersionAt === memo.versionAt;
+  return redoesCurrentVersion && memo.previous
+    ? { ...replaced, previous: memo.previous }
+    : replaced;
 }
 
 /** The app can be killed after storing a memo and before removing its draft. */

@@ -35,8 +35,10 @@ export function createDraft(fields: Partial<Draft> = {}): AppThunk<string> {
       kind: 'new',
       memoId: null,
       memoVersionAt: null,
+      isRedo: false,
       scannedTag: null,
       nextTag: null,
+      formerShareIds: [],
       ...NO_CONTENT,
       recordingFile: null,
       isSilent: false,
@@ -55,6 +57,18 @@ export function storeDraft(id: string, changes: Partial<Draft> = {}): AppThunk {
     dispatch(draftEdited({ id, changes }));
     const draft = selectDraft(getState(), id);
     if (draft) await writeDraft(storage, draft);
+  };
+}
+
+/** Stores the draft without the user having asked. It never rejects. */
+export function autosaveDraft(id: string): AppThunk {
+  return async (dispatch, _getState, { logger }) => {
+    try {
+      await dispatch(storeDraft(id));
+    } catch (error) {
+      // Save will fail too, and tell the user.
+      logger('drafts').warn('A draft was not stored', error);
+    }
   };
 }
 
@@ -111,9 +125,13 @@ export function loadDrafts(): AppThunk<Promise<UnreadableRecord[]>> {
       if (isTakeLost) dispatch(takeLostChanged(true));
 
       const memo = selectMemo(getState(), memoIdOf(draft));
-      if (hasContent(draft) && !isSavedAs(draft, memo))
+      if (hasContent(draft) && !isSavedAs(draft, memo)) {
         dispatch(draftAdded(draft));
-      else await dispatch(removeDraft(draft.id));
+        // Otherwise every launch would report the same lost take.
+        if (isTakeLost) await dispatch(autosaveDraft(draft.id));
+      } else {
+        await dispatch(removeDraft(draft.id));
+      }
     }
     return unreadable;
   };

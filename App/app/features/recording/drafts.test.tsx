@@ -145,6 +145,16 @@ describe('after the app is killed', () => {
     expect(button(/^A recording was lost/)).toBeNull();
   });
 
+  test('a lost second take is not reported again at the next launch', async () => {
+    const { phone } = await openRecordWithTake('Aspirin');
+    await press('Record again');
+    await restart(phone);
+
+    await restart(phone);
+
+    expect(button(/^A recording was lost/)).toBeNull();
+  });
+
   test('a second take that was cut off leaves the first', async () => {
     const { phone } = await openRecordWithTake('Aspirin');
     await press('Record again');

@@ -8,7 +8,15 @@ import {
   tooSmallTag,
   unformattedTag,
 } from '@dev/standIns/tags';
-import { act, button, heading, hold, press, wait } from '@dev/testing/driveApp';
+import {
+  act,
+  button,
+  heading,
+  hold,
+  press,
+  type,
+  wait,
+} from '@dev/testing/driveApp';
 import { heard, lastAnnouncement, saveTo, say } from '@dev/testing/journeys';
 import { PILLS, SOUP, tagOf } from '@dev/testing/memos';
 import {
@@ -174,7 +182,22 @@ describe('the tag of one of the user’s memos', () => {
     expect(phone.alerts).toMatchObject([{ title: 'Go on sharing online?' }]);
   });
 
-  test('is not replaced by a wobble', async () => {
+  test('leaves the text for a free tag if the user will not end its share', async () => {
+    const phone = await openLabelSeveral('always', [
+      { ...SOUP, ...SHARED_ONLINE },
+    ]);
+    await press('Type instead');
+    await type('Memo text', 'Rice');
+    phone.answerAlerts(false);
+    await hold(phone, tagOf(SOUP));
+    await hold(phone, tagOf(SOUP));
+
+    await hold(phone, blankTag());
+
+    expect(await storedMemos(phone)).toHaveLength(2);
+  });
+
+  test('is not replaced by a shaking hand', async () => {
     const phone = await touchSoup();
 
     await act(() => phone.hold(tagOf(SOUP)));

@@ -158,7 +158,10 @@ function refillOrOffer(
         details: label ? { label, useBy } : { useBy },
       }),
     );
-    return dispatch(saveToMemo(draftId, memo.id));
+    const savedId = await dispatch(saveToMemo(draftId, memo.id));
+    // The user declined, so the take is free for another box again.
+    if (!savedId) await dispatch(storeDraft(draftId, draft));
+    return savedId;
   };
 }
 

@@ -48,12 +48,17 @@ export function recordOverTag(tag: Tag, question: QuestionName): AppThunk {
 export function createDraftFor(
   memoId: string,
   kind: Draft['kind'],
+  { isRedo = false } = {},
 ): AppThunk<string> {
   return (dispatch, getState) => {
-    const { tagToken, tagUid, versionAt } = getMemo(getState(), memoId);
-    const nextTag = kind === 'reuseLockedTag' ? { tagToken, tagUid } : null;
+    const memo = getMemo(getState(), memoId);
+    const fields = { kind, memoId, memoVersionAt: memo.versionAt, isRedo };
+    if (kind !== 'reuseLockedTag') return dispatch(createDraft(fields));
+
+    // The links are copied now, because the memo can be brought back and moved before Save.
+    const { tagToken, tagUid, formerShareIds } = memo;
     return dispatch(
-      createDraft({ kind, memoId, memoVersionAt: versionAt, nextTag }),
+      createDraft({ ...fields, nextTag: { tagToken, tagUid }, formerShareIds }),
     );
   };
 }

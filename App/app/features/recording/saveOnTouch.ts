@@ -1,4 +1,9 @@
-import { memoIdOf } from '@tapeko/data/memos/draft';
+import {
+  type Draft,
+  isReplacement,
+  memoFromDraft,
+  memoIdOf,
+} from '@tapeko/data/memos/draft';
 import { isTagOfMemo } from '@tapeko/data/tags/intendedTag';
 import type { Tag } from '@tapeko/data/tags/tag';
 
@@ -28,11 +33,20 @@ export default function saveOnTouch(
   return (dispatch, getState, services) => {
     const { build, i18n, router, scans, speaker } = services;
 
+    /** For a draft that writes no tag: a replacement, or a new memo on a locked tag. */
+    function willPlayDraft(tag: Tag, draft: Draft): boolean {
+      const memo = isReplacement(draft)
+        ? getMemo(getState(), memoIdOf(draft))
+        : memoFromDraft(draft, new Date());
+      return isTagOfMemo(tag, memo, build.linkOrigin);
+    }
+
     async function whileHeld(tag: HeldTag): Promise<TouchOutcome> {
       // A bank card in the phone's case is not a touch.
       if (tag.access === 'unsupported') return 'ignored';
 
-      const { isSilent, memoId, scannedTag } = getDraft(getState(), draftId);
+      const draft = getDraft(getState(), draftId);
+      const { isSilent, memoId, scannedTag } = draft;
       const hasOwnTag = memoId !== null || scannedTag !== null;
       const mayBeAccidental =
         Date.now() - selectSessionEndedAt(getState()) < AFTER_STOP_MS ||
@@ -44,10 +58,7 @@ export default function saveOnTouch(
         return 'ignored';
       }
 
-      if (
-        memoId &&
-        !isTagOfMemo(tag, getMemo(getState(), memoId), build.linkOrigin)
-      )
+      if (memoId && !willPlayDraft(tag, draft))
         throw new AppError('differentTag');
       if (isSilent) throw new AppError('silentTake');
       if (memoId) return 'read';

@@ -166,6 +166,20 @@ describe('Redo the last one', () => {
     expect(heading('1 saved')).toBeOnTheScreen();
   });
 
+  test('after a refill leaves the box’s old contents for Undo', async () => {
+    const phone = await openLabelSeveral('always', [SOUP]);
+    await labelBox(phone, 'Rice', tagOf(SOUP));
+    await hold(phone, tagOf(SOUP));
+
+    await press('Redo the last one');
+    await act(() => phone.speakIntoMicrophone('Brown rice', 3000));
+    await press('Stop and save');
+
+    expect(await storedMemos(phone)).toMatchObject([
+      { durationMs: 3000, previous: { audioPath: SOUP.audioPath } },
+    ]);
+  });
+
   test('never goes to another box', async () => {
     const { phone } = await redoRice('Brown rice');
     const other = blankTag();

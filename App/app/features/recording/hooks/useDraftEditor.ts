@@ -10,7 +10,7 @@ import type { Memo, MemoDetails } from '@tapeko/data/memos/memo';
 
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import type { AppThunk } from '@app/redux/store';
-import { storeDraft } from '@app/features/memos/drafts';
+import { autosaveDraft } from '@app/features/memos/drafts';
 import { draftEdited, selectDraft } from '@app/features/memos/draftsSlice';
 import { selectMemo } from '@app/features/memos/slice';
 import useAction, { type Action } from '@app/hooks/useAction';
@@ -61,22 +61,17 @@ const AUTOSAVE_DEBOUNCE_MS = 400;
 /** Stores the draft as it is edited, and keeps returning it while its screen is closing. */
 function useDraft(id: string): Draft {
   const dispatch = useAppDispatch();
-  const { logger } = useServices();
   const current = useAppSelector(state => selectDraft(state, id));
   const [last, setLast] = useState(current);
   if (current && current !== last) setLast(current);
 
   useEffect(() => {
-    const timer = setTimeout(async () => {
-      try {
-        await dispatch(storeDraft(id));
-      } catch (error) {
-        // Save will fail too, and tell the user.
-        logger('drafts').warn('Typed text was not stored', error);
-      }
-    }, AUTOSAVE_DEBOUNCE_MS);
+    const timer = setTimeout(
+      () => dispatch(autosaveDraft(id)),
+      AUTOSAVE_DEBOUNCE_MS,
+    );
     return () => clearTimeout(timer);
-  }, [dispatch, logger, id, current?.details, current?.text]);
+  }, [dispatch, id, current?.details, current?.text]);
 
   const draft = current ?? last;
   if (!draft) throw new Error('No draft has this id');

@@ -62,7 +62,7 @@ export default function useLabelSeveral(firstDraftId: string): LabelSeveral {
   }
 
   function redo(memoId: string): void {
-    const id = dispatch(createDraftFor(memoId, 'replace'));
+    const id = dispatch(createDraftFor(memoId, 'replace', { isRedo: true }));
     setRedoDraftId(id);
     editor.recorder.start(id);
   }

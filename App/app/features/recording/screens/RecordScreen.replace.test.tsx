@@ -1,9 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { numberedId } from '@tapeko/data/dev/sampleMemo';
+import { withNextTag } from '@tapeko/data/memos/changes';
 import { NO_CONTENT } from '@tapeko/data/memos/memo';
 
-import { lockedTag } from '@dev/standIns/tags';
-import { button, press, restart, type } from '@dev/testing/driveApp';
+import { TEST_ORIGIN } from '@dev/standIns/createTestPhone';
+import { linkTag, lockedTag } from '@dev/standIns/tags';
+import { button, hold, press, restart, type } from '@dev/testing/driveApp';
 import { goHome, heard, recordTake, scan } from '@dev/testing/journeys';
 import { openAppWith, openMemo, SOUP, tagOf } from '@dev/testing/memos';
 import { rescan, SHARED_ONLINE, storedMemos } from '@dev/testing/recording';
@@ -85,6 +88,16 @@ describe('Replace recording', () => {
     await press('Save');
 
     expect(phone.output).toContain('Announced: Saved: Dal');
+  });
+
+  test('by typing is not saved while nothing is typed', async () => {
+    await openMemo(SOUP);
+    await press(REPLACE);
+    await press('Type instead');
+
+    await press('Save');
+
+    expect(screen.getByText('Type the memo’s text first.')).toBeOnTheScreen();
   });
 
   test('by typing ends an online share only if the user agrees', async () => {
@@ -240,5 +253,47 @@ describe('a new memo on the locked tag of a deleted one', () => {
     await press('Save');
 
     expect(phone.alerts.at(-1).title).toBe('Take this tag from Soup?');
+  });
+});
+
+describe('a locked tag with the share link of a memo that moves while a new one waits', () => {
+  const LOCKED = { ...SOUP, locked: true, formerShareIds: ['ended-share'] };
+  const nextTag = {
+    reason: 'move',
+    tagToken: numberedId(7, 1),
+    tagUid: '04A1B2C3',
+  };
+  const MOVED = withNextTag({ ...LOCKED, nextTag }, new Date(2027, 0, 7));
+  const tag = lockedTag({
+    ...linkTag(`${TEST_ORIGIN}/s/ended-share`),
+    uid: SOUP.tagUid,
+  });
+
+  async function resumeAfterMove() {
+    const deleted = { ...LOCKED, deletedAt: '2027-01-06T09:00:00.000Z' };
+    const phone = await openAppWith([deleted], { reading: 'always' });
+    await scan(phone, tag);
+    await press(/^Record a new memo/);
+    await recordTake(phone, 'Chilli');
+    await writeMemos(phone.services.storage, [MOVED]);
+    await restart(phone);
+    await press(/^Unsaved memo/);
+    return phone;
+  }
+
+  test('plays the new memo', async () => {
+    const phone = await resumeAfterMove();
+
+    await press('Save');
+
+    expect(await rescan(phone, tag)).toEqual(['Played: Chilli']);
+  });
+
+  test('saves the new memo when it is touched', async () => {
+    const phone = await resumeAfterMove();
+
+    await hold(phone, tag);
+
+    expect(await storedMemos(phone)).toHaveLength(2);
   });
 });

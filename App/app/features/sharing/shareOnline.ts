@@ -5,6 +5,7 @@ import { withShareLost } from '@tapeko/data/memos/shareJobs';
 import { isTagOfMemo } from '@tapeko/data/tags/intendedTag';
 
 import type { AppThunk } from '@app/redux/store';
+import { syncRequested } from '@app/features/family/slice';
 import { updateMemo } from '@app/features/memos/library';
 import { getMemo } from '@app/features/memos/slice';
 import withTag from '@app/features/tags/withTag';
@@ -28,11 +29,12 @@ export function shareOnline(memoId: string): AppThunk {
   });
 }
 
-/** Ends the outbox's backoff. */
+/** Ends the outbox's backoff. It syncs too, because an update waits for the family. */
 export function retryNow(): AppThunk {
   return async (dispatch, _getState, { i18n, speaker }) => {
     speaker.announce(i18n.t('share.tryingAgain'));
     dispatch(retryRequested());
+    dispatch(syncRequested());
   };
 }
 

@@ -1,14 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { numberedId } from '@tapeko/data/dev/sampleMemo';
-import { asDeleted } from '@tapeko/data/memos/changes';
+import { asDeleted, withDetails } from '@tapeko/data/memos/changes';
 
 import { createTestServer } from '@dev/standIns/server/createTestServer';
 import { linkTag } from '@dev/standIns/tags';
-import { button, hold, press, wait } from '@dev/testing/driveApp';
+import { button, hold, press, restart, wait } from '@dev/testing/driveApp';
+import {
+  joinDadWith,
+  removeMum,
+  startFullFamily,
+} from '@dev/testing/familyJourneys';
 import { scan } from '@dev/testing/journeys';
 import { openAppWith, openMemo, PILLS, tagOf } from '@dev/testing/memos';
+import { SHARED_ONLINE } from '@dev/testing/recording';
 import { failTimes, putShare, setOffline } from '@dev/testing/sharing';
+import { writeMemos } from '@app/features/memos/memoStorage';
 
 describe('a memo that was shared offline and uploaded later', () => {
   async function goOnlineOnMyTags() {
@@ -89,6 +96,43 @@ describe('a correction that the server does not take', () => {
     await press('Try again');
 
     expect(screen.queryByText(/^Others still hear/)).toBeNull();
+  });
+});
+
+describe('a correction that waits for the family', () => {
+  const SHARED = { ...PILLS, ...SHARED_ONLINE };
+
+  async function restartWithNewTitle(phone) {
+    const renamed = withDetails(SHARED, { title: 'Aspirin' }, new Date());
+    await writeMemos(phone.services.storage, [renamed]);
+    await restart(phone);
+    await wait(7000);
+  }
+
+  test('says so if the phone is cut off', async () => {
+    const { phone, dad } = await joinDadWith([SHARED]);
+    await removeMum(dad);
+    await restartWithNewTitle(phone);
+
+    await press(/^Aspirin,/);
+
+    expect(
+      screen.getByText(
+        /old title or date. This phone is no longer in the family/,
+      ),
+    ).toBeOnTheScreen();
+    expect(button('Try again')).toBeNull();
+  });
+
+  test('says so if the family has no room for it', async () => {
+    const phone = await startFullFamily([SHARED]);
+    await restartWithNewTitle(phone);
+
+    await press(/^Aspirin,/);
+
+    expect(
+      screen.getByText(/old title or date. The family has no room/),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -23,6 +23,9 @@ import {
 import {
   selectIsAcceptedByFamily,
   selectIsFamilyLoaded,
+  selectIsFamilyMember,
+  selectSyncError,
+  selectSyncFailures,
 } from '@app/features/family/slice';
 import {
   getMemo,
@@ -122,7 +125,6 @@ export const sharingSlice = createSlice({
     selectSending: state => state.sending,
     selectTries: (state, job: ShareJob) => state.tries[job.key] ?? 0,
     selectFailureCount: state => state.failureCount,
-    selectShareError: (state, memoId: string) => state.errors[memoId],
     selectOverdue: state => state.overdue,
     selectUploadFraction: ({ upload }, key: string | null) =>
       upload?.key === key ? upload.fraction : 0,
@@ -140,7 +142,6 @@ export const {
   selectSending,
   selectTries,
   selectFailureCount,
-  selectShareError,
   selectOverdue,
   selectUploadFraction,
 } = sharingSlice.selectors;
@@ -160,6 +161,19 @@ export function selectCanSend(state: RootState, job: ShareJob): boolean {
   return job.kind === 'update'
     ? selectIsAcceptedByFamily(state, memo)
     : !memo.isOutdated;
+}
+
+/** Why the memo's upload or update has not gone through, if that is known. */
+export function selectShareError(
+  state: RootState,
+  memo: Memo,
+): ErrorCode | null {
+  const waitsForFamily =
+    shareJobsOf(memo).some(job => job.kind === 'update') &&
+    !selectIsAcceptedByFamily(state, memo);
+  if (!waitsForFamily) return state.sharing.errors[memo.id] ?? null;
+  if (!selectIsFamilyMember(state)) return 'notAMember';
+  return selectSyncFailures(state)[memo.id] ?? selectSyncError(state);
 }
 
 /** The jobs that can be sent, and wait only for their turn. */

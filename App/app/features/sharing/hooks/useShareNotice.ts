@@ -18,7 +18,7 @@ type ShareNotice = {
   message: string;
   /** Null if the outbox has already announced the problem. */
   announcement: string | null;
-  /** Null if the user can only wait. */
+  /** Null if trying again cannot help. */
   remedy: Remedy | null;
   canDismiss: boolean;
 };
@@ -31,7 +31,7 @@ export default function useShareNotice(
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const problem = useAppSelector(state => selectShareProblem(state, memo));
-  const error = useAppSelector(state => selectShareError(state, memo.id));
+  const error = useAppSelector(state => selectShareError(state, memo));
   if (!problem) return null;
 
   const isOver = problem === 'failed' || problem === 'ended';
@@ -59,7 +59,8 @@ export default function useShareNotice(
         onPress: () => run(shareOnline(memo.id)),
       };
     }
-    if (!isOnline || problem === 'notUploaded') return null;
+    if (!isOnline || problem === 'notUploaded' || error === 'notAMember')
+      return null;
     return {
       icon: 'replay',
       label: t('common.tryAgain'),

@@ -1,4 +1,8 @@
-import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
+import {
+  millisecondsInDay,
+  millisecondsInMinute,
+  millisecondsInWeek,
+} from 'date-fns/constants';
 import type { i18n as I18n } from 'i18next';
 
 import { isSameContent, type Memo } from '@tapeko/data/memos/memo';
@@ -14,7 +18,6 @@ import { dayForm, formatDate, formatWeekday } from '@app/i18n/formats';
 import endsWithin from './endsWithin';
 import { markChangeHeard, tryPullChanges } from './pull';
 import {
-  isLastCheckRecent,
   playingMemoChanged,
   selectIsFamilyMember,
   selectMembership,
@@ -24,6 +27,13 @@ import { fetchRecordingNow } from './sync';
 
 /** How long a scan waits for a check before it plays what the phone has. */
 export const SCAN_WAIT_MS = 1500;
+
+/** Whether the last check is under a minute old. A clock that was set back makes it old too. */
+function isLastCheckRecent(state: RootState): boolean {
+  const checkedAt = selectMembership(state)?.lastCheckedAt;
+  if (!checkedAt) return false;
+  return Math.abs(Date.now() - Date.parse(checkedAt)) < millisecondsInMinute;
+}
 
 export function canCheckFamily(state: RootState): boolean {
   return selectIsFamilyMember(state) && selectIsOnline(state);

@@ -5,7 +5,6 @@ import {
   type PayloadAction,
   weakMapMemoize,
 } from '@reduxjs/toolkit';
-import { millisecondsInMinute } from 'date-fns/constants';
 
 import { copyToSend, firstCopyToSend } from '@tapeko/data/family/familyCopy';
 import { isSameVersion, type Memo } from '@tapeko/data/memos/memo';
@@ -203,20 +202,13 @@ export const selectHasRevision = createSelector(
   },
 );
 
-/** Whether the last check is under a minute old. A clock that was set back makes it old too. */
-export function isLastCheckRecent(state: RootState): boolean {
-  const checkedAt = selectMembership(state)?.lastCheckedAt;
-  if (!checkedAt) return false;
-  return Math.abs(Date.now() - Date.parse(checkedAt)) < millisecondsInMinute;
-}
-
-/** Whether a recent check found that the memo's version is the family's too. True without a family. */
+/** Whether the memo's version is the family's too. True without a family. */
 export function selectIsAcceptedByFamily(
   state: RootState,
   memo: Memo,
 ): boolean {
   if (!selectMembership(state)) return true;
-  if (!selectIsFamilyMember(state) || !isLastCheckRecent(state)) return false;
+  if (!selectIsFamilyMember(state)) return false;
   const record = selectPulledRecords(state)[memo.id];
   if (!record?.revision || !record.memo || memo.isOutdated) return false;
   return isSameVersion(record.memo, memo);

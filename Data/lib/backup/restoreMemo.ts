@@ -11,6 +11,8 @@ type LocalState = {
   isUnplayable?: boolean;
   /** The family has deleted the memo, so Restore must not put it back in use. */
   isDeletedByFamily?: boolean;
+  /** The family has a later version, which the backup's must not replace on every phone. */
+  isReplacedByFamily?: boolean;
 };
 
 /**
@@ -21,7 +23,11 @@ export function restoreMemo(
   local: Memo,
   saved: Memo,
   now: Date,
-  { isUnplayable = false, isDeletedByFamily = false }: LocalState = {},
+  {
+    isUnplayable = false,
+    isDeletedByFamily = false,
+    isReplacedByFamily = false,
+  }: LocalState = {},
 ): Memo {
   const canRepair = isUnplayable && hasContent(saved);
   const playable = (canRepair ? [saved] : [local, saved]).filter(hasContent);
@@ -32,7 +38,8 @@ export function restoreMemo(
   else if (isInUse) memo = asUndeleted(memo, now);
 
   const [fallback] = playable;
-  if (fallback && !playable.some(copy => isSameContent(copy, memo))) {
+  const isPlayable = playable.some(copy => isSameContent(copy, memo));
+  if (fallback && !isPlayable && !isReplacedByFamily) {
     // This counts as a new version, so that it also wins any later merge.
     memo = { ...withVersion(memo, fallback, now), previous: local.previous };
   }

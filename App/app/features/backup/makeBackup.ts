@@ -103,7 +103,10 @@ export function makeBackup(
       for (const [index, id] of ids.entries()) {
         // The library is not locked, so read each memo just before copying its audio.
         const memo = forBackup(getMemo(getState(), id));
-        if (memo.audioPath && !(await isPlayable(services, memo.audioPath))) {
+        if (
+          memo.isOutdated ||
+          (memo.audioPath && !(await isPlayable(services, memo.audioPath)))
+        ) {
           leftOut.push(memo);
           continue;
         }
@@ -116,7 +119,10 @@ export function makeBackup(
         schemaVersion: SCHEMA_VERSION,
         memos: [
           ...included,
-          ...leftOut.flatMap(memo => tombstoneIfShared(memo, now) ?? []),
+          // An outdated memo's share goes on for the family, so no new phone may revoke it.
+          ...leftOut
+            .filter(memo => !memo.isOutdated)
+            .flatMap(memo => tombstoneIfShared(memo, now) ?? []),
         ],
         orderKeys: await readOrderKeys(storage),
         familyCheckedAt: selectMembership(getState())?.lastCheckedAt ?? null,

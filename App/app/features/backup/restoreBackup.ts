@@ -120,11 +120,14 @@ function importMemos(
           savedMemos.map(saved => {
             const local = selectMemo(state, saved.id);
             if (!local) return saved;
+            const familyCopy = selectPulledRecords(state)[saved.id]?.memo;
             return restoreMemo(local, saved, new Date(), {
               isUnplayable: unplayableIds.has(saved.id),
               isDeletedByFamily: Boolean(
-                local.deletedAt &&
-                selectPulledRecords(state)[saved.id]?.memo?.deletedAt,
+                local.deletedAt && familyCopy?.deletedAt,
+              ),
+              isReplacedByFamily: Boolean(
+                familyCopy && familyCopy.versionAt > saved.versionAt,
               ),
             });
           }),
@@ -181,7 +184,9 @@ export default function restoreBackup(
         onProgress(fraction / 2),
       );
       if (backup.familyCheckedAt)
-        await dispatch(markRestoredFromFamily(backup.familyCheckedAt));
+        await dispatch(
+          markRestoredFromFamily(backup.familyCheckedAt, backup.memos),
+        );
       const count = await dispatch(
         importMemos(backup, fraction => onProgress((1 + fraction) / 2)),
       );

@@ -139,7 +139,7 @@ export function leaveFamily(memos: 'keep' | 'delete'): AppThunk {
       await dispatch(markCutOff(membership.phoneId));
     }
 
-    if (!isLastPhone) await dispatch(detachMemos(memos, membership));
+    if (!isLastPhone) await dispatch(detachMemos(memos));
     await dispatch(setMembership(null));
   };
 }
@@ -155,27 +155,18 @@ function assertNothingUnderWay(state: RootState): void {
 }
 
 /** Whether the family never heard of the memo's share, so that nobody else could revoke it. */
-function isOwnShare(
-  state: RootState,
-  memo: Memo,
-  { isCutOff, lastCheckedAt }: Membership,
-): boolean {
+function isOwnShare(state: RootState, memo: Memo): boolean {
   const record = selectPulledRecords(state)[memo.id];
-  if (record)
-    return record.memo !== null && record.memo.shareKey !== memo.shareKey;
-  // A phone restored from a backup has the family's memos without their records.
-  return !isCutOff || memo.createdAt > (lastCheckedAt ?? '');
+  if (!record) return true;
+  return record.memo !== null && record.memo.shareKey !== memo.shareKey;
 }
 
 /** Leaves the family's shares to the family, and moves the memos to Recently deleted if asked. */
-function detachMemos(
-  choice: 'keep' | 'delete',
-  membership: Membership,
-): AppThunk {
+function detachMemos(choice: 'keep' | 'delete'): AppThunk {
   const deletedAt = new Date().toISOString();
   return storeMemos(state =>
     selectAllRecords(state).flatMap(memo => {
-      const detached = isOwnShare(state, memo, membership)
+      const detached = isOwnShare(state, memo)
         ? memo
         : withShareForgotten(memo);
       if (choice === 'delete' && !memo.deletedAt)
@@ -188,7 +179,7 @@ function detachMemos(
 /** Memos restored from a family phone's backup go stale, so the phone counts as cut off. */
 export function markRestoredFromFamily(
   lastCheckedAt: string,
-  memos: Memo[] = [],
+  memos: Memo[],
 ): AppThunk {
   return async (dispatch, getState) => {
     if (selectMembership(getState())) return;

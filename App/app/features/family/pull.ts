@@ -29,8 +29,6 @@ import {
 } from './slice';
 import { decryptPhoneName } from './transfer';
 
-export { getCredentials };
-
 /**
  * Guards the membership and the pulled records, which only this module writes. It is
  * never held during a request, so that one which hangs delays no other check.

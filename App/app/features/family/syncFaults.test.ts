@@ -9,6 +9,7 @@ import {
   createCouple,
   createRelative,
   NEXT_CHECK_MS,
+  restoreBackupOf,
   setOffline,
   sleep,
 } from '@dev/testing/family';
@@ -330,6 +331,17 @@ describe('an online share', () => {
     await setOffline(mum, false);
 
     expect(server.liveShares()).toMatchObject([{ words: 'Three pills' }]);
+  });
+
+  test('that a restored phone has made stays with it when it leaves', async () => {
+    const { server, mum } = await createCouple();
+    const newPhone = await createRelative('Mum', server);
+    await restoreBackupOf(mum, newPhone);
+    await newPhone.run(shareOnline(PILLS.id));
+
+    await newPhone.run(leaveFamily('keep'));
+
+    expect(newPhone.memo(PILLS.id).shareState).toBe('shared');
   });
 
   test('of a memo that the family never got stays with the phone that leaves', async () => {

@@ -86,6 +86,12 @@ export function handleScan({ content, tag }: ScanEvent): AppThunk {
       await dispatch(refreshLibraryFor(content, signal));
       if (signal.aborted) return;
 
+      // The memo can be deleted or moved during the download, so the tag is classified after it.
+      const checked = classifyContent(getState(), services, content);
+      if (checked.kind === 'memo' && checked.memo.isOutdated)
+        await dispatch(fetchRecordingNow(checked.memo.id));
+      if (signal.aborted) return;
+
       const outcome = classifyContent(getState(), services, content);
 
       switch (outcome.kind) {

@@ -10,8 +10,9 @@ import { useAppDispatch } from '@app/redux/hooks';
 import type { AppThunk } from '@app/redux/store';
 import { AppError } from '@app/errors';
 
+import { getCredentials } from '../familyStorage';
 import { fetchInvitationNames } from '../membership';
-import { getCredentials, loadFamily, pullChanges } from '../pull';
+import { loadFamily, pullChanges } from '../pull';
 import { selectIsFamilyMember } from '../slice';
 
 export type OpenInvitation = { link: InvitationLink; names: string[] };

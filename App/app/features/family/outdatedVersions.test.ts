@@ -1,0 +1,60 @@
+import { asDeleted } from '@tapeko/data/memos/changes';
+
+import { wait } from '@dev/testing/driveApp';
+import {
+  createCouple,
+  createRelative,
+  NEXT_CHECK_MS,
+  restoreBackupOf,
+} from '@dev/testing/family';
+import { PILLS, tagOf } from '@dev/testing/memos';
+import { makeBackup } from '@app/features/backup/makeBackup';
+import restoreBackup from '@app/features/backup/restoreBackup';
+import { removeAudio } from '@app/features/memos/audioFiles';
+import { updateMemo } from '@app/features/memos/library';
+import { shareOnline } from '@app/features/sharing/shareOnline';
+
+import { pullChanges } from './pull';
+
+test('restoring an old backup over a lost recording does not give the family the old dose', async () => {
+  const { mum, dad } = await createCouple();
+  await mum.run(makeBackup(() => {}));
+  await dad.replace(PILLS.id, 'Two pills');
+  await wait(NEXT_CHECK_MS);
+  await removeAudio(mum.phone.services, [mum.memo(PILLS.id).audioPath]);
+
+  mum.phone.pickNext(mum.phone.savedFiles[0]);
+  await mum.run(restoreBackup(() => {}));
+  await wait(NEXT_CHECK_MS);
+
+  expect(await dad.scan(tagOf(PILLS))).toEqual(['Two pills']);
+});
+
+test('a backup made while a shared memo is outdated does not end its share', async () => {
+  const { server, mum, dad } = await createCouple();
+  await dad.run(shareOnline(PILLS.id));
+  await dad.replace(PILLS.id, 'Two pills');
+  server.hangNext('GET /family/recordings');
+  await wait(NEXT_CHECK_MS);
+
+  await restoreBackupOf(mum, await createRelative('Mum', server));
+
+  expect(server.liveShares()).toHaveLength(1);
+});
+
+test('a scan does not play a memo that was deleted during its download', async () => {
+  const { server, mum, dad } = await createCouple();
+  await dad.replace(PILLS.id, 'Two pills');
+  server.hangNext('GET /family/recordings');
+  await wait(NEXT_CHECK_MS);
+  const letScansDownloadEnd = server.hangNext('GET /family/recordings');
+  await mum.scan(tagOf(PILLS));
+  await dad.run(updateMemo(PILLS.id, asDeleted));
+  await mum.run(pullChanges());
+
+  letScansDownloadEnd();
+  await wait();
+
+  expect(mum.phone.isSpeaking()).toBe(false);
+  expect(mum.phone.playback()).toBeNull();
+});

@@ -21,6 +21,18 @@ const STORIES = {
     'Mum dumpServer, Dad replace, Mum restoreDump, Dad waitForCheck !',
 };
 
+/** Stories that random use found to fail, with no fault needed. */
+const FINDINGS = {
+  'a share made on a removed phone can be revoked after that phone is replaced and leaves':
+    'Dad getRemoved, Dad share, Dad changePhone, Dad leaveAndKeep',
+  'a recording made on a restored phone is kept when it loses after joining':
+    'Dad changePhone, Dad replace, Mum replace, Dad join, Mum replace',
+  'a recording made after leaving is kept when it loses after joining again':
+    'Dad leaveAndKeep, Dad replace, Mum replace, Dad join, Mum replace',
+  'the sync goes quiet after a memo that the family has erased is restored':
+    'Dad backUp, Mum rename, Mum delete, Dad waitForCheck, Dad eraseAll, Dad restore',
+};
+
 function stepsOf(story, fault) {
   const lines = `Mum label, Mum waitForCheck, ${story}`.split(', ');
   return lines.map((line, index) => {
@@ -60,4 +72,13 @@ describe.each(Object.entries(STORIES))('when %s', (_name, story) => {
       expect({ fault, violations }).toEqual({ fault, violations: [] });
     }
   });
+});
+
+test.each(Object.entries(FINDINGS))('%s', async (_name, story) => {
+  const steps = stepsOf(story, null);
+
+  const { violations, callsByStep } = await playInFamily(steps);
+
+  expect(violations).toEqual([]);
+  expect([...callsByStep.keys()]).toEqual(steps);
 });

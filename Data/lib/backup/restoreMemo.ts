@@ -44,5 +44,12 @@ export function restoreMemo(
     memo = { ...withVersion(memo, fallback, now), previous: local.previous };
   }
 
+  const { lastInFamily } = saved;
+  if (
+    lastInFamily &&
+    lastInFamily.versionAt >= (local.lastInFamily?.versionAt ?? '')
+  )
+    memo = { ...memo, lastInFamily };
+
   return withoutInvalidShare(memo);
 }

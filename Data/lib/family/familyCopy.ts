@@ -26,6 +26,7 @@ export function forFamily(memo: Memo): Memo {
     nextTag: null,
     isOutdated: false,
     timeDeleted: null,
+    lastInFamily: undefined,
   });
 }
 
@@ -54,8 +55,12 @@ export function firstCopyToSend(local: Memo, joinedAt: string): Memo | null {
 export function copyToSend(local: Memo, familyCopy: Memo): Memo | null {
   // Most memos are unchanged, and comparing is far cheaper than merging.
   if (
-    JSON.stringify({ ...local, previous: null, isOutdated: false }) ===
-    JSON.stringify(familyCopy)
+    JSON.stringify({
+      ...local,
+      previous: null,
+      isOutdated: false,
+      lastInFamily: undefined,
+    }) === JSON.stringify(familyCopy)
   )
     return null;
 
@@ -90,6 +95,16 @@ export function withFamilyCopy(
 
   const lacksRecording = local.isOutdated || !isSameContent(local, merged);
   return { ...merged, isOutdated: merged.audioPath !== null && lacksRecording };
+}
+
+/** Notes what the family has, for a copy that will be without the family's records. */
+export function withLastInFamily(
+  memo: Memo,
+  familyCopy: Memo | null | undefined,
+): Memo {
+  if (!familyCopy) return memo;
+  const { versionAt, shareId } = familyCopy;
+  return { ...memo, lastInFamily: { versionAt, shareId } };
 }
 
 /** Forgets the memo's share without revoking it, so that it goes on for the family. */

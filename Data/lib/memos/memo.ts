@@ -125,6 +125,13 @@ const storedMemoSchema = z.object({
   keysToRevoke: z.array(z.guid()).default([]),
   /** The family has changed the memo, and this phone lacks the new recording. */
   isOutdated: z.boolean().default(false),
+  /**
+   * What the family had when this copy parted from it, by a backup or by leaving.
+   * Any later version or other share exists on this phone alone.
+   */
+  lastInFamily: z
+    .object({ versionAt: timeSchema, shareId: shareIdSchema.nullable() })
+    .optional(),
   /** How long the memo has been in Recently deleted, as last counted. */
   timeDeleted: z
     .object({ days: z.int(), countedAt: timeSchema })

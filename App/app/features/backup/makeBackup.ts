@@ -11,11 +11,15 @@ import {
   SCHEMA_VERSION,
   tombstoneIfShared,
 } from '@tapeko/data/backup/backupFile';
+import { withLastInFamily } from '@tapeko/data/family/familyCopy';
 import type { Memo } from '@tapeko/data/memos/memo';
 import { parseJson } from '@tapeko/data/parseJson';
 
 import type { AppThunk, RootState } from '@app/redux/store';
-import { selectMembership } from '@app/features/family/slice';
+import {
+  selectMembership,
+  selectPulledRecords,
+} from '@app/features/family/slice';
 import { audioFile, isPlayable } from '@app/features/memos/audioFiles';
 import { memoName } from '@app/features/memos/describeMemo';
 import { loadLibrary } from '@app/features/memos/library';
@@ -102,7 +106,10 @@ export function makeBackup(
       const ids = selectAllRecords(getState()).map(memo => memo.id);
       for (const [index, id] of ids.entries()) {
         // The library is not locked, so read each memo just before copying its audio.
-        const memo = forBackup(getMemo(getState(), id));
+        const memo = withLastInFamily(
+          forBackup(getMemo(getState(), id)),
+          selectPulledRecords(getState())[id]?.memo,
+        );
         if (
           memo.isOutdated ||
           (memo.audioPath && !(await isPlayable(services, memo.audioPath)))

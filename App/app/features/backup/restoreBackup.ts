@@ -184,9 +184,7 @@ export default function restoreBackup(
         onProgress(fraction / 2),
       );
       if (backup.familyCheckedAt)
-        await dispatch(
-          markRestoredFromFamily(backup.familyCheckedAt, backup.memos),
-        );
+        await dispatch(markRestoredFromFamily(backup.familyCheckedAt));
       const count = await dispatch(
         importMemos(backup, fraction => onProgress((1 + fraction) / 2)),
       );

@@ -1,7 +1,10 @@
 import { v4 as uuid } from 'uuid';
 
 import { randomToken } from '@tapeko/data/family/encryption';
-import { withShareForgotten } from '@tapeko/data/family/familyCopy';
+import {
+  withLastInFamily,
+  withShareForgotten,
+} from '@tapeko/data/family/familyCopy';
 import {
   type InvitationLink,
   invitationUrl,
@@ -28,13 +31,7 @@ import {
   type Membership,
   writeCredentials,
 } from './familyStorage';
-import {
-  loadFamily,
-  markCutOff,
-  pullChanges,
-  setMembership,
-  storeRestoredFamily,
-} from './pull';
+import { loadFamily, markCutOff, pullChanges, setMembership } from './pull';
 import {
   backoffEnded,
   LASTING_ERRORS,
@@ -157,7 +154,8 @@ function assertNothingUnderWay(state: RootState): void {
 /** Whether the family never heard of the memo's share, so that nobody else could revoke it. */
 function isOwnShare(state: RootState, memo: Memo): boolean {
   const record = selectPulledRecords(state)[memo.id];
-  if (!record) return true;
+  // A phone restored from a backup has the family's memos without their records.
+  if (!record) return memo.lastInFamily?.shareId !== memo.shareId;
   return record.memo !== null && record.memo.shareKey !== memo.shareKey;
 }
 
@@ -166,9 +164,10 @@ function detachMemos(choice: 'keep' | 'delete'): AppThunk {
   const deletedAt = new Date().toISOString();
   return storeMemos(state =>
     selectAllRecords(state).flatMap(memo => {
-      const detached = isOwnShare(state, memo)
-        ? memo
-        : withShareForgotten(memo);
+      const detached = withLastInFamily(
+        isOwnShare(state, memo) ? memo : withShareForgotten(memo),
+        selectPulledRecords(state)[memo.id]?.memo,
+      );
       if (choice === 'delete' && !memo.deletedAt)
         return withoutInvalidShare({ ...detached, deletedAt });
       return detached === memo ? [] : detached;
@@ -177,13 +176,10 @@ function detachMemos(choice: 'keep' | 'delete'): AppThunk {
 }
 
 /** Memos restored from a family phone's backup go stale, so the phone counts as cut off. */
-export function markRestoredFromFamily(
-  lastCheckedAt: string,
-  memos: Memo[],
-): AppThunk {
+export function markRestoredFromFamily(lastCheckedAt: string): AppThunk {
   return async (dispatch, getState) => {
     if (selectMembership(getState())) return;
     const cutOff = { ...newMembership('', ''), isCutOff: true, lastCheckedAt };
-    await dispatch(storeRestoredFamily(cutOff, memos));
+    await dispatch(setMembership(cutOff));
   };
 }

@@ -147,8 +147,12 @@ function losesUnsentVersion(
   if (isSameContent(before, after) && !after.isOutdated) return false;
 
   const lastPulled = selectPulledRecords(state)[before.id];
-  // A copy from a backup stays behind Undo, as in Restore, but an erased memo has no Undo.
-  if (!lastPulled) return !before.deletedAt && !hasContent(after);
+  if (!lastPulled) {
+    const { lastInFamily, versionAt } = before;
+    if (lastInFamily && versionAt > lastInFamily.versionAt) return true;
+    // A copy from a backup stays behind Undo, as in Restore, but an erased memo has no Undo.
+    return !before.deletedAt && !hasContent(after);
+  }
   if (!lastPulled.memo) return true;
   // An erased copy has lost its content, but still says which version it was.
   return hasContent(lastPulled.memo)

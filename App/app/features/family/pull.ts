@@ -1,6 +1,4 @@
 import type { FamilyChanges } from '@tapeko/data/api/family';
-import { forFamily } from '@tapeko/data/family/familyCopy';
-import type { Memo } from '@tapeko/data/memos/memo';
 
 import type { AppThunk } from '@app/redux/store';
 import { loadLibrary } from '@app/features/memos/library';
@@ -89,26 +87,6 @@ export function setMembership(membership: Membership | null): AppThunk {
       await deleteFamily(services);
       dispatch(familyLeft());
     });
-}
-
-/** Notes a backup's memos as the family's, so that later recordings and shares are known as this phone's. */
-export function storeRestoredFamily(
-  membership: Membership,
-  memos: Memo[],
-): AppThunk {
-  const records = memos
-    .filter(memo => !memo.deletedAt)
-    .map(memo => ({
-      id: memo.id,
-      memo: forFamily(memo),
-      revision: null,
-      recordingId: null,
-      changedBy: '',
-      sentBy: '',
-      isChangeUnheard: false,
-    }));
-  return (dispatch, _getState, services) =>
-    withLock(services, () => dispatch(storeFamily(membership, records)));
 }
 
 export function markChangeHeard(memoId: string): AppThunk {

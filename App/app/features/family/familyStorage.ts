@@ -79,10 +79,30 @@ export function writeCredentials(
   return secrets.set(CREDENTIALS_KEY, JSON.stringify(credentials));
 }
 
+export function newMembership(phoneId: string, phoneName: string): Membership {
+  return {
+    phoneId,
+    phoneName,
+    isCutOff: false,
+    joinedAt: new Date().toISOString(),
+    lastCheckedAt: null,
+    cursor: null,
+    phones: [],
+  };
+}
+
 export async function readMembership(
   storage: StorageService,
 ): Promise<Membership | null> {
-  return parseJson(membershipSchema, await storage.get(MEMBERSHIP_KEY));
+  const text = await storage.get(MEMBERSHIP_KEY);
+  if (text === null) return null;
+  // Without a readable membership the memos go stale, which the user must hear.
+  return (
+    parseJson(membershipSchema, text) ?? {
+      ...newMembership('', ''),
+      isCutOff: true,
+    }
+  );
 }
 
 export function readPulledRecords(

@@ -28,7 +28,7 @@ import type { Services } from '@app/services';
 import {
   type Credentials,
   getCredentials,
-  type Membership,
+  newMembership,
   writeCredentials,
 } from './familyStorage';
 import { loadFamily, markCutOff, pullChanges, setMembership } from './pull';
@@ -51,18 +51,6 @@ export type PhoneIdentity = Credentials & { phoneId: string };
 /** A screen makes one and keeps it, so that trying again after a lost response is harmless. */
 export function createPhoneIdentity(): PhoneIdentity {
   return { phoneId: uuid(), secret: randomToken(), key: randomToken() };
-}
-
-function newMembership(phoneId: string, phoneName: string): Membership {
-  return {
-    phoneId,
-    phoneName,
-    isCutOff: false,
-    joinedAt: new Date().toISOString(),
-    lastCheckedAt: null,
-    cursor: null,
-    phones: [],
-  };
 }
 
 /** Joins the invitation's family or, without one, starts a family. */

@@ -220,3 +220,10 @@ export function selectHasReadableRecord(
 ): boolean {
   return Boolean(selectPulledRecords(state)[memoId]?.memo);
 }
+
+/** Why an outdated memo cannot be heard. The internet helps only a member. */
+export function selectOutdatedReason(
+  state: RootState,
+): 'memoOutdated' | 'memoOutdatedForGood' {
+  return selectIsFamilyMember(state) ? 'memoOutdated' : 'memoOutdatedForGood';
+}

@@ -368,6 +368,15 @@ describe('a phone that is cut off', () => {
     expect(await newPhone.scan(tagOf(SOUP))).toEqual([NOT_UPDATED, 'Soup']);
   });
 
+  test('may be one whose membership is damaged', async () => {
+    const { mum } = await createCouple();
+    await mum.phone.services.storage.set({ family: '{"phoneId' });
+
+    await mum.restart();
+
+    expect(await mum.scan(tagOf(PILLS))).toEqual([NOT_UPDATED, 'Pills']);
+  });
+
   test('may be an iPhone restored without its keychain', async () => {
     const { mum } = await createCouple();
     await mum.phone.services.secrets.remove('family');

@@ -22,6 +22,7 @@ import {
   selectIsFamilyMember,
   selectMembership,
   selectOutdatedMemos,
+  selectOutdatedReason,
   selectPulledRecords,
   selectUnsentCopies,
   slowTransferEnded,
@@ -180,7 +181,7 @@ export function fetchRecordingNow(memoId: string): AppThunk {
         await dispatch(fetchRecording(memo));
       } catch (cause) {
         if (isSameContent(memo, getMemo(getState(), memoId)))
-          throw new AppError('memoOutdated', { cause });
+          throw new AppError(selectOutdatedReason(getState()), { cause });
         continue;
       }
       await dispatch(markUpToDate([memo]));

@@ -5,6 +5,7 @@ import type { Memo } from '@tapeko/data/memos/memo';
 
 import { useAppSelector } from '@app/redux/hooks';
 import useFamilyNotice from '@app/features/family/hooks/useFamilyNotice';
+import { selectOutdatedReason } from '@app/features/family/slice';
 import SharingNotices from '@app/features/sharing/components/SharingNotices';
 import { selectShareProblem } from '@app/features/sharing/slice';
 import Notice from '@app/components/Notice';
@@ -19,7 +20,8 @@ function MemoNotice({ memo, hasTag, action }: Props): ReactElement | null {
   const familyNotice = useFamilyNotice(memo);
   const shareProblem = useAppSelector(state => selectShareProblem(state, memo));
 
-  const outdated = memo.isOutdated ? t('errors.memoOutdated') : null;
+  const outdatedReason = useAppSelector(selectOutdatedReason);
+  const outdated = memo.isOutdated ? t(`errors.${outdatedReason}`) : null;
   const noTag = hasTag ? null : t('memo.noTag');
   const problem = outdated ?? noTag ?? (shareProblem ? null : familyNotice);
   useAnnouncement(problem);

@@ -93,7 +93,7 @@ export async function problems(driver: Driver) {
   await driver.press('common.backTo');
   await driver.press(named(MEMOS.greek.title));
   await driver.check('MemoDetail', 'outdated', {
-    shows: 'errors.memoOutdated',
+    shows: 'errors.memoOutdatedForGood',
   });
 }
 

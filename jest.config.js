@@ -40,6 +40,8 @@ function appAs(platform) {
 module.exports = {
   // A suite's first test also compiles the app.
   testTimeout: 120_000,
+  // A worker keeps memory from each suite, and slows down as it grows.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     { displayName: 'data', roots: ['<rootDir>/Data'], transformIgnorePatterns },
     // The fault tests choose their own platform, so one project is enough.

@@ -41,7 +41,9 @@ test('focus lands on the heading of the next onboarding page', async () => {
 
   await press('Next');
 
-  expect(await nextFocusMoves(phone)).toEqual(['heading Say what it is']);
+  expect(await nextFocusMoves(phone)).toEqual([
+    'heading Label things\nby speaking',
+  ]);
 });
 
 test('focus lands on the heading of a tab, whatever was last pressed there', async () => {

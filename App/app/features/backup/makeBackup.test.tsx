@@ -128,7 +128,7 @@ test.each([
 });
 
 describe('the backup reminder', () => {
-  const REMINDER = /in no backup/;
+  const REMINDER = /not backed up/;
 
   function typedMemos(count: number) {
     return Array.from({ length: count }, (_, index) =>

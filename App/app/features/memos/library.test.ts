@@ -30,7 +30,7 @@ describe('an unreadable record', () => {
   test('Home offers Restore', async () => {
     await openWithDamagedPills();
 
-    expect(button('Restore a backup')).toBeOnTheScreen();
+    expect(button(/A backup may repair it/)).toBeOnTheScreen();
   });
 
   test('its tag offers Restore', async () => {
@@ -59,9 +59,7 @@ describe('an unreadable record', () => {
 
     await scan(phone, tagOf(PILLS));
 
-    expect(lastAnnouncement(phone)).toMatch(
-      /^This tag could not be opened\. 1 memo can’t be read/,
-    );
+    expect(lastAnnouncement(phone)).toMatch(/^This tag’s memo is damaged/);
     expect(button('Replace')).toBeNull();
   });
 });

@@ -5,6 +5,7 @@ import { idSchema } from './fields';
 export const MAX_FAMILY_PHONES = 12;
 export const MAX_FAMILY_MEMOS = 20_000;
 export const MAX_FAMILY_BYTES = 2 * 1024 ** 3;
+export const MAX_RECORDING_CHUNKS = 1000;
 export const INVITATION_DAYS = 2;
 
 /** The `code` of a problem that the phone has its own words for. */
@@ -76,7 +77,7 @@ export const encryptedRecordingSchema = z.object({
   chunks: z
     .array(ciphertextSchema.max(128 * 1024))
     .min(1)
-    .max(1000),
+    .max(MAX_RECORDING_CHUNKS),
 });
 export type EncryptedRecording = z.infer<typeof encryptedRecordingSchema>;
 

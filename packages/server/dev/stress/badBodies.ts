@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes, randomInt, randomUUID } from 'node:crypto';
 
 import { MAX_UPLOAD_BYTES } from '@tapeko/data/limits';
 
@@ -11,6 +11,7 @@ import {
 } from '../../lib/spreadsheets/limits';
 import type { ScratchDatabase } from '../postgres';
 import type { Client } from '../testing/client';
+import { type FamilyPhone, startFamily } from '../testing/familyPhone';
 import { placeItem, recordingOfSize, SOUP } from '../testing/samples';
 import { spawnServer } from '../testing/serverProcess';
 import { rowXml, workbook } from '../testing/workbook';
@@ -71,12 +72,14 @@ function withNestedBoxes(depth: number): Buffer {
   return Buffer.concat([SOUP, boxes]);
 }
 
-function attempts(device: Client): Record<string, Attempt> {
+function attempts(device: Client, phone: FamilyPhone): Record<string, Attempt> {
   const admin = device.asAdmin();
   const put = (body: string): Promise<Response> =>
     admin.send('PUT', '/admin/places/a', body);
   const load = (file: string | Buffer): Promise<Response> =>
     admin.importVenue('museum', file);
+  const sync = (body: string): Promise<Response> =>
+    phone.api.send('PUT', `/family/recordings/${randomUUID()}`, body);
   const packed = workbook(' '.repeat(400 * MB));
   const manyKeys = Array.from({ length: 60_000 }, (_, key) => [key, 'x']);
 
@@ -96,6 +99,8 @@ function attempts(device: Client): Record<string, Attempt> {
       device.upload({ audio: withNestedBoxes(60_000) }),
     'm4a nested 600,000 deep': () =>
       device.upload({ audio: withNestedBoxes(600_000) }),
+    'recording of 2 million chunks': () =>
+      sync(`{"chunks":[${'{},'.repeat(2_000_000)}{}]}`),
     'CSV of noise': () => load(randomBytes(MAX_FILE_BYTES)),
     'CSV of commas': () => load(fullCsv(',')),
     'CSV of quotation marks': () => load(fullCsv('"')),
@@ -140,9 +145,10 @@ export async function stressWithBadBodies(
   const server = await spawnServer(database.url);
   const memory = watchMemory(server.pid);
   const device = await server.api.asNewDevice();
+  const phone = await startFamily(server.api);
   await fillAudioCache(device);
 
-  for (const [name, attempt] of Object.entries(attempts(device))) {
+  for (const [name, attempt] of Object.entries(attempts(device, phone))) {
     const start = performance.now();
     const { status } = await attempt();
     const ms = Math.round(performance.now() - start);

@@ -44,6 +44,23 @@ test('a recording of 6 MB is refused', async () => {
   assert.equal(response.status, 413);
 });
 
+for (const [shape, body] of [
+  ['a million chunks', `{"chunks":[${'{},'.repeat(1_000_000)}{}]}`],
+  ['a million nested lists', '['.repeat(1_000_000) + ']'.repeat(1_000_000)],
+]) {
+  test(`a recording of ${shape} is refused as too large`, async () => {
+    const mum = await startFamily(api);
+
+    const response = await mum.api.send(
+      'PUT',
+      `/family/recordings/${randomUUID()}`,
+      body,
+    );
+
+    assert.equal(response.status, 413);
+  });
+}
+
 test('a recording that is not JSON is refused', async () => {
   const mum = await startFamily(api);
 

@@ -75,22 +75,21 @@ export function storeRecording(
     if (await findRecording(transaction, familyId, id)) return;
 
     const size = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
-    if (!(await audioLimits.reserveStorage(transaction, size)))
+    if (!(await audioLimits.reserveStorage(transaction, size))) {
       throw serverFullError();
+    }
 
     await transaction
       .insert(familyRecordings)
       .values({ familyId, id, size, chunkCount: chunks.length });
-    await transaction
-      .insert(familyChunks)
-      .values(
-        chunks.map((audio, position) => ({
-          familyId,
-          recordingId: id,
-          position,
-          audio,
-        })),
-      );
+    await transaction.insert(familyChunks).values(
+      chunks.map((audio, position) => ({
+        familyId,
+        recordingId: id,
+        position,
+        audio,
+      })),
+    );
     await removeOldestUnclaimed(transaction, familyId);
   });
 }

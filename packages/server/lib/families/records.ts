@@ -65,8 +65,9 @@ export function writeRecord(
 
     const isRepeat = old?.data === data && old.recordingId === recordingId;
     if (isRepeat) return { number: old.revisionNumber, id: old.revisionId };
-    if (baseRevisionId !== (old?.revisionId ?? null))
+    if (baseRevisionId !== (old?.revisionId ?? null)) {
       throw familyError('staleWrite');
+    }
     if (!old) await assertRoomForMemo(transaction, family);
 
     const recordingSize = recordingId
@@ -79,8 +80,9 @@ export function writeRecord(
       if (family.size + growth > limit) throw familyError('familyStorageFull');
       // The recording's bytes were reserved when it was uploaded.
       const dataGrowth = data.length - (old?.data.length ?? 0);
-      if (!(await audioLimits.reserveStorage(transaction, dataGrowth)))
+      if (!(await audioLimits.reserveStorage(transaction, dataGrowth))) {
         throw serverFullError();
+      }
     }
 
     const revision = { number: family.revisionNumber + 1, id: randomUUID() };

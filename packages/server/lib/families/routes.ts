@@ -8,6 +8,7 @@ import * as z from 'zod';
 import {
   changesQuerySchema,
   encryptedRecordingSchema,
+  MAX_RECORDING_CHUNKS,
   newInvitationSchema,
   newPhoneSchema,
   phoneSecretSchema,
@@ -39,6 +40,7 @@ import { writeRecord } from './records';
 const MAX_RECORD_BODY = 129 * KB;
 /** Holds 5 MB of audio, encrypted and in base64. */
 const MAX_RECORDING_BODY = 7 * MB;
+const MAX_JSON_VALUES = 2 * MAX_RECORDING_CHUNKS;
 /** Even the smallest write adds rows, so it uses this much of the daily limit. */
 const MIN_CHARGE_BYTES = KB;
 
@@ -55,6 +57,15 @@ function newSecretHash(request: Request): string {
 }
 
 function parseChunks(body: string): Buffer[] {
+  // Count before parsing, because millions of tiny values would fill the heap.
+  // Each JSON value follows one of these characters, and base64 has none of them.
+  if (body.split(/[,[{]/, MAX_JSON_VALUES).length === MAX_JSON_VALUES) {
+    throw new HttpError(
+      413,
+      `A recording has at most ${MAX_RECORDING_CHUNKS} chunks.`,
+    );
+  }
+
   let json: unknown;
   try {
     json = JSON.parse(body);

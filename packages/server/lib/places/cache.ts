@@ -38,6 +38,8 @@ export function createPlaceCache(database: Queryable): PlaceCache {
   const lookups = new LRUCache<string, Promise<CachedItem | undefined>>({
     max: MAX_ITEMS,
     ttl: TTL_MS,
+    // An item can hold 1 MB of text, so expired ones must not stay in memory.
+    ttlAutopurge: true,
     memoMethod: async id => {
       try {
         const [item] = await query.execute({ id });

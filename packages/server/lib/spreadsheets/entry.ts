@@ -36,6 +36,29 @@ const activeSchema = z.stringbool({
 
 const TRANSLATION_SCHEMAS = { title: placeTitleSchema, text: placeTextSchema };
 
+/** Puts a title or a text into the entry, or returns what is wrong with it. */
+function readTranslation(
+  value: string,
+  { name, field, lang }: Extract<Column, { lang: string }>,
+  entry: Entry,
+): string | undefined {
+  const schema = TRANSLATION_SCHEMAS[field];
+  // The length is checked first, so that no oversized cell is parsed as HTML.
+  let result = schema.safeParse(value);
+  if (result.success && isHtml(result.data)) {
+    if (value.split('<').length > MAX_HTML_TAGS) {
+      return 'This has too many HTML tags. Paste it as plain text';
+    }
+    const text = htmlToText(result.data).trim();
+    entry.htmlColumns.push(name);
+    // Editors save an empty field as <p>&nbsp;</p>.
+    if (text === '') return undefined;
+    result = schema.safeParse(text);
+  }
+  if (result.success) entry[field][lang] = result.data;
+  return result.error?.issues[0]?.message;
+}
+
 /** Puts the cell's value into the entry, or returns what is wrong with it. */
 function readCell(
   cell: Cell,
@@ -71,20 +94,7 @@ function readCell(
     entry.active = data;
     return error?.issues[0]?.message;
   }
-  if (column && 'lang' in column) {
-    const schema = TRANSLATION_SCHEMAS[column.field];
-    // The length is checked first, so that no oversized cell is parsed as HTML.
-    let result = schema.safeParse(value);
-    if (result.success && isHtml(result.data)) {
-      if (value.split('<').length > MAX_HTML_TAGS)
-        return 'This has too many HTML tags. Paste it as plain text';
-      result = schema.safeParse(htmlToText(result.data));
-      entry.htmlColumns.push(column.name);
-    }
-    const { data, error } = result;
-    if (data) entry[column.field][column.lang] = data;
-    return error?.issues[0]?.message;
-  }
+  if (column && 'lang' in column) return readTranslation(value, column, entry);
   return 'This column has no header. In CSV, a text that holds the separator needs quotation marks';
 }
 

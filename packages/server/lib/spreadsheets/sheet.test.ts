@@ -44,6 +44,7 @@ const SAME_AS_CLEAN = {
   'a title row': `Our café; menu, 2027\n\n${HEADER}${ROW}`,
   'empty columns': `,id,title_en,text_en,\n,${ROW}`,
   'rows that stop early': `id,title_en,text_en,title_de,text_de\n${ROW}`,
+  'empty HTML for a missing translation': `title_de,text_de,${HEADER},<p>&nbsp;</p>,${ROW}`,
   'the xlsx format': workbook(sheetXml([NAMES, CELLS])),
   'a cover sheet': workbook(sheetXml([['Notes']]), sheetXml([NAMES, CELLS])),
   'a chart sheet': workbook(sheetXml([NAMES, CELLS]), CHART),
@@ -221,6 +222,19 @@ for (const text of [
 ]) {
   test(`the text ${text} stays as typed`, async () => {
     await admin.importVenue('museum', `${HEADER}cafe,Café,${text}`);
+
+    assert.equal((await api.json('/places/cafe')).text, text);
+  });
+}
+
+for (const [html, text] of [
+  ['<del>No nuts.</del> Contains nuts.', 'Contains nuts.'],
+  ['<s>5</s>4 euros', '4 euros'],
+  ['Cake 4<sup>1</sup>', 'Cake 4 1'],
+  ['<dl><dt>Soup</dt><dd>7</dd><dt>Cake</dt></dl>', 'Soup\n\n7\n\nCake'],
+]) {
+  test(`the HTML ${html} is read as it looks`, async () => {
+    await admin.importVenue('museum', `${HEADER}cafe,Café,${html}`);
 
     assert.equal((await api.json('/places/cafe')).text, text);
   });

@@ -62,8 +62,9 @@ export async function readSheet(
   if (!headerRow) throw invalidFileError(NO_HEADER);
 
   const itemRows = rows.filter(row => row.number > headerRow.number);
-  if (itemRows.length === 0)
+  if (itemRows.length === 0) {
     throw invalidFileError('No rows follow the header.');
+  }
   if (itemRows.length > MAX_ITEMS) throw tooManyItemsError();
 
   const sheet: Sheet = {
@@ -93,8 +94,9 @@ export async function readSheet(
 
     if (errors.length === 0) sheet.entries.push(entry);
     sheet.errors.push(...errors);
-    if (sheet.errors.length >= MAX_CELL_ERRORS)
+    if (sheet.errors.length >= MAX_CELL_ERRORS) {
       assertNoCellErrors(sheet.errors);
+    }
   }
   return sheet;
 }

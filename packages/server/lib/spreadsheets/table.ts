@@ -9,8 +9,11 @@ export type Cell = string | number | Date;
 export type Row = { number: number; cells: Cell[] };
 
 /** An error about the whole file, not about one cell. */
-export function invalidFileError(reason: string): HttpError {
-  return new HttpError(422, `${reason} Nothing was imported.`);
+export function invalidFileError(
+  reason: string,
+  options?: ErrorOptions,
+): HttpError {
+  return new HttpError(422, `${reason} Nothing was imported.`, options);
 }
 
 export function assertNoCellErrors(errors: CellError[]): void {

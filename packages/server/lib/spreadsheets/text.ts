@@ -15,18 +15,25 @@ export function isHtml(text: string): boolean {
   return HTML.test(text);
 }
 
-export const htmlToText = compile({
+const convertHtml = compile({
   wordwrap: false,
   preserveNewlines: true,
   // The library's defaults add addresses, bullets and capitals, which would be read aloud.
   selectors: [
     { selector: 'a', format: 'inline' },
     { selector: 'img', format: 'skip' },
-    ...'h1 h2 h3 h4 h5 h6 ul li blockquote hr tr th td'
+    // Text that is struck out, such as an old price, no longer holds.
+    ...['del', 's', 'strike'].map(selector => ({ selector, format: 'skip' })),
+    ...'h1 h2 h3 h4 h5 h6 ul li blockquote hr tr th td caption dt dd figcaption'
       .split(' ')
       .map(selector => ({ selector, format: 'block' })),
   ],
 });
+
+export function htmlToText(html: string): string {
+  // A price with a footnote, as in 4<sup>1</sup>, must not become 41.
+  return convertHtml(html.replace(/(\d)(<sup>\d)/gi, '$1 $2'));
+}
 
 /** Whether UTF-8 was once read as Windows-1252, which turns "ä" into "Ã¤". */
 export function isDoubleEncoded(text: string): boolean {

@@ -27,8 +27,8 @@ function checkUnpackedSize(file: Buffer): void {
   let size: number;
   try {
     size = unpackedXmlBytes(file);
-  } catch {
-    throw invalidFileError(UNREADABLE);
+  } catch (cause) {
+    throw invalidFileError(UNREADABLE, { cause });
   }
   if (size > MAX_UNPACKED_BYTES) throw new HttpError(413, TOO_LARGE);
 }

@@ -3,9 +3,11 @@ import { LRUCache } from 'lru-cache';
 import type { Price } from '@tapeko/data/api/orders';
 import {
   isHeading,
-  linesOf,
+  paragraphsOf,
   withoutHeadingMark,
 } from '@tapeko/data/paragraphs';
+
+export { linesOf } from '@tapeko/data/paragraphs';
 
 const languageNames = new LRUCache<string, string>({
   max: 500,
@@ -21,16 +23,14 @@ export function languageName(tag: string): string {
   return languageNames.memo(tag);
 }
 
-export const paragraphs = linesOf;
+type PlaceParagraph = { id: string; text: string; isHeading: boolean };
 
-type PlaceLine = { id: string; text: string; isHeading: boolean };
-
-/** Each line gets an id, so that Sections can link to the headings. */
-export function placeLines(text: string): PlaceLine[] {
-  return paragraphs(text).map((line, index) => ({
-    id: `line-${index + 1}`,
-    text: withoutHeadingMark(line),
-    isHeading: isHeading(line),
+/** Each paragraph gets an id, so that Sections can link to the headings. */
+export function placeParagraphs(text: string): PlaceParagraph[] {
+  return paragraphsOf(text).map((paragraph, index) => ({
+    id: `paragraph-${index + 1}`,
+    text: withoutHeadingMark(paragraph),
+    isHeading: isHeading(paragraph),
   }));
 }
 

@@ -17,6 +17,15 @@ function linkedPlaces(page) {
   return Array.from(page.matchAll(/href="\/p\/([^"]+)"/g), match => match[1]);
 }
 
+/** The ids are the venue's, followed by 100, 101 and so on. */
+function importNumberedItems(venueId, length) {
+  const rows = Array.from(
+    { length },
+    (_, index) => `${venueId}${100 + index},a,b\n`,
+  );
+  return admin.importVenue(venueId, `id,title_en,text_en\n${rows.join('')}`);
+}
+
 test('the privacy page names the operator and their contact', async () => {
   assert.match(
     await browser.text('/privacy'),
@@ -53,15 +62,17 @@ test('More at this venue lists the other items that are not hidden', async () =>
 });
 
 test("a large venue's list continues on a second page", async () => {
-  const rows = Array.from(
-    { length: 51 },
-    (_, index) => `item${100 + index},a,b\n`,
-  );
-  await admin.importVenue('large', `id,title_en,text_en\n${rows.join('')}`);
+  await importNumberedItems('large', 52);
 
-  const [query] = /\?after=\w+/.exec(await browser.text('/more/item100'));
+  const [query] = /\?after=\w+/.exec(await browser.text('/more/large100'));
 
-  assert.deepEqual(linkedPlaces(await browser.text(`/more/item100${query}`)), [
-    'item150',
+  assert.deepEqual(linkedPlaces(await browser.text(`/more/large100${query}`)), [
+    'large151',
   ]);
+});
+
+test("a venue's list offers no second page that would be empty", async () => {
+  await importNumberedItems('exact', 51);
+
+  assert.doesNotMatch(await browser.text('/more/exact150'), /Show more/);
 });

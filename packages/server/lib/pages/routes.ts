@@ -44,13 +44,12 @@ export function pageRoutes({
     const { items, next } = await listItems(readDatabase, {
       venueId,
       onlyActive: true,
+      exceptId: current.id,
       after,
       limit: VENUE_PAGE_SIZE,
     });
     const wanted = requestedLanguages(request);
-    const places = items
-      .filter(item => item.id !== current.id)
-      .map(item => localizePlace(item, wanted));
+    const places = items.map(item => localizePlace(item, wanted));
     sendPage(response, { template: 'venue', venueName, places, next });
   });
 

@@ -41,6 +41,13 @@ test("each of a place's lines is a paragraph", async () => {
   );
 });
 
+test('a long line is split between sentences, so that the page can follow the speech', async () => {
+  const en = 'It rang in fog. '.repeat(40);
+  const { id } = await admin.putPlace({ text: { en } });
+
+  assert.match(await browser.text(`/p/${id}`), /in fog\.<\/p>\s*<p>It rang/);
+});
+
 test("markup in a place's texts stays text", async () => {
   const { id } = await admin.putPlace({
     venueName: MARKUP,

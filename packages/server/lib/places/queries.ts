@@ -1,4 +1,4 @@
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { PlaceItem } from '@tapeko/data/api/admin/places';
 import type { Page, PageQuery } from '@tapeko/data/api/paging';
@@ -7,7 +7,11 @@ import type { Queryable } from '../database/connection';
 import { toPage } from '../database/paging';
 import { places } from '../database/schema';
 
-type ItemFilter = PageQuery & { venueId?: string; onlyActive?: boolean };
+type ItemFilter = PageQuery & {
+  venueId?: string;
+  onlyActive?: boolean;
+  exceptId?: string;
+};
 
 export async function findItem(
   database: Queryable,
@@ -19,7 +23,7 @@ export async function findItem(
 
 export async function listItems(
   database: Queryable,
-  { venueId, onlyActive, after, limit }: ItemFilter,
+  { venueId, onlyActive, exceptId, after, limit }: ItemFilter,
 ): Promise<Page<PlaceItem>> {
   const rows = await database
     .select()
@@ -28,6 +32,7 @@ export async function listItems(
       and(
         venueId ? eq(places.venueId, venueId) : undefined,
         onlyActive ? eq(places.active, true) : undefined,
+        exceptId ? ne(places.id, exceptId) : undefined,
         after ? gt(places.id, after) : undefined,
       ),
     )

@@ -10,8 +10,9 @@ let startIndex = 0;
 
 function show(label, spokenPart) {
   for (const span of pill.children) span.hidden = span.dataset.label !== label;
-  for (const part of parts)
+  for (const part of parts) {
     part.classList.toggle('spoken', part === spokenPart);
+  }
   spokenPart?.scrollIntoView({ block: 'nearest' });
 }
 

@@ -55,12 +55,14 @@ function describeUseBy(useBy) {
   );
   const date = midnight.toLocaleDateString(lang, { dateStyle: 'long' });
 
-  if (days < 0)
+  if (days < 0) {
     return { urgency: 'past', text: strings.passed.replace('{date}', date) };
+  }
   if (days === 0) return { urgency: 'soon', text: strings.today };
   if (days === 1) return { urgency: 'soon', text: strings.inOneDay };
-  if (days <= NEAR_DAYS)
+  if (days <= NEAR_DAYS) {
     return { urgency: 'soon', text: strings.inDays.replace('{count}', days) };
+  }
   return { urgency: '', text: strings.useBy.replace('{date}', date) };
 }
 

@@ -14,6 +14,7 @@ import { logRequests } from './log';
 import { describeApi } from './openapi/document';
 import { adminOrderRoutes, orderRoutes } from './orders/routes';
 import { fontRoutes } from './pages/fonts';
+import { pageRoutes } from './pages/routes';
 import { adminPlaceRoutes } from './places/adminRoutes';
 import { placeRoutes } from './places/routes';
 import { adminShareRoutes } from './shares/adminRoutes';
@@ -46,6 +47,7 @@ export function createApp(
     orderRoutes(context),
     usageRoutes(context),
     linkRoutes(context),
+    pageRoutes(context),
     fontRoutes(),
   );
   app.get('/openapi.json', (_request, response) => {

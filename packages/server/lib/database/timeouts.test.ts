@@ -67,17 +67,17 @@ test(
   },
 );
 
-test(
-  'SIGTERM does not wait for a write to a hanging database',
-  BEFORE_A_WRITE_TIMES_OUT,
-  async t => {
-    const proxy = await startHangingProxy(testDatabase.url);
-    t.after(proxy.close);
-    const server = await spawnServer(proxy.url);
-    const owner = await server.api.asNewDevice();
-    proxy.hang();
-    await stallUpload(owner, { audio: PILLS });
+test('SIGTERM does not wait for a write to a hanging database', async t => {
+  const proxy = await startHangingProxy(testDatabase.url);
+  t.after(proxy.close);
+  const server = await spawnServer(proxy.url);
+  const owner = await server.api.asNewDevice();
+  proxy.hang();
+  const upload = await stallUpload(owner, { audio: PILLS });
 
-    assert.equal(await server.stop('SIGTERM'), 0);
-  },
-);
+  const exitCode = await server.stop('SIGTERM');
+
+  assert.equal(exitCode, 0);
+  // A server that waited for the write to time out would have answered 503.
+  assert.ok((await upload.finish()) instanceof Error);
+});

@@ -61,8 +61,9 @@ export function errorHandler(
   return (error, request, response, _next) => {
     const { status, message, options } = toHttpError(error);
     const clientDisconnected = DISCONNECT_CODES.includes(error.code);
-    if (status >= 500 && !clientDisconnected)
+    if (status >= 500 && !clientDisconnected) {
       logError(log, error, 'request failed');
+    }
 
     if (response.headersSent || response.destroyed) {
       response.destroy();

@@ -3,7 +3,6 @@ import { Router } from 'express';
 import { linkPath } from '@tapeko/data/links';
 
 import type { Context } from '../context';
-import { pageRoutes } from '../pages/routes';
 import type { Settings } from '../settings';
 
 function appleAssociation({ APPLE_TEAM_ID, APP_IDS }: Settings): object {
@@ -56,8 +55,6 @@ export function linkRoutes(context: Context): Router {
   router.get('/f/:invitation', (_request, response) => {
     sendPage(response, { template: 'invitation' });
   });
-
-  router.use(pageRoutes(context));
 
   return router;
 }

@@ -25,7 +25,6 @@ import {
   usageQuerySchema,
 } from '@tapeko/data/api/admin/usage';
 
-import { MAX_HTML_TAGS } from '../spreadsheets/limits';
 import { json, type Operation } from './operation';
 
 const XLSX =
@@ -64,7 +63,7 @@ const operations: Operation[] = [
   {
     method: 'post',
     path: '/admin/venues/{venueId}/import',
-    summary: `Import a spreadsheet, all of it or nothing. A cell may have ${MAX_HTML_TAGS} HTML tags`,
+    summary: 'Import a spreadsheet, all of it or nothing',
     query: importQuerySchema,
     body: { 'text/csv': z.file(), [XLSX]: z.file() },
     response: json(importReportSchema),

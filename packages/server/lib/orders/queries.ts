@@ -121,8 +121,9 @@ export async function createOrder(
   let firstReference: string | undefined;
   if (renews) {
     const renewed = await findRow(database, renews);
-    if (!renewed)
+    if (!renewed) {
       throw new HttpError(404, 'body.renews: No order has this key.');
+    }
     firstReference = seriesOf(renewed);
   }
 

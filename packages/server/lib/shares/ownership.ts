@@ -64,7 +64,9 @@ export async function lockOwnShare(
   caller: Caller,
 ): Promise<Share> {
   const share = await lockShare(transaction, id);
-  if (share.deviceId !== caller.deviceId && share.keyHash !== caller.keyHash) {
+  const isUploader = share.deviceId === caller.deviceId;
+  const holdsKey = share.keyHash !== null && share.keyHash === caller.keyHash;
+  if (!isUploader && !holdsKey) {
     throw new HttpError(403, 'This share belongs to another device.');
   }
   return share;

@@ -50,6 +50,7 @@ const SETTINGS = {
   sentryDsn: '',
   logger: () => ({ warn() {}, error() {} }),
 };
+const SPEECH_DB = -20;
 let app, chip, engine;
 
 const openMicrophone = () => sounds.find(sound => sound.recording);
@@ -82,7 +83,7 @@ async function startRecordingFor(tag) {
   await press('Record');
   // The microphone opens once the cues are over.
   await wait(3000);
-  await act(() => openMicrophone().tick(2000));
+  await act(() => openMicrophone().tick(2000, SPEECH_DB));
   return openMicrophone().recording.path;
 }
 

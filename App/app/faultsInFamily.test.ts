@@ -29,6 +29,8 @@ const FINDINGS = {
     'Dad changePhone, Dad replace, Mum replace, Dad join, Mum replace',
   'a recording made after leaving is kept when it loses after joining again':
     'Dad leaveAndKeep, Dad replace, Mum replace, Dad join, Mum replace',
+  'a tag written outside the family plays after erasing its memo and joining again':
+    'Dad changePhone, Dad share, Dad leaveAndDelete, Dad eraseAll',
   'the sync goes quiet after a memo that the family has erased is restored':
     'Dad backUp, Mum rename, Mum delete, Dad waitForCheck, Dad eraseAll, Dad restore',
 };

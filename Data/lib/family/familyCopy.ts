@@ -9,6 +9,7 @@ import {
   isSameContent,
   type Memo,
   memoSchema,
+  versionOf,
 } from '../memos/memo';
 import { mergeMemo } from '../memos/mergeMemo';
 
@@ -95,6 +96,25 @@ export function withFamilyCopy(
 
   const lacksRecording = local.isOutdated || !isSameContent(local, merged);
   return { ...merged, isOutdated: merged.audioPath !== null && lacksRecording };
+}
+
+/**
+ * Takes back a deletion made outside the family. An erased memo gets the family's
+ * version, and keeps what only this phone knows about its tag and shares.
+ */
+export function withoutOwnDeletion(local: Memo, familyCopy: Memo): Memo {
+  if (hasContent(local)) return { ...local, deletedAt: null };
+  const { audioPath, autoName, editedAt, label, versionAt } = familyCopy;
+  return {
+    ...local,
+    ...versionOf(familyCopy),
+    autoName,
+    editedAt,
+    label,
+    versionAt,
+    deletedAt: null,
+    isOutdated: audioPath !== null,
+  };
 }
 
 /** Notes what the family has, for a copy that will be without the family's records. */

@@ -1,5 +1,8 @@
 import type { FamilyRecord } from '@tapeko/data/api/family';
-import { withFamilyCopy } from '@tapeko/data/family/familyCopy';
+import {
+  withFamilyCopy,
+  withoutOwnDeletion,
+} from '@tapeko/data/family/familyCopy';
 import type { Draft } from '@tapeko/data/memos/draft';
 import {
   contentOf,
@@ -112,7 +115,7 @@ function mergedMemo(state: RootState, record: PulledRecord): Memo | undefined {
 
   // What a phone deleted outside the family must not be deleted for the whole family.
   if (local?.deletedAt && !familyCopy.deletedAt && isNewToPhone(state, record))
-    local = hasContent(local) ? { ...local, deletedAt: null } : undefined;
+    local = withoutOwnDeletion(local, familyCopy);
 
   const memo = withFamilyCopy(local, familyCopy, new Date());
   // A version that was kept as an unsaved memo is not behind Undo as well.

@@ -9,9 +9,9 @@ import {
 import { Provider as StoreProvider } from 'react-redux';
 import { QueryClientProvider } from '@tanstack/react-query';
 
-import createRouter from '@app/navigation/createRouter';
+import createRouter, { type StackRouter } from '@app/navigation/createRouter';
 import RootNavigator from '@app/navigation/RootNavigator';
-import createRuntime from '@app/redux/createRuntime';
+import createRuntime, { type Runtime } from '@app/redux/createRuntime';
 import CrashBoundary from '@app/components/CrashBoundary';
 import DoubleTapProvider from '@app/components/DoubleTapProvider';
 import createQueryClient from '@app/api/createQueryClient';
@@ -21,13 +21,28 @@ import { ServicesContext } from '@app/services/context';
 
 type Props = { services: DeviceServices };
 
+type AppRuntime = Runtime & { router: StackRouter };
+
+const runtimes = new WeakMap<DeviceServices, AppRuntime>();
+
+/**
+ * Android mounts the app again when it rebuilds its activity, as for a new text
+ * size. With two stores, an upload that ends in the old one would store a stale memo.
+ */
+function getRuntime(device: DeviceServices): AppRuntime {
+  let runtime = runtimes.get(device);
+  if (!runtime) {
+    const router = createRouter();
+    runtime = { ...createRuntime(device, router), router };
+    runtimes.set(device, runtime);
+  }
+  return runtime;
+}
+
 function App({ services: device }: Props): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const [router] = useState(createRouter);
   const [queryClient] = useState(createQueryClient);
-  const [{ store, services, start }] = useState(() =>
-    createRuntime(device, router),
-  );
+  const { router, services, start, store } = getRuntime(device);
 
   useEffect(start, [start]);
 

@@ -111,8 +111,8 @@ export default function createRuntime(
     );
     store.dispatch(appStarted());
 
-    // StrictMode and Fast Refresh stop the app and start it again.
-    if (!hasLaunched) void store.dispatch(launch());
+    // StrictMode and a new Android activity, which a tag may have opened, start the app again.
+    void store.dispatch(hasLaunched ? openLaunchTag() : launch());
     hasLaunched = true;
     return stop;
   }

@@ -16,8 +16,9 @@ import {
   draftAdded,
   draftEdited,
   draftRemoved,
+  lostTakeFound,
   selectDraft,
-  takeLostChanged,
+  unreadableDraftFound,
 } from './draftsSlice';
 import {
   deleteDraft,
@@ -122,7 +123,7 @@ export function loadDrafts(): AppThunk<Promise<UnreadableRecord[]>> {
       const isTakeLost =
         stored.recordingFile !== null &&
         draft.audioPath !== stored.recordingFile;
-      if (isTakeLost) dispatch(takeLostChanged(true));
+      if (isTakeLost) dispatch(lostTakeFound());
 
       const memo = selectMemo(getState(), memoIdOf(draft));
       if (hasContent(draft) && !isSavedAs(draft, memo)) {
@@ -133,6 +134,8 @@ export function loadDrafts(): AppThunk<Promise<UnreadableRecord[]>> {
         await dispatch(removeDraft(draft.id));
       }
     }
+    if (unreadable.some(({ id }) => !selectMemo(getState(), id)))
+      dispatch(unreadableDraftFound());
     return unreadable;
   };
 }

@@ -2,7 +2,6 @@ import {
   createEntityAdapter,
   createSelector,
   createSlice,
-  type PayloadAction,
 } from '@reduxjs/toolkit';
 
 import type { Draft } from '@tapeko/data/memos/draft';
@@ -14,19 +13,35 @@ const adapter = createEntityAdapter<Draft>();
 
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: adapter.getInitialState({ wasTakeLost: false }),
+  initialState: adapter.getInitialState({
+    wasTakeLost: false,
+    isAnyUnreadable: false,
+  }),
   reducers: {
     draftAdded: adapter.addOne,
     draftEdited: adapter.updateOne,
     draftRemoved: adapter.removeOne,
-    takeLostChanged(state, { payload }: PayloadAction<boolean>) {
-      state.wasTakeLost = payload;
+    lostTakeFound(state) {
+      state.wasTakeLost = true;
+    },
+    unreadableDraftFound(state) {
+      state.isAnyUnreadable = true;
+    },
+    lossesSeen(state) {
+      state.wasTakeLost = false;
+      state.isAnyUnreadable = false;
     },
   },
 });
 
-export const { draftAdded, draftEdited, draftRemoved, takeLostChanged } =
-  draftsSlice.actions;
+export const {
+  draftAdded,
+  draftEdited,
+  draftRemoved,
+  lossesSeen,
+  lostTakeFound,
+  unreadableDraftFound,
+} = draftsSlice.actions;
 
 const { selectAll, selectById } = adapter.getSelectors(
   (state: RootState) => state.drafts,
@@ -48,4 +63,8 @@ export const selectUnsavedDrafts = createSelector([selectAll], drafts =>
 /** The app was killed during a take, whose file could not be recovered. */
 export function selectWasTakeLost(state: RootState): boolean {
   return state.drafts.wasTakeLost;
+}
+
+export function selectIsAnyDraftUnreadable(state: RootState): boolean {
+  return state.drafts.isAnyUnreadable;
 }

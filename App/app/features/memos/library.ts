@@ -44,7 +44,7 @@ export function loadLibrary(): AppThunk {
         dispatch(memosStored(records));
         dispatch(ownTokensAdded(await readOwnTokens(services.storage)));
         const unreadableDrafts = await dispatch(loadDrafts());
-        dispatch(libraryLoaded([...unreadable, ...unreadableDrafts]));
+        dispatch(libraryLoaded({ unreadable, unreadableDrafts }));
       } catch (cause) {
         dispatch(libraryFailed());
         throw new AppError('libraryUnreadable', { cause });

@@ -22,6 +22,8 @@ type MemosState = {
   byId: Record<string, Memo>;
   idByLink: Record<string, string>;
   unreadable: UnreadableRecord[];
+  /** A tag may already hold the token of one of these. */
+  unreadableDrafts: UnreadableRecord[];
   /** Each token that this phone has tried to write, with the id of the memo it was for. */
   ownTokens: Record<string, string>;
   lastDeletedId: string | null;
@@ -33,6 +35,7 @@ const initialState: MemosState = {
   byId: {},
   idByLink: {},
   unreadable: [],
+  unreadableDrafts: [],
   ownTokens: {},
   lastDeletedId: null,
   speed: 1,
@@ -65,10 +68,13 @@ export const memosSlice = createSlice({
     },
     libraryLoaded(
       state,
-      { payload: unreadable }: PayloadAction<UnreadableRecord[]>,
+      {
+        payload,
+      }: PayloadAction<Pick<MemosState, 'unreadable' | 'unreadableDrafts'>>,
     ) {
       state.status = 'loaded';
-      state.unreadable = unreadable;
+      state.unreadable = payload.unreadable;
+      state.unreadableDrafts = payload.unreadableDrafts;
     },
     ownTokensAdded(state, { payload }: PayloadAction<Record<string, string>>) {
       state.ownTokens = { ...state.ownTokens, ...payload };
@@ -91,7 +97,7 @@ export const memosSlice = createSlice({
     selectUnreadableRecords: state => state.unreadable,
     /** Takes a token or a share id. */
     selectIsDamagedLink: (state, linkId: string) =>
-      state.unreadable.some(
+      [...state.unreadable, ...state.unreadableDrafts].some(
         ({ id, text }) =>
           !state.byId[id] &&
           (text.includes(linkId) || state.ownTokens[linkId] === id),

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { act, button, press, restart, type, wait } from '@dev/testing/driveApp';
+import {
+  act,
+  button,
+  heading,
+  press,
+  restart,
+  type,
+  wait,
+} from '@dev/testing/driveApp';
 import { goHome, heard, saveTo, say, scan } from '@dev/testing/journeys';
 import { storedAudio } from '@dev/testing/memos';
 import {
@@ -165,6 +173,37 @@ describe('after the app is killed', () => {
     await press('Listen');
 
     expect(heard(phone)).toEqual(['Played: Aspirin']);
+  });
+});
+
+describe('an unreadable draft', () => {
+  async function restartWithDamagedDraft() {
+    const { phone, tag } = await openRecordWithTake('Aspirin', {
+      slip: 'written',
+    });
+    await saveTo(phone, tag);
+    const { storage } = phone.services;
+    const key = (await storage.keys()).find(each => each.startsWith('draft/'));
+    await storage.set({ [key]: '{' });
+    await restart(phone);
+    return { phone, tag };
+  }
+
+  test('is not counted as a memo that a backup could repair', async () => {
+    await restartWithDamagedDraft();
+
+    await press('An unsaved memo can’t be read');
+    await goHome();
+
+    expect(button(/can’t be read/)).toBeNull();
+  });
+
+  test('keeps its tag from passing for a free one', async () => {
+    const { phone, tag } = await restartWithDamagedDraft();
+
+    await scan(phone, tag);
+
+    expect(heading('This tag’s memo is damaged')).toBeOnTheScreen();
   });
 });
 

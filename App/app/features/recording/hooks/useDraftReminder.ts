@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
 import {
+  selectIsAnyDraftUnreadable,
   selectUnsavedDrafts,
   selectWasTakeLost,
 } from '@app/features/memos/draftsSlice';
@@ -15,6 +16,7 @@ export default function useDraftReminder(): Reminder | null {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const wasTakeLost = useAppSelector(selectWasTakeLost);
+  const isAnyUnreadable = useAppSelector(selectIsAnyDraftUnreadable);
   const drafts = useAppSelector(selectUnsavedDrafts);
   const [first] = drafts;
   const name = useAppSelector(state => first && draftName(state, first, i18n));
@@ -24,6 +26,14 @@ export default function useDraftReminder(): Reminder | null {
       icon: 'microphoneOff',
       label: t('unsaved.lost'),
       announcement: t('unsaved.lostReason'),
+      onPress: () => navigation.navigate('UnsavedMemos'),
+    };
+  }
+  if (isAnyUnreadable) {
+    return {
+      icon: 'warning',
+      label: t('unsaved.unreadable'),
+      announcement: t('unsaved.unreadable'),
       onPress: () => navigation.navigate('UnsavedMemos'),
     };
   }

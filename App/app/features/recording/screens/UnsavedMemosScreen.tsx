@@ -6,9 +6,10 @@ import type { Draft } from '@tapeko/data/memos/draft';
 
 import { useAppDispatch, useAppSelector } from '@app/redux/hooks';
 import {
+  lossesSeen,
+  selectIsAnyDraftUnreadable,
   selectUnsavedDrafts,
   selectWasTakeLost,
-  takeLostChanged,
 } from '@app/features/memos/draftsSlice';
 import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
@@ -42,16 +43,20 @@ function UnsavedMemosScreen(): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const drafts = useAppSelector(selectUnsavedDrafts);
-  const [wasTakeLost] = useState(useAppSelector(selectWasTakeLost));
+  const unseenLoss = useAppSelector(state => {
+    if (selectWasTakeLost(state)) return t('unsaved.lostReason');
+    return selectIsAnyDraftUnreadable(state) ? t('unsaved.unreadable') : null;
+  });
 
-  // Once the user has seen this, My tags stops mentioning the lost take.
-  useEffect(() => void dispatch(takeLostChanged(false)), [dispatch]);
+  // My tags stops mentioning the loss, while this screen goes on showing it.
+  const [loss] = useState(unseenLoss);
+  useEffect(() => void dispatch(lossesSeen()), [dispatch]);
 
   if (drafts.length === 0) {
     return (
       <Page title={t('unsaved.title')}>
-        {wasTakeLost ? (
-          <Placeholder icon="microphoneOff" message={t('unsaved.lostReason')} />
+        {loss ? (
+          <Placeholder icon="microphoneOff" message={loss} />
         ) : (
           <Placeholder icon="done" message={t('unsaved.empty')} />
         )}
@@ -61,7 +66,7 @@ function UnsavedMemosScreen(): ReactElement {
 
   return (
     <Page title={t('unsaved.title')}>
-      {wasTakeLost && <Notice message={t('unsaved.lostReason')} />}
+      <Notice message={loss} />
       <Card>
         {drafts.map(draft => (
           <DraftRow key={draft.id} draft={draft} />

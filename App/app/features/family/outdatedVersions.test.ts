@@ -15,6 +15,7 @@ import { updateMemo } from '@app/features/memos/library';
 import { shareOnline } from '@app/features/sharing/shareOnline';
 
 import { pullChanges } from './pull';
+import { downloadRecording } from './transfer';
 
 test('restoring an old backup over a lost recording does not give the family the old dose', async () => {
   const { mum, dad } = await createCouple();
@@ -57,4 +58,32 @@ test('a scan does not play a memo that was deleted during its download', async (
 
   expect(mum.phone.isSpeaking()).toBe(false);
   expect(mum.phone.playback()).toBeNull();
+});
+
+test('a scan soon after a check still ends on a change made since', async () => {
+  const { mum, dad } = await createCouple();
+  await mum.run(pullChanges());
+  await dad.replace(PILLS.id, 'Two pills');
+
+  const heard = await mum.scan(tagOf(PILLS));
+
+  expect(heard.at(-1)).toBe('Two pills');
+});
+
+test('two downloads of one recording at once both succeed', async () => {
+  const { mum } = await createCouple();
+  const { services } = mum.phone;
+  const memo = mum.memo(PILLS.id);
+  await removeAudio(services, [memo.audioPath]);
+
+  const downloads = Promise.allSettled([
+    downloadRecording(services, memo),
+    downloadRecording(services, memo),
+  ]);
+  await wait();
+
+  expect(await downloads).toMatchObject([
+    { status: 'fulfilled' },
+    { status: 'fulfilled' },
+  ]);
 });

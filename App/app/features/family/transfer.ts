@@ -14,6 +14,7 @@ import { type Memo, memoSchema } from '@tapeko/data/memos/memo';
 import { audioFile, audioFolder } from '@app/features/memos/audioFiles';
 import { getRecording, putRecording } from '@app/api/family';
 import { AppError } from '@app/errors';
+import createLock from '@app/utils/createLock';
 import { makeTempFolder, removeTempFolder } from '@app/utils/tempFolders';
 import type { Services } from '@app/services';
 
@@ -21,6 +22,8 @@ import { getCredentials } from './familyStorage';
 
 /** Characters of base64, so 48 KB of audio. Encrypting that takes a phone a few frames. */
 const CHUNK_LENGTH = 64 * 1024;
+
+const withMoveLock = createLock();
 
 const recordDataSchema = z.object({
   memo: memoSchema,
@@ -142,8 +145,10 @@ export async function downloadRecording(
     await files.writeBase64(`${folder}/recording.m4a`, audio);
     await files.makeFolder(audioFolder(files));
     // A scan may have fetched the same recording meanwhile.
-    if (!(await files.exists(path)))
-      await files.move(`${folder}/recording.m4a`, path);
+    await withMoveLock(services, async () => {
+      if (!(await files.exists(path)))
+        await files.move(`${folder}/recording.m4a`, path);
+    });
   } finally {
     await removeTempFolder(services, folder);
   }

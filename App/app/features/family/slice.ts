@@ -10,7 +10,11 @@ import { copyToSend, firstCopyToSend } from '@tapeko/data/family/familyCopy';
 import { isSameVersion, type Memo } from '@tapeko/data/memos/memo';
 
 import type { RootState } from '@app/redux/store';
-import { appResumed, networkChanged } from '@app/features/app/slice';
+import {
+  appResumed,
+  networkChanged,
+  selectIsOnline,
+} from '@app/features/app/slice';
 import {
   memosStored,
   selectAllRecords,
@@ -226,4 +230,15 @@ export function selectOutdatedReason(
   state: RootState,
 ): 'memoOutdated' | 'memoOutdatedForGood' {
   return selectIsFamilyMember(state) ? 'memoOutdated' : 'memoOutdatedForGood';
+}
+
+/** Whether the memo is outdated, and its new recording is not on its way. */
+export function selectIsStuckOutdated(state: RootState, memo: Memo): boolean {
+  const isOnItsWay =
+    selectIsFamilyMember(state) &&
+    selectIsOnline(state) &&
+    !selectSyncError(state) &&
+    !selectSyncTries(state)[memo.id] &&
+    !selectSyncFailures(state)[memo.id];
+  return memo.isOutdated && !isOnItsWay;
 }

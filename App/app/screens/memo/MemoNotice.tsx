@@ -5,7 +5,10 @@ import type { Memo } from '@tapeko/data/memos/memo';
 
 import { useAppSelector } from '@app/redux/hooks';
 import useFamilyNotice from '@app/features/family/hooks/useFamilyNotice';
-import { selectOutdatedReason } from '@app/features/family/slice';
+import {
+  selectIsStuckOutdated,
+  selectOutdatedReason,
+} from '@app/features/family/slice';
 import SharingNotices from '@app/features/sharing/components/SharingNotices';
 import { selectShareProblem } from '@app/features/sharing/slice';
 import Notice from '@app/components/Notice';
@@ -21,7 +24,8 @@ function MemoNotice({ memo, hasTag, action }: Props): ReactElement | null {
   const shareProblem = useAppSelector(state => selectShareProblem(state, memo));
 
   const outdatedReason = useAppSelector(selectOutdatedReason);
-  const outdated = memo.isOutdated ? t(`errors.${outdatedReason}`) : null;
+  const isStuck = useAppSelector(state => selectIsStuckOutdated(state, memo));
+  const outdated = isStuck ? t(`errors.${outdatedReason}`) : null;
   const noTag = hasTag ? null : t('memo.noTag');
   const problem = outdated ?? noTag ?? (shareProblem ? null : familyNotice);
   useAnnouncement(problem);

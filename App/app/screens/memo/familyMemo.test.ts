@@ -51,6 +51,23 @@ describe('a memo whose new recording has not arrived', () => {
     await act(() => fireEvent(button(name), 'accessibilityAction'));
   }
 
+  test('does not ask for the internet while it is downloading', async () => {
+    await outdatePills();
+
+    await press(/^Pills, Needs an update/);
+
+    expect(screen.queryByText(/Connect to the internet/)).toBeNull();
+  });
+
+  test('asks for the internet when there is none', async () => {
+    const { phone } = await outdatePills();
+    await act(() => phone.set({ offline: true }));
+
+    await press(/^Pills, Needs an update/);
+
+    expect(screen.getByText(/Connect to the internet/)).toBeOnTheScreen();
+  });
+
   test('is fetched by Play', async () => {
     const { phone } = await outdatePills();
     await press(/^Pills, Needs an update/);

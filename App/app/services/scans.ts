@@ -12,4 +12,7 @@ export type ScanTracker = {
   /** A signal that only the next scan aborts. The speaker's is aborted by any sound. */
   getSignal(): AbortSignal;
   abortEarlierWork(): void;
+  /** Ignores tags and links that arrive by themselves, until the task has settled. */
+  pauseDuring<Result>(task: Promise<Result>): Promise<Result>;
+  isPaused(): boolean;
 };

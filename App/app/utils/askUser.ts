@@ -14,7 +14,7 @@ type Options = {
 
 /** Asks in the system's dialog, and resolves whether the user agreed. */
 export default function askUser(
-  { alerts, i18n: { t }, speaker }: Services,
+  { alerts, i18n: { t }, scans, speaker }: Services,
   question: QuestionName,
   {
     name = '',
@@ -25,11 +25,13 @@ export default function askUser(
 ): Promise<boolean> {
   // The screen reader reads the dialog at once, and must not talk over a memo.
   speaker.stop();
-  return alerts.confirm({
+  const answer = alerts.confirm({
     title: t(`questions.${question}.title`, { name, date }),
     message: t(`questions.${question}.message`, { name, date }),
     confirmLabel: t(`questions.${question}.yes`),
     cancelLabel,
     destructive,
   });
+  // A tag would change the screen, and the question would seem to be about that one.
+  return scans.pauseDuring(answer);
 }

@@ -128,3 +128,25 @@ test('a touch in Label several plays without leaving the batch', async () => {
   expect(phone.playback().words).toBe('Soup');
   expect(heading('Label several')).toBeOnTheScreen();
 });
+
+test('a touch is ignored while a question is open', async () => {
+  const phone = await openListeningApp();
+  phone.answerAlerts(new Promise(() => {}));
+  await press(/^Pills/);
+  await press(/^Delete/);
+
+  await hold(phone, tagOf(SOUP));
+
+  expect(heading('Pills')).toBeOnTheScreen();
+});
+
+test('a touch plays again once the question is answered', async () => {
+  const phone = await openListeningApp();
+  phone.answerAlerts(false);
+  await press(/^Pills/);
+  await press(/^Delete/);
+
+  await hold(phone, tagOf(SOUP));
+
+  expect(heard(phone)).toEqual(['Played: Soup']);
+});

@@ -41,7 +41,8 @@ export function addScanListeners(startListening: AppStartListening): void {
       const { scans } = listener.extra;
       // A bank card in the phone's case is not a scan.
       if (scan.tag?.access === 'unsupported') return;
-      if (selectShouldIgnoreTags(listener.getState())) return;
+      if (scans.isPaused() || selectShouldIgnoreTags(listener.getState()))
+        return;
 
       // While the app launches, only the latest scan waits to be handled.
       listener.cancelActiveListeners();

@@ -16,6 +16,7 @@ function isSameTag(one: ScanEvent, other: ScanEvent): boolean {
 export default function createScanTracker(): ScanTracker {
   let latest: { scan: ScanEvent; at: number } | null = null;
   let controller = new AbortController();
+  let pauses = 0;
 
   return {
     isDuplicateScan: scan =>
@@ -30,5 +31,10 @@ export default function createScanTracker(): ScanTracker {
       controller.abort();
       controller = new AbortController();
     },
+    pauseDuring(task) {
+      pauses++;
+      return task.finally(() => pauses--);
+    },
+    isPaused: () => pauses > 0,
   };
 }

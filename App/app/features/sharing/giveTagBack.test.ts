@@ -1,6 +1,10 @@
+import { screen } from '@testing-library/react-native';
+
 import { createTestServer } from '@dev/standIns/server/createTestServer';
 import { blankTag, lockedTag } from '@dev/standIns/tags';
 import { button, hold, press, restart } from '@dev/testing/driveApp';
+import { createRelative } from '@dev/testing/family';
+import { join, openInvitation } from '@dev/testing/familyJourneys';
 import { heard, scan } from '@dev/testing/journeys';
 import { openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
 import { putShare } from '@dev/testing/sharing';
@@ -70,4 +74,20 @@ test('someone else’s shared tag gets no offer', async () => {
   await scan(phone, { ...tag, uid: SOUP.tagUid });
 
   expect(button(/^Give this tag back/)).toBeNull();
+});
+
+test('the offer does not appear once the share turns out to be the family’s', async () => {
+  const server = createTestServer();
+  const { memo, tag } = await putShare(server);
+  const dad = await createRelative('Dad', server, [memo]);
+  await dad.startFamily();
+  const phone = await openAppWith([], { server });
+  await scan(phone, tag);
+
+  await openInvitation(phone, await dad.invite());
+  await join();
+
+  expect(
+    screen.queryByText('Give this tag back', { includeHiddenElements: true }),
+  ).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { linkPath } from '@tapeko/data/links';
 import type { Memo } from '@tapeko/data/memos/memo';
 import { withFormerShare } from '@tapeko/data/memos/shareJobs';
 import { isSameUid, isTagOfMemo } from '@tapeko/data/tags/intendedTag';
@@ -8,7 +9,12 @@ import type { Tag } from '@tapeko/data/tags/tag';
 import type { AppThunk, RootState } from '@app/redux/store';
 import { memoName } from '@app/features/memos/describeMemo';
 import { updateMemo } from '@app/features/memos/library';
-import { getMemo, selectHasTag, selectMemos } from '@app/features/memos/slice';
+import {
+  getMemo,
+  selectHasTag,
+  selectMemoByLink,
+  selectMemos,
+} from '@app/features/memos/slice';
 import withTag from '@app/features/tags/withTag';
 import { assertWritable, writeLink } from '@app/features/tags/writeLink';
 import { AppError } from '@app/errors';
@@ -23,7 +29,11 @@ const selectMemosWithUid = createSelector(
 export function selectMemoLastOnTag(
   state: RootState,
   tag: Tag,
+  shareId: string,
 ): Memo | undefined {
+  // Joining a family or restoring can make the share known after the scan.
+  if (selectMemoByLink(state, linkPath({ kind: 'share', id: shareId })))
+    return undefined;
   return selectMemosWithUid(state, tag.uid).find(memo =>
     selectHasTag(state, memo),
   );

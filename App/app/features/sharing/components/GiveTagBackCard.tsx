@@ -17,7 +17,9 @@ type Props = { tag: Tag; shareId: string; run: Action['run'] };
 /** Draws nothing unless the tag was that of one of this phone's memos. */
 function GiveTagBackCard({ tag, shareId, run }: Props): ReactElement | null {
   const { t, i18n } = useTranslation();
-  const memo = useAppSelector(state => selectMemoLastOnTag(state, tag));
+  const memo = useAppSelector(state =>
+    selectMemoLastOnTag(state, tag, shareId),
+  );
   const detail = memo
     ? t('share.giveBackDetail', { name: memoName(memo, i18n) })
     : null;

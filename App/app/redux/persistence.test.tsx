@@ -11,15 +11,7 @@ import {
 } from '@dev/testing/driveApp';
 import { openApp } from '@dev/testing/journeys';
 
-/** redux-persist writes a few timer ticks after a change. */
 const UNTIL_WRITTEN_MS = 100;
-
-beforeEach(() => {
-  // redux-persist logs every write that fails.
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-});
-
-afterEach(() => jest.mocked(console.error).mockRestore());
 
 async function openAppWithStoredSettings() {
   const phone = await openApp();

@@ -32,9 +32,11 @@ export function saveUseBy(owner: DateOwner, useBy: string | null): AppThunk {
       await dispatch(storeDraft(id, { details: { ...details, useBy } }));
     }
 
+    // For a draft, "Saved" would sound as if the memo were on its tag.
+    const result = 'memoId' in owner ? 'saved' : 'chosen';
     speaker.announceSuccess(
       useBy
-        ? i18n.t('useBy.saved', { date: formatDate(useBy, i18n) })
+        ? i18n.t(`useBy.${result}`, { date: formatDate(useBy, i18n) })
         : i18n.t('useBy.removed'),
     );
   };

@@ -13,7 +13,7 @@ import { replaceContent } from '@app/features/recording/openRecord';
 import Card from '@app/components/Card';
 import Row from '@app/components/Row';
 import type { Action } from '@app/hooks/useAction';
-import { formatDate, formatShortDate } from '@app/i18n/formats';
+import { formatDate, formatShortDate, formatTime } from '@app/i18n/formats';
 
 import MoveRow from './MoveRow';
 
@@ -41,9 +41,15 @@ function MemoActions({ memo, hasTag, run }: Props): ReactElement {
 
   function describeUndo(version: MemoVersion): string {
     const name = memoName({ ...memo, ...version }, i18n);
-    return name === memoName(memo, i18n)
-      ? t('memo.undoToDate', { date: formatDate(version.recordedAt, i18n) })
-      : t('memo.undoToName', { name });
+    if (name !== memoName(memo, i18n)) return t('memo.undoToName', { name });
+
+    const date = formatDate(version.recordedAt, i18n);
+    const isSameDay = date === formatDate(memo.recordedAt, i18n);
+    return t('memo.undoToDate', {
+      date: isSameDay
+        ? `${date}, ${formatTime(version.recordedAt, i18n)}`
+        : date,
+    });
   }
 
   return (

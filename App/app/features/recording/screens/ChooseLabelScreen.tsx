@@ -77,6 +77,7 @@ function ChooseLabelScreen({
         maxLength={MAX_LABEL_LENGTH}
         value={typed}
         onChangeText={setTyped}
+        onSubmitEditing={newLabel ? () => choose(newLabel) : undefined}
       />
     </ListPage>
   );

@@ -13,9 +13,11 @@ type Cell = string | { xml: string };
 /** In place of a sheet's rows: a sheet that is only a chart. */
 export const CHART = 'chart';
 
-/** Style 1 is a date. */
-const STYLES =
-  '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>';
+/** Style 1 is a date, 2 shows 7 as 007, and 3 is LibreOffice's plain style. */
+const STYLES = `<styleSheet>
+  <numFmts><numFmt numFmtId="164" formatCode="General"/><numFmt numFmtId="165" formatCode="000"/></numFmts>
+  <cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="165"/><xf numFmtId="164"/></cellXfs>
+</styleSheet>`;
 
 /** A file of `spreadsheets/`. */
 export function sampleFile(name: string): Buffer {

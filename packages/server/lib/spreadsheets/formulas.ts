@@ -11,6 +11,7 @@ const FORMULA_ERROR = /^#([¿¡]?[\p{Lu}/0]{3,12}[?!]|N\/[ABD]|NV)$/u;
 /** The workbook reader writes these into cells that it cannot read as they look. */
 export const MERGED_CELL = '#MERGED!';
 export const UNCALCULATED_CELL = '#UNCALCULATED!';
+export const FORMATTED_CELL = '#FORMATTED!';
 
 /** Says why a cell holds an error code in place of a value, if it does. */
 export function explainErrorCode(cell: string): string | undefined {
@@ -19,6 +20,9 @@ export function explainErrorCode(cell: string): string | undefined {
   }
   if (cell === UNCALCULATED_CELL) {
     return 'This formula has no value. Open the file in a spreadsheet program, and save it again';
+  }
+  if (cell === FORMATTED_CELL) {
+    return 'This became a date or a formatted number. Format it as text, and type it again';
   }
   return FORMULA_ERROR.test(cell) ? `${cell} is a failed formula` : undefined;
 }

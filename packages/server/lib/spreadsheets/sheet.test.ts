@@ -192,6 +192,11 @@ const REFUSED = [
     /Row 2, column title_en: .*date/,
   ],
   [
+    'an id whose leading zeros are only a format',
+    workbook(sheetXml([NAMES, [{ xml: 's="2"><v>7</v>' }, 'b', 'c']])),
+    /Row 2, column id: .*formatted number/,
+  ],
+  [
     'highly compressed sheets',
     workbook(' '.repeat(MAX_UNPACKED_BYTES)),
     /too large/,
@@ -241,7 +246,7 @@ for (const [html, text] of [
 }
 
 test('a whole number in a workbook can be a title', async () => {
-  const title = { xml: '><v>1984</v>' };
+  const title = { xml: 's="3" t="n"><v>1984</v>' };
 
   await admin.importVenue(
     'museum',

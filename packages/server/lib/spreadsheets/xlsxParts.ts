@@ -91,7 +91,9 @@ export function markUnreadableCells(file: Buffer): Uint8Array {
       Array.from(xml.matchAll(MERGED_RANGE), match => match[1]),
     );
     parts[name] = Buffer.from(
-      xml.replace(FILLED_CELL, cell => markCell(cell, merged)),
+      xml.replace(FILLED_CELL, cell =>
+        markCell(cell, merged, formattingStyles),
+      ),
     );
     isChanged = true;
   }

@@ -4,9 +4,11 @@ import { sampleMemo } from '@tapeko/data/dev/sampleMemo';
 
 import {
   backupOf,
+  indexText,
   leaveSettings,
   openAppRestoredFrom,
   restore,
+  zipOf,
 } from '@dev/testing/backup';
 import { heading, openTab, press, restart, type } from '@dev/testing/driveApp';
 import { goHome, heard, openApp, scan } from '@dev/testing/journeys';
@@ -99,6 +101,25 @@ test.each([
   await restart(phone);
 
   await restore(phone, backupOf([onePill]));
+  await leaveSettings();
+  await scan(phone, tagOf(onePill));
+
+  expect(heard(phone)).toEqual(['Played: One pill']);
+});
+
+test('an unplayable file in the backup does not overwrite the phone’s recording', async () => {
+  const phone = await openAppRestoredFrom(backupOf([onePill]));
+  const { files, recorder } = phone.services;
+  recorder.measure = async path =>
+    (await files.readText(path)) === 'Cut short' ? null : onePill.durationMs;
+
+  await restore(
+    phone,
+    zipOf({
+      'memos.json': indexText([onePill]),
+      [`audio/${onePill.audioPath}`]: 'Cut short',
+    }),
+  );
   await leaveSettings();
   await scan(phone, tagOf(onePill));
 

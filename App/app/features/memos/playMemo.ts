@@ -8,7 +8,7 @@ import { AppError } from '@app/errors';
 import type { Sound, SoundPart } from '@app/services/speaker';
 
 import { audioFile } from './audioFiles';
-import { memoLanguage } from './describeMemo';
+import { dateWarning, memoLanguage } from './describeMemo';
 
 type Options = {
   /** Sentences to speak before the memo. A null is left out. */
@@ -53,5 +53,13 @@ export default function playMemo(
 
     speaker.play(soundId, [...spokenWarnings, ...content]);
     dispatch(countUsage('memo_played'));
+  };
+}
+
+/** Plays a memo without opening it, after any warning about its date. */
+export function playFromList(memo: Memo): AppThunk<void> {
+  return (dispatch, _getState, { i18n }) => {
+    const warnings = [dateWarning(memo, i18n)];
+    dispatch(playMemo(memo, { warnings, soundId: listSoundId(memo.id) }));
   };
 }

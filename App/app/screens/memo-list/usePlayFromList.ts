@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { Memo } from '@tapeko/data/memos/memo';
 
-import { dateWarning } from '@app/features/memos/describeMemo';
-import { listSoundId } from '@app/features/memos/playMemo';
+import { listSoundId, playFromList } from '@app/features/memos/playMemo';
 import useAction from '@app/hooks/useAction';
 import useSound from '@app/hooks/useSound';
 
@@ -14,19 +12,14 @@ type ListPlayer = { play(memo: Memo): void; error: string | null };
 
 /** Plays a row's memo. The list owns the sound, so opening any memo stops it. */
 export default function usePlayFromList(): ListPlayer {
-  const { i18n } = useTranslation();
   const action = useAction();
-  const playMemo = usePlayMemo(action);
+  const playMemo = usePlayMemo(action, playFromList);
   const [soundId, setSoundId] = useState('');
   useSound(soundId, action.showError);
 
   function play(memo: Memo): void {
-    const options = {
-      warnings: [dateWarning(memo, i18n)],
-      soundId: listSoundId(memo.id),
-    };
-    setSoundId(options.soundId);
-    void playMemo(memo, options);
+    setSoundId(listSoundId(memo.id));
+    void playMemo(memo);
   }
 
   return { play, error: action.error };

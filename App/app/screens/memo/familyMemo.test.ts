@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { act, button, hold, press, wait } from '@dev/testing/driveApp';
+import { asDeleted } from '@tapeko/data/memos/changes';
+
+import { act, button, heading, hold, press, wait } from '@dev/testing/driveApp';
 import {
   createDadsFamily,
   join,
@@ -10,9 +12,21 @@ import {
 } from '@dev/testing/familyJourneys';
 import { goHome, heard } from '@dev/testing/journeys';
 import { openAppWith, PILLS, SOUP, tagOf } from '@dev/testing/memos';
+import { updateMemo } from '@app/features/memos/library';
+import { saveUseBy } from '@app/features/memos/saveUseBy';
 
 const NOT_ARRIVED = 'Dad doesn’t have your change yet.';
 const ONE_CHECK_MS = 30_000;
+
+/** On Home, with Dad's pills and soup. */
+async function joinDad() {
+  const { server, dad, url } = await createDadsFamily([PILLS, SOUP]);
+  const phone = await openAppWith([], { server });
+  await openInvitation(phone, url);
+  await join();
+  await goHome();
+  return { phone, server, dad };
+}
 
 test('a memo’s screen names the phone that lacks the change', async () => {
   await joinDadWith([PILLS]);
@@ -33,18 +47,26 @@ test('that notice goes once the change has arrived', async () => {
   expect(screen.queryByText(NOT_ARRIVED)).toBeNull();
 });
 
+test('a memo that the family deletes does not close another’s screen above its own', async () => {
+  const { phone, dad } = await joinDad();
+  await press(/^Pills/);
+  await press('Edit title and label');
+  await hold(phone, tagOf(SOUP));
+
+  await dad.run(updateMemo(PILLS.id, asDeleted));
+  await wait(ONE_CHECK_MS);
+
+  expect(heading('Soup')).toBeOnTheScreen();
+});
+
 describe('a memo whose new recording has not arrived', () => {
   /** On Home, with the sync stuck on Dad's new recording for Pills. */
   async function outdatePills() {
-    const { server, dad, url } = await createDadsFamily([PILLS, SOUP]);
-    const phone = await openAppWith([], { server });
-    await openInvitation(phone, url);
-    await join();
-    await goHome();
+    const { phone, server, dad } = await joinDad();
     server.hangNext('GET /family/recordings');
     await dad.replace(PILLS.id, 'Two a day');
     await wait(ONE_CHECK_MS);
-    return { phone, server };
+    return { phone, server, dad };
   }
 
   async function playFromRow(name) {
@@ -83,6 +105,20 @@ describe('a memo whose new recording has not arrived', () => {
     await playFromRow(/^Pills, Needs an update/);
 
     expect(heard(phone)).toEqual(['Played: Two a day']);
+  });
+
+  test('warns from its row of a date that changed during the download', async () => {
+    const { phone, server, dad } = await outdatePills();
+    const sendRecording = server.hangNext('GET /family/recordings');
+    await playFromRow(/^Pills, Needs an update/);
+    await dad.run(saveUseBy({ memoId: PILLS.id }, '2027-01-05'));
+    await wait(ONE_CHECK_MS);
+
+    await act(sendRecording);
+
+    expect(heard(phone)).toEqual([
+      'Spoke [en]: The use-by date has passed. It was 5 January.',
+    ]);
   });
 
   test('stays silent if another row was played during the download', async () => {

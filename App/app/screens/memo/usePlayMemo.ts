@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { Memo } from '@tapeko/data/memos/memo';
+
 import { useAppDispatch } from '@app/redux/hooks';
+import type { AppThunk } from '@app/redux/store';
 import { fetchRecordingNow } from '@app/features/family/sync';
 import playMemo from '@app/features/memos/playMemo';
 import { getMemo } from '@app/features/memos/slice';
 import type { Action } from '@app/hooks/useAction';
 import { useServices } from '@app/services/context';
 
-type Play = (...args: Parameters<typeof playMemo>) => Promise<void>;
-
 /** Plays a memo, and first fetches its recording if the family has changed it. */
-export default function usePlayMemo({ run, showError }: Action): Play {
+export default function usePlayMemo(
+  { run, showError }: Action,
+  play: (memo: Memo) => AppThunk<void> = playMemo,
+): (memo: Memo) => Promise<void> {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { logger, speaker } = useServices();
@@ -31,10 +35,11 @@ export default function usePlayMemo({ run, showError }: Action): Play {
     }
   }
 
-  return async ({ id, isOutdated }, options) => {
+  return async ({ id, isOutdated }) => {
     if (isOutdated && !(await fetchRecording(id))) return;
+    // The memo is read again, because it can change during the download.
     await run(async (_dispatch, getState) =>
-      dispatch(playMemo(getMemo(getState(), id), options)),
+      dispatch(play(getMemo(getState(), id))),
     );
   };
 }

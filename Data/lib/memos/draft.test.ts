@@ -160,6 +160,23 @@ describe('a draft found at launch', () => {
 
     expect(isSavedAs(replacing(deleted, TYPED), deleted)).toBe(false);
   });
+
+  describe('that refills a box with the same typed words', () => {
+    const memo = sampleMemo(1, TYPED);
+    const refill = replacing(memo, {
+      ...TYPED,
+      kind: 'newContents',
+      memoVersionAt: memo.versionAt,
+    });
+
+    test('is unsaved while the memo is the old one', () => {
+      expect(isSavedAs(refill, memo)).toBe(false);
+    });
+
+    test('is saved once the memo has its new version', () => {
+      expect(isSavedAs(refill, replacedByDraft(memo, refill, NOW))).toBe(true);
+    });
+  });
 });
 
 test('a locked tag keeps its own token if its earlier memo has since moved', () => {

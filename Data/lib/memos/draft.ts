@@ -192,5 +192,8 @@ export function isSavedAs(draft: Draft, memo: Memo | undefined): boolean {
   if (!memo) return false;
   if (!isReplacement(draft)) return true;
   if (draft.audioPath) return audioFilesOf(memo).includes(draft.audioPath);
+  // New contents can have the same words as the old, so the words prove nothing.
+  if (draft.kind === 'newContents' && draft.memoVersionAt === memo.versionAt)
+    return false;
   return !memo.deletedAt && isSameContent(draft, memo);
 }

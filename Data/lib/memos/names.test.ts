@@ -10,6 +10,8 @@ test.each([
   ['Lentil soup\nThaw overnight', 'Lentil soup'],
   ['Paracetamol for the children 250 mg', 'Paracetamol for the children…'],
   [`${'薬'.repeat(29)}250mg`, `${'薬'.repeat(29)}…`],
+  [`${'薬'.repeat(29)}２５０ｍｇ`, `${'薬'.repeat(29)}…`],
+  ['# Eye drops\nTwo in each eye', 'Eye drops'],
 ])('the first words of %j are %j', (text, name) => {
   expect(firstWords(text)).toBe(name);
 });

@@ -1,16 +1,17 @@
+import { withoutHeadingMark } from '../paragraphs';
 import type { Memo } from './memo';
 
 const NAME_LENGTH = 30;
 
 /** The first words of a typed memo, which name it if it has no title. */
 export function firstWords(text: string): string {
-  const [line = ''] = text.trim().split('\n', 1);
+  const [line = ''] = withoutHeadingMark(text.trim()).split('\n', 1);
   const characters = [...line.trim().slice(0, NAME_LENGTH * 2 + 1)];
   if (characters.length <= NAME_LENGTH) return characters.join('');
 
   // Cutting inside a word could turn "250 mg" into "25".
   const start = characters.slice(0, NAME_LENGTH + 1).join('');
-  return `${start.replace(/\s+\S*$|[\d.,]+$/, '')}…`;
+  return `${start.replace(/\s+\S*$|[\d.,０-９．，]+$/, '')}…`;
 }
 
 export function needsAutoName(memo: Memo): boolean {

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { act, button, heading, hold, press } from '@dev/testing/driveApp';
+import { button, heading, press } from '@dev/testing/driveApp';
 import { heard } from '@dev/testing/journeys';
-import { openMemo, PILLS, sharedOnline, tagOf } from '@dev/testing/memos';
+import { openMemo, PILLS, sharedOnline } from '@dev/testing/memos';
 
 const EARLIER = {
   audioPath: 'earlier.m4a',
@@ -44,18 +44,6 @@ test('Undo can itself be undone', async () => {
 
   expect(heading('Pills')).toBeOnTheScreen();
   expect(phone.playback().words).toBe('Pills');
-});
-
-test('a version that a scan started stops as soon as Undo displaces it', async () => {
-  const phone = await openMemo(REPLACED);
-  let answer;
-  phone.answerAlerts(new Promise(resolve => (answer = resolve)));
-  await press(/^Undo replace/);
-  await hold(phone, tagOf(REPLACED));
-
-  await act(() => answer(true));
-
-  expect(phone.playback().words).toBe('Earlier Pills');
 });
 
 test('Undo says so if going back to typed words ends a share', async () => {

@@ -38,6 +38,16 @@ test('text beyond the limit is cut, but not through an emoji', async () => {
   );
 });
 
+test('a typed memo says that a paste of over 5,000 characters was cut', async () => {
+  const phone = await openApp();
+  await scan(phone, blankTag());
+  await press('Type instead');
+
+  await type('Memo text', 'a'.repeat(5001));
+
+  expect(lastAnnouncement(phone)).toMatch(/^The text was cut at 5,?000 /);
+});
+
 test('a field shows and announces that its text was cut', async () => {
   const phone = await openApp();
   await scan(phone, blankTag());

@@ -7,7 +7,6 @@ import { baseLanguage } from '@tapeko/data/languages';
  * large grows less, so that a word still fits on a line.
  */
 const VARIANTS = {
-  largeClock: { size: 88, sizeAt200: 104, leading: 1.15, bold: true },
   clock: { size: 64, sizeAt200: 84, leading: 1.15, bold: true },
   quote: { size: 46, sizeAt200: 60, leading: 1.15, bold: true },
   title: { size: 34, sizeAt200: 56, leading: 1.18, bold: true },

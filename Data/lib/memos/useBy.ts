@@ -33,7 +33,7 @@ export function shiftedDay(day: string, shift: Duration): string {
  * A date that is being chosen. `month` counts from 0. `day` may lie past the
  * month's end, so that stepping through February does not turn 31 into 28.
  */
-export type DateParts = { year: number; month: number; day: number };
+type DateParts = { year: number; month: number; day: number };
 
 /** Many packets print only a month, so the day defaults to the month's last. */
 export function toDateParts(useBy: string | null, now: Date): DateParts {

@@ -14,10 +14,7 @@ import AppText from '../AppText';
 import Control from '../Control';
 import Icon from '../Icon';
 
-type Props = {
-  kind: 'back' | 'cancel' | 'done' | 'notNow';
-  onPress?: () => void;
-};
+type Props = { kind: 'back' | 'cancel' | 'done' | 'notNow' };
 
 /** The tab that going back leads to, or null if it leads to another screen. */
 function previousTab(
@@ -28,7 +25,7 @@ function previousTab(
   return (getFocusedRouteNameFromRoute(previous) ?? 'Home') as keyof TabRoutes;
 }
 
-function ExitButton({ kind, onPress }: Props): ReactElement {
+function ExitButton({ kind }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [tab] = useState(() => previousTab(navigation.getState()));
@@ -39,7 +36,7 @@ function ExitButton({ kind, onPress }: Props): ReactElement {
       label={
         tabName ? t('common.backTo', { screen: tabName }) : t(`common.${kind}`)
       }
-      onPress={onPress ?? navigation.goBack}
+      onPress={navigation.goBack}
       style={[styles.exit, kind === 'back' && styles.withChevron]}
     >
       {kind === 'back' && <Icon name="back" size={30} />}

@@ -16,7 +16,7 @@ import { PageFocusContext } from './PageFocusContext';
 import type { PageProps } from './PageProps';
 import usePageFocus from './usePageFocus';
 
-type Props = Pick<PageProps, 'title' | 'exit' | 'onExit' | 'initialFocus'> & {
+type Props = Pick<PageProps, 'title' | 'exit' | 'initialFocus'> & {
   /** Continues the banner behind the status bar, and leaves the bottom bar unfilled. */
   hasBanner?: boolean;
   bottomBar: ReactNode;
@@ -28,7 +28,6 @@ type Props = Pick<PageProps, 'title' | 'exit' | 'onExit' | 'initialFocus'> & {
 function PageFrame({
   title,
   exit,
-  onExit,
   initialFocus,
   hasBanner,
   bottomBar,
@@ -46,8 +45,7 @@ function PageFrame({
   const reachesBottom = !bottomBar || isLandscape;
 
   function handleEscape(): void {
-    if (onExit) onExit();
-    else if (navigation.canGoBack()) navigation.goBack();
+    if (navigation.canGoBack()) navigation.goBack();
   }
 
   return (

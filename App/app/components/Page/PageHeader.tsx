@@ -20,7 +20,6 @@ function PageHeader({
   titleIcon,
   quietTitle,
   exit = 'back',
-  onExit,
   hero,
   centered,
 }: Props): ReactElement {
@@ -30,7 +29,7 @@ function PageHeader({
 
   return (
     <>
-      {hasExitButton && <ExitButton kind={exit} onPress={onExit} />}
+      {hasExitButton && <ExitButton kind={exit} />}
       <View style={[!hasExitButton && styles.first, hero ? styles.hero : null]}>
         {hero}
         {overline ? <AppText color="secondary">{overline}</AppText> : null}

@@ -13,8 +13,6 @@ export type PageProps = {
   quietTitle?: boolean;
   /** The button that leaves the page. A page in the tab bar is left by the `tabs`. */
   exit?: 'back' | 'cancel' | 'done' | 'notNow' | 'tabs' | 'none';
-  /** What the exit button does, if not going back. */
-  onExit?: () => void;
   /** Why the user's last action failed. It is scrolled into view. */
   error?: string | null;
   /** The main action. It is pinned at the bottom or, on a tab, under the title. */

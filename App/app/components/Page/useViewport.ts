@@ -10,7 +10,7 @@ import { GAP } from '@app/theme/metrics';
 
 import type { Viewport } from './ViewportContext';
 
-export type PageViewport = Viewport & {
+type PageViewport = Viewport & {
   /** Goes on the view at the top of the scrolling content. */
   contentRef: RefObject<View | null>;
   onLayout(event: LayoutChangeEvent): void;

@@ -44,9 +44,8 @@ function MemoActions({ memo, hasTag, run }: Props): ReactElement {
     if (name !== memoName(memo, i18n)) return t('memo.undoToName', { name });
 
     const date = formatDate(version.recordedAt, i18n);
-    const isSameDay = date === formatDate(memo.recordedAt, i18n);
     return t('memo.undoToDate', {
-      date: isSameDay
+      date: isSameDay(version.recordedAt, recordedAt)
         ? `${date}, ${formatTime(version.recordedAt, i18n)}`
         : date,
     });

@@ -41,6 +41,12 @@ async function setUp(items, cache = {}) {
   };
 }
 
+function refuseNextRemoval({ phone }) {
+  jest
+    .spyOn(phone.services.cache, 'remove')
+    .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+}
+
 function exhibits(count, text = 'An exhibit.') {
   return Array.from({ length: count }, (_, index) => ({
     ...BELL,
@@ -234,12 +240,6 @@ describe('with storage full', () => {
     return app;
   }
 
-  function refuseNextRemoval({ phone }) {
-    jest
-      .spyOn(phone.services.cache, 'remove')
-      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
-  }
-
   test.each([
     ['changed', { text: PEANUTS }],
     ['hidden', { active: false }],
@@ -273,6 +273,48 @@ describe('with storage full', () => {
     await app.visit('menu');
 
     expect(await app.savedTexts('bell')).toEqual([PEANUTS.en]);
+  });
+});
+
+describe('an edit on the second page of changes removes the old text', () => {
+  async function editAfterOnePage() {
+    const app = await setUp([BELL, MENU]);
+    await app.visit('menu');
+    exhibits(100).forEach(app.internet.server.putPlace);
+    app.internet.server.putPlace({ ...BELL, text: PEANUTS });
+    return app;
+  }
+
+  test('with storage full', async () => {
+    const app = await editAfterOnePage();
+    app.phone.set({ diskFull: true });
+
+    await app.visit('menu');
+
+    expect(await app.savedTexts('bell')).toEqual([]);
+  });
+
+  test('when the first page cannot be stored', async () => {
+    const app = await editAfterOnePage();
+    const sendUpdate = app.internet.server.hangNext('GET /venues');
+    const visiting = app.visit('menu');
+    await wait();
+    app.phone.set({ diskFull: true });
+
+    sendUpdate();
+    await visiting;
+
+    expect(await app.savedTexts('bell')).toEqual([]);
+  });
+
+  test('when the first page’s old texts cannot be removed', async () => {
+    const app = await editAfterOnePage();
+    app.phone.set({ diskFull: true });
+    refuseNextRemoval(app);
+
+    await app.visit('menu');
+
+    expect(await app.savedTexts('bell')).toEqual([]);
   });
 });
 

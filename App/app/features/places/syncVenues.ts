@@ -1,3 +1,4 @@
+import type { VenueChanges } from '@tapeko/data/api/places';
 import { copyOf } from '@tapeko/data/placeVisit';
 
 import type { AppThunk } from '@app/redux/store';
@@ -45,8 +46,7 @@ export function markVenueUsed(
         await putVenueFirst(cache, withCopiesFor(venue, langs));
       } catch (error) {
         logger('places').warn('A venue’s use was not stored', error);
-        // A full disk has no room for new texts, but the outdated ones must still go.
-        await dispatch(syncPageOf(venue));
+        await dispatch(syncRemovalsOnly(venue));
       }
     });
 }
@@ -82,34 +82,69 @@ function syncPageOf(before: SavedVenue): AppThunk {
   return async (dispatch, _getState, services) => {
     const { cache } = services;
     const { venueId, copies } = before;
-    const [mainCopy] = copies;
     const copy = copies.find(({ isBehind }) => isBehind);
     if (!copy) return;
 
     const { lang, revision } = copy;
     const page = await getVenueChanges(services, venueId, lang, revision);
     dispatch(serverAnswered());
+
+    const isMainCopy = copy === copies[0];
+    const { venue, goneIds } = isMainCopy
+      ? applyMainPage(before, page)
+      : { venue: before, goneIds: [] };
+    const after = withCursorAfter(venue, lang, page);
     const items = page.items.map(place => copyOf(place, new Date()));
-    let venue = before;
-
-    if (copy === mainCopy) {
-      const applied = applyMainPage(before, page);
-      const changedIds = page.items.map(place => place.id);
-      venue = applied.venue;
-      dispatch(placesHidden(applied.goneIds));
-      dispatch(placesChanged(items));
-      // The old texts go first, so that none is left if the new ones do not fit.
-      await dispatch(
-        removeOutdatedItems(venue, [...applied.goneIds, ...changedIds]),
-      );
-    } else {
-      dispatch(placesTranslated(items));
-    }
-
     const keptIds = new Set(venue.items.map(item => item.id));
     const keptItems = items.filter(item => keptIds.has(item.placeTagId));
-    await writeItems(cache, venueId, lang, keptItems);
-    // The cursor moves last, so that a page that was only partly stored comes again.
-    await updateVenue(cache, withCursorAfter(venue, lang, page));
+
+    try {
+      // The old texts go first, so that none is left if the new ones do not fit.
+      if (isMainCopy) await dispatch(removeOldTexts(venue, page, goneIds));
+      else dispatch(placesTranslated(items));
+      await writeItems(cache, venueId, lang, keptItems);
+      // The cursor moves last, so that a page that was only partly stored comes again.
+      await updateVenue(cache, after);
+    } catch (error) {
+      await dispatch(syncRemovalsOnly(after));
+      throw error;
+    }
+  };
+}
+
+/**
+ * A full disk has no room for new texts, but the outdated ones must still go.
+ * The cursor is not stored, so these pages come again once there is room.
+ */
+function syncRemovalsOnly(before: SavedVenue): AppThunk {
+  return async (dispatch, _getState, services) => {
+    const { venueId } = before;
+    let venue = before;
+    while (venue.copies[0]?.isBehind) {
+      const { lang, revision } = venue.copies[0];
+      const page = await getVenueChanges(services, venueId, lang, revision);
+      const applied = applyMainPage(venue, page);
+      venue = withCursorAfter(applied.venue, lang, page);
+      try {
+        await dispatch(removeOldTexts(venue, page, applied.goneIds));
+      } catch (error) {
+        // The items are marked as outdated, so they stay silent all the same.
+        services.logger('places').warn('Old texts were not removed', error);
+      }
+    }
+  };
+}
+
+/** Takes the texts that a page of the main copy outdates out of the visits and the saved venue. */
+function removeOldTexts(
+  venue: SavedVenue,
+  page: VenueChanges,
+  goneIds: string[],
+): AppThunk {
+  return async dispatch => {
+    const changedIds = page.items.map(place => place.id);
+    dispatch(placesHidden(goneIds));
+    dispatch(placesChanged(page.items.map(place => copyOf(place, new Date()))));
+    await dispatch(removeOutdatedItems(venue, [...goneIds, ...changedIds]));
   };
 }

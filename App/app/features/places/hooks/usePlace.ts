@@ -11,6 +11,7 @@ import { countUsage } from '@app/features/usage/slice';
 import { getErrorCode } from '@app/errors';
 import { formatDate } from '@app/i18n/formats';
 import { languageName } from '@app/i18n/languageNames';
+import onAppResume from '@app/utils/onAppResume';
 import type { Routes } from '@app/routes';
 import { useServices } from '@app/services/context';
 
@@ -36,7 +37,7 @@ function readingOf(fetched: FetchedPlace, i18n: I18n): Reading {
   return { preface, title, text, lang };
 }
 
-/** Fetches a place once, speaks it and remembers the visit. */
+/** Fetches a place, speaks it and remembers the visit. */
 export default function usePlace({
   scanId,
   placeId,
@@ -44,10 +45,14 @@ export default function usePlace({
 }: Routes['PlacePlayer']): PlaceState {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { i18n, speaker } = useServices();
+  const { i18n, lifecycle, speaker } = useServices();
   const [signal] = useState(speaker.getSignal);
 
-  const { data: fetched, error } = useQuery({
+  const {
+    data: fetched,
+    error,
+    refetch,
+  } = useQuery({
     queryKey: ['place', placeId, lang, scanId],
     queryFn: () => dispatch(fetchPlace(placeId, lang)),
   });
@@ -55,6 +60,7 @@ export default function usePlace({
   useEffect(() => {
     if (!fetched) return;
     // A late response must not speak over a newer scan or another screen.
+    // Speaking aborts the signal too, so a refetch is silent.
     if (!signal.aborted && navigation.isFocused()) {
       dispatch(speakText(scanId, readingOf(fetched, i18n)));
       dispatch(countUsage('place_heard'));
@@ -66,7 +72,12 @@ export default function usePlace({
     if (error) void dispatch(rememberFailure(placeId, getErrorCode(error)));
   }, [dispatch, error, placeId]);
 
-  if (!fetched) return { place: null, reading: null, error };
+  // The screen can stay open for days, and Replay must not pass an old text off as current.
+  useEffect(() => {
+    if (fetched) return onAppResume(lifecycle, () => void refetch());
+  }, [fetched, lifecycle, refetch]);
+
+  if (!fetched || error) return { place: null, reading: null, error };
   return {
     place: fetched.place,
     reading: readingOf(fetched, i18n),

@@ -14,6 +14,7 @@ import { goHome, heard, scan } from '@dev/testing/journeys';
 import {
   BELL,
   enterMuseum,
+  hearToEnd,
   MENU,
   placeTag,
   scanAndHear,
@@ -245,6 +246,54 @@ test.each(['Language', 'Sections', 'More at this venue'])(
     expect(button('Scan tag')).toBeOnTheScreen();
   },
 );
+
+describe('a place that was left open in the background', () => {
+  async function leaveBellOpen() {
+    const { phone, server } = await enterMuseum();
+    await scanAndHear(phone, BELL);
+    await act(() => phone.setAppState('background'));
+    phone.output.length = 0;
+    return { phone, server };
+  }
+
+  test('does not speak by itself on return', async () => {
+    const { phone } = await leaveBellOpen();
+
+    await act(() => phone.setAppState('active'));
+
+    expect(heard(phone)).toEqual([]);
+  });
+
+  test('replays the text as it has been edited since', async () => {
+    const { phone, server } = await leaveBellOpen();
+    server.putPlace({ ...BELL, text: { en: 'It is away for repair.' } });
+    await act(() => phone.setAppState('active'));
+
+    await press('Replay');
+    await hearToEnd(phone);
+
+    expect(heard(phone).at(-1)).toBe('Spoke [en]: It is away for repair.');
+  });
+
+  test('replays as a saved copy offline', async () => {
+    const { phone } = await leaveBellOpen();
+    await act(() => phone.set({ offline: true }));
+    await act(() => phone.setAppState('active'));
+
+    await press('Replay');
+
+    expect(heard(phone).at(-1)).toMatch('Spoke [en]: Saved copy from');
+  });
+
+  test('says so if it has been hidden since', async () => {
+    const { phone, server } = await leaveBellOpen();
+    server.putPlace({ ...BELL, active: false });
+
+    await act(() => phone.setAppState('active'));
+
+    expect(screen.getByText(/no longer available/)).toBeOnTheScreen();
+  });
+});
 
 describe('a slow server', () => {
   async function awaitPlace() {

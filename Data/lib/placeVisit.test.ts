@@ -104,6 +104,14 @@ describe('bestCopy', () => {
     expect(bestCopy(copies, ['de'])).toBe(edited);
   });
 
+  test('passes over a translation from before a change of title', () => {
+    const german = visit({ lang: 'de', fetchedAt: EARLIER });
+    const renamed = visit({ itemTitle: 'Peanut cake' });
+    const copies = [german, visit({ fetchedAt: EARLIER }), renamed];
+
+    expect(bestCopy(copies, ['de'])).toBe(renamed);
+  });
+
   test('falls back to another region of the language', () => {
     const brazilian = visit({ lang: 'pt-BR' });
 

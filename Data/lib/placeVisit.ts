@@ -55,7 +55,8 @@ function withoutOutdated(copies: PlaceVisit[]): PlaceVisit[] {
     const older = copies
       .slice(index + 1)
       .find(({ lang }) => lang === copy.lang);
-    if (older && older.text !== copy.text) break;
+    if (!older) continue;
+    if (older.text !== copy.text || older.itemTitle !== copy.itemTitle) break;
   }
   return kept;
 }

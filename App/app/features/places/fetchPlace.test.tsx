@@ -34,6 +34,17 @@ test('offline, a place heard before says its date and then its text', async () =
   expect(heard(phone)).toEqual(SAVED_BELL);
 });
 
+test('the screen reader repeats a saved copy’s date that it has cut off', async () => {
+  const { phone } = await enterMuseum();
+  await visitEarlier(phone, BELL);
+  phone.set({ offline: true });
+  await scan(phone, placeTag(BELL));
+
+  await act(phone.interruptSpeaking);
+
+  expect(phone.output.at(-1)).toMatch(/^Announced: Saved copy from/);
+});
+
 test('offline, another item of a visited venue speaks too', async () => {
   const { phone } = await enterMuseum();
   await visitEarlier(phone, MENU);
@@ -42,6 +53,20 @@ test('offline, another item of a visited venue speaks too', async () => {
   await scanAndHear(phone, BELL);
 
   expect(heard(phone)).toEqual(SAVED_BELL);
+});
+
+test('offline, a copy in neither a wanted nor the default language says so', async () => {
+  const { phone, server } = await enterMuseum();
+  const text = { de: BELL.text.de, it: 'Suonava nella nebbia.' };
+  server.putPlace({ ...BELL, text, defaultLang: 'it' });
+  phone.setLanguages(['de']);
+  await visitEarlier(phone, BELL);
+  phone.setLanguages(['en']);
+  phone.set({ offline: true });
+
+  await scan(phone, placeTag(BELL));
+
+  expect(heard(phone).at(-1)).toMatch('Spoke [en]: Italiano is not saved');
 });
 
 test('a place is saved even when its venue cannot be fetched', async () => {

@@ -94,7 +94,8 @@ export default function fetchPlace(
         throw new AppError(failure, { cause });
 
       services.logger('places').warn('A saved copy stands in', cause);
-      const best = preferredLanguage(wanted, saved.languages);
+      const best =
+        preferredLanguage(wanted, saved.languages) ?? saved.defaultLang;
       const unsavedLang = best === saved.lang ? undefined : best;
       return { source: 'phone', place: saved, failure, unsavedLang };
     }

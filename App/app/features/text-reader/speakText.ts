@@ -7,7 +7,7 @@ import type { SpokenPart } from '@app/services/speaker';
 export type Reading = {
   text: string;
   lang: string;
-  /** Said first, in the app's language, such as that the text is an old copy. */
+  /** A warning said first, in the app's language, such as that the text is an old copy. */
   preface?: string;
   /** Said before the text, in the text's language. */
   title?: string;
@@ -23,7 +23,13 @@ export default function speakText(
     const rate = selectSettings(getState()).speechRate;
 
     const opening: SpokenPart[] = [];
-    if (preface) opening.push({ text: preface, lang: i18n.language, rate });
+    if (preface)
+      opening.push({
+        text: preface,
+        lang: i18n.language,
+        rate,
+        isWarning: true,
+      });
     if (title) opening.push({ text: title, lang, rate });
 
     const body = paragraphsOf(text).map((words, paragraph) => ({

@@ -54,7 +54,7 @@ export const revisionSchema = z.object({
 export type Revision = z.infer<typeof revisionSchema>;
 
 /** One memo, under the memo's id. */
-export const familyRecordSchema = z.object({
+const familyRecordSchema = z.object({
   id: z.guid(),
   revision: revisionSchema,
   data: z.string(),

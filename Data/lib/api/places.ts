@@ -7,7 +7,7 @@ import { pageOf, pageQuerySchema } from './paging';
 export const placeQuerySchema = z.object({ lang: z.string().optional() });
 
 /** An item in one language. */
-export const placeSchema = z.object({
+const placeSchema = z.object({
   id: idSchema,
   venueId: idSchema,
   venueName: z.string(),

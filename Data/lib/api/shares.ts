@@ -12,10 +12,10 @@ export const SHARE_KEY_HEADER = 'Share-Key';
 export const shareKeySchema = z.uuid();
 
 /** The `title` part beside `audio` in an upload. It may be empty. */
-export const shareTitleSchema = textSchema.max(MAX_TITLE_LENGTH);
+const shareTitleSchema = textSchema.max(MAX_TITLE_LENGTH);
 
 /** A use-by date such as `2027-09-30`, or empty if the memo has none. */
-export const shareUseBySchema = z.union([z.iso.date(), z.literal('')]);
+const shareUseBySchema = z.union([z.iso.date(), z.literal('')]);
 
 /** The text parts of an upload. A part that is left out keeps its value. */
 export const shareFieldsSchema = z.object({

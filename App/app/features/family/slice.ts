@@ -225,6 +225,12 @@ export function selectHasReadableRecord(
   return Boolean(selectPulledRecords(state)[memoId]?.memo);
 }
 
+export const selectIsAnyRecordUnreadable = createSelector(
+  [selectPulledRecords],
+  records =>
+    Object.values(records).some(record => record.revision && !record.memo),
+);
+
 /** Why an outdated memo cannot be heard. The internet helps only a member. */
 export function selectOutdatedReason(
   state: RootState,

@@ -8,6 +8,7 @@ import type { IconName } from '@app/theme/icons';
 import type { Membership } from '../familyStorage';
 import { isFamilyCheckDue } from '../freshness';
 import {
+  selectIsAnyRecordUnreadable,
   selectOutdatedMemos,
   selectSyncError,
   selectSyncFailures,
@@ -35,6 +36,7 @@ export default function useSyncStatus(membership: Membership): SyncStatus {
   const failures = useAppSelector(selectSyncFailures);
   const unsent = useAppSelector(selectUnsentCopies);
   const outdated = useAppSelector(selectOutdatedMemos);
+  const isAnyUnreadable = useAppSelector(selectIsAnyRecordUnreadable);
   const memoCount = useAppSelector(selectMemos).length;
   const unsendable = useUnsendableMemos();
   const lastChecked = useLastCheckedText(membership.lastCheckedAt);
@@ -100,6 +102,7 @@ export default function useSyncStatus(membership: Membership): SyncStatus {
 
   const memoError = Object.values(failures).find(Boolean);
   if (memoError) return failing(t(`errors.${memoError}`));
+  if (isAnyUnreadable) return failing(t('errors.recordingMissing'));
 
   return {
     icon: 'tick',

@@ -6,16 +6,13 @@ import { useAppSelector } from '@app/redux/hooks';
 import { selectMemos } from '@app/features/memos/slice';
 import type { ErrorCode } from '@app/errors';
 
-import { selectIsFamilyMember, selectSyncFailures } from '../slice';
+import {
+  LASTING_ERRORS,
+  selectIsFamilyMember,
+  selectSyncFailures,
+} from '../slice';
 
 type UnsendableMemo = { memo: Memo; code: ErrorCode };
-
-/** Trying again does not mend these, so the user must be told. */
-const LASTING_ERRORS: ErrorCode[] = [
-  'notSendable',
-  'tooManyMemos',
-  'familyStorageFull',
-];
 
 const selectUnsendableMemos = createSelector(
   [selectIsFamilyMember, selectMemos, selectSyncFailures],

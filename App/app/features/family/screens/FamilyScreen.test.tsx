@@ -6,9 +6,12 @@ import { createTestServer } from '@dev/standIns/server/createTestServer';
 import { act, button, heading, press, type, wait } from '@dev/testing/driveApp';
 import { createRelative } from '@dev/testing/family';
 import {
+  createDadsFamily,
+  join,
   joinDadWith,
   NAME_FIELD,
   openFamilyScreen,
+  openInvitation,
   removeMum,
   startFamily,
   startFullFamily,
@@ -128,6 +131,16 @@ describe('this phone’s status', () => {
     expect(lastAnnouncement(phone)).toMatch(
       /^Not up to date.+server has a problem/,
     );
+  });
+
+  test('it is not up to date while a memo that it never had is unreadable', async () => {
+    const { server, url } = await createDadsFamily([PILLS]);
+    server.damageFamilyRecord(PILLS.id);
+    await openInvitation(await openAppWith([], { server }), url);
+
+    await join();
+
+    expect(screen.getByText('Not up to date')).toBeVisible();
   });
 
   test('memos that cannot be sent are listed, with the limit’s message', async () => {

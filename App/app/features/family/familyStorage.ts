@@ -34,6 +34,8 @@ const membershipSchema = z.object({
   joinedAt: z.iso.datetime(),
   /** When the last complete check began. Null until the first one. */
   lastCheckedAt: z.iso.datetime().nullable(),
+  /** For a phone that was cut off and has joined again, its last check before that. */
+  formerCheckedAt: z.iso.datetime().optional(),
   /** The last revision that this phone has pulled. */
   cursor: revisionSchema.nullable(),
   /** Every phone in the family, with its name decrypted. */
@@ -89,6 +91,12 @@ export function newMembership(phoneId: string, phoneName: string): Membership {
     cursor: null,
     phones: [],
   };
+}
+
+/** When the phone's memos were last known to be current. */
+export function lastUpdatedAt(membership: Membership): string {
+  const { lastCheckedAt, formerCheckedAt, joinedAt } = membership;
+  return lastCheckedAt ?? formerCheckedAt ?? joinedAt;
 }
 
 export async function readMembership(

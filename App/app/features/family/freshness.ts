@@ -16,6 +16,7 @@ import { describeError } from '@app/errors';
 import { dayForm, formatDate, formatWeekday } from '@app/i18n/formats';
 
 import endsWithin from './endsWithin';
+import { lastUpdatedAt } from './familyStorage';
 import { markChangeHeard, tryPullChanges } from './pull';
 import {
   playingMemoChanged,
@@ -60,7 +61,7 @@ export function familyWarnings(
   if (!membership) return [];
   const warnings: string[] = [];
 
-  const checkedAt = membership.lastCheckedAt ?? membership.joinedAt;
+  const checkedAt = lastUpdatedAt(membership);
   const age = Math.abs(Date.now() - Date.parse(checkedAt));
   if (membership.isCutOff) {
     warnings.push(

@@ -28,6 +28,7 @@ import type { Services } from '@app/services';
 import {
   type Credentials,
   getCredentials,
+  lastUpdatedAt,
   newMembership,
   writeCredentials,
 } from './familyStorage';
@@ -70,8 +71,13 @@ export function enterFamily(
       await acceptInvitation(services, secret, invitation.id, phone);
     else await createFamily(services, secret, phone);
 
+    const former = selectMembership(getState());
+    const membership = {
+      ...newMembership(phoneId, name),
+      formerCheckedAt: former ? lastUpdatedAt(former) : undefined,
+    };
     await writeCredentials(services.secrets, { key, secret });
-    await dispatch(setMembership(newMembership(phoneId, name)));
+    await dispatch(setMembership(membership));
     dispatch(syncRequested());
   };
 }

@@ -59,8 +59,13 @@ export default function mergeRecords(
     if (playing) speaker.stop();
     const signal = speaker.getSignal();
 
+    for (const change of changes) {
+      if (losesUnsentVersion(getState(), change))
+        dispatch(keepAsDraft(change.before));
+    }
+
     try {
-      await dispatch(keepUnsentVersions(changes));
+      await dispatch(storeDraftsOf(records));
       await dispatch(storeMemos(mergeAll));
     } catch (error) {
       // Even on a full disk the old version must not play, so merge in memory.
@@ -114,7 +119,12 @@ function mergedMemo(state: RootState, record: PulledRecord): Memo | undefined {
   if (!familyCopy) return local && { ...local, isOutdated: true };
 
   // What a phone deleted outside the family must not be deleted for the whole family.
-  if (local?.deletedAt && !familyCopy.deletedAt && isNewToPhone(state, record))
+  if (
+    local?.deletedAt &&
+    !familyCopy.deletedAt &&
+    isNewToPhone(state, record) &&
+    !hasErasedLaterVersion(state, local, familyCopy)
+  )
     local = withoutOwnDeletion(local, familyCopy);
 
   const memo = withFamilyCopy(local, familyCopy, new Date());
@@ -129,6 +139,21 @@ function isNewToPhone(state: RootState, { id, sentBy }: PulledRecord): boolean {
   const isJoining = membership?.lastCheckedAt === null;
   const wasPulled = id in selectPulledRecords(state);
   return isJoining || (!wasPulled && sentBy !== membership?.phoneId);
+}
+
+/**
+ * Whether the phone has erased a version that the family once had and then lost, to a
+ * restored dump. The deletion must stand, or the older version would play again.
+ */
+function hasErasedLaterVersion(
+  state: RootState,
+  local: Memo,
+  familyCopy: Memo,
+): boolean {
+  const lastKnown =
+    selectPulledRecords(state)[local.id]?.memo ?? local.lastInFamily;
+  if (hasContent(local) || !lastKnown) return false;
+  return lastKnown.versionAt > familyCopy.versionAt;
 }
 
 function findDraft(
@@ -163,28 +188,16 @@ function losesUnsentVersion(
     : lastPulled.memo.versionAt !== before.versionAt;
 }
 
-/** Makes an unsaved memo of each unsent version that is about to lose the merge. */
-function keepUnsentVersions(changes: Change[]): AppThunk {
-  return async (dispatch, getState) => {
-    // All are made before any is stored, so that a full disk loses none.
-    const draftIds = changes
-      .filter(change => losesUnsentVersion(getState(), change))
-      .map(({ before }) => dispatch(keepAsDraft(before)));
-    for (const id of draftIds) await dispatch(storeDraft(id));
-  };
-}
-
-/** Returns the draft's id. */
-function keepAsDraft(memo: Memo): AppThunk<string> {
+/** Makes an unsaved memo of this version, in memory only, so that a full disk cannot lose it. */
+function keepAsDraft(memo: Memo): AppThunk<void> {
   return (dispatch, getState, { i18n, speaker }) => {
     const { id: memoId, title, useBy } = memo;
-    const existing = findDraft(getState(), memoId, memo);
-    if (existing) return existing.id;
+    if (findDraft(getState(), memoId, memo)) return;
 
     speaker.announce(
       i18n.t('family.keptAsDraft', { name: memoName(memo, i18n) }),
     );
-    return dispatch(
+    dispatch(
       createDraft({
         kind: 'replace',
         memoId,
@@ -192,5 +205,15 @@ function keepAsDraft(memo: Memo): AppThunk<string> {
         details: { title, useBy },
       }),
     );
+  };
+}
+
+/** Stores all of these memos' drafts, because an earlier try at this page may have met a full disk. */
+function storeDraftsOf(records: PulledRecord[]): AppThunk {
+  return async (dispatch, getState) => {
+    for (const draft of selectUnsavedDrafts(getState())) {
+      if (records.some(record => record.id === draft.memoId))
+        await dispatch(storeDraft(draft.id));
+    }
   };
 }

@@ -1,4 +1,6 @@
-import { asDeleted } from '@tapeko/data/memos/changes';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { asDeleted, asErased } from '@tapeko/data/memos/changes';
 
 import { wait } from '@dev/testing/driveApp';
 import {
@@ -6,6 +8,8 @@ import {
   createRelative,
   NEXT_CHECK_MS,
   restoreBackupOf,
+  setOffline,
+  sleep,
 } from '@dev/testing/family';
 import { PILLS, tagOf } from '@dev/testing/memos';
 import { makeBackup } from '@app/features/backup/makeBackup';
@@ -14,7 +18,9 @@ import { removeAudio } from '@app/features/memos/audioFiles';
 import { updateMemo } from '@app/features/memos/library';
 import { shareOnline } from '@app/features/sharing/shareOnline';
 
+import { leaveFamily, removePhone } from './membership';
 import { pullChanges } from './pull';
+import { selectMembership } from './slice';
 import { downloadRecording } from './transfer';
 
 test('restoring an old backup over a lost recording does not give the family the old dose', async () => {
@@ -68,6 +74,41 @@ test('a scan soon after a check still ends on a change made since', async () => 
   const heard = await mum.scan(tagOf(PILLS));
 
   expect(heard.at(-1)).toBe('Two pills');
+});
+
+test('a phone that has joined again says how old its memos are until its first check', async () => {
+  const { server, mum, dad } = await createCouple();
+  await dad.run(removePhone(selectMembership(mum.state()).phoneId));
+  await wait(NEXT_CHECK_MS);
+  sleep(30 * millisecondsInDay);
+  const url = await dad.invite();
+  await setOffline(dad, true);
+
+  server.failNext(503, 'GET /family/changes');
+  await mum.join(url);
+  await setOffline(mum, true);
+
+  expect(await mum.scan(tagOf(PILLS))).toEqual([
+    'Last checked on 7 January.',
+    'Pills',
+  ]);
+});
+
+test('a phone that erased the latest version does not get an older one from a restored dump', async () => {
+  const { server, mum, dad } = await createCouple();
+  const restoreDump = server.dumpFamilies();
+  await setOffline(mum, true);
+  await dad.replace(PILLS.id, 'Two pills');
+  await dad.run(leaveFamily('delete'));
+  await dad.run(updateMemo(PILLS.id, asErased));
+  restoreDump();
+  await setOffline(mum, false);
+
+  await dad.join(await mum.invite());
+  await wait(NEXT_CHECK_MS);
+
+  expect(await dad.scan(tagOf(PILLS))).toEqual([]);
+  expect(await mum.scan(tagOf(PILLS))).toEqual([]);
 });
 
 test('two downloads of one recording at once both succeed', async () => {

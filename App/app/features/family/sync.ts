@@ -9,8 +9,9 @@ import {
   networkChanged,
   selectIsOnline,
 } from '@app/features/app/slice';
+import { audioFolder } from '@app/features/memos/audioFiles';
 import { removeUnusedAudio, storeMemos } from '@app/features/memos/library';
-import { getMemo, memosStored } from '@app/features/memos/slice';
+import { getMemo, memosStored, selectMemos } from '@app/features/memos/slice';
 import { putRecord } from '@app/api/family';
 import { AppError, getErrorCode } from '@app/errors';
 
@@ -81,6 +82,16 @@ export function addFamilySyncListener(startListening: AppStartListening): void {
     },
   });
 
+  // Listing every file is slow, so it is done only after a launch's first good check.
+  startListening({
+    actionCreator: syncEnded,
+    async effect({ payload: error }, { dispatch, unsubscribe }) {
+      if (error) return;
+      unsubscribe();
+      await dispatch(markMissingRecordings());
+    },
+  });
+
   addBackoffListener(startListening);
 }
 
@@ -147,6 +158,31 @@ function fetchRecording(memo: Memo): AppThunk {
     if (!selectHasReadableRecord(getState(), memo.id))
       throw new AppError('recordingMissing');
     await downloadRecording(services, memo);
+  };
+}
+
+/** Marks the family's recordings whose files are gone as outdated, so that the sync fetches them again. */
+function markMissingRecordings(): AppThunk {
+  return async (dispatch, getState, { files }) => {
+    // The memos are read first, so that one saved during the listing does not count as missing.
+    const memos = selectMemos(getState());
+    const fileNames = new Set(await files.list(audioFolder(files)));
+    const missing = memos.filter(
+      ({ audioPath, isOutdated }) =>
+        audioPath && !isOutdated && !fileNames.has(audioPath),
+    );
+
+    await dispatch(
+      storeMemos(state =>
+        missing.flatMap(({ id, audioPath }) => {
+          const memo = getMemo(state, id);
+          const familyCopy = selectPulledRecords(state)[id]?.memo;
+          const canFetch =
+            memo.audioPath === audioPath && familyCopy?.audioPath === audioPath;
+          return canFetch ? { ...memo, isOutdated: true } : [];
+        }),
+      ),
+    );
   };
 }
 

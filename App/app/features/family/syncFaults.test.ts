@@ -15,6 +15,7 @@ import {
 } from '@dev/testing/family';
 import { PILLS, SOUP, tagOf } from '@dev/testing/memos';
 import { appResumed } from '@app/features/app/slice';
+import { removeAudio } from '@app/features/memos/audioFiles';
 import { selectUnsavedDrafts } from '@app/features/memos/draftsSlice';
 import { storeMemos, updateMemo } from '@app/features/memos/library';
 import { shareOnline } from '@app/features/sharing/shareOnline';
@@ -239,6 +240,46 @@ test('a scan says who changed the memo, also if the change first met a full disk
   await wait(NEXT_CHECK_MS);
 
   expect(await mum.scan(tagOf(PILLS))).toEqual([CHANGED, 'Two pills']);
+});
+
+test('an unsent recording that loses on a full disk is stored once there is room', async () => {
+  const { mum, dad } = await createCouple();
+  await setOffline(mum, true);
+  await mum.replace(PILLS.id, 'Half a pill');
+  const { audioPath } = mum.memo(PILLS.id);
+  await dad.replace(PILLS.id, 'Two pills');
+  mum.phone.set({ diskFull: true });
+  await setOffline(mum, false);
+
+  mum.phone.set({ diskFull: false });
+  await wait(NEXT_CHECK_MS);
+  await mum.restart();
+
+  expect(selectUnsavedDrafts(mum.state())).toMatchObject([{ audioPath }]);
+});
+
+describe('a recording whose file has gone missing', () => {
+  test('is fetched again at the next launch', async () => {
+    const { mum } = await createCouple();
+    await removeAudio(mum.phone.services, [PILLS.audioPath]);
+
+    await mum.restart();
+    await setOffline(mum, true);
+
+    expect(await mum.scan(tagOf(PILLS))).toEqual(['Pills']);
+  });
+
+  test('is not waited for if the family never got it', async () => {
+    const { mum } = await createCouple();
+    await setOffline(mum, true);
+    await mum.replace(PILLS.id, 'Half a pill');
+    await removeAudio(mum.phone.services, [mum.memo(PILLS.id).audioPath]);
+
+    await mum.restart();
+    await setOffline(mum, false);
+
+    expect(selectOutdatedMemos(mum.state())).toEqual([]);
+  });
 });
 
 test('a scan does not mention a change that this phone has replaced since', async () => {

@@ -9,7 +9,7 @@ import Row from '@app/components/Row';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 import { formatDate } from '@app/i18n/formats';
 
-import type { Membership } from '../familyStorage';
+import { lastUpdatedAt, type Membership } from '../familyStorage';
 
 type Props = { membership: Membership };
 
@@ -17,10 +17,7 @@ type Props = { membership: Membership };
 function CutOffPage({ membership }: Props): ReactElement {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
-  const date = formatDate(
-    membership.lastCheckedAt ?? membership.joinedAt,
-    i18n,
-  );
+  const date = formatDate(lastUpdatedAt(membership), i18n);
   useAnnouncement(t('errors.notAMember'));
 
   return (

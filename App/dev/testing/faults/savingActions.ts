@@ -183,13 +183,15 @@ export const SAVING_ACTIONS = {
     isOffered: canRecordOver,
     async run(user, box) {
       const words = nextWords(box);
-      const draftId = user.dispatch(createDraftFor(box.memoId, 'replace'));
+      const draftId = user.dispatch(
+        createDraftFor(box.memoId, 'replace', { isRedo: true }),
+      );
       await record(user, box, draftId);
       if (!draftOf(user, box)) return;
       const saved = await user.run(labelOnSave(draftId));
-      expectChange(user, box, saved, ({ version }) => ({
+      expectChange(user, box, saved, ({ version, previous }) => ({
         version: { ...version, words },
-        previous: version,
+        previous: previous ?? version,
       }));
     },
   },

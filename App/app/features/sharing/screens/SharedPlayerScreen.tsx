@@ -17,14 +17,13 @@ import Card from '@app/components/Card';
 import Notice from '@app/components/Notice';
 import Page from '@app/components/Page';
 import Pill from '@app/components/Pill';
-import Placeholder from '@app/components/Placeholder';
 import Row from '@app/components/Row';
 import WaitingPage from '@app/components/WaitingPage';
 import { getErrorCode } from '@app/errors';
 import useAction from '@app/hooks/useAction';
 import useAnnouncement from '@app/hooks/useAnnouncement';
 import useSound from '@app/hooks/useSound';
-import { formatShortDate } from '@app/i18n/formats';
+import { formatDate } from '@app/i18n/formats';
 import type { ScreenProps } from '@app/routes';
 import { useServices } from '@app/services/context';
 
@@ -122,12 +121,10 @@ function SharedPlayerScreen({
           <Row
             icon="useBy"
             label={t('share.useBy')}
-            value={formatShortDate(memo.useBy, i18n)}
+            value={formatDate(memo.useBy, i18n)}
           />
         )}
-      </Card>
-      <Card fill>
-        <Placeholder icon="speech" message={t('share.checksEachPlay')} />
+        <Row icon="speech" label={t('share.checksEachPlay')} />
       </Card>
     </Page>
   );

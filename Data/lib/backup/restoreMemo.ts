@@ -42,6 +42,11 @@ export function restoreMemo(
   if (fallback && !isPlayable && !isReplacedByFamily) {
     // This counts as a new version, so that it also wins any later merge.
     memo = { ...withVersion(memo, fallback, now), previous: local.previous };
+    // A phone that has left a family may join again, and must not give it the old version.
+    if (local.lastInFamily) {
+      const { versionAt, editedAt } = fallback;
+      memo = { ...memo, versionAt, editedAt };
+    }
   }
 
   const { lastInFamily } = saved;

@@ -111,6 +111,21 @@ test('a phone that erased the latest version does not get an older one from a re
   expect(await mum.scan(tagOf(PILLS))).toEqual([]);
 });
 
+test('an old backup restored outside the family does not give the family the old dose', async () => {
+  const { mum, dad } = await createCouple();
+  await dad.run(makeBackup(() => {}));
+  await mum.replace(PILLS.id, 'Two pills');
+  await dad.run(leaveFamily('delete'));
+  await dad.run(updateMemo(PILLS.id, asErased));
+  dad.phone.pickNext(dad.phone.savedFiles[0]);
+  await dad.run(restoreBackup(() => {}));
+
+  await dad.join(await mum.invite());
+  await wait(NEXT_CHECK_MS);
+
+  expect(await mum.scan(tagOf(PILLS))).toEqual(['Two pills']);
+});
+
 test('two downloads of one recording at once both succeed', async () => {
   const { mum } = await createCouple();
   const { services } = mum.phone;

@@ -80,14 +80,12 @@ export function startFamily(
     const family = onlyRow(
       await transaction.insert(families).values({}).returning(),
     );
-    await transaction
-      .insert(familyPhones)
-      .values({
-        ...phone,
-        familyId: family.id,
-        secretHash,
-        startedFamily: true,
-      });
+    await transaction.insert(familyPhones).values({
+      ...phone,
+      familyId: family.id,
+      secretHash,
+      startedFamily: true,
+    });
   });
 }
 

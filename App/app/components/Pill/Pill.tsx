@@ -25,15 +25,15 @@ type Props = {
 };
 
 const HEIGHT = 96;
-/** On a narrower screen, or with larger text, the label needs the icon's room. */
-const MIN_WIDTH_FOR_ICON = 190;
+/** On a narrower screen, or with larger text, the label would break inside its words. */
+const MIN_ROOMY_WIDTH = 190;
 
 /** A screen's one main action. It is never a destructive one. */
 function Pill({ icon, label, recording, busy, onPress }: Props): ReactElement {
   const palette = usePalette();
   const { pillRef } = useContext(PageFocusContext);
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForIcon = width / fontScale >= MIN_WIDTH_FOR_ICON;
+  const hasRoom = width / fontScale >= MIN_ROOMY_WIDTH;
   const colors = recording
     ? {
         backgroundColor: palette.recordingPill,
@@ -50,8 +50,13 @@ function Pill({ icon, label, recording, busy, onPress }: Props): ReactElement {
       style={[styles.pill, colors]}
     >
       {busy && <ActivityIndicator aria-hidden color={palette.onPill} />}
-      {!busy && hasRoomForIcon && <Icon name={icon} size={36} color="onPill" />}
-      <AppText variant="pill" color="onPill" centered style={styles.label}>
+      {!busy && hasRoom && <Icon name={icon} size={36} color="onPill" />}
+      <AppText
+        variant={hasRoom ? 'pill' : 'button'}
+        color="onPill"
+        centered
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Control>

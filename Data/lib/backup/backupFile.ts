@@ -5,7 +5,7 @@ export const SCHEMA_VERSION = 1;
 export const INDEX_FILE = 'memos.json';
 export const AUDIO_FOLDER = 'audio';
 
-/** About 40,000 voice memos. The index is the only part read into memory. */
+/** About 35,000 voice memos. The index is the only part read into memory. */
 export const MAX_INDEX_BYTES = 32 * 1024 * 1024;
 
 /** The content of `memos.json`. */

@@ -51,48 +51,41 @@ export function checkFamily(waitMs: number): AppThunk {
   };
 }
 
-/** What a scan must say first: that the memo may be stale, or that someone changed it. */
-export function familyWarnings(
-  state: RootState,
-  memo: Memo,
-  i18n: I18n,
-): string[] {
+/** Says that the memos may be out of date, if the phone is cut off or has not checked for a day. */
+export function staleWarning(state: RootState, i18n: I18n): string | null {
   const membership = selectMembership(state);
-  if (!membership) return [];
-  const warnings: string[] = [];
+  if (!membership) return null;
 
   const checkedAt = lastUpdatedAt(membership);
   const age = Math.abs(Date.now() - Date.parse(checkedAt));
-  if (membership.isCutOff) {
-    warnings.push(
-      i18n.t('family.notUpdatedSince', { date: formatDate(checkedAt, i18n) }),
-    );
-  } else if (age > millisecondsInWeek - millisecondsInDay) {
-    warnings.push(
-      i18n.t('family.lastCheckedOnDate', { date: formatDate(checkedAt, i18n) }),
-    );
-  } else if (age > millisecondsInDay) {
-    warnings.push(
-      i18n.t('family.lastCheckedOnWeekday', {
-        weekday: formatWeekday(checkedAt, i18n),
-      }),
-    );
-  }
+  if (membership.isCutOff)
+    return i18n.t('family.notUpdatedSince', {
+      date: formatDate(checkedAt, i18n),
+    });
+  if (age > millisecondsInWeek - millisecondsInDay)
+    return i18n.t('family.lastCheckedOnDate', {
+      date: formatDate(checkedAt, i18n),
+    });
+  if (age > millisecondsInDay)
+    return i18n.t('family.lastCheckedOnWeekday', {
+      weekday: formatWeekday(checkedAt, i18n),
+    });
+  return null;
+}
 
+/** Says who changed the memo, until a scan has played that change. */
+export function changeWarning(
+  state: RootState,
+  memo: Memo,
+  i18n: I18n,
+): string | null {
   const record = selectPulledRecords(state)[memo.id];
-  if (
-    record?.isChangeUnheard &&
-    record.memo &&
-    isSameContent(record.memo, memo)
-  ) {
-    warnings.push(
-      i18n.t(`family.changedBy.${dayForm(memo.versionAt)}`, {
-        name: record.changedBy,
-        date: formatDate(memo.versionAt, i18n),
-      }),
-    );
-  }
-  return warnings;
+  if (!record?.isChangeUnheard || !record.memo) return null;
+  if (!isSameContent(record.memo, memo)) return null;
+  return i18n.t(`family.changedBy.${dayForm(memo.versionAt)}`, {
+    name: record.changedBy,
+    date: formatDate(memo.versionAt, i18n),
+  });
 }
 
 /** When a check changes the memo that is playing, says so and plays the new version. */

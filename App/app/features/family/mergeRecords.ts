@@ -24,6 +24,7 @@ import type { Services } from '@app/services';
 
 import type { PulledRecord } from './familyStorage';
 import {
+  mergeStarted,
   playingMemoChanged,
   selectMembership,
   selectPulledRecords,
@@ -63,6 +64,10 @@ export default function mergeRecords(
       if (losesUnsentVersion(getState(), change))
         dispatch(keepAsDraft(change.before));
     }
+
+    const phoneId = selectMembership(getState())?.phoneId;
+    const fromOthers = records.filter(record => record.sentBy !== phoneId);
+    dispatch(mergeStarted(fromOthers.map(record => record.id)));
 
     try {
       await dispatch(storeDraftsOf(records));

@@ -37,6 +37,8 @@ type FamilyState = {
   isLoaded: boolean;
   membership: Membership | null;
   records: Record<string, PulledRecord>;
+  /** Memos that may already hold another phone's change, whose record is not stored yet. */
+  mergingIds: string[];
   /** Why each memo could not be sent or fetched. It is not tried while it is listed. */
   failures: Record<string, ErrorCode | undefined>;
   /** How often each memo's transfer has failed since the memo last changed. */
@@ -57,6 +59,7 @@ const initialState: FamilyState = {
   isLoaded: false,
   membership: null,
   records: {},
+  mergingIds: [],
   failures: {},
   tries: {},
   slowTransfers: [],
@@ -75,10 +78,14 @@ export const familySlice = createSlice({
     familyStored(state, { payload }: PayloadAction<StoredFamily>) {
       state.isLoaded = true;
       state.membership = payload.membership;
+      state.mergingIds = [];
       for (const record of payload.records) {
         state.records[record.id] = record;
         forgetFailure(state, record.id);
       }
+    },
+    mergeStarted(state, { payload: ids }: PayloadAction<string[]>) {
+      state.mergingIds = ids;
     },
     familyLeft: () => ({ ...initialState, isLoaded: true }),
     memoSyncFailed(
@@ -133,6 +140,8 @@ export const familySlice = createSlice({
     selectIsFamilyMember: ({ membership }) =>
       membership !== null && !membership.isCutOff,
     selectPulledRecords: state => state.records,
+    selectIsMerging: (state, memoId: string) =>
+      state.mergingIds.includes(memoId),
     selectSyncFailures: state => state.failures,
     selectSyncTries: state => state.tries,
     selectSlowTransfers: state => state.slowTransfers,
@@ -142,6 +151,7 @@ export const familySlice = createSlice({
 
 export const {
   familyStored,
+  mergeStarted,
   familyLeft,
   memoSyncFailed,
   memosPostponed,
@@ -156,6 +166,7 @@ export const {
   selectMembership,
   selectIsFamilyMember,
   selectPulledRecords,
+  selectIsMerging,
   selectSyncFailures,
   selectSyncTries,
   selectSlowTransfers,

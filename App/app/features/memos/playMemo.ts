@@ -56,10 +56,13 @@ export default function playMemo(
   };
 }
 
-/** Plays a memo without opening it, after any warning about its date. */
-export function playFromList(memo: Memo): AppThunk<void> {
+/** Plays a memo without opening it, after the given warning and any about its date. */
+export function playFromList(
+  memo: Memo,
+  warning: string | null = null,
+): AppThunk<void> {
   return (dispatch, _getState, { i18n }) => {
-    const warnings = [dateWarning(memo, i18n)];
+    const warnings = [warning, dateWarning(memo, i18n)];
     dispatch(playMemo(memo, { warnings, soundId: listSoundId(memo.id) }));
   };
 }

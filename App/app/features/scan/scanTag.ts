@@ -9,10 +9,11 @@ import type { Tag } from '@tapeko/data/tags/tag';
 import type { AppThunk } from '@app/redux/store';
 import {
   canCheckFamily,
+  changeWarning,
   checkFamily,
-  familyWarnings,
   isFamilyCheckDue,
   SCAN_WAIT_MS,
+  staleWarning,
 } from '@app/features/family/freshness';
 import {
   loadFamily,
@@ -206,7 +207,8 @@ function openMemo(memoId: string, tag: Tag | null): AppThunk {
   ) => {
     const memo = getMemo(getState(), memoId);
     const warnings = [
-      ...familyWarnings(getState(), memo, i18n),
+      staleWarning(getState(), i18n),
+      changeWarning(getState(), memo, i18n),
       dateWarning(memo, i18n),
     ];
 

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 
 import { asDeleted } from '@tapeko/data/memos/changes';
 
@@ -17,6 +18,10 @@ import { saveUseBy } from '@app/features/memos/saveUseBy';
 
 const NOT_ARRIVED = 'Dad doesn’t have your change yet.';
 const ONE_CHECK_MS = 30_000;
+
+async function playFromRow(name) {
+  await act(() => fireEvent(button(name), 'accessibilityAction'));
+}
 
 /** On Home, with Dad's pills and soup. */
 async function joinDad() {
@@ -59,6 +64,40 @@ test('a memo that the family deletes does not close another’s screen above its
   expect(heading('Soup')).toBeOnTheScreen();
 });
 
+test('another phone’s change is never announced as this phone’s own', async () => {
+  const { server, dad, url } = await createDadsFamily([PILLS]);
+  const phone = await openAppWith([], { server });
+  await openInvitation(phone, url);
+  await join();
+  await goHome();
+  await press(/^Pills/);
+  const { storage } = phone.services;
+  const store = storage.set;
+  // The screen draws between a slow disk's writes.
+  storage.set = async entries => {
+    await new Promise(resolve => setTimeout(resolve, 100));
+    await store(entries);
+  };
+  await dad.replace(PILLS.id, 'Two a day');
+
+  await act(() => phone.set({ offline: true }));
+  await act(() => phone.set({ offline: false }));
+  for (let step = 0; step < 10; step++) await wait(100);
+
+  expect(phone.output.join()).not.toContain(NOT_ARRIVED);
+});
+
+test('a row’s Play warns when the last check is days old', async () => {
+  const { phone } = await joinDadWith([PILLS]);
+  await goHome();
+  await act(() => phone.set({ offline: true }));
+  jest.setSystemTime(addDays(Date.now(), 2));
+
+  await playFromRow(/^Pills/);
+
+  expect(heard(phone)[0]).toContain('Last checked');
+});
+
 describe('a memo whose new recording has not arrived', () => {
   /** On Home, with the sync stuck on Dad's new recording for Pills. */
   async function outdatePills() {
@@ -67,10 +106,6 @@ describe('a memo whose new recording has not arrived', () => {
     await dad.replace(PILLS.id, 'Two a day');
     await wait(ONE_CHECK_MS);
     return { phone, server, dad };
-  }
-
-  async function playFromRow(name) {
-    await act(() => fireEvent(button(name), 'accessibilityAction'));
   }
 
   test('does not ask for the internet while it is downloading', async () => {

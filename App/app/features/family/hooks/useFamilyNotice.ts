@@ -6,6 +6,7 @@ import { useAppSelector } from '@app/redux/hooks';
 
 import {
   selectIsFamilyMember,
+  selectIsMerging,
   selectMembership,
   selectPulledRecords,
   selectUnsentCopies,
@@ -22,9 +23,10 @@ export default function useFamilyNotice(memo: Memo): string | null {
       selectIsFamilyMember(state) &&
       selectUnsentCopies(state).some(copy => copy.id === memo.id),
   );
+  const isMerging = useAppSelector(state => selectIsMerging(state, memo.id));
   const sendError = useSendError(memo);
 
-  if (!membership || membership.isCutOff) return null;
+  if (!membership || membership.isCutOff || isMerging) return null;
   if (sendError)
     return t('family.unsendable.notice', { reason: t(`errors.${sendError}`) });
 

@@ -2,12 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppSelector } from '@app/redux/hooks';
-import {
-  dateWarning,
-  memoLength,
-  memoName,
-} from '@app/features/memos/describeMemo';
-import playMemo, { listSoundId } from '@app/features/memos/playMemo';
+import { memoLength, memoName } from '@app/features/memos/describeMemo';
+import { playFromList } from '@app/features/memos/playMemo';
 import { getMemo } from '@app/features/memos/slice';
 import Row from '@app/components/Row';
 import type { Action } from '@app/hooks/useAction';
@@ -21,12 +17,6 @@ function SavedRow({ memoId, run }: Props): ReactElement {
   const name = memoName(memo, i18n);
   const length = memoLength(memo, i18n);
 
-  function play(): void {
-    const warnings = [dateWarning(memo, i18n)];
-    const soundId = listSoundId(memoId);
-    void run(async dispatch => dispatch(playMemo(memo, { warnings, soundId })));
-  }
-
   return (
     <Row
       plays
@@ -34,7 +24,7 @@ function SavedRow({ memoId, run }: Props): ReactElement {
       label={name}
       detail={length}
       spokenLabel={t('several.play', { name, length })}
-      onPress={play}
+      onPress={() => run(async dispatch => dispatch(playFromList(memo)))}
     />
   );
 }

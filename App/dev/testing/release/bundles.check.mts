@@ -28,7 +28,7 @@ for (const platform of ['ios', 'android']) {
     test('opens on the introduction', async () => {
       const { texts } = launchBundle(platform);
 
-      assert.ok(await eventually(() => texts().includes('Step 1 of 3')));
+      assert.ok(await eventually(() => texts().includes('Restore a backup')));
     });
 
     test('plays the memo of the tag that launched it', async () => {
@@ -59,7 +59,7 @@ for (const platform of ['ios', 'android']) {
 
     test('reports a crash', { skip: !settings.sentryDsn }, async () => {
       const { texts, requests, crash } = launchBundle(platform);
-      await eventually(() => texts().includes('Step 1 of 3'));
+      await eventually(() => texts().includes('Restore a backup'));
 
       crash(new RangeError('A crash on purpose'));
 

@@ -143,3 +143,17 @@ test('two downloads of one recording at once both succeed', async () => {
     { status: 'fulfilled' },
   ]);
 });
+
+test('a change that comes with a restored dump stops the old version, even on a full disk', async () => {
+  const { server, mum, dad } = await createCouple();
+  const restoreDump = server.dumpFamilies();
+  await mum.replace(PILLS.id, 'One pill');
+  await wait(NEXT_CHECK_MS);
+  restoreDump();
+  await dad.replace(PILLS.id, 'Two pills');
+  mum.phone.set({ diskFull: true });
+
+  await wait(NEXT_CHECK_MS);
+
+  expect(await mum.scan(tagOf(PILLS))).not.toContain('One pill');
+});

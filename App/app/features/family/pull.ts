@@ -166,10 +166,11 @@ function storePage(
       )
         return false;
 
+      // Merge first, so that no failed write can leave an outdated version playable.
+      const records = await dispatch(mergeRecords(key, page.records));
       const cursor = page.isReset ? null : membership.cursor;
       if (!cursor) await dispatch(startOver(membership));
 
-      const records = await dispatch(mergeRecords(key, page.records));
       const checked: Membership = {
         ...membership,
         cursor: page.records.at(-1)?.revision ?? cursor,

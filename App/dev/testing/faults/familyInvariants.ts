@@ -17,9 +17,12 @@ import {
 import { type User, wait } from './user';
 import { type Box, memoOf, storedState, tagOf, versionInUse } from './world';
 
+const WITHDRAWN = /This memo has been (deleted|moved)/;
+
 /** Scans the box's tag. What plays may be stale, but not older than what has reached the phone. */
 export async function outdatedScan(user: User, box: Box, family: Family) {
-  if (!memoOf(user, box)) return [];
+  const before = memoOf(user, box);
+  if (!before) return [];
   const received = user.recordsReceived
     .filter(({ id }) => id === box.memoId)
     .map(({ id, data }) =>
@@ -31,8 +34,10 @@ export async function outdatedScan(user: User, box: Box, family: Family) {
   const { played, memoId } = await user.scan(tag);
   if (!played || memoId !== box.memoId) return [];
 
-  const memo = memoOf(user, box);
-  // A change that arrives during the scan is played after what had begun.
+  // A change that arrives during the scan is played after what had begun. A
+  // deletion or a move only stops it.
+  const wasStopped = WITHDRAWN.test(user.phone.output.at(-1));
+  const memo = wasStopped ? before : memoOf(user, box);
   const isOutdated =
     !played.words.endsWith(await user.wordsOf(memo)) ||
     known.some(record => record?.memo?.versionAt > memo.versionAt);

@@ -68,12 +68,14 @@ async function saveWith(user: User, box: Box, world: World, save, tag?: Tag) {
   const { title, useBy = null } = draft.details;
 
   if (isReplacement(draft)) {
+    const redoesCurrent =
+      draft.isRedo && draft.memoVersionAt === memoOf(user, box).versionAt;
     const saved = await user.run(save(draft.id), tagOf(user, box, world));
-    return expectChange(user, box, saved, ({ version }) => {
+    return expectChange(user, box, saved, ({ version, previous }) => {
       const keptTitle = draft.kind === 'replace' ? version?.title : '';
       return {
         version: { words, title: title ?? keptTitle ?? '', useBy },
-        previous: version,
+        previous: (redoesCurrent && previous) || version,
         isDeleted: false,
       };
     });

@@ -1,67 +1,27 @@
 // The whole app on its real adapters, with doubles for the libraries beneath them.
-import '@dev/libraryDoubles/documentPicker';
-import '@dev/libraryDoubles/netInfo';
-
-import { AccessibilityInfo, Linking } from 'react-native';
+import { Linking } from 'react-native';
 import { screen } from '@testing-library/react-native';
 
-import resetAppState from '@dev/libraryDoubles/appState';
 import { sqlite } from '@dev/libraryDoubles/asyncStorage';
 import disk from '@dev/libraryDoubles/fs';
-import resetNfcManager, {
-  Ndef,
-  physicalTag,
-} from '@dev/libraryDoubles/nfcManager';
+import { Ndef, physicalTag } from '@dev/libraryDoubles/nfcManager';
 import { sounds } from '@dev/libraryDoubles/nitroSound';
 import { onlyOn } from '@dev/libraryDoubles/platform';
-import resetTts from '@dev/libraryDoubles/tts';
-import Xhr from '@dev/libraryDoubles/xmlHttpRequest';
 import { act, launch, press, wait } from '@dev/testing/driveApp';
 import { finishOnboarding, goHome } from '@dev/testing/journeys';
-import createOrderEntitlements from '@app/features/plans/orderEntitlements';
+import {
+  createReleaseServices,
+  playedMemos,
+  resetLibraries,
+} from '@dev/testing/realAdapters';
 
-import createPhoneServices from './createPhoneServices';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  jest.requireActual('@dev/libraryDoubles/asyncStorage'),
-);
-jest.mock('react-native-nitro-sound', () =>
-  jest.requireActual('@dev/libraryDoubles/nitroSound'),
-);
-jest.mock('react-native-permissions', () =>
-  jest.requireActual('react-native-permissions/mock'),
-);
-jest.mock('react-native-localize', () => ({ getLocales: () => [] }));
-jest.mock('@sayem314/react-native-keep-awake', () => ({
-  activateKeepAwake() {},
-  deactivateKeepAwake() {},
-}));
-jest.mock('@sentry/react-native', () => ({}));
-jest.mock('react-native-haptic-feedback', () => ({ trigger() {} }));
-jest.mock('react-native-sensitive-info', () => ({
-  getItem: async () => ({ value: 'device-token' }),
-}));
-jest.mock('react-native-share', () => ({}));
-
-const SETTINGS = {
-  linkOrigin: 'https://tapeko.example',
-  serverUrl: 'https://api.tapeko.example',
-  version: '1.2.3',
-  sentryDsn: '',
-  logger: () => ({ warn() {}, error() {} }),
-};
 const SPEECH_DB = -20;
 let app, chip, engine;
 
 const openMicrophone = () => sounds.find(sound => sound.recording);
-const played = () => sounds.flatMap(sound => sound.played);
-const playedMemos = () => played().filter(path => path.endsWith('.m4a'));
 
 function openApp() {
-  const phone = createPhoneServices(SETTINGS);
-  return launch({
-    services: { ...phone, entitlements: createOrderEntitlements(phone) },
-  });
+  return launch({ services: createReleaseServices() });
 }
 
 async function touch(tag) {
@@ -108,15 +68,7 @@ async function launchBy(tag) {
 }
 
 beforeEach(async () => {
-  sqlite.reset();
-  disk.reset();
-  disk.put('/Tapeko.app/cue_started.wav', 'bundled');
-  sounds.length = 0;
-  app = resetAppState();
-  chip = resetNfcManager();
-  engine = resetTts();
-  globalThis.XMLHttpRequest = Xhr;
-  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(false);
+  ({ app, chip, engine } = resetLibraries());
   await openApp();
   await finishOnboarding();
 });
@@ -168,7 +120,7 @@ onlyOn('ios', () => {
   test('the cache is not in an iPhone’s backup', async () => {
     const before = disk.filePaths();
 
-    await createPhoneServices(SETTINGS).cache.set({ place: 'Hall 1' });
+    await createReleaseServices().cache.set({ place: 'Hall 1' });
 
     expect(disk.filePaths()).toEqual(before);
   });

@@ -26,7 +26,7 @@ const SAVED_BELL = [
 test('offline, a place heard before says its date and then its text', async () => {
   const { phone } = await enterMuseum();
   await visitEarlier(phone, BELL);
-  phone.set({ offline: true });
+  await act(() => phone.set({ offline: true }));
   await restart(phone);
 
   await scanAndHear(phone, BELL);
@@ -37,7 +37,7 @@ test('offline, a place heard before says its date and then its text', async () =
 test('the screen reader repeats a saved copy’s date that it has cut off', async () => {
   const { phone } = await enterMuseum();
   await visitEarlier(phone, BELL);
-  phone.set({ offline: true });
+  await act(() => phone.set({ offline: true }));
   await scan(phone, placeTag(BELL));
 
   await act(phone.interruptSpeaking);
@@ -48,7 +48,7 @@ test('the screen reader repeats a saved copy’s date that it has cut off', asyn
 test('offline, another item of a visited venue speaks too', async () => {
   const { phone } = await enterMuseum();
   await visitEarlier(phone, MENU);
-  phone.set({ offline: true });
+  await act(() => phone.set({ offline: true }));
 
   await scanAndHear(phone, BELL);
 
@@ -62,7 +62,7 @@ test('offline, a copy in neither a wanted nor the default language says so', asy
   phone.setLanguages(['de']);
   await visitEarlier(phone, BELL);
   phone.setLanguages(['en']);
-  phone.set({ offline: true });
+  await act(() => phone.set({ offline: true }));
 
   await scan(phone, placeTag(BELL));
 
@@ -73,7 +73,7 @@ test('a place is saved even when its venue cannot be fetched', async () => {
   const { phone, server } = await enterMuseum();
   server.failNext(503, 'GET /venues');
   await visitEarlier(phone, BELL);
-  phone.set({ offline: true });
+  await act(() => phone.set({ offline: true }));
 
   await scanAndHear(phone, BELL);
 
@@ -150,7 +150,7 @@ test('a place found withdrawn has no copy left to speak offline', async () => {
   await visitEarlier(phone, BELL);
   server.putPlace({ ...BELL, active: false });
   await visitEarlier(phone, BELL);
-  phone.set({ offline: true });
+  await act(() => phone.set({ offline: true }));
 
   await scan(phone, placeTag(BELL));
 
@@ -178,7 +178,7 @@ test('offline, an item speaks the edit that a scan of another item fetched', asy
   await visitEarlier(phone, MENU);
   server.putPlace({ ...MENU, text: { en: 'Contains peanuts.' } });
   await visitEarlier(phone, BELL);
-  phone.set({ offline: true });
+  await act(() => phone.set({ offline: true }));
 
   await scanAndHear(phone, MENU);
 
@@ -191,7 +191,7 @@ test('with storage full, an outdated text stays silent after a restart', async (
   server.putPlace({ ...MENU, text: { en: 'Contains peanuts.' } });
   phone.set({ diskFull: true });
   await visitEarlier(phone, BELL);
-  phone.set({ offline: true });
+  await act(() => phone.set({ offline: true }));
   await restart(phone);
 
   await scan(phone, placeTag(MENU));
@@ -205,7 +205,7 @@ test('scanning a hidden item also fetches its venue’s other edits', async () =
   server.putPlace({ ...MENU, text: { en: 'Contains peanuts.' } });
   server.putPlace({ ...BELL, active: false });
   await visitEarlier(phone, BELL);
-  phone.set({ offline: true });
+  await act(() => phone.set({ offline: true }));
 
   await scan(phone, placeTag(MENU));
 

@@ -113,6 +113,15 @@ export const FAMILY_ACTIONS = {
 
   changePhone: { ...ACTIONS.changePhone, isOffered: canLeave },
 
+  /** Outside the family, a phone knows nothing more of the versions that it erases. */
+  eraseAll: {
+    ...ACTIONS.eraseAll,
+    async run(user, box, family) {
+      if (!selectMembership(user.state())) user.recordsReceived.length = 0;
+      await ACTIONS.eraseAll.run(user, box, family);
+    },
+  },
+
   /** What the family has deleted stays deleted, and what only this phone has comes back. */
   restore: {
     ...ACTIONS.restore,

@@ -17,8 +17,6 @@ import {
 import { type User, wait } from './user';
 import { type Box, memoOf, storedState, tagOf, versionInUse } from './world';
 
-const WITHDRAWN = /This memo has been (deleted|moved)/;
-
 /** Scans the box's tag. What plays may be stale, but not older than what has reached the phone. */
 export async function outdatedScan(user: User, box: Box, family: Family) {
   const before = memoOf(user, box);
@@ -31,12 +29,11 @@ export async function outdatedScan(user: User, box: Box, family: Family) {
   const known = [...received, selectPulledRecords(user.state())[box.memoId]];
 
   const tag = tagOf(user, box, family);
-  const { played, memoId } = await user.scan(tag);
+  const { played, memoId, wasStopped } = await user.scan(tag);
   if (!played || memoId !== box.memoId) return [];
 
   // A change that arrives during the scan is played after what had begun. A
   // deletion or a move only stops it.
-  const wasStopped = WITHDRAWN.test(user.phone.output.at(-1));
   const memo = wasStopped ? before : memoOf(user, box);
   const isOutdated =
     !played.words.endsWith(await user.wordsOf(memo)) ||

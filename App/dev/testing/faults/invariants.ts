@@ -12,6 +12,7 @@ import {
   draftOf,
   memoOf,
   storedState,
+  type Tag,
   type Version,
   versionInUse,
   type World,
@@ -23,11 +24,17 @@ export function describeVersion(version: Version | null) {
   return `${words} (${title || 'no title'}, ${useBy || 'no date'})`;
 }
 
+/** One phone's scan can finish a move, which the next phone learns of only while it plays. */
+async function scanUntilSettled(user: User, tag: Tag) {
+  const scan = await user.scan(tag);
+  return scan.wasStopped ? user.scan(tag) : scan;
+}
+
 /** Scans each of the box's tags once. A scan also finishes what a fault left half done. */
 export async function wrongScans(user: User, box: Box, world: World) {
   const violations = [];
   for (const tag of world.tags.filter(each => each.box === box)) {
-    const { played, notice, shareId } = await user.scan(tag);
+    const { played, notice, shareId } = await scanUntilSettled(user, tag);
     const heard = describeVersion(played);
     const stored = describeVersion(versionInUse(await storedState(user, box)));
     const memo = memoOf(user, box);

@@ -23,6 +23,9 @@ export const MISSING_FILE = 'a missing file';
 /** Matches a memo's words in the phone's output, and no warning. */
 const TAKE_HEARD = /^(?:Played|Spoke \[.+?\]): (.+, take \d+)$/;
 
+/** What ends a memo when the family's check, which runs behind it, finds it gone. */
+const STOPPED = /This memo has been (deleted|moved)/;
+
 /** The stand-ins use no timers, so one turn of the event loop finishes all work. */
 export function wait(ms = 1) {
   return jest.advanceTimersByTimeAsync(ms);
@@ -143,7 +146,11 @@ export async function createUser(
         .join(' and then ');
       const memo = selectMemo(app.store.getState(), screenParams.memoId);
       const version = { words, title: memo?.title, useBy: memo?.useBy };
-      return { ...screenParams, played: words ? version : null };
+      return {
+        ...screenParams,
+        played: words ? version : null,
+        wasStopped: STOPPED.test(phone.output.at(-1)),
+      };
     },
   };
 }

@@ -34,7 +34,10 @@ export function restoreMemo(
   let memo = mergeMemo(local, saved);
 
   const isInUse = [local, saved].some(copy => !copy.deletedAt);
-  if (isDeletedByFamily) memo = { ...memo, deletedAt: local.deletedAt };
+  // With the latest version erased and the backup's outdated, nothing is left to play.
+  const hasNoVersion = isReplacedByFamily && !hasContent(memo);
+  if (isDeletedByFamily || hasNoVersion)
+    memo = { ...memo, deletedAt: local.deletedAt };
   else if (isInUse) memo = asUndeleted(memo, now);
 
   const [fallback] = playable;

@@ -12,7 +12,7 @@ import {
   tombstoneIfShared,
 } from '@tapeko/data/backup/backupFile';
 import { withLastInFamily } from '@tapeko/data/family/familyCopy';
-import type { Memo } from '@tapeko/data/memos/memo';
+import { hasContent, type Memo } from '@tapeko/data/memos/memo';
 import { parseJson } from '@tapeko/data/parseJson';
 
 import type { AppThunk, RootState } from '@app/redux/store';
@@ -112,6 +112,7 @@ export function makeBackup(
         );
         if (
           memo.isOutdated ||
+          (!memo.deletedAt && !hasContent(memo)) ||
           (memo.audioPath && !(await isPlayable(services, memo.audioPath)))
         ) {
           leftOut.push(memo);

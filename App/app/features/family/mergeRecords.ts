@@ -123,10 +123,12 @@ function mergedMemo(state: RootState, record: PulledRecord): Memo | undefined {
   // The unreadable record may hold a new dose, so the old one must not play.
   if (!familyCopy) return local && { ...local, isOutdated: true };
 
+  const wasDeletedInFamily = selectPulledRecords(state)[id]?.memo?.deletedAt;
   // What a phone deleted outside the family must not be deleted for the whole family.
   if (
     local?.deletedAt &&
     !familyCopy.deletedAt &&
+    !wasDeletedInFamily &&
     isNewToPhone(state, record) &&
     !hasErasedLaterVersion(state, local, familyCopy)
   )

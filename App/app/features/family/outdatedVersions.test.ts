@@ -2,6 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { asDeleted, asErased } from '@tapeko/data/memos/changes';
 
+import { createTestServer } from '@dev/standIns/server/createTestServer';
 import { wait } from '@dev/testing/driveApp';
 import {
   createCouple,
@@ -156,4 +157,36 @@ test('a change that comes with a restored dump stops the old version, even on a 
   await wait(NEXT_CHECK_MS);
 
   expect(await mum.scan(tagOf(PILLS))).not.toContain('One pill');
+});
+
+test('what the family deleted does not come back with a restored dump and a phone that joins again', async () => {
+  const server = createTestServer();
+  const mum = await createRelative('Mum', server, [PILLS]);
+  const dad = await createRelative('Dad', server);
+  await mum.startFamily();
+  const restoreDump = server.dumpFamilies();
+  await dad.join(await mum.invite());
+  await dad.run(updateMemo(PILLS.id, asDeleted));
+  restoreDump();
+  await wait(NEXT_CHECK_MS);
+
+  await dad.join(await mum.invite());
+  await wait(NEXT_CHECK_MS);
+
+  expect(await mum.scan(tagOf(PILLS))).toEqual([]);
+});
+
+test('a backup that is older than an erased memo does not bring it back empty', async () => {
+  const { mum, dad } = await createCouple();
+  await dad.run(makeBackup(() => {}));
+  await mum.replace(PILLS.id, 'Two pills');
+  await wait(NEXT_CHECK_MS);
+  await setOffline(dad, true);
+  await dad.run(updateMemo(PILLS.id, asDeleted));
+  await dad.run(updateMemo(PILLS.id, asErased));
+
+  dad.phone.pickNext(dad.phone.savedFiles[0]);
+  await dad.run(restoreBackup(() => {}));
+
+  expect(dad.memo(PILLS.id).deletedAt).not.toBeNull();
 });

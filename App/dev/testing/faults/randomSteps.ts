@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { FAULT_KINDS } from './injectFault';
 
-/** For a long run: `RANDOM_STORIES=200 RANDOM_SEED=1000 npx jest randomUse`. */
+/** For a long run: `RANDOM_STORIES=300 RANDOM_SEED=1000 npx jest randomUse`. */
 const STORY_COUNT = Number(process.env.RANDOM_STORIES ?? 6);
 const FIRST_SEED = Number(process.env.RANDOM_SEED ?? 1);
 const STEPS_A_STORY = 250;

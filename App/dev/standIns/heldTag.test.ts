@@ -52,7 +52,7 @@ test.each([
 
 test('the write after a slip succeeds', async () => {
   const held = hold(blankTag(), { slip: 'erased' });
-  await held.write({ url }).catch(() => {});
+  await expect(held.write({ url })).rejects.toThrow();
 
   expect(await held.write({ url })).toHaveLength(1);
 });

@@ -69,7 +69,7 @@ describe('a waiting scan', () => {
     const { nfc } = createTestPhone().services;
     const first = nfc.runSession(texts, readUid);
 
-    nfc.runSession(texts, readUid).catch(() => {});
+    void Promise.allSettled([nfc.runSession(texts, readUid)]);
 
     await expect(first).rejects.toThrow('cancelled');
   });

@@ -52,7 +52,8 @@ export async function shareOnline(driver: Driver) {
   driver.serve('/shares', 'noAnswer');
   await driver.press('share.stop');
   await driver.check('Share', 'stopping', {
-    shows: 'share.status.stopping',
+    // "Stopping…" gives way to a warning after a few seconds. Both say this.
+    shows: 'share.problem.notRevoked',
   });
 }
 
